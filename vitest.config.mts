@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/corpus/**', 'test/phone/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    setupFiles: 'test/support/seed.ts',
+  },
+});
