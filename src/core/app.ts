@@ -1,0 +1,24 @@
+import { openCapabilities } from './capabilities/capabilities';
+import type { Device } from './device';
+import { openWorkshop } from './jobs/workshop';
+import { openEntitlement } from './plan/entitlement';
+import { openSettings } from './settings/settings';
+import { openDatabase } from './storage/database';
+
+/** Opens everything that the screens use. An entry calls it once a process. */
+export async function openApp(device: Device) {
+  const { build, now } = device;
+  const db = await openDatabase(device.database);
+  const settings = await openSettings(db);
+  const entitlement = await openEntitlement(db, device.store, now);
+  const workshop = await openWorkshop(device, {
+    db,
+    owner: 'app',
+    isPro: () => entitlement.state.getState().pro,
+  });
+  const capabilities = await openCapabilities({ db, engine: workshop.engine, build, now });
+
+  return { ...workshop, device, settings, entitlement, capabilities };
+}
+
+export type App = Awaited<ReturnType<typeof openApp>>;

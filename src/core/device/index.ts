@@ -1,0 +1,23 @@
+import type { EngineLink } from '../link/protocol';
+import type { SqlConnection } from './database';
+import type { Files } from './files';
+import type { Pickers } from './pickers';
+import type { Sharing } from './sharing';
+import type { Store } from './store';
+
+/** What running a job needs. */
+export interface JobDevice {
+  now: () => Date;
+  files: Files;
+  database: SqlConnection;
+  engineLink: EngineLink;
+}
+
+/** Everything outside the app. The phone entry builds it from native modules, the dev entry for a browser. */
+export interface Device extends JobDevice {
+  /** Changes whenever the app, its engine or the system is updated, so that the probe runs again. */
+  build: string;
+  pickers: Pickers;
+  sharing: Sharing;
+  store: Store;
+}

@@ -1,0 +1,8 @@
+import type { OutputFile } from './files';
+
+/** The ways in which results leave the app. Backing out of a system sheet is no error. */
+export interface Sharing {
+  share(files: OutputFile[]): Promise<void>;
+  saveToPhotos(files: OutputFile[]): Promise<'saved' | 'denied'>;
+  openInFiles(file: OutputFile): Promise<void>;
+}

@@ -1,0 +1,51 @@
+import { Failure } from '../problems';
+import { image, type ImageProblem } from './image';
+import type { Options } from './options';
+import type { DomainSpec, FileHead, Input, Order, Target } from './types';
+
+/** Every format that the app knows. Recognition tries domains in this order. */
+export const catalogue = { image } satisfies Record<string, DomainSpec>;
+
+export type Domain = keyof typeof catalogue;
+export type DomainProblem = ImageProblem;
+
+export const DOMAINS = Object.keys(catalogue) as Domain[];
+
+export function recognise(head: FileHead): { domain: Domain; format: string } | null {
+  for (const domain of DOMAINS) {
+    const found = Object.entries(catalogue[domain].inputs).find(([, input]) => input.matches(head));
+    if (found) return { domain, format: found[0] };
+  }
+  return null;
+}
+
+export function formatLabel({ domain, format }: { domain: Domain; format: string }): string {
+  const { inputs, codecs } = catalogue[domain];
+  return inputs[format]?.label ?? codecs?.[format] ?? format;
+}
+
+export function targetOf(domain: Domain, target: string): Target {
+  const found = Object.entries(catalogue[domain].targets).find(([id]) => id === target);
+  if (!found) throw new Failure('wrong-target', { target });
+  return found[1];
+}
+
+/** Keeps the options that the target takes. */
+export function optionsFor(target: Target, options: Options): Options {
+  return Object.fromEntries(
+    target.options.flatMap((key) => (options[key] === undefined ? [] : [[key, options[key]]])),
+  );
+}
+
+export function itemsOf(domain: Domain, order: Order): Input[][] {
+  return catalogue[domain].itemsOf?.(order) ?? order.inputs.map((input) => [input]);
+}
+
+/** Splits a mixed pick into its domains, in the order in which they first appear. */
+export function byDomain(inputs: Input[]): { domain: Domain; inputs: Input[] }[] {
+  const domains = new Set(inputs.map(({ info }) => info.domain));
+  return [...domains].map((domain) => ({
+    domain,
+    inputs: inputs.filter(({ info }) => info.domain === domain),
+  }));
+}

@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+
+export const SMALLEST_TARGET_KB = 10;
+
+const whole = (min: number, max = Number.MAX_SAFE_INTEGER) =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+const seconds = v.pipe(v.number(), v.finite(), v.minValue(0));
+const fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+
+/** Every option of every domain. The catalogue says which of them a target takes. */
+export const OptionsSchema = v.partial(
+  v.strictObject({
+    /** With `height`, a box in pixels to fit inside. */
+    width: whole(1),
+    height: whole(1),
+    scalePercent: whole(1, 400),
+    /** In pixels of the upright picture. */
+    crop: v.strictObject({ x: whole(0), y: whole(0), width: whole(1), height: whole(1) }),
+    /** The same as fractions of the upright picture, so that it suits any size. */
+    cropFraction: v.strictObject({ x: fraction, y: fraction, width: fraction, height: fraction }),
+    /** Degrees clockwise. */
+    rotate: v.picklist([0, 90, 180, 270]),
+    quality: whole(1, 100),
+    targetKB: whole(SMALLEST_TARGET_KB),
+    allowSmallerDimensions: v.boolean(),
+    /** On unless it is `false`: see `removesLocation`. */
+    stripLocation: v.boolean(),
+
+    bitrateKbps: whole(1),
+    sampleRateHz: whole(1),
+    trimStart: seconds,
+    trimEnd: seconds,
+
+    compressPreset: v.picklist(['small', 'medium', 'high']),
+    mute: v.boolean(),
+    framesPerSecond: whole(1, 50),
+    frameAt: seconds,
+    frameEvery: v.pipe(seconds, v.gtValue(0)),
+
+    merge: v.boolean(),
+    /** Page ranges such as "1-3,4-", an output each, or "each". */
+    split: v.string(),
+    /** The pages that a tool applies to, such as "1-3,7". */
+    pages: v.string(),
+    dpi: whole(18, 1200),
+    pageSize: v.picklist(['fit', 'a4', 'letter']),
+  }),
+);
+
+export type Options = v.InferOutput<typeof OptionsSchema>;
+
+export const removesLocation = (options: Options): boolean => options.stripLocation !== false;

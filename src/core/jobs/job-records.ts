@@ -1,0 +1,128 @@
+import type { Selectable } from 'kysely';
+import type { Files, OutputFile } from '../device/files';
+import type { FileDetails } from '../history/entry';
+import { writeEntry } from '../history/history';
+import { dailyAllowanceOf } from '../plan/free-limits';
+import { countConversion } from '../plan/usage';
+import type { Database } from '../storage/database';
+import type { Tables } from '../storage/schema';
+import { type Job, type JobItem, totalBytes } from './job';
+
+const outcomeOf = ({ state, outputs, warnings, error }: JobItem) => ({
+  state,
+  // Without the address: iOS moves an app's folders when it is updated.
+  outputs: JSON.stringify(outputs.map(({ name, size, mime }) => ({ name, size, mime }))),
+  warnings: JSON.stringify(warnings),
+  error: error && JSON.stringify(error),
+});
+
+function summarise({ id, domain, target, items }: Job): FileDetails {
+  const done = items.filter(({ state }) => state === 'done');
+  const sources = done.flatMap(({ inputs }) => inputs.map(({ file }) => file));
+  return {
+    kind: 'file',
+    jobId: id,
+    domain,
+    target,
+    sourceName: sources[0]?.name ?? '',
+    sourceCount: sources.length,
+    sourceBytes: totalBytes(sources),
+    outputBytes: totalBytes(done.flatMap(({ outputs }) => outputs)),
+  };
+}
+
+interface Dependencies {
+  db: Database;
+  files: Files;
+  now: () => Date;
+  /** The process that runs these jobs. It recovers and forgets only its own. */
+  owner: string;
+}
+
+/** Jobs and their items in the database. */
+export function createJobRecords({ db, files, now, owner }: Dependencies) {
+  function itemOf(row: Selectable<Tables['jobItems']>): JobItem {
+    const outputs = JSON.parse(row.outputs) as Omit<OutputFile, 'uri'>[];
+    return {
+      id: row.id,
+      state: row.state,
+      inputs: JSON.parse(row.inputs) as JobItem['inputs'],
+      outputs: outputs.map((output) => ({ ...output, uri: files.outputUri(output.name) })),
+      warnings: JSON.parse(row.warnings) as JobItem['warnings'],
+      error: JSON.parse(row.error ?? 'null') as JobItem['error'],
+      progress: 0,
+    };
+  }
+
+  async function find(id: string, within = db): Promise<Job | undefined> {
+    const job = await within.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
+    if (!job) return undefined;
+    const rows = await within
+      .selectFrom('jobItems')
+      .selectAll()
+      .where('jobId', '=', id)
+      .orderBy('position')
+      .execute();
+    const { createdAt, domain, target } = job;
+    return {
+      id,
+      createdAt,
+      domain,
+      target,
+      options: JSON.parse(job.options) as Job['options'],
+      items: rows.map(itemOf),
+    };
+  }
+
+  /** Resolves to whether anything changed: a completed item never does. */
+  async function update(item: JobItem, within = db): Promise<boolean> {
+    const query = within.updateTable('jobItems').set(outcomeOf(item)).where('id', '=', item.id);
+    return (await query.where('state', '!=', 'done').returning('id').execute()).length > 0;
+  }
+
+  return {
+    find: (id: string) => find(id),
+    update: (item: JobItem) => update(item),
+
+    insert: ({ items, options, ...job }: Job) =>
+      db.transaction().execute(async (within) => {
+        await within
+          .insertInto('jobs')
+          .values({ ...job, owner, options: JSON.stringify(options) })
+          .execute();
+        const rows = items.map((item, position) => ({
+          ...outcomeOf(item),
+          id: item.id,
+          jobId: job.id,
+          position,
+          inputs: JSON.stringify(item.inputs),
+        }));
+        for (const row of rows) await within.insertInto('jobItems').values(row).execute();
+      }),
+
+    /** The item, the day's count and the History entry change together, and only once. */
+    complete: (job: Job, item: JobItem) =>
+      db.transaction().execute(async (within) => {
+        if (!(await update(item, within))) return;
+        const allowance = dailyAllowanceOf(job.domain);
+        if (allowance) await countConversion(within, allowance, now());
+        await writeEntry(within, summarise((await find(job.id, within)) ?? job), now());
+      }),
+
+    async unfinished(): Promise<Job[]> {
+      const active = db.selectFrom('jobItems').select('jobId').where('state', 'in', ['queued', 'running']);
+      const query = db.selectFrom('jobs').select('id').where('owner', '=', owner).where('id', 'in', active);
+      const rows = await query.orderBy('createdAt').execute();
+      return (await Promise.all(rows.map(({ id }) => find(id)))).filter((job) => job !== undefined);
+    },
+
+    /** Deletes the jobs that neither History nor the given ids refer to. */
+    async forgetAllBut(ids: string[]) {
+      const inHistory = db.selectFrom('history').select('jobId').where('jobId', 'is not', null);
+      const own = db.deleteFrom('jobs').where('owner', '=', owner);
+      await own.where('id', 'not in', ids).where('id', 'not in', inHistory).execute();
+    },
+  };
+}
+
+export type JobRecords = ReturnType<typeof createJobRecords>;

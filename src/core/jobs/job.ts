@@ -1,0 +1,49 @@
+import type { OutputFile } from '../device/files';
+import type { Domain } from '../formats/catalogue';
+import type { Options } from '../formats/options';
+import type { Input } from '../formats/types';
+import type { Problem } from '../problems';
+
+export type JobState = 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
+
+/** One conversion. Merging gives it many inputs, and splitting many outputs. */
+export interface JobItem {
+  id: string;
+  state: JobState;
+  inputs: Input[];
+  outputs: OutputFile[];
+  warnings: Problem[];
+  error: Problem | null;
+  /** From 0 to 1. Like the two times below, it is not stored. */
+  progress: number;
+  /** In epoch milliseconds. */
+  startedAt?: number;
+  endedAt?: number;
+}
+
+export interface Job {
+  id: string;
+  createdAt: string;
+  domain: Domain;
+  target: string;
+  options: Options;
+  items: JobItem[];
+}
+
+export const isActive = ({ state }: { state: JobState }): boolean =>
+  state === 'queued' || state === 'running';
+
+export const totalBytes = (files: { size: number }[]): number =>
+  files.reduce((sum, { size }) => sum + size, 0);
+
+/** A job that has ended is done when any item is, so that one bad file does not fail a batch. */
+export function stateOf({ items }: Job): JobState {
+  if (items.every(({ state }) => state === 'queued')) return 'queued';
+  if (items.some(isActive)) return 'running';
+  if (items.some(({ state }) => state === 'done')) return 'done';
+  return items.some(({ state }) => state === 'failed') ? 'failed' : 'cancelled';
+}
+
+export function progressOf(items: JobItem[]): number {
+  return items.reduce((sum, item) => sum + (isActive(item) ? item.progress : 1), 0) / items.length;
+}

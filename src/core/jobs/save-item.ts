@@ -1,0 +1,51 @@
+import pLimit from 'p-limit';
+import type { Files, OutputFile } from '../device/files';
+import type { Converted } from '../engine/contract';
+import { rethrowWithCause } from '../engine/file-failure';
+import { targetOf } from '../formats/catalogue';
+import { stemOf } from '../formats/file-name';
+import type { Job, JobItem } from './job';
+import type { JobRecords } from './job-records';
+import { createNamer } from './output-names';
+
+/**
+ * Moves an item's outputs into the app folder and records it as done. The names are stored before the first move,
+ * so that launch recovery can take back the files of an item whose app was killed halfway.
+ */
+export function createItemSaver(files: Files, records: JobRecords) {
+  // One item at a time, so that two cannot choose the same name.
+  const inTurn = pLimit(1);
+
+  async function save(job: Job, item: JobItem, converted: Converted): Promise<OutputFile[]> {
+    const { extension, mime } = targetOf(job.domain, job.target);
+    const sourceStem = stemOf(item.inputs[0]?.file.name ?? '');
+    const leftovers = converted.outputs.map(({ uri }) => uri);
+    try {
+      const freeName = createNamer(await files.outputNames());
+      const moves = converted.outputs.map(({ uri, size, stem = sourceStem, suffix }) => {
+        const name = freeName({ stem, suffix, extension });
+        return { from: uri, to: { uri: files.outputUri(name), name, size, mime } };
+      });
+      const outputs = moves.map(({ to }) => to);
+      await records.update({ ...item, state: 'running', outputs, error: null });
+      for (const { from, to } of moves) {
+        await files.publish(from, to);
+        leftovers.push(to.uri);
+      }
+      await records.complete(job, {
+        ...item,
+        state: 'done',
+        outputs,
+        warnings: converted.warnings,
+        error: null,
+      });
+      return outputs;
+    } catch (error) {
+      return await rethrowWithCause(error, files, []).finally(() =>
+        Promise.all(leftovers.map((uri) => files.remove(uri))),
+      );
+    }
+  }
+
+  return (job: Job, item: JobItem, converted: Converted) => inTurn(save, job, item, converted);
+}

@@ -1,0 +1,132 @@
+import pLimit from 'p-limit';
+import * as v from 'valibot';
+import {
+  type EngineLink,
+  type LinkListener,
+  type PageMessage,
+  type PartMessage,
+  PHONE_PATHS,
+} from './protocol';
+
+/** The one folder that the engine page may read. Paths are relative to it. */
+export interface EngineFolder {
+  /** Makes the folder with the page in it, and an empty exchange folder. The system may have removed any of it. */
+  prepare(): Promise<void>;
+  /** Copies one of the engine's files here unless it is here already. */
+  unpack(name: string): Promise<void>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Rejects when the file no longer holds the whole range. */
+  writeRange(path: string, range: { uri: string; offset: number; length: number }): Promise<void>;
+  rename(from: string, to: string): Promise<void>;
+  /** A file that is already gone is no error. */
+  remove(path: string): Promise<void>;
+}
+
+export interface EngineViewEvents {
+  /** What the page passed to `window.ReactNativeWebView.postMessage`. */
+  onText(text: string): void;
+  onTerminated(): void;
+}
+
+/** The hidden WebView. */
+export interface EngineView {
+  /** Loads the folder's page in a new view. The view that it replaces is never heard again. */
+  load(events: EngineViewEvents): void;
+  /** Runs `window.readInbox()` in the page. */
+  nudge(): void;
+}
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** These make the host touch files, so they are checked: the page works on files from anywhere. */
+const PartMessageSchema: v.GenericSchema<PartMessage> = v.variant('type', [
+  v.object({
+    type: v.literal('part'),
+    part: v.pipe(v.string(), v.nanoid()),
+    uri: v.string(),
+    offset: count,
+    length: count,
+  }),
+  v.object({
+    type: v.literal('release'),
+    path: v.pipe(v.string(), v.regex(/^exchange\/[\w-]+\.(part|json)$/)),
+  }),
+]);
+
+const EnvelopeSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ type: v.string() }));
+
+/**
+ * The link to the engine in a WebView. Everything that goes in is a file, which the page reads by XHR: a posted
+ * message is compiled as a script, which is slow and never freed, and Android holds scripts back while the app is
+ * in the background. The nudge only saves the page the wait until its next look.
+ */
+export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineLink {
+  const handedOver = new Set<string>();
+  const inOrder = pLimit(1);
+  let listener: LinkListener;
+  let sent = 0;
+
+  /** The page polls for the name, so the file takes it only when it is whole. */
+  async function deliver(path: string, write: (draft: string) => Promise<void>) {
+    const draft = `${path}.draft`;
+    try {
+      await write(draft);
+      await folder.rename(draft, path);
+    } catch (error) {
+      await folder.remove(draft);
+      throw error;
+    }
+  }
+
+  async function serve(message: PartMessage) {
+    if (message.type === 'release') return folder.remove(message.path);
+    if (!handedOver.has(message.uri)) return;
+    await deliver(PHONE_PATHS.part(message.part), (draft) => folder.writeRange(draft, message)).catch(
+      (error: unknown) => listener.onUnreadable(message.uri, error),
+    );
+  }
+
+  function onText(text: string) {
+    const { success, output: message } = v.safeParse(EnvelopeSchema, text);
+    if (!success) return;
+    if (v.is(PartMessageSchema, message)) inOrder(serve, message).catch(replacePage);
+    else listener.onMessage(message as PageMessage);
+  }
+
+  function load() {
+    // A folder that cannot be made leaves the page silent, which the client answers with a restart.
+    inOrder(async () => {
+      await folder.prepare();
+      sent = 0;
+      view.load({ onText, onTerminated: replacePage });
+    }).catch(() => undefined);
+  }
+
+  function replacePage() {
+    listener.onLost();
+    load();
+  }
+
+  return {
+    connect(connected) {
+      listener = connected;
+      load();
+    },
+    send(message) {
+      inOrder(async () => {
+        await deliver(PHONE_PATHS.message(sent), (draft) => folder.writeText(draft, JSON.stringify(message)));
+        sent += 1;
+        view.nudge();
+      }).catch(replacePage);
+    },
+    restart: load,
+    sourceOf({ uri, name, size }) {
+      handedOver.add(uri);
+      return Promise.resolve({ uri, name, size });
+    },
+    async shippedUrl(name) {
+      await folder.unpack(name);
+      return name;
+    },
+  };
+}

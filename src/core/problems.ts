@@ -1,0 +1,46 @@
+import type { DomainProblem } from './formats/catalogue';
+
+type CommonProblem =
+  | 'empty-file'
+  | 'unknown-format'
+  | 'truncated'
+  | 'damaged'
+  | 'source-missing'
+  | 'file-too-large'
+  | 'not-enough-memory'
+  | 'not-enough-space'
+  | 'wrong-target'
+  | 'cannot-read'
+  | 'cannot-write'
+  | 'no-webassembly'
+  | 'bad-output'
+  | 'interrupted'
+  | 'engine-stopped'
+  | 'unexpected';
+
+export type ProblemCode = CommonProblem | DomainProblem;
+
+/** A failure or a warning. It is stored and crosses the engine link as it is; screens turn it into words. */
+export interface Problem {
+  code: ProblemCode;
+  values?: Record<string, string | number>;
+}
+
+/** An error whose cause can be told to the user. */
+export class Failure extends Error {
+  readonly problem: Problem;
+
+  constructor(code: ProblemCode, values?: Problem['values']) {
+    super(values ? `${code} ${JSON.stringify(values)}` : code);
+    this.problem = values ? { code, values } : { code };
+  }
+
+  static from({ code, values }: Problem): Failure {
+    return new Failure(code, values);
+  }
+}
+
+export function problemOf(error: unknown): Problem {
+  if (error instanceof Failure) return error.problem;
+  return { code: 'unexpected', values: { detail: error instanceof Error ? error.message : String(error) } };
+}

@@ -1,0 +1,3 @@
+export const imageProblems = {
+  'picture-too-large': 'This picture is over the limit of {{limit, number}} megapixels.',
+} as const;
