@@ -1,0 +1,3 @@
+import { buildEngine } from './engine-bundle';
+
+void buildEngine();

@@ -1,0 +1,111 @@
+import { KiB, MiB } from '../../core/limits';
+import { type HostedFile, type PendingRange, requestRange } from './ranges';
+
+/** Bytes that any thread can read. It can be passed to a worker. */
+export interface ReadableSource {
+  name: string;
+  size: number;
+  from: Blob | HostedFile;
+}
+
+export const blobSource = (blob: Blob, name = ''): ReadableSource => ({ name, size: blob.size, from: blob });
+
+const FIRST_BLOCK_BYTES = 256 * KiB;
+const LARGEST_BLOCK_BYTES = 4 * MiB;
+/** Enough for a container whose tracks lie far apart. */
+const BLOCKS_KEPT = 4;
+
+interface Block {
+  offset: number;
+  bytes: Uint8Array;
+}
+
+/**
+ * Reads a source at any offset, in flat memory. Small reads come from cached blocks. While reading goes forward the
+ * blocks grow, and the next is asked for before it is needed. Reads past the end come back short.
+ */
+export class Reader {
+  private blocks: Block[] = [];
+  private ahead: PendingRange | undefined;
+
+  constructor(private readonly source: ReadableSource) {}
+
+  async read(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
+    const target = this.room(offset, length);
+    const steps = this.fill(target, offset);
+    for (let step = steps.next(); !step.done;) step = steps.next(await step.value.collect());
+    return target;
+  }
+
+  /** Workers only. */
+  readSync(offset: number, length: number): Uint8Array<ArrayBuffer> {
+    const target = this.room(offset, length);
+    this.readIntoSync(target, offset);
+    return target;
+  }
+
+  /** Reads straight into `target`, such as a view of a WebAssembly heap, and returns the count. Workers only. */
+  readIntoSync(target: Uint8Array, offset: number): number {
+    const steps = this.fill(target, offset);
+    let step = steps.next();
+    while (!step.done) step = steps.next(step.value.collectSync());
+    return step.value;
+  }
+
+  async *chunks(chunkBytes = LARGEST_BLOCK_BYTES): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+    for (let offset = 0; offset < this.source.size; offset += chunkBytes)
+      yield await this.read(offset, chunkBytes);
+  }
+
+  private room(offset: number, length: number) {
+    return new Uint8Array(Math.max(0, Math.min(length, this.source.size - offset)));
+  }
+
+  /** Yields each range that it lacks, so that one piece of logic serves both ways of waiting for it. */
+  private *fill(target: Uint8Array, start: number): Generator<PendingRange, number, Uint8Array> {
+    const end = Math.min(start + target.length, this.source.size);
+    let at = start;
+    while (at < end) {
+      let block = this.blocks.find(({ offset, bytes }) => at >= offset && at < offset + bytes.length);
+      if (!block) {
+        const range = this.request(at, end - at);
+        block = { offset: at, bytes: yield range };
+        if (block.bytes.length !== range.length)
+          throw new Error(`${this.source.name} changed while it was read.`);
+      }
+      if (block !== this.blocks[0])
+        this.blocks = [block, ...this.blocks.filter((kept) => kept !== block)].slice(0, BLOCKS_KEPT);
+      const piece = block.bytes.subarray(at - block.offset, end - block.offset);
+      target.set(piece, at - start);
+      at += piece.length;
+    }
+    return at - start;
+  }
+
+  private request(offset: number, wanted: number): PendingRange {
+    const { from, size } = this.source;
+    const ask = (at: number, length: number) =>
+      requestRange(from, { offset: at, length: Math.min(length, LARGEST_BLOCK_BYTES, size - at) });
+
+    const before = this.blocks.find((block) => block.offset + block.bytes.length === offset);
+    const ready = this.ahead?.offset === offset ? this.ahead : undefined;
+    if (ready) this.ahead = undefined;
+    const range = ready ?? ask(offset, Math.max(wanted, FIRST_BLOCK_BYTES, (before?.bytes.length ?? 0) * 2));
+
+    const next = offset + range.length;
+    if ((before ?? wanted > range.length) && next < size) {
+      this.ahead?.drop();
+      this.ahead = ask(next, range.length * 2);
+    }
+    return range;
+  }
+}
+
+export function readAll(source: ReadableSource): Promise<Uint8Array<ArrayBuffer>> {
+  return new Reader(source).read(0, source.size);
+}
+
+/** The whole source in a form that many workers, and the platform's decoders, can share without copies. */
+export async function readBlob(source: ReadableSource): Promise<Blob> {
+  return source.from instanceof Blob ? source.from : new Blob([await readAll(source)]);
+}

@@ -1,0 +1,79 @@
+import { transfer } from 'comlink';
+import { KiB, MiB } from '../../core/limits';
+import { pauseSync } from './pause';
+import { page, type Sink } from './services';
+import { loadBytesSync } from './xhr';
+
+const CHUNK_BYTES = 512 * KiB;
+/** A writer runs at most two windows ahead of its sink. */
+const WINDOW_BYTES = 4 * MiB;
+const POLL_MS = 2;
+
+/** The end of a window. A blocked worker cannot see a promise settle, but it can see an address being revoked. */
+interface Mark {
+  taken: Promise<void>;
+  gate: string;
+}
+
+/** Writes to a sink from any thread, in flat memory. It copies what it is given, so the caller may reuse it. */
+export class Writer {
+  /** Where the next write goes. Set it to go back and patch a header. */
+  position = 0;
+  private readonly chunk = new Uint8Array(CHUNK_BYTES);
+  private chunkStart = 0;
+  private filled = 0;
+  private sinceMark = 0;
+  private readonly marks: Mark[] = [];
+  private last: Promise<void> | undefined;
+
+  constructor(private readonly sink: Sink) {}
+
+  async write(bytes: Uint8Array): Promise<void> {
+    for (const { taken } of this.take(bytes)) await taken;
+  }
+
+  /** Blocks while the sink is behind. Workers only. */
+  writeSync(bytes: Uint8Array): void {
+    for (const { gate } of this.take(bytes)) while (loadBytesSync(gate)) pauseSync(POLL_MS);
+  }
+
+  /** Resolves when the sink has taken everything written so far. */
+  async flush(): Promise<void> {
+    this.send();
+    await this.last;
+  }
+
+  /** Yields each mark that must be passed before it may go on. */
+  private *take(bytes: Uint8Array): Generator<Mark> {
+    if (this.position !== this.chunkStart + this.filled) this.send();
+    for (let at = 0; at < bytes.length;) {
+      if (this.filled === 0) this.chunkStart = this.position;
+      const piece = bytes.subarray(at, at + CHUNK_BYTES - this.filled);
+      this.chunk.set(piece, this.filled);
+      this.filled += piece.length;
+      this.position += piece.length;
+      at += piece.length;
+      if (this.filled === CHUNK_BYTES) this.send();
+      yield* this.marks.splice(0, this.marks.length - 1);
+    }
+  }
+
+  private send() {
+    if (this.filled === 0) return;
+    const bytes = this.chunk.slice(0, this.filled);
+    this.sinceMark += this.filled;
+    this.filled = 0;
+    const gate = this.sinceMark >= WINDOW_BYTES ? URL.createObjectURL(new Blob(['closed'])) : undefined;
+    this.last = page.write(this.sink, this.chunkStart, transfer(bytes, [bytes.buffer]), gate);
+    if (!gate) return;
+    this.marks.push({ taken: this.last, gate });
+    this.sinceMark = 0;
+  }
+}
+
+/** Writes a whole file that is already in memory. */
+export async function writeAll(sink: Sink, ...parts: Uint8Array[]): Promise<void> {
+  const writer = new Writer(sink);
+  for (const part of parts) await writer.write(part);
+  await writer.flush();
+}

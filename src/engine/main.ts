@@ -1,0 +1,4 @@
+import { imageEngine } from './image';
+import { servePage } from './page/serve';
+
+servePage({ image: imageEngine });

@@ -1,0 +1,90 @@
+import type { Inspection } from '../../core/engine/contract';
+import { type Domain, formatLabel, recognise, targetOf } from '../../core/formats/catalogue';
+import { extensionOf } from '../../core/formats/file-name';
+import { HEAD_BYTES } from '../../core/formats/signature';
+import { LIMITS } from '../../core/limits';
+import type { Call, Calls, KnownSource, Method, Source } from '../../core/link/protocol';
+import { Failure, type Problem, problemOf } from '../../core/problems';
+import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
+import { Reader } from '../io/reader';
+import type { Sink } from '../io/services';
+
+export type Domains = Record<Domain, DomainEngine>;
+
+export interface CallSetting {
+  call: number;
+  domains: Domains;
+  task: Task;
+  progress: (fraction: number) => void;
+  outputsWithin: (freeBytes: number) => () => Sink;
+}
+
+type Answer<M extends Method> = (
+  parameters: Calls[M]['parameters'],
+  setting: CallSetting,
+) => Promise<Calls[M]['result']>;
+
+async function open({ uri, name, size, blob }: Source, call: number): Promise<Omit<EngineInput, 'format'>> {
+  if (size === 0) throw new Failure('empty-file');
+  if (size > LIMITS.inputBytes) throw new Failure('file-too-large', { limit: LIMITS.inputBytes });
+  const source = { name, size, from: blob ?? { call, uri, pageUrl: location.href } };
+  return { source, head: await new Reader(source).read(0, HEAD_BYTES) };
+}
+
+async function openKnown(source: KnownSource, call: number): Promise<EngineInput> {
+  return { ...(await open(source, call)), format: source.format };
+}
+
+const inspect: Answer<'inspect'> = async ({ source }, { call, domains, task }): Promise<Inspection> => {
+  const opened = await open(source, call);
+  const kind = recognise({ bytes: opened.head, extension: extensionOf(source.name) });
+  if (!kind) throw new Failure('unknown-format');
+  return { ...kind, ...(await domains[kind.domain].inspect({ ...opened, format: kind.format }, task)) };
+};
+
+const preview: Answer<'preview'> = async ({ source, request }, { call, domains, task }) =>
+  (await domains[source.domain].preview?.(await openKnown(source, call), request, task)) ?? {};
+
+const convert: Answer<'convert'> = async ({ domain, sources, target, options, freeBytes }, setting) => {
+  const { call, domains, task, progress, outputsWithin } = setting;
+  const [first, ...rest] = await Promise.all(sources.map((source) => openKnown(source, call)));
+  if (!first) throw new Error('A conversion needs a source.');
+
+  const warnings = new Map<string, Problem>();
+  const warn: ConvertTask['warn'] = (code, values) =>
+    warnings.set(JSON.stringify([code, values]), { code, values });
+  const convertTask = { ...task, freeBytes, progress, warn, createOutput: outputsWithin(freeBytes) };
+  const outputs = await domains[domain].convert({ inputs: [first, ...rest], target, options }, convertTask);
+  return { outputs, warnings: [...warnings.values()] };
+};
+
+const probe: Answer<'probe'> = async ({ domain, direction, format }, { domains, task }) => {
+  try {
+    await (direction === 'read'
+      ? domains[domain].probeRead(format, task)
+      : domains[domain].probeWrite(format, task));
+    return null;
+  } catch (error) {
+    if (problemOf(error).code === 'engine-stopped') throw error;
+    // iOS's Lockdown Mode removes it.
+    if (typeof WebAssembly === 'undefined') throw new Failure('no-webassembly');
+    const detail = error instanceof Error ? error.message : String(error);
+    throw direction === 'read'
+      ? new Failure('cannot-read', { format: formatLabel({ domain, format }), detail })
+      : new Failure('cannot-write', { format: targetOf(domain, format).label, detail });
+  }
+};
+
+/** Hands a call to the domain that it concerns. */
+export function answer({ method, parameters }: Call, setting: CallSetting): Promise<Calls[Method]['result']> {
+  switch (method) {
+    case 'inspect':
+      return inspect(parameters, setting);
+    case 'preview':
+      return preview(parameters, setting);
+    case 'convert':
+      return convert(parameters, setting);
+    case 'probe':
+      return probe(parameters, setting);
+  }
+}
