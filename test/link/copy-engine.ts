@@ -1,0 +1,27 @@
+// An engine page whose one domain copies a file, in the way that the first word of its name says.
+import { loadBytes } from '../../src/engine/io/xhr';
+import { servePage } from '../../src/engine/page/serve';
+import { workerOf } from '../../src/engine/workers/pool';
+import script from './copy.worker.ts?worker';
+
+const WAYS = ['blocking', 'patching', 'endless', 'failing', 'requesting'];
+
+async function requestFromPage(url: string) {
+  const image = Object.assign(new Image(), { src: url });
+  navigator.sendBeacon(url);
+  await Promise.allSettled([loadBytes(url), fetch(url), image.decode(), import(url)]);
+}
+
+servePage({
+  image: {
+    inspect: async ({ source }) => ({ width: source.size }),
+    async convert({ inputs: [{ source, head }] }, task) {
+      const way = WAYS.find((word) => source.name.startsWith(word)) ?? 'stream';
+      if (way === 'requesting') await requestFromPage(new TextDecoder().decode(head.subarray(8)));
+      await task.reserve(source.name.startsWith('huge') ? 1e12 : 1e6);
+      const output = task.createOutput();
+      await task.withWorker(workerOf(script), (worker) => worker[way](source, output));
+      return [{ output, expect: { width: source.name.startsWith('wrong') ? 1 : source.size } }];
+    },
+  },
+});

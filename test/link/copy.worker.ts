@@ -1,0 +1,49 @@
+import { Reader } from '../../src/engine/io/reader';
+import { Writer } from '../../src/engine/io/writer';
+import { loadBytes } from '../../src/engine/io/xhr';
+import { serveWorker } from '../../src/engine/workers/serve';
+import { Failure } from '../../src/core/problems';
+
+serveWorker({
+  async stream(source, sink) {
+    const writer = new Writer(sink);
+    for await (const chunk of new Reader(source).chunks()) await writer.write(chunk);
+    await writer.flush();
+  },
+  /** As FFmpeg and 7-Zip do: small reads and writes, never yielding. */
+  async blocking(source, sink) {
+    const reader = new Reader(source);
+    const writer = new Writer(sink);
+    for (let at = 0; at < source.size; at += 30_001) writer.writeSync(reader.readSync(at, 30_001));
+    await writer.flush();
+  },
+  /** The second half first, which leaves a gap, then pieces that overwrite and cross the end. */
+  async patching(source, sink) {
+    const reader = new Reader(source);
+    const writer = new Writer(sink);
+    const quarter = Math.floor(source.size / 4);
+    for (const [from, to] of [
+      [2 * quarter, 3 * quarter],
+      [0, quarter],
+      [quarter, source.size],
+    ]) {
+      writer.position = from;
+      writer.writeSync(reader.readSync(from, to - from));
+    }
+    await writer.flush();
+  },
+  async endless(source, sink) {
+    const writer = new Writer(sink);
+    await writer.write(new Uint8Array(1000));
+    await writer.flush();
+    for (;;) new Reader(source).readSync(0, 1);
+  },
+  failing(source, sink) {
+    new Writer(sink).writeSync(new Uint8Array(2_000_000));
+    throw new Failure('damaged', { format: 'PNG' });
+  },
+  async requesting(source, sink) {
+    await loadBytes(new TextDecoder().decode(new Reader(source).readSync(8, source.size)));
+    await this.stream(source, sink);
+  },
+});
