@@ -1,0 +1,22 @@
+import { page } from '../../build/engine/assets';
+import type { Device } from '../../src/core/device';
+import { createStandInStore } from '../stand-ins/store';
+import { openBrowserDatabase } from './database';
+import { browserFiles } from './files';
+import { createFrameLink } from './frame-link';
+import { browserPickers } from './pickers';
+import { browserSharing } from './sharing';
+
+/** The real database and engine on a browser's files, with stand-ins for what only a phone has. */
+export async function openBrowserDevice(): Promise<Device> {
+  return {
+    build: `${page} ${navigator.userAgent}`,
+    now: () => new Date(),
+    files: browserFiles,
+    database: await openBrowserDatabase(),
+    engineLink: createFrameLink(),
+    pickers: browserPickers,
+    sharing: browserSharing,
+    store: createStandInStore(),
+  };
+}

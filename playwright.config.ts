@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium, QUIET_FLAGS } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'test/screens',
+  testMatch: '*.spec.ts',
+  globalSetup: './test/app/serve.ts',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: QUIET_FLAGS },
+  },
+});

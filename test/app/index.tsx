@@ -1,0 +1,12 @@
+// The screen tests' entry: the browser's Device, with the parts that a test has asked to replace.
+import { registerRootComponent } from 'expo';
+import { openBrowserDevice } from '../../dev/browser/device';
+import { openApp } from '../../src/core/app';
+import { Root } from '../../src/shell/Root';
+import { withSetting } from './setting';
+
+const app = openBrowserDevice()
+  .then((device) => openApp(withSetting(device, window.testSetting ?? {})))
+  .then((opened) => (window.app = opened));
+
+registerRootComponent(() => <Root app={app} />);

@@ -1,0 +1,22 @@
+import { createStandInStore, type StoreAccount } from '../../dev/stand-ins/store';
+import type { Device } from '../../src/core/device';
+
+/** What a test hands in. The page keeps it as `window.testSetting`, where a test can change it later. */
+export interface TestSetting {
+  /** Stops the clock at this local time. */
+  now?: string;
+  store?: Partial<StoreAccount>;
+  photosDenied?: boolean;
+}
+
+export function withSetting(device: Device, setting: TestSetting): Device {
+  return {
+    ...device,
+    now: () => (setting.now ? new Date(setting.now) : new Date()),
+    store: createStandInStore(setting.store),
+    pickers: {
+      ...device.pickers,
+      pickPhotos: async () => (setting.photosDenied ? 'denied' : device.pickers.pickPhotos()),
+    },
+  };
+}
