@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { runFilesCommand } from './files-command';
 
-const USAGE = 'Usage: npm run -s convert -- FILE... --to TARGET --out DIR [--options JSON]';
+const USAGE = 'Usage: npm run -s convert -- FILE... --to TARGET --out DIR [--options JSON] [--webkit]';
 
 async function main() {
   const { values, positionals } = parseArgs({
@@ -10,6 +10,7 @@ async function main() {
       to: { type: 'string' },
       out: { type: 'string' },
       options: { type: 'string', default: '{}' },
+      webkit: { type: 'boolean' },
     },
   });
   const { to, out } = values;

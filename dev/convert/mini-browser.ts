@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { machine } from 'node:os';
+
+/** WebKitGTK's own browser: `MINIBROWSER`, or where Debian puts it. */
+export function findMiniBrowser(): string {
+  const path = process.env.MINIBROWSER ?? `/usr/lib/${machine()}-linux-gnu/webkit2gtk-4.1/MiniBrowser`;
+  if (!existsSync(path))
+    throw new Error('WebKitGTK was not found. Install it, or set MINIBROWSER to its MiniBrowser.');
+  return path;
+}
+
+/** Opens a page with the file access that the app gives iOS's WebView, and returns the way to close it. */
+export function launchMiniBrowser(program: string, url: string, displayEnv: Record<string, string>) {
+  const log = process.env.ENGINE_LOG ? process.stderr.fd : 'ignore';
+  const flags = [
+    '--private',
+    '--allow-file-access-from-file-urls=true',
+    '--enable-write-console-messages-to-stdout=true',
+  ];
+  const browser = spawn(program, [...flags, url], {
+    stdio: ['ignore', log, log],
+    // Without the last two, GTK starts a message bus and an accessibility service, which outlive the browser.
+    env: { ...process.env, ...displayEnv, DBUS_SESSION_BUS_ADDRESS: 'disabled:', NO_AT_BRIDGE: '1' },
+  });
+  const exited = once(browser, 'exit');
+  return async () => {
+    browser.kill();
+    await exited;
+  };
+}
