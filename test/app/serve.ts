@@ -38,8 +38,8 @@ export async function serveApp() {
   await buildEngine();
   if (isStale()) {
     const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    execFileSync('npx', ['expo', 'export', 'test/app', '--platform', 'web', '--no-minify'], {
-      cwd: ROOT,
+    execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+      cwd: __dirname,
       env,
     });
   }
