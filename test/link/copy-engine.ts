@@ -1,4 +1,6 @@
 // An engine page whose one domain copies a file, in the way that the first word of its name says.
+import { MiB } from '../../src/core/limits';
+import { pause } from '../../src/engine/io/pause';
 import { loadBytes } from '../../src/engine/io/xhr';
 import { servePage } from '../../src/engine/page/serve';
 import { workerOf } from '../../src/engine/workers/pool';
@@ -12,12 +14,21 @@ async function requestFromPage(url: string) {
   await Promise.allSettled([loadBytes(url), fetch(url), image.decode(), import(url)]);
 }
 
+/** Fails with how far ahead of a slow sink a blocking writer was when its write returned. */
+async function flood(task) {
+  let ahead = 120 * MiB;
+  const slow = task.pipe((bytes) => pause(3).then(() => (ahead -= bytes.length)));
+  await task.withWorker(workerOf(script), (worker) => worker.flood(slow, ahead));
+  throw new Error(`${Math.round(ahead / MiB)} MiB ahead`);
+}
+
 servePage({
   image: {
     inspect: async ({ source }) => ({ width: source.size }),
     async convert({ inputs: [{ source, head }] }, task) {
       const way = WAYS.find((word) => source.name.startsWith(word)) ?? 'stream';
       if (way === 'requesting') await requestFromPage(new TextDecoder().decode(head.subarray(8)));
+      if (source.name.startsWith('flooding')) await flood(task);
       await task.reserve(source.name.startsWith('huge') ? 1e12 : 1e6);
       const output = task.createOutput();
       await task.withWorker(workerOf(script), (worker) => worker[way](source, output));

@@ -32,6 +32,7 @@ serveWorker({
     }
     await writer.flush();
   },
+  flood: (sink, length) => new Writer(sink).writeSync(new Uint8Array(length)),
   async endless(source, sink) {
     const writer = new Writer(sink);
     await writer.write(new Uint8Array(1000));

@@ -58,6 +58,11 @@ export function testPhoneLink(openView: OpenView, pageProcess: RegExp) {
     expect(error).toContain(message);
   });
 
+  test('a writer that never yields waits for a slow sink, and is always let go', async () => {
+    const { error } = await link.convert(link.write('flooding.png', copyable(10)), 'png');
+    expect(Number(/(\d+) MiB ahead/.exec(error)[1])).toBeLessThanOrEqual(8);
+  });
+
   test('cancelling stops a worker that never yields', async () => {
     const report = link.convert(link.write('endless.png', copyable(10)), 'png');
     await untilWriting();

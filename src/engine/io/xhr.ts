@@ -1,4 +1,5 @@
 // Android's WebView refuses `fetch` for file: addresses, so the engine loads everything by XHR.
+import { nanoid } from 'nanoid/non-secure';
 
 /** Resolves to `null` when there is nothing at the address. */
 export function loadBytes(url: string): Promise<Uint8Array<ArrayBuffer> | null> {
@@ -22,10 +23,10 @@ export function loadBytesSync(url: string): Uint8Array<ArrayBuffer> | null {
 
 function open(url: string, asynchronous: boolean): XMLHttpRequest {
   const request = new XMLHttpRequest();
-  request.open('GET', url, asynchronous);
+  // WebKit's memory cache can answer for an address that is gone, whatever `Cache-Control` says. It tells
+  // addresses apart by their fragments, which loading ignores.
+  request.open('GET', `${url}#${nanoid()}`, asynchronous);
   request.responseType = 'arraybuffer';
-  // Without this, WebKit answers a poll from its cache.
-  request.setRequestHeader('Cache-Control', 'no-cache');
   return request;
 }
 
