@@ -1,3 +1,4 @@
+import { createBench } from './bench/bench';
 import { openCapabilities } from './capabilities/capabilities';
 import type { Device } from './device';
 import { openWorkshop } from './jobs/workshop';
@@ -17,8 +18,9 @@ export async function openApp(device: Device) {
     isPro: () => entitlement.state.getState().pro,
   });
   const capabilities = await openCapabilities({ db, engine: workshop.engine, build, now });
+  const bench = createBench({ ...workshop, capabilities, settings });
 
-  return { ...workshop, device, settings, entitlement, capabilities };
+  return { ...workshop, device, settings, entitlement, capabilities, bench };
 }
 
 export type App = Awaited<ReturnType<typeof openApp>>;
