@@ -15,3 +15,14 @@ export function formatBytes(bytes: number, language: string | undefined): string
   const value = bytes / size;
   return `${value.toLocaleString(language, { maximumFractionDigits: value < 100 ? 1 : 0 })} ${symbol}`;
 }
+
+/** "0:07", "2:05", "1:02:05". */
+export function formatDuration(seconds: number): string {
+  const whole = Math.round(seconds);
+  const twoDigits = (part: number) => String(part % 60).padStart(2, '0');
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60)];
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole)}`;
+}
+
+/** Sets short facts on one line, leaving out those that do not apply. */
+export const joinFacts = (facts: (string | false | undefined)[]): string => facts.filter(Boolean).join(' · ');

@@ -6,6 +6,7 @@ import { formatBytes } from './formats';
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { bytes: number };
   }
 }
 

@@ -1,6 +1,22 @@
+import { bench } from './bench';
+import { common, shell } from './common';
+import { domains } from './domains';
+import { files } from './files';
+import { history } from './history';
 import { imageProblems } from './image';
+import { jobs } from './jobs';
+import { limits, paywall } from './paywall';
 import { problems } from './problems';
 
 export const en = {
+  bench,
+  common,
+  domains,
+  files,
+  history,
+  jobs,
+  limits,
+  paywall,
   problems: { ...problems, ...imageProblems },
+  shell,
 } as const;

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import type { Choice, ChoiceProps } from './choice';
+import { ProLock } from './ProLock';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+const GRID_COLUMNS = 4;
+
+interface ChipProps extends Omit<Choice<unknown>, 'value'> {
+  selected: boolean;
+  onPress: () => void;
+  style?: ViewStyle;
+}
+
+function Chip({ label, disabled, locked, selected, onPress, style }: ChipProps) {
+  const styles = useStyles();
+  const filled = selected && !disabled;
+  const restingInk = disabled ? 'muted' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, filled && styles.selected, disabled && styles.disabled, style]}
+    >
+      <Text variant="label" color={filled ? 'onAccent' : restingInk}>
+        {label}
+      </Text>
+      {locked && !disabled && <ProLock color={filled ? 'onAccent' : 'muted'} size={13} />}
+    </Touchable>
+  );
+}
+
+/** `wrap` flows onto more lines, `grid` does so in even columns, and `scroll` is one line from edge to edge. */
+export function Chips<T>({
+  label,
+  choices,
+  value,
+  onChange,
+  layout = 'wrap',
+}: ChoiceProps<T> & { layout?: 'wrap' | 'grid' | 'scroll' }) {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(screen.width - 2 * space.lg);
+  const cell = {
+    minWidth: Math.floor((width + space.sm) / GRID_COLUMNS - space.sm),
+    paddingHorizontal: space.sm,
+  };
+
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.group, layout === 'scroll' ? styles.inset : styles.wrap]}
+    >
+      {choices.map(({ value: own, ...choice }) => (
+        <Chip
+          key={choice.label}
+          {...choice}
+          selected={own === value}
+          onPress={() => onChange(own)}
+          style={layout === 'grid' ? cell : undefined}
+        />
+      ))}
+    </View>
+  );
+  if (layout !== 'scroll') return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', gap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  disabled: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: 'transparent' },
+}));

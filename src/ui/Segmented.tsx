@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import type { ChoiceProps } from './choice';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {choices.map((choice) => {
+        const selected = choice.value === value;
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={selected}
+            disabled={choice.disabled}
+            onPress={() => onChange(choice.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.face, selected && styles.selected]}>
+              <Text variant="label" color={selected ? 'text' : 'muted'} centered>
+                {choice.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const INSET = 3;
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.line },
+  segment: { flex: 1, padding: INSET },
+  face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.md - INSET },
+  selected: { backgroundColor: colors.card },
+}));

@@ -1,0 +1,69 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from './Button';
+import { MinusIcon, PlusIcon } from './icons';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { space, TOUCH_TARGET, useColors } from './theme';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: number;
+  /** The value as shown, where that is more than the number. */
+  valueLabel?: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, onChange }: Props) {
+  const { t, i18n } = useTranslation();
+  const colors = useColors();
+  return (
+    <Row
+      title={label}
+      subtitle={hint}
+      trailing={<Text variant="label">{valueLabel ?? value.toLocaleString(i18n.language)}</Text>}
+    >
+      <Stack row style={styles.controls}>
+        <IconButton
+          icon={MinusIcon}
+          label={t('common.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Slider
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          onValueChange={onChange}
+          tapToSeek
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.line}
+          thumbTintColor={colors.accent}
+          style={styles.slider}
+        />
+        <IconButton
+          icon={PlusIcon}
+          label={t('common.increase', { label })}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { marginHorizontal: -space.md, marginTop: -space.sm },
+  slider: { flex: 1, height: TOUCH_TARGET },
+});
