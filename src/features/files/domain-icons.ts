@@ -1,0 +1,9 @@
+import type { Domain } from '../../core/formats/catalogue';
+import type { Glyph } from '../../ui/Icon';
+import { ImageIcon } from '../../ui/icons';
+
+const ICONS: Record<Domain, Glyph> = {
+  image: ImageIcon,
+};
+
+export const iconOf = (domain: Domain): Glyph => ICONS[domain];

@@ -1,0 +1,63 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { I18nManager, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { HistoryEntry } from '../../core/history/entry';
+import { useApp } from '../../shell/app-context';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { TrashIcon } from '../../ui/icons';
+import { useOverlays } from '../../ui/Overlays';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { EntryRow } from './EntryRow';
+
+/** Far enough that a slip while scrolling deletes nothing. */
+const DELETING_DISTANCE = 120;
+
+export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { history } = useApp();
+  const { attempt } = useOverlays();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // The list hands a deleted entry's row, still swiped open, to another entry.
+  useLayoutEffect(() => swipeable.current?.reset(), [entry.id]);
+
+  const remove = () => attempt(() => history.remove(entry.id));
+  const underneath = () => (
+    <View style={styles.underneath}>
+      <Icon glyph={TrashIcon} color="danger" size={22} />
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      {...(I18nManager.isRTL ? { renderLeftActions: underneath } : { renderRightActions: underneath })}
+      leftThreshold={DELETING_DISTANCE}
+      rightThreshold={DELETING_DISTANCE}
+      onSwipeableOpen={remove}
+      containerStyle={styles.entry}
+    >
+      <Card>
+        <EntryRow
+          entry={entry}
+          actions={<IconButton icon={TrashIcon} label={t('history.delete')} onPress={remove} />}
+        />
+      </Card>
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  entry: { marginBottom: space.sm },
+  underneath: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    borderRadius: radius.lg,
+    backgroundColor: colors.softDanger,
+  },
+}));

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import type { HistoryEntry } from '../../core/history/entry';
+import { FileEntryRow } from './FileEntryRow';
+
+/** Each kind of entry draws and reopens itself. `actions` follow its own buttons. */
+export function EntryRow({ entry, actions }: { entry: HistoryEntry; actions?: ReactNode }) {
+  switch (entry.kind) {
+    case 'file':
+      return <FileEntryRow entry={entry} actions={actions} />;
+  }
+}

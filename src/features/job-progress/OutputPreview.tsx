@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { OutputFile } from '../../core/device/files';
+import { problemOf } from '../../core/problems';
+import { EmptyState } from '../../ui/EmptyState';
+import { FileIcon } from '../../ui/icons';
+import { Spinner } from '../../ui/Spinner';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, themedStyles } from '../../ui/theme';
+import { describeFacts } from '../files/describe';
+import { useInspected, usePreview } from '../files/use-preview';
+
+const REQUEST = { kind: 'picture', size: 1200 } as const;
+const SHARE_OF_SCREEN = 0.5;
+
+/** Reads the output itself, so that what shows is what was written. */
+export function OutputPreview({ output }: { output: OutputFile }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const inspected = useInspected(output);
+  const preview = usePreview(inspected.data, REQUEST);
+  const uri = preview.data?.images?.[0];
+
+  function content() {
+    if (inspected.isLoading || preview.isLoading) return <Spinner />;
+    if (uri) {
+      return (
+        <Image
+          accessible
+          aria-label={t('jobs.previewOf', { name: output.name })}
+          source={{ uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      );
+    }
+    if (inspected.error && problemOf(inspected.error).code === 'source-missing') {
+      return (
+        <EmptyState
+          icon={FileIcon}
+          title={t('files.gone', { count: 1 })}
+          message={t('files.goneAdvice', { count: 1, name: output.name })}
+        />
+      );
+    }
+    return <EmptyState icon={FileIcon} title={t('jobs.ready')} message={t('jobs.noPreview')} />;
+  }
+
+  return (
+    <Stack gap="sm">
+      <View style={[styles.stage, { minHeight: height * SHARE_OF_SCREEN }]}>{content()}</View>
+      <Text variant="caption" color="muted" centered>
+        {inspected.data ? describeFacts(t, [inspected.data]) : t('files.size', { bytes: output.size })}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.line,
+  },
+}));

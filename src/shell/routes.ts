@@ -1,0 +1,25 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { JobItem } from '../core/jobs/job';
+
+export type TabRoutes = {
+  Bench: undefined;
+  History: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  JobProgress: undefined;
+  Result: { item: JobItem };
+  Paywall: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useRoutes = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+/** Goes to a tab, and closes whatever is open above the tabs. */
+export function useOpenTab() {
+  const routes = useRoutes();
+  return (screen: keyof TabRoutes) => routes.navigate('Tabs', { screen }, { pop: true });
+}
