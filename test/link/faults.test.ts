@@ -209,6 +209,13 @@ test('outputs that race for one name each get their own, and odd names survive',
   );
 });
 
+test('a file that the folder does not list keeps its name and its content', async () => {
+  writeFileSync(join(outputFolder, 'photo.png'), 'earlier');
+  const app = await launch({ before: (step) => step === 'outputNames' && { answer: [] } });
+  expect(basename((await convertFiles(app, [photo], 'png'))[0].outputs[0])).toBe('photo (2).png');
+  expect(readFileSync(join(outputFolder, 'photo.png'), 'utf8')).toBe('earlier');
+});
+
 test('a page that stops answering fails its item and is replaced', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const asked = deferred();

@@ -16,16 +16,23 @@ export function createItemSaver(files: Files, records: JobRecords) {
   // One item at a time, so that two cannot choose the same name.
   const inTurn = pLimit(1);
 
+  /** Android does not list files that another app, or an earlier install, put in the folder. */
+  async function firstUnused(nextName: () => string): Promise<string> {
+    const name = nextName();
+    return (await files.size(files.outputUri(name))) === null ? name : firstUnused(nextName);
+  }
+
   async function save(job: Job, item: JobItem, converted: Converted): Promise<OutputFile[]> {
     const { extension, mime } = targetOf(job.domain, job.target);
     const sourceStem = stemOf(item.inputs[0]?.file.name ?? '');
     const leftovers = converted.outputs.map(({ uri }) => uri);
     try {
       const freeName = createNamer(await files.outputNames());
-      const moves = converted.outputs.map(({ uri, size, stem = sourceStem, suffix }) => {
-        const name = freeName({ stem, suffix, extension });
-        return { from: uri, to: { uri: files.outputUri(name), name, size, mime } };
-      });
+      const moves: { from: string; to: OutputFile }[] = [];
+      for (const { uri, size, stem = sourceStem, suffix } of converted.outputs) {
+        const name = await firstUnused(() => freeName({ stem, suffix, extension }));
+        moves.push({ from: uri, to: { uri: files.outputUri(name), name, size, mime } });
+      }
       const outputs = moves.map(({ to }) => to);
       await records.update({ ...item, state: 'running', outputs, error: null });
       for (const { from, to } of moves) {
