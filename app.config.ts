@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** The publisher's own identifiers. Expo also reads them from `.env.local`. */
+const {
+  APP_ID = 'com.example.offlineconverter',
+  APP_SCHEME = 'offlineconverter',
+  APPLE_TEAM_ID,
+  BUILD_NUMBER = '1',
+  PRO_PRODUCT_ID = `${APP_ID}.pro`,
+} = process.env;
+
+/** Libraries declare these, for parts of them that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const photosPermission = 'To convert the photos and videos that you pick. They stay on this phone.';
+const savePhotosPermission = 'To add converted photos and videos to your library.';
+
+const config: ExpoConfig = {
+  name: 'Offline Converter',
+  slug: 'offline-converter',
+  scheme: APP_SCHEME,
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    // From Android 11, the app folder and the gallery need no storage permission.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 30 } }],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    ['expo-image-picker', { photosPermission, cameraPermission: false, microphonePermission: false }],
+    ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-localization', { supportsRTL: true }],
+    'expo-iap',
+  ],
+  extra: { proProductId: PRO_PRODUCT_ID },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+import { startPhoneApp } from './src/phone/start';
+
+startPhoneApp();

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+import * as v from 'valibot';
+
+const ConfigSchema = v.object({ name: v.string(), extra: v.object({ proProductId: v.string() }) });
+
+/** What app.config.ts gave this build. */
+export const config = v.parse(ConfigSchema, Constants.expoConfig);

@@ -1,0 +1,32 @@
+import { File, Paths } from 'expo-file-system';
+import { nanoid } from 'nanoid/non-secure';
+import pLimit from 'p-limit';
+import type { LocalFile } from '../core/device/files';
+import { cacheFolder, discard } from './file-access';
+import { copyName, isExpired, isWorthCopying } from './picked-rules';
+
+const pickedFolder = () => cacheFolder('picked');
+
+async function keep(handed: LocalFile): Promise<LocalFile> {
+  const { uri, name, size } = handed;
+  if (uri.startsWith('content:') && !isWorthCopying(size, Paths.availableDiskSpace)) return handed;
+
+  const kept = new File(pickedFolder(), copyName(name, Date.now(), nanoid()));
+  try {
+    // Only what a picker has put in the cache is ours to move. On iOS a copy is a clone, which costs nothing.
+    await (uri.startsWith(Paths.cache.uri) ? new File(uri).move(kept) : new File(uri).copy(kept));
+    // A provider may state no size, or that of another version of the file.
+    return { uri: kept.uri, name, size: kept.size };
+  } catch {
+    // Inspecting it fails this one file with its cause, and spares the rest of the pick.
+    discard(kept);
+    return handed;
+  }
+}
+
+/** Takes what the system hands over into the app's cache, since it lends each file only for a short time. */
+export const keepPicked = (handed: LocalFile[]): Promise<LocalFile[]> => pLimit(1).map(handed, keep);
+
+export function removeExpiredPicks(): void {
+  for (const entry of pickedFolder().list()) if (isExpired(entry.name, Date.now())) entry.delete();
+}
