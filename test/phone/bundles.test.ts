@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { buildEngine } from '../../scripts/engine-bundle';
+import { scratchFolder } from '../support/phone';
+import { run } from './expo';
+
+/** Hermes's compiler for Linux exists only for x86-64. */
+const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+const exported = scratchFolder();
+const read = (path: string) => readFileSync(join(exported, path));
+const digest = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
+
+beforeAll(async () => {
+  const flags = ['--source-maps', '--output-dir', exported, ...(HAS_HERMES ? [] : ['--no-bytecode'])];
+  await run('expo', ['export', '-p', 'ios', '-p', 'android', ...flags]);
+});
+
+describe.each(['ios', 'android'])('the bundle for %s', (platform) => {
+  const contents = () => JSON.parse(read('metadata.json')).fileMetadata[platform];
+
+  test.runIf(HAS_HERMES)('compiles to Hermes bytecode', () => {
+    expect(read(contents().bundle).toString('hex', 0, 8)).toBe(HERMES_MAGIC);
+  });
+
+  test("carries each of the engine's files once", async () => {
+    const { folder, files } = await buildEngine();
+    const carried = contents().assets.filter(({ ext }) => ext === 'bin');
+    expect(files.length).toBeGreaterThan(1);
+    expect(carried.map(({ path }) => digest(read(path))).sort()).toEqual(
+      files.map((name) => digest(readFileSync(join(folder, name)))).sort(),
+    );
+  });
+
+  test("holds the phone's adapters, and no code of the engine, dev/ or test/", () => {
+    const { sources } = JSON.parse(read(`${contents().bundle}.map`));
+    const ours = sources.filter((source) => !source.includes('node_modules'));
+    expect(ours).toContain('/src/phone/store.ts');
+    expect(ours.filter((source) => /^\/(dev|test|scripts|src\/engine)\//.test(source))).toEqual([]);
+  });
+});

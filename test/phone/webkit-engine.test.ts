@@ -1,0 +1,26 @@
+import exifr from 'exifr';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { openWebKitView } from '../../dev/convert/webkit-view';
+import { testPhone } from '../support/phone';
+
+const webkit = testPhone(() => ({ openView: openWebKitView }));
+const pixelsOf = (path: string) => sharp(path).autoOrient().resize(32).removeAlpha().raw().toBuffer();
+
+test.each(['jpeg', 'png', 'webp'])(
+  'in WebKit a HEIC photo becomes the same picture as %s, without its location',
+  async (format) => {
+    const { outputs, error } = await webkit.convert('test/fixtures/image/photo.heic', format);
+    expect(error).toBeNull();
+
+    const { exif, ...found } = await sharp(outputs[0]).metadata();
+    expect(found).toMatchObject({ format, width: 640, height: 480 });
+    const tiff = exif?.subarray(exif.toString('latin1').search(/II|MM/));
+    expect(tiff && (await exifr.gps(tiff))).toBeUndefined();
+
+    const [result, original] = await Promise.all([outputs[0], 'test/fixtures/image/photo.jpg'].map(pixelsOf));
+    const meanError =
+      original.reduce((sum, value, at) => sum + Math.abs(value - result[at]), 0) / original.length;
+    expect(meanError).toBeLessThan(4);
+  },
+);
