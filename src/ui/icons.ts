@@ -1,12 +1,16 @@
 // One import an icon: Metro does not tree-shake, and the package's index holds every icon there is.
 export { default as ArrowLeftRightIcon } from 'lucide-react-native/icons/arrow-left-right';
+export { default as ArrowUpDownIcon } from 'lucide-react-native/icons/arrow-up-down';
+export { default as BanknoteIcon } from 'lucide-react-native/icons/banknote';
 export { default as BookmarkIcon } from 'lucide-react-native/icons/bookmark';
+export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
+export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as FileIcon } from 'lucide-react-native/icons/file';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
@@ -21,6 +25,8 @@ export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MegaphoneOffIcon } from 'lucide-react-native/icons/megaphone-off';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
+export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
+export { default as RulerIcon } from 'lucide-react-native/icons/ruler';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-check';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';

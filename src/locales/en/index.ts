@@ -5,6 +5,7 @@ import { files } from './files';
 import { history } from './history';
 import { imageProblems } from './image';
 import { jobs } from './jobs';
+import { paste } from './paste';
 import { limits, paywall } from './paywall';
 import { problems } from './problems';
 
@@ -16,6 +17,7 @@ export const en = {
   history,
   jobs,
   limits,
+  paste,
   paywall,
   problems: { ...problems, ...imageProblems },
   shell,

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { Chips } from '../../ui/Chips';
+import { ModalSheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+
+/** Longer text is no phrase with a slip in it, so it is not offered for correction. */
+const LONGEST_TO_CORRECT = 200;
+
+const EXAMPLES = ['distance', 'height', 'oven', 'money'] as const;
+
+interface Props {
+  pasted: string;
+  onOpen: (text: string) => boolean;
+  onClose: () => void;
+}
+
+export function PasteSheet({ pasted, onOpen, onClose }: Props) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(pasted.length > LONGEST_TO_CORRECT ? '' : pasted.trim());
+  const [refused, setRefused] = useState(pasted.trim() !== '');
+  const examples = EXAMPLES.map((name) => t(`paste.examples.${name}`));
+
+  function open(typed: string) {
+    if (onOpen(typed)) onClose();
+    else setRefused(true);
+  }
+
+  function edit(typed: string) {
+    setText(typed);
+    setRefused(false);
+  }
+
+  return (
+    <ModalSheet
+      title={t('paste.title')}
+      subtitle={pasted.trim() ? undefined : t('paste.empty')}
+      onClose={onClose}
+      footer={<Button label={t('paste.open')} disabled={!text.trim()} onPress={() => open(text)} />}
+    >
+      <TextField
+        autoFocus
+        label={t('paste.field')}
+        value={text}
+        error={refused ? t('paste.unknown') : undefined}
+        enterKeyHint="go"
+        onChangeText={edit}
+        onSubmitEditing={() => open(text)}
+      />
+      <Section label={t('paste.tryOne')}>
+        <Chips<string>
+          label={t('paste.tryOne')}
+          choices={examples.map((value) => ({ value, label: value }))}
+          value={text}
+          onChange={open}
+        />
+      </Section>
+    </ModalSheet>
+  );
+}
