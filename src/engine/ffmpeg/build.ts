@@ -1,0 +1,70 @@
+// The one file that knows which build of FFmpeg ships: @ffmpeg/core 0.12.10, which is FFmpeg 5.1.4.
+//
+// That build is under the GPL because it also contains x264 and x265. The app uses only the LGPL components listed
+// here, and ships the core as two separate, unmodified files. A closed-source release must first swap in a core
+// that was configured without `--enable-gpl`.
+import glue from '@ffmpeg/core/dist/umd/ffmpeg-core.js?file';
+import wasm from '@ffmpeg/core/dist/umd/ffmpeg-core.wasm?file';
+import { MiB } from '../../core/limits';
+import { instantiating, loadScript, loadWasm } from '../io/shipped';
+
+/** What a replacement core must have, by the names that FFmpeg's `configure` takes. */
+// prettier-ignore
+export const COMPONENTS = {
+  protocol: ['file'],
+  demuxer: ['aac', 'aiff', 'amr', 'ffmetadata', 'flac', 'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'wav'],
+  muxer: ['adts', 'aiff', 'data', 'flac', 'ipod', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav'],
+  decoder: ['aac', 'ac3', 'adpcm_*', 'alac', 'eac3', 'flac', 'gsm_ms', 'mjpeg', 'mp2', 'mp3float', 'opus', 'pcm_*', 'png', 'vorbis'],
+  encoder: ['aac', 'alac', 'flac', 'libmp3lame', 'libopus', 'libvorbis', 'pcm_*'],
+  parser: ['aac', 'ac3', 'flac', 'mpegaudio', 'opus', 'vorbis'],
+  bsf: ['aac_adtstoasc'],
+  filter: ['aformat', 'aresample', 'asetpts', 'atrim'],
+} as const;
+
+type Transfer = (
+  stream: unknown,
+  heap: Int8Array,
+  offset: number,
+  length: number,
+  position: number,
+) => number;
+
+/** A file of Emscripten's in-memory file system. */
+export interface FileNode {
+  usedBytes: number;
+  stream_ops: { read: Transfer; write: Transfer };
+}
+
+export interface Core {
+  /** Returns the exit status. */
+  exec(...args: string[]): number;
+  /** Has no exit status. */
+  ffprobe(...args: string[]): unknown;
+  setLogger(logger: (line: { type: 'stdout' | 'stderr'; message: string }) => void): void;
+  /** `time` is how much has been written, in microseconds. */
+  setProgress(handler: (progress: { time: number | bigint }) => void): void;
+  FS: { create(path: string): FileNode };
+}
+
+interface Internals {
+  _malloc(bytes: number): number;
+  /** `Ea` is this version's minified name for Emscripten's `stackRestore`. */
+  asm: { Ea(stackPointer: number): void };
+}
+
+declare const createFFmpegCore: (setting: object) => Promise<Core & Internals>;
+
+/** The Opus and Vorbis encoders overflow the build's own stack of 64 KiB. */
+const STACK_BYTES = 4 * MiB;
+const STACK_ALIGNMENT = 16;
+
+let loaded: Promise<[WebAssembly.Module, unknown]> | undefined;
+
+/** An instance is good for one run: FFmpeg's globals carry a run's state, and its failure, into the next. */
+export async function createCore(): Promise<Core> {
+  const [module] = await (loaded ??= Promise.all([loadWasm(wasm), loadScript(glue)]));
+  const core = await createFFmpegCore({ instantiateWasm: instantiating(module) });
+  const top = core._malloc(STACK_BYTES) + STACK_BYTES;
+  core.asm.Ea(top - (top % STACK_ALIGNMENT));
+  return core;
+}

@@ -1,0 +1,24 @@
+// FFmpeg for the page. A worker that has more to do with the bytes calls `./run` itself.
+import { proxy } from 'comlink';
+import type { LeaseOptions, Task } from '../domain';
+import type { ReadableSource } from '../io/reader';
+import { workerOf } from '../workers/pool';
+import type { FfmpegApi } from './ffmpeg.worker';
+import script from './ffmpeg.worker.ts?worker';
+import type { Probed } from './probed';
+import type { Command, OnTime, Run } from './run';
+
+const ffmpegWorker = workerOf<FfmpegApi>(script);
+
+export function ffmpeg(
+  task: Task,
+  command: Command,
+  { onTime, ...lease }: LeaseOptions & { onTime?: OnTime } = {},
+): Promise<Run> {
+  return task.withWorker(ffmpegWorker, (worker) => worker.run(command, onTime && proxy(onTime)), lease);
+}
+
+/** It takes no core, since it is over in milliseconds and should not wait behind an encoder. */
+export function ffprobe(task: Task, source: ReadableSource, args?: string[]): Promise<Probed> {
+  return task.withWorker(ffmpegWorker, (worker) => worker.probe(source, args), { light: true });
+}

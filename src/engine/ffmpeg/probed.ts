@@ -1,0 +1,55 @@
+// What ffprobe prints, under its own names. It gives times, rates and sizes as text.
+import type { LogLine } from './log';
+
+export type Tags = Record<string, string>;
+
+export interface ProbedStream {
+  index: number;
+  codec_type?: 'video' | 'audio' | 'subtitle' | 'data' | 'attachment';
+  codec_name?: string;
+  codec_long_name?: string;
+  codec_tag_string?: string;
+  profile?: string;
+  time_base?: string;
+  start_pts?: number;
+  start_time?: string;
+  duration_ts?: number;
+  duration?: string;
+  bit_rate?: string;
+  bits_per_sample?: number;
+  bits_per_raw_sample?: string;
+  nb_frames?: string;
+  nb_read_packets?: string;
+  disposition?: { default: 0 | 1; attached_pic: 0 | 1 };
+  tags?: Tags;
+
+  sample_fmt?: string;
+  sample_rate?: string;
+  channels?: number;
+  channel_layout?: string;
+
+  width?: number;
+  height?: number;
+  pix_fmt?: string;
+  level?: number;
+  has_b_frames?: number;
+  sample_aspect_ratio?: string;
+  avg_frame_rate?: string;
+  r_frame_rate?: string;
+  field_order?: string;
+  color_range?: string;
+  color_space?: string;
+  color_transfer?: string;
+  color_primaries?: string;
+  side_data_list?: { side_data_type: string; rotation?: number }[];
+}
+
+export interface Probed {
+  /** Missing when the file could not be opened. */
+  format?: { format_name: string; start_time?: string; duration?: string; bit_rate?: string; tags?: Tags };
+  streams: ProbedStream[];
+  log: LogLine[];
+}
+
+/** FFmpeg lists cover art as a video stream. */
+export const isCover = (stream: ProbedStream): boolean => stream.disposition?.attached_pic === 1;

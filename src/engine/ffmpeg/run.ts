@@ -1,0 +1,57 @@
+// Runs FFmpeg on the calling thread, and blocks it. Workers only.
+import type { ReadableSource } from '../io/reader';
+import type { Sink } from '../io/services';
+import { createCore } from './build';
+import { type Drain, type Feed, mountInput, mountOutput } from './files';
+import { createLog, LOG_ARGS, type LogLine } from './log';
+import type { Probed } from './probed';
+
+export interface Command<Input = ReadableSource, Output = Sink> {
+  /** The command line, in which files go by their keys below. Users' text, such as a name, never belongs here. */
+  args: string[];
+  inputs: Record<string, Input>;
+  /** FFmpeg can seek in an output but not read it back, so `+faststart` fails: reserve room with `-moov_size`. */
+  outputs?: Record<string, Output>;
+}
+
+export interface Run {
+  /** Whether FFmpeg got to the end. It does so past much damage, which only the log tells of. */
+  finished: boolean;
+  log: LogLine[];
+}
+
+/** Hears how many seconds have been written. */
+export type OnTime = (seconds: number) => unknown;
+
+const PROGRESS_ARGS = ['-stats_period', '0.2'];
+const MICROSECONDS = 1e6;
+
+async function start(inputs: Record<string, ReadableSource | Feed>) {
+  const core = await createCore();
+  const log = createLog();
+  const printed: string[] = [];
+  core.setLogger(({ type, message }) => (type === 'stdout' ? printed.push(message) : log.add(message)));
+  for (const [name, input] of Object.entries(inputs)) mountInput(core, name, input);
+  return { core, log: log.lines, printed };
+}
+
+export async function run(
+  { args, inputs, outputs = {} }: Command<ReadableSource | Feed, Sink | Drain>,
+  onTime?: OnTime,
+): Promise<Run> {
+  const { core, log } = await start(inputs);
+  const flushes = Object.entries(outputs).map(([name, output]) => mountOutput(core, name, output));
+  core.setProgress(({ time }) => onTime?.(Math.max(0, Number(time) / MICROSECONDS)));
+  const status = core.exec(...LOG_ARGS, ...PROGRESS_ARGS, ...args);
+  await Promise.all(flushes.map((flush) => flush()));
+  return { finished: status === 0, log };
+}
+
+const PROBE_ARGS = ['-print_format', 'json=compact=1', '-show_error', '-show_format', '-show_streams'];
+
+/** `args` add to the format and the streams, as `-count_packets` or `-show_entries packet=pts_time` do. */
+export async function probe(source: ReadableSource, args: string[] = []): Promise<Probed> {
+  const { core, log, printed } = await start({ input: source });
+  core.ffprobe(...LOG_ARGS, ...PROBE_ARGS, ...args, 'input');
+  return { streams: [], ...(JSON.parse(printed.join('\n')) as Partial<Probed>), log };
+}
