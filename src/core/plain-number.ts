@@ -4,7 +4,7 @@ const ARABIC_DECIMAL_MARK = '\u066b';
 const GROUPED = /^[1-9]\d{0,2}([., '’\u066c])\d{3}(?:\1\d{3})*$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 
-const inAscii = (text: string) =>
+export const inAscii = (text: string): string =>
   text
     .normalize('NFKC')
     .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))

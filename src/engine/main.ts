@@ -1,4 +1,5 @@
 import { imageEngine } from './image';
 import { servePage } from './page/serve';
+import { pdfEngine } from './pdf';
 
-servePage({ image: imageEngine });
+servePage({ image: imageEngine, pdf: pdfEngine });

@@ -1,13 +1,14 @@
 import { Failure } from '../problems';
 import { image, type ImageProblem } from './image';
 import type { Options } from './options';
+import { pdf, type PdfProblem } from './pdf';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image } satisfies Record<string, DomainSpec>;
+export const catalogue = { image, pdf } satisfies Record<string, DomainSpec>;
 
 export type Domain = keyof typeof catalogue;
-export type DomainProblem = ImageProblem;
+export type DomainProblem = ImageProblem | PdfProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 

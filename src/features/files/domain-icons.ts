@@ -1,9 +1,10 @@
 import type { Domain } from '../../core/formats/catalogue';
 import type { Glyph } from '../../ui/Icon';
-import { ImageIcon } from '../../ui/icons';
+import { FileTextIcon, ImageIcon } from '../../ui/icons';
 
 const ICONS: Record<Domain, Glyph> = {
   image: ImageIcon,
+  pdf: FileTextIcon,
 };
 
 export const iconOf = (domain: Domain): Glyph => ICONS[domain];

@@ -7,6 +7,7 @@ import { imageProblems } from './image';
 import { jobs } from './jobs';
 import { paste } from './paste';
 import { limits, paywall } from './paywall';
+import { pdfProblems } from './pdf';
 import { problems } from './problems';
 
 export const en = {
@@ -19,6 +20,6 @@ export const en = {
   limits,
   paste,
   paywall,
-  problems: { ...problems, ...imageProblems },
+  problems: { ...problems, ...imageProblems, ...pdfProblems },
   shell,
 } as const;

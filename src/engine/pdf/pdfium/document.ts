@@ -1,0 +1,71 @@
+import { GB, KiB, LIMITS } from '../../../core/limits';
+import { Failure } from '../../../core/problems';
+import { type ReadableSource, Reader } from '../../io/reader';
+import { allocateStruct, floatsFrom, type Pdfium } from './library';
+
+/** FPDF_ERR_PASSWORD, and FPDF_ERR_SECURITY for a file that is locked by a certificate. */
+const LOCKED = [4, 5];
+/** PDFium's offsets have 32 bits in WebAssembly. */
+const LARGEST_BYTES = 4 * GB;
+const TAIL_BYTES = 4 * KiB;
+
+export interface OpenDocument {
+  lib: Pdfium;
+  handle: number;
+  pageCount: number;
+  close(): void;
+}
+
+export const damagedPdf = (): Failure => new Failure('damaged', { format: 'PDF' });
+
+/** PDFium reads only the parts of the source that it needs. */
+export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument {
+  if (source.size > LARGEST_BYTES) throw new Failure('file-too-large', { limit: LARGEST_BYTES });
+  const { pdfium } = lib;
+  const reader = new Reader(source);
+  const getBlock = pdfium.addFunction((_, offset = 0, into = 0, length = 0) => {
+    const target = new Uint8Array(pdfium.HEAPU8.buffer, into >>> 0, length);
+    return Number(reader.readIntoSync(target, offset >>> 0) === length);
+  }, 'iiiii');
+  const access = allocateStruct(lib, [source.size, getBlock, 0]);
+
+  const handle = lib.FPDF_LoadCustomDocument(access, '');
+  if (!handle && LOCKED.includes(lib.FPDF_GetLastError())) throw new Failure('pdf-password');
+  // PDFium rebuilds a lost index from whatever objects it finds, which would pass half a file off as a whole one.
+  const isSound = handle && lib.FPDF_DocumentHasValidCrossReferenceTable(handle);
+  if (!isSound && !hasEnding(reader, source.size)) throw new Failure('truncated', { format: 'PDF' });
+
+  const pageCount = handle && lib.FPDF_GetPageCount(handle);
+  if (pageCount < 1) throw damagedPdf();
+  if (pageCount > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+
+  function close() {
+    lib.FPDF_CloseDocument(handle);
+    pdfium.wasmExports.free(access);
+    pdfium.removeFunction(getBlock);
+  }
+  return { lib, handle, pageCount, close };
+}
+
+function hasEnding(reader: Reader, size: number): boolean {
+  return new TextDecoder()
+    .decode(reader.readSync(Math.max(0, size - TAIL_BYTES), TAIL_BYTES))
+    .includes('%%EOF');
+}
+
+/** In points, as displayed. Pages count from 1. */
+export function pageSize({ lib, handle }: OpenDocument, page: number): { width: number; height: number } {
+  const [width, height] = floatsFrom(lib, 2, (size) => lib.FPDF_GetPageSizeByIndexF(handle, page - 1, size));
+  if (!width || !height) throw damagedPdf();
+  return { width, height };
+}
+
+export function withPage<T>({ lib, handle }: OpenDocument, page: number, work: (handle: number) => T): T {
+  const loaded = lib.FPDF_LoadPage(handle, page - 1);
+  if (!loaded) throw damagedPdf();
+  try {
+    return work(loaded);
+  } finally {
+    lib.FPDF_ClosePage(loaded);
+  }
+}

@@ -1,0 +1,21 @@
+import type { Remote } from 'comlink';
+import type { Task } from '../../domain';
+import type { ReadableSource } from '../../io/reader';
+import { workerOf } from '../../workers/pool';
+import type { PdfiumApi } from './pdfium.worker';
+import script from './pdfium.worker.ts?worker';
+
+export type Viewer = Remote<PdfiumApi>;
+
+/** Lends a worker that has the document open. */
+export function withDocument<T>(
+  task: Task,
+  source: ReadableSource,
+  work: (viewer: Viewer, pageCount: number) => T | Promise<T>,
+): Promise<T> {
+  return task.withWorker(workerOf<PdfiumApi>(script), async (viewer) => {
+    const result = await work(viewer, await viewer.open(source));
+    await viewer.close();
+    return result;
+  });
+}

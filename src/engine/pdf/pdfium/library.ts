@@ -1,0 +1,40 @@
+import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import wasm from '@embedpdf/pdfium/dist/pdfium.wasm?file';
+import { instantiating, loadWasm } from '../../io/shipped';
+
+/** What we use of Emscripten's runtime. The package's own types for it need globals that the engine lacks. */
+interface Runtime {
+  /** Replaced whenever the memory grows, so a view of it must not be kept across a call. */
+  HEAPU8: Uint8Array<ArrayBuffer>;
+  wasmExports: { malloc(bytes: number): number; free(pointer: number): void };
+  addFunction(callback: (...parameters: number[]) => number, signature: string): number;
+  removeFunction(pointer: number): void;
+}
+
+export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & { pdfium: Runtime };
+
+let loading: Promise<Pdfium> | undefined;
+
+/** One instance a worker. */
+export const loadPdfium = (): Promise<Pdfium> => (loading ??= start());
+
+async function start(): Promise<Pdfium> {
+  const lib = await init({ instantiateWasm: instantiating(await loadWasm(wasm)) });
+  lib.PDFiumExt_Init();
+  return lib as unknown as Pdfium;
+}
+
+/** Lays out a C structure of 32-bit fields. The caller frees it. */
+export function allocateStruct({ pdfium }: Pdfium, fields: number[]): number {
+  const pointer = pdfium.wasmExports.malloc(fields.length * Uint32Array.BYTES_PER_ELEMENT);
+  new Uint32Array(pdfium.HEAPU8.buffer, pointer, fields.length).set(fields);
+  return pointer;
+}
+
+/** Calls a function that answers through a pointer to floats. */
+export function floatsFrom({ pdfium }: Pdfium, count: number, call: (pointer: number) => unknown): number[] {
+  const pointer = pdfium.wasmExports.malloc(count * Float32Array.BYTES_PER_ELEMENT);
+  const values = call(pointer) ? [...new Float32Array(pdfium.HEAPU8.buffer, pointer, count)] : [];
+  pdfium.wasmExports.free(pointer);
+  return values;
+}
