@@ -77,7 +77,13 @@ export function TileButton({ icon, label, large, ...rest }: Action & { icon: Gly
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   filled: { minHeight: 52, paddingHorizontal: space.lg, borderRadius: radius.lg },
   icon: { alignItems: 'center' },
   faded: { opacity: 0.4 },

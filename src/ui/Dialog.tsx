@@ -88,6 +88,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: 360,
     maxHeight: '88%',
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
   },
   content: { gap: space.xl, padding: space.lg, paddingTop: space.xl },

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { type TextInputProps, useWindowDimensions } from 'react-native';
 import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
 import { Row } from './Row';
 import { Text } from './Text';
-import { Input } from './TextField';
-import { radius, space, themedStyles } from './theme';
+import { InputBox } from './TextField';
+import { space, themedStyles } from './theme';
 
 const INPUT_WIDTH = 80;
 const MAX_INPUT_SCALE = 1.5;
@@ -54,23 +54,25 @@ export function FieldRow<T extends string | number>({
 
   const width = INPUT_WIDTH * Math.min(fontScale, MAX_INPUT_SCALE);
   const field = (
-    <View style={[styles.box, error !== undefined && styles.invalid]}>
-      <Input
-        {...input}
-        aria-label={label}
-        accessibilityHint={unit}
-        value={text}
-        onChangeText={type}
-        enterKeyHint="done"
-        selectTextOnFocus
-        style={[styles.input, { width }]}
-      />
-      {unit ? (
-        <Text variant="label" color="muted" style={styles.unit}>
-          {unit}
-        </Text>
-      ) : null}
-    </View>
+    <InputBox
+      {...input}
+      aria-label={label}
+      accessibilityHint={unit}
+      value={text}
+      error={error}
+      onChangeText={type}
+      enterKeyHint="done"
+      selectTextOnFocus
+      trailing={
+        unit ? (
+          <Text variant="label" color="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null
+      }
+      boxStyle={styles.box}
+      style={[styles.input, { width }]}
+    />
   );
   return (
     <Row title={label} subtitle={hint} trailing={field}>
@@ -80,15 +82,7 @@ export function FieldRow<T extends string | number>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.background,
-    backgroundColor: colors.background,
-  },
-  invalid: { borderColor: colors.danger },
-  input: { paddingHorizontal: space.xs, borderRadius: radius.md, fontWeight: '500', textAlign: 'center' },
-  unit: { marginEnd: space.md, marginStart: space.xs },
+  box: { alignItems: 'center', borderColor: colors.background, backgroundColor: colors.background },
+  input: { paddingHorizontal: space.xs, fontWeight: '500', textAlign: 'center' },
+  unit: { marginEnd: space.md },
 }));

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
 import { Stack } from './Stack';
@@ -24,14 +24,37 @@ export function Input({ style, ...rest }: InputProps) {
   );
 }
 
-interface Props extends InputProps {
-  label: string;
+interface BoxProps extends InputProps {
   error?: string;
-  /** Inside the box, after the text, such as a copy button. */
+  /** Inside the box, after the text, such as a unit or a copy button. */
   trailing?: ReactNode;
+  boxStyle?: ViewStyle;
 }
 
-export function TextField({ label, error, trailing, style, ...input }: Props) {
+/** An input in a box, whose edge shows focus and errors in place of a browser's ring round the text alone. */
+export function InputBox({ error, trailing, boxStyle, style, onFocus, onBlur, ...input }: BoxProps) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, boxStyle, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Input
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.boxed, style]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export function TextField({ label, error, ...input }: BoxProps & { label: string }) {
   const styles = useStyles();
   useFieldError(label, error);
   return (
@@ -39,10 +62,7 @@ export function TextField({ label, error, trailing, style, ...input }: Props) {
       <Text variant="captionStrong" color="muted" style={styles.label}>
         {label}
       </Text>
-      <View style={[styles.box, error !== undefined && styles.invalid]}>
-        <Input aria-label={label} {...input} style={[styles.boxed, style]} />
-        {trailing}
-      </View>
+      <InputBox aria-label={label} error={error} {...input} />
       {error ? <InlineNotice tone="danger" message={error} /> : null}
     </Stack>
   );
@@ -67,6 +87,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  boxed: { flex: 1, paddingHorizontal: space.md, borderRadius: radius.md },
+  boxed: { flexGrow: 1, width: 0, paddingHorizontal: space.md, outlineStyle: 'solid', outlineWidth: 0 },
+  focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
 }));

@@ -29,7 +29,11 @@ export function describeFacts(t: TFunction, inputs: Input[]): string {
   ]);
 }
 
+/** A long name loses its middle, since its number and extension are at the end. */
+const LONG_NAME = /^(.{24}).{2,}(.{12})$/u;
+
 /** "IMG_2041.jpg", or "IMG_2041.jpg and 2 more". */
 export function describeNames(t: TFunction, first: string, count: number): string {
-  return count > 1 ? t('files.andMore', { name: first, count: count - 1 }) : first;
+  const name = first.replace(LONG_NAME, '$1…$2');
+  return count > 1 ? t('files.andMore', { name, count: count - 1 }) : name;
 }

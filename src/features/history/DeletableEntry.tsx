@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { TrashIcon } from '../../ui/icons';
 import { useOverlays } from '../../ui/Overlays';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { Swiping } from '../../ui/Touchable';
 import { EntryRow } from './EntryRow';
 
 /** Far enough that a slip while scrolling deletes nothing. */
@@ -20,6 +22,7 @@ export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
   const styles = useStyles();
   const { history } = useApp();
   const { attempt } = useOverlays();
+  const [swiping, setSwiping] = useRecyclingState(false, [entry.id]);
   const swipeable = useRef<SwipeableMethods>(null);
   // The list hands a deleted entry's row, still swiped open, to another entry.
   useLayoutEffect(() => swipeable.current?.reset(), [entry.id]);
@@ -37,15 +40,19 @@ export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
       {...(I18nManager.isRTL ? { renderLeftActions: underneath } : { renderRightActions: underneath })}
       leftThreshold={DELETING_DISTANCE}
       rightThreshold={DELETING_DISTANCE}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={remove}
       containerStyle={styles.entry}
     >
-      <Card>
-        <EntryRow
-          entry={entry}
-          actions={<IconButton icon={TrashIcon} label={t('history.delete')} onPress={remove} />}
-        />
-      </Card>
+      <Swiping value={swiping}>
+        <Card>
+          <EntryRow
+            entry={entry}
+            actions={<IconButton icon={TrashIcon} label={t('history.delete')} onPress={remove} />}
+          />
+        </Card>
+      </Swiping>
     </Swipeable>
   );
 }

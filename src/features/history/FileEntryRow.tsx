@@ -42,7 +42,6 @@ export function FileEntryRow({ entry, actions }: { entry: HistoryEntry & FileDet
     <Row
       icon={iconOf(entry.domain)}
       title={t('history.conversion', { name, target: targetOf(entry.domain, entry.target).label })}
-      titleLines={2}
       subtitle={joinFacts([moment, t('files.size', { bytes: entry.outputBytes })])}
       accessibilityHint={t('history.reopenHint')}
       onPress={reopen}

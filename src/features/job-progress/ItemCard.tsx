@@ -33,7 +33,6 @@ function useHeading(item: JobItem) {
   const [first] = item.inputs;
   return {
     title: describeNames(t, files[0]?.name ?? '', files.length),
-    titleLines: 2,
     leading: first && <Thumbnail input={first} size={48} />,
   };
 }

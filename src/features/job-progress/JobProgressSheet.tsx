@@ -2,16 +2,20 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import type { OutputFile } from '../../core/device/files';
-import { isActive, type JobItem } from '../../core/jobs/job';
+import { isActive, type JobItem, progressOf } from '../../core/jobs/job';
 import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';
 import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { suitsPhotos, useSharing } from '../files/use-sharing';
 import { ItemCard } from './ItemCard';
 import { useJobs } from './use-jobs';
+
+/** With more items than this, the ones that are running can be out of sight. */
+const ITEMS_IN_VIEW = 3;
 
 const renderItem: ListRenderItem<JobItem> = ({ item }) => <ItemCard item={item} />;
 
@@ -45,6 +49,7 @@ export function JobProgressSheet() {
 
   return (
     <Sheet title={title} subtitle={summary} footer={footer} scrolls={false} onClose={goBack}>
+      {active && items.length > ITEMS_IN_VIEW && <ProgressBar label={title} value={progressOf(items)} />}
       {/* Unlike a FlashList, it can be as short as its content, and the sheet with it. */}
       <FlatList
         data={items}
