@@ -6,6 +6,7 @@
 import glue from '@ffmpeg/core/dist/umd/ffmpeg-core.js?file';
 import wasm from '@ffmpeg/core/dist/umd/ffmpeg-core.wasm?file';
 import { MiB } from '../../core/limits';
+import type { Program } from '../io/mounts';
 import { instantiating, loadScript, loadWasm } from '../io/shipped';
 
 /** What a replacement core must have, by the names that FFmpeg's `configure` takes. */
@@ -21,21 +22,7 @@ export const COMPONENTS = {
   filter: ['aformat', 'aresample', 'asetpts', 'atrim'],
 } as const;
 
-type Transfer = (
-  stream: unknown,
-  heap: Int8Array,
-  offset: number,
-  length: number,
-  position: number,
-) => number;
-
-/** A file of Emscripten's in-memory file system. */
-export interface FileNode {
-  usedBytes: number;
-  stream_ops: { read: Transfer; write: Transfer };
-}
-
-export interface Core {
+export interface Core extends Program {
   /** Returns the exit status. */
   exec(...args: string[]): number;
   /** Has no exit status. */
@@ -43,7 +30,6 @@ export interface Core {
   setLogger(logger: (line: { type: 'stdout' | 'stderr'; message: string }) => void): void;
   /** `time` is how much has been written, in microseconds. */
   setProgress(handler: (progress: { time: number | bigint }) => void): void;
-  FS: { create(path: string): FileNode };
 }
 
 interface Internals {

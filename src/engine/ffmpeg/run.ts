@@ -1,8 +1,8 @@
 // Runs FFmpeg on the calling thread, and blocks it. Workers only.
+import { type Drain, type Feed, mountInput, mountOutput } from '../io/mounts';
 import type { ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
 import { createCore } from './build';
-import { type Drain, type Feed, mountInput, mountOutput } from './files';
 import { createLog, LOG_ARGS, type LogLine } from './log';
 import type { Probed } from './probed';
 

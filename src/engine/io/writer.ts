@@ -15,6 +15,10 @@ interface Mark {
   gate: string;
 }
 
+function passSync(marks: Iterable<Mark>) {
+  for (const { gate } of marks) while (loadBytesSync(gate)) pauseSync(POLL_MS);
+}
+
 /** Writes to a sink from any thread, in flat memory. It copies what it is given, so the caller may reuse it. */
 export class Writer {
   /** Where the next write goes. Set it to go back and patch a header. */
@@ -34,7 +38,16 @@ export class Writer {
 
   /** Blocks while the sink is behind. Workers only. */
   writeSync(bytes: Uint8Array): void {
-    for (const { gate } of this.take(bytes)) while (loadBytesSync(gate)) pauseSync(POLL_MS);
+    passSync(this.take(bytes));
+  }
+
+  /** The same, but the sink gets the bytes in one piece and uncopied, and the caller loses their buffer. */
+  handOverSync(bytes: Uint8Array<ArrayBuffer>): void {
+    this.send();
+    const { position } = this;
+    this.position += bytes.length;
+    this.post(bytes, position);
+    passSync(this.dueMarks());
   }
 
   /** Resolves when the sink has taken everything written so far. */
@@ -54,17 +67,24 @@ export class Writer {
       this.position += piece.length;
       at += piece.length;
       if (this.filled === CHUNK_BYTES) this.send();
-      yield* this.marks.splice(0, this.marks.length - 1);
+      yield* this.dueMarks();
     }
+  }
+
+  private dueMarks() {
+    return this.marks.splice(0, this.marks.length - 1);
   }
 
   private send() {
     if (this.filled === 0) return;
-    const bytes = this.chunk.slice(0, this.filled);
-    this.sinceMark += this.filled;
+    this.post(this.chunk.slice(0, this.filled), this.chunkStart);
     this.filled = 0;
+  }
+
+  private post(bytes: Uint8Array<ArrayBuffer>, position: number) {
+    this.sinceMark += bytes.length;
     const gate = this.sinceMark >= WINDOW_BYTES ? URL.createObjectURL(new Blob(['closed'])) : undefined;
-    this.last = page.write(this.sink, this.chunkStart, transfer(bytes, [bytes.buffer]), gate);
+    this.last = page.write(this.sink, position, transfer(bytes, [bytes.buffer]), gate);
     if (!gate) return;
     this.marks.push({ taken: this.last, gate });
     this.sinceMark = 0;

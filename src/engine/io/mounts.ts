@@ -1,23 +1,41 @@
-import { type ReadableSource, Reader } from '../io/reader';
-import type { Sink } from '../io/services';
-import { Writer } from '../io/writer';
-import type { Core } from './build';
+import { type ReadableSource, Reader } from './reader';
+import type { Sink } from './services';
+import { Writer } from './writer';
 
-/** Bytes that are made as FFmpeg asks for them. */
+type Transfer = (
+  stream: unknown,
+  heap: Int8Array,
+  offset: number,
+  length: number,
+  position: number,
+) => number;
+
+/** A file of Emscripten's in-memory file system. */
+interface FileNode {
+  usedBytes: number;
+  stream_ops: { read: Transfer; write: Transfer };
+}
+
+/** An Emscripten program, whose files can be sources and sinks. */
+export interface Program {
+  FS: { create(path: string): FileNode };
+}
+
+/** Bytes that are made as the program asks for them. */
 export interface Feed {
   size: number;
   /** Returns the count, which is 0 at the end. */
   read(target: Uint8Array, position: number): number;
 }
 
-/** Takes bytes as FFmpeg writes them. They are a view of its heap, valid only during the call. */
+/** Takes bytes as the program writes them. They are a view of its heap, valid only during the call. */
 export type Drain = (bytes: Uint8Array, position: number) => void;
 
 const view = (heap: Int8Array, offset: number, length: number) => new Uint8Array(heap.buffer, offset, length);
 
-export function mountInput(core: Core, name: string, input: ReadableSource | Feed): void {
+export function mountInput({ FS }: Program, name: string, input: ReadableSource | Feed): void {
   const feed = 'read' in input ? input : feedOf(input);
-  const node = core.FS.create(name);
+  const node = FS.create(name);
   node.usedBytes = feed.size;
   node.stream_ops = {
     ...node.stream_ops,
@@ -31,10 +49,10 @@ function feedOf(source: ReadableSource): Feed {
 }
 
 /** Returns the function that waits until all that was written has been taken. */
-export function mountOutput(core: Core, name: string, output: Sink | Drain): () => Promise<void> {
+export function mountOutput({ FS }: Program, name: string, output: Sink | Drain): () => Promise<void> {
   const { drain, flush } =
     typeof output === 'function' ? { drain: output, flush: () => Promise.resolve() } : drainOf(output);
-  const node = core.FS.create(name);
+  const node = FS.create(name);
   node.stream_ops = {
     ...node.stream_ops,
     write(_, heap, offset, length, position) {
