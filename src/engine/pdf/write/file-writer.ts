@@ -1,0 +1,78 @@
+import { ascii, big, type Bytes, joined, lengthOf, toUtf8 } from '../../io/bytes';
+import { deflate } from '../../io/deflate';
+import type { Sink } from '../../io/services';
+import { Writer } from '../../io/writer';
+
+/** The second line tells programs that carry the file that it is not text. */
+const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
+/** A reader unpacks a whole object stream to get at one of its objects. */
+const OBJECTS_A_PACK = 250;
+const ENTRY = { free: 0, inFile: 1, inPack: 2 };
+const WIDTH = { kind: 1, where: 5, index: 1 };
+
+const entry = (kind: number, where = 0, index = 0) =>
+  joined([big(WIDTH.kind, kind), big(WIDTH.where, where), big(WIDTH.index, index)]);
+
+/** Writes a PDF an object at a time, in flat memory. Texts are PDF syntax in ASCII. Await each call before the next. */
+export class PdfFileWriter {
+  private readonly writer: Writer;
+  /** The cross-reference entries, by object number. */
+  private readonly entries = [entry(ENTRY.free)];
+  private unpacked: { number: number; text: string }[] = [];
+
+  constructor(sink: Sink) {
+    this.writer = new Writer(sink);
+  }
+
+  /** A number for an object, so that others can refer to it before it is written. */
+  reserve(): number {
+    return this.entries.push(entry(ENTRY.free)) - 1;
+  }
+
+  async object(number: number, text: string): Promise<void> {
+    if (this.unpacked.push({ number, text }) === OBJECTS_A_PACK) await this.pack();
+  }
+
+  /** `entries` are those of its dictionary, without the length. */
+  async stream(number: number, entries: string, ...data: Bytes[]): Promise<void> {
+    const { writer } = this;
+    if (writer.position === 0) await writer.write(ascii(HEADER));
+    this.entries[number] = entry(ENTRY.inFile, writer.position);
+    const opening = toUtf8(`${number} 0 obj\n<<${entries}/Length ${lengthOf(data)}>>\nstream\n`);
+    for (const part of [opening, ...data, toUtf8('\nendstream\nendobj\n')]) await writer.write(part);
+  }
+
+  async deflatedStream(number: number, entries: string, data: Bytes): Promise<void> {
+    await this.stream(number, `${entries}/Filter/FlateDecode`, await deflate(data, 'deflate'));
+  }
+
+  /** `trailer` holds at least `/Root`. Resolves to the file's size. */
+  async finish(trailer: string): Promise<number> {
+    const { writer, entries } = this;
+    if (this.unpacked.length > 0) await this.pack();
+    const start = writer.position;
+    const number = entries.push(entry(ENTRY.inFile, start)) - 1;
+    const layout = `/Type/XRef/Size ${entries.length}/W[${WIDTH.kind} ${WIDTH.where} ${WIDTH.index}]`;
+    await this.deflatedStream(number, layout + trailer, joined(entries));
+    await writer.write(toUtf8(`startxref\n${start}\n%%EOF\n`));
+    await writer.flush();
+    return writer.position;
+  }
+
+  private async pack() {
+    const objects = this.unpacked;
+    this.unpacked = [];
+    const pack = this.reserve();
+    let [index, body] = ['', ''];
+    for (const [place, { number, text }] of objects.entries()) {
+      this.entries[number] = entry(ENTRY.inPack, pack, place);
+      index += `${number} ${body.length} `;
+      body += `${text}\n`;
+    }
+    await this.deflatedStream(
+      pack,
+      `/Type/ObjStm/N ${objects.length}/First ${index.length}`,
+      toUtf8(index + body),
+    );
+  }
+}
