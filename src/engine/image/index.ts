@@ -1,38 +1,52 @@
+import type { Inspection, Preview } from '../../core/engine/contract';
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
+import { orientedSize, scaled } from '../../core/image/geometry';
 import type { DomainEngine, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';
-import { blobSource } from '../io/reader';
-import { writeAll } from '../io/writer';
-import { workerOf } from '../workers/pool';
-import type { MagickApi } from './magick.worker';
-import script from './magick.worker.ts?worker';
+import { convertPicture } from './convert';
+import { decodePage } from './decode/page';
+import { decodingMemory } from './memory';
+import { hdrOfProfile } from './metadata/colour';
+import { hasLocation } from './metadata/metadata';
+import { moved } from './pixels/pixels';
+import { probeRead, probeWrite } from './probe';
+import { frameCountOf, type Subject, withSubject } from './subject';
+import { withPictureWorker } from './workers';
 
-const QUALITY = 85;
-const run = (task: Task, ...request: Parameters<MagickApi['convert']>) =>
-  task.withWorker(workerOf<MagickApi>(script), (worker) => worker.convert(...request));
+function inspectionOf(subject: Subject): Partial<Inspection> {
+  const { format, hasAlpha, pages, orientation, metadata, hidesLocation = false } = subject;
+  const frames = frameCountOf(subject);
+  return {
+    format,
+    ...orientedSize(subject, orientation),
+    hasAlpha,
+    hasLocation: hidesLocation || hasLocation(metadata),
+    ...(frames > 1 && { frames }),
+    ...(pages.length > 1 && { pages: pages.length }),
+  };
+}
 
-async function trial(target: ImageTarget, task: Task) {
-  const canvas = new OffscreenCanvas(8, 8);
-  canvas.getContext('2d');
-  await run(task, { source: blobSource(await canvas.convertToBlob()), format: 'png' }, target, QUALITY);
+async function previewOf(subject: Subject, side: number, task: Task): Promise<Preview> {
+  await task.reserve(decodingMemory(subject, task));
+  const { picture, orientation, icc } = await decodePage(subject, subject.pages[0] ?? subject, task, {
+    roughSide: side,
+  });
+  const size = scaled(picture, Math.min(1, side / Math.max(picture.width, picture.height)));
+  const hdr = subject.hdr ?? hdrOfProfile(icc);
+  const profile = hdr ? undefined : icc?.slice();
+  const file = await withPictureWorker(task, (worker) =>
+    worker.thumbnailOf(moved(picture), size, { orientation, hdr }, profile),
+  );
+  return { images: [await toDataUrl(file)] };
 }
 
 export const imageEngine: DomainEngine<ImageFormat, ImageTarget> = {
-  async inspect(input, task) {
-    const { width, height, hasAlpha, hasLocation } = await run(task, input, 'jpeg', QUALITY, 8);
-    return { width, height, hasAlpha, hasLocation };
-  },
-  async preview(input, request, task) {
-    if (request.kind !== 'picture') return {};
-    const { bytes } = await run(task, input, 'jpeg', QUALITY, request.size);
-    return { images: [await toDataUrl(new Blob([bytes], { type: 'image/jpeg' }))] };
-  },
-  async convert({ inputs: [input], target, options }, task) {
-    const { bytes, width, height } = await run(task, input, target, options.quality ?? QUALITY);
-    const output = task.createOutput();
-    await writeAll(output, bytes);
-    return [{ output, expect: { format: target, width, height } }];
-  },
-  probeRead: (_, task) => trial('png', task),
-  probeWrite: trial,
+  inspect: (input, task) => withSubject(input, task, inspectionOf),
+  preview: async (input, request, task) =>
+    request.kind === 'picture'
+      ? withSubject(input, task, (subject) => previewOf(subject, request.size, task))
+      : {},
+  convert: convertPicture,
+  probeRead,
+  probeWrite,
 };

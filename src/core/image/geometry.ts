@@ -1,0 +1,61 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Size {
+  x: number;
+  y: number;
+}
+
+/** How to show stored pixels: mirror them left to right or not, then turn them clockwise by quarters. */
+export interface Orientation {
+  mirrored: boolean;
+  turns: number;
+}
+
+export const UPRIGHT: Orientation = { mirrored: false, turns: 0 };
+
+export const areaOf = ({ width, height }: Size): number => width * height;
+
+export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, height });
+
+export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
+
+export const isUpright = ({ mirrored, turns }: Orientation): boolean => !mirrored && turns === 0;
+
+export function scaled({ width, height }: Size, scale: number): Size {
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** The part of `rect` that lies inside `size`. A side of it is 0 or less where none does. */
+export function clipped({ x, y, width, height }: Rect, size: Size): Rect {
+  return { x, y, width: Math.min(width, size.width - x), height: Math.min(height, size.height - y) };
+}
+
+export function thenTurned({ mirrored, turns }: Orientation, quarters: number): Orientation {
+  return { mirrored, turns: (turns + quarters) & 3 };
+}
+
+export function thenMirrored({ mirrored, turns }: Orientation): Orientation {
+  return { mirrored: !mirrored, turns: -turns & 3 };
+}
+
+export function undone({ mirrored, turns }: Orientation): Orientation {
+  return { mirrored, turns: mirrored ? turns : -turns & 3 };
+}
+
+export function orientedSize({ width, height }: Size, { turns }: Orientation): Size {
+  return turns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Where a part of a picture of `size` lies once the picture has been oriented. */
+export function orientedRect(rect: Rect, size: Size, { mirrored, turns }: Orientation): Rect {
+  let { x, y, width, height } = rect;
+  if (mirrored) x = size.width - x - width;
+  for (let turn = 0; turn < turns; turn += 1) {
+    const tall = turn % 2 === 0 ? size.height : size.width;
+    [x, y, width, height] = [tall - y - height, x, height, width];
+  }
+  return { x, y, width, height };
+}

@@ -1,0 +1,60 @@
+import type { ImageFormat, ImageProblem } from '../../../core/formats/image';
+import type { Orientation, Rect, Size } from '../../../core/image/geometry';
+import type { Hdr } from '../metadata/colour';
+import type { Metadata } from '../metadata/metadata';
+import type { Parts } from './bytes';
+
+/** A picture as it is stored. */
+export interface Page extends Size {
+  orientation: Orientation;
+  /** Its place among the file's pictures, where there can be several. */
+  index?: number;
+  hasAlpha: boolean;
+  bitDepth?: number;
+  /** Absent for RGB. */
+  model?: 'grey' | 'cmyk' | undefined;
+  hdr?: Hdr | undefined;
+  metadata: Metadata;
+}
+
+/** How a frame of an animation is laid on those before it. */
+export interface FramePlacing {
+  rect: Rect;
+  delayMs: number;
+  /** Whether what lies beneath shows through it. */
+  blends: boolean;
+  /** What becomes of its rectangle before the next frame. */
+  disposal: 'keep' | 'clear' | 'restore';
+}
+
+export interface StoredFrame extends FramePlacing {
+  /** The frame as a file of its own. */
+  still: Parts;
+}
+
+export interface Animation {
+  frameCount: number;
+  /** 0 is for ever. */
+  plays: number;
+  /** Absent where only a decoder can take the frames apart. */
+  frames?: () => StoredFrame[] | Promise<StoredFrame[]>;
+}
+
+/** What a picture file says of itself, without being decoded. */
+export interface Description extends Page {
+  /** Set where the start of the file could not tell. */
+  format?: ImageFormat;
+  /** Whether a location lies outside `metadata`, as in a second picture or a trailer. */
+  hidesLocation?: boolean;
+  /** What a new picture made from its pixels lacks. */
+  losses?: ImageProblem[];
+  /** What it is to fail as, unless a decoder finds the whole picture in it all the same. */
+  suspicion?: 'truncated' | 'damaged' | undefined;
+  /** For a format that can be either. */
+  isLossy?: boolean;
+  pages?: Page[];
+  animation?: Animation | undefined;
+  /** The size of the tiles that it is coded in. */
+  tile?: Size | undefined;
+  thumbnails?: (Size & { id: number })[];
+}

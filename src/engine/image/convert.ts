@@ -1,0 +1,46 @@
+import type { ImageFormat, ImageTarget } from '../../core/formats/image';
+import { orientedSize } from '../../core/image/geometry';
+import type { Conversion, ConvertTask, Produced } from '../domain';
+import { Writer } from '../io/writer';
+import { mapAhead } from '../workers/ahead';
+import { staysAnimated } from './encode/animation';
+import { copyOf } from './encode/copy';
+import { warnOfLosses } from './encode/plan';
+import { resultSizes } from './encode/prepare';
+import { render, type Rendition } from './encode/render';
+import { conversionMemory, pagesAtOnce } from './memory';
+import { withSubject } from './subject';
+
+export function convertPicture(
+  { inputs: [input], target, options }: Conversion<ImageFormat, ImageTarget>,
+  task: ConvertTask,
+): Promise<Produced[]> {
+  async function write({ parts, size: { width, height }, expect }: Rendition): Promise<Produced> {
+    const output = task.createOutput();
+    const writer = new Writer(output);
+    for (const part of parts) await writer.write(part);
+    await writer.flush();
+    return { output, expect: { format: target, width, height, ...expect } };
+  }
+
+  return withSubject(input, task, async (subject) => {
+    const commission = { subject, target, options, task };
+    await task.reserve(conversionMemory(subject, target, resultSizes(commission), task));
+    const copy = await copyOf(commission);
+    if (copy) return [await write({ parts: copy, size: orientedSize(subject, subject.orientation) })];
+
+    warnOfLosses(commission, staysAnimated(subject, target));
+    const { pages } = subject;
+    if (pages.length === 1 || target === 'tiff')
+      return [await write(await render(commission, pages[0] ?? subject))];
+
+    const outputs: Produced[] = [];
+    for await (const rendition of mapAhead(pages, pagesAtOnce(subject, task), (page) =>
+      render(commission, page),
+    )) {
+      const suffix = `-${String(outputs.length + 1).padStart(Math.max(3, String(pages.length).length), '0')}`;
+      task.progress(outputs.push({ ...(await write(rendition)), suffix }) / pages.length);
+    }
+    return outputs;
+  });
+}

@@ -1,0 +1,54 @@
+import { areaOf, UPRIGHT } from '../../../core/image/geometry';
+import { Failure } from '../../../core/problems';
+import type { Task } from '../../domain';
+import { mapAhead } from '../../workers/ahead';
+import { joined } from '../containers/bytes';
+import type { Animation, StoredFrame } from '../containers/description';
+import { intoPixels } from '../pixels/canvas';
+import { createCompositor } from '../pixels/frames';
+import type { Subject } from '../subject';
+import { withPictureWorker } from '../workers';
+import { bareFile } from './bare';
+import { type Decoded, uprightPixels } from './decoded';
+
+export interface Frame extends Decoded {
+  delayMs: number;
+}
+
+/** Each frame as it is seen. Up to `ahead` are decoded at once. */
+export async function* decodeFrames(
+  subject: Subject,
+  { frames }: Animation,
+  task: Task,
+  ahead: number,
+): AsyncGenerator<Frame> {
+  const { format, orientation } = subject;
+  if (!frames) {
+    const bytes = await bareFile(subject);
+    const all = await withPictureWorker(task, (worker) => worker.decodeFrames(bytes, format), {
+      width: Infinity,
+      height: 1,
+    });
+    for (const { picture, ...frame } of all)
+      yield {
+        ...uprightPixels(picture, subject),
+        ...frame,
+        orientation: format === 'avif' ? UPRIGHT : orientation,
+      };
+    return;
+  }
+
+  async function decodeStored(frame: StoredFrame) {
+    if (areaOf(frame.rect) > 4 * areaOf(subject)) throw new Failure('damaged');
+    const file = { bytes: joined(frame.still), format, hasAlpha: true };
+    return { frame, patch: (await withPictureWorker(task, (worker) => worker.decodeFile(file))).picture };
+  }
+
+  const compose = createCompositor(subject);
+  for await (const { frame, patch } of mapAhead(await frames(), ahead, decodeStored))
+    yield {
+      ...uprightPixels(compose(intoPixels(patch), frame), subject),
+      orientation,
+      delayMs: frame.delayMs,
+    };
+}

@@ -1,0 +1,31 @@
+// For other domains' workers, which have pixels of their own: each call does all its work on the calling thread.
+import { defaultQuality } from '../../core/image/quality';
+import { deflatePngBand, layoutOf, zlibStream } from './codecs/rows';
+import { type Bytes, joined } from './containers/bytes';
+import { writeJpeg } from './containers/jpeg';
+import { parseJpeg } from './containers/jpeg-segments';
+import { writePng } from './containers/png';
+import { pngChunk } from './containers/png-chunks';
+import type { Metadata } from './metadata/metadata';
+import { canvasOf, drawnPixels, encodeCanvas, releaseCanvas } from './pixels/canvas';
+import { isPixels, type Pixels, transparencyOf } from './pixels/pixels';
+
+/** The picture must be opaque. */
+export async function encodeJpeg(
+  picture: Pixels | OffscreenCanvas,
+  quality = defaultQuality('jpeg'),
+  metadata: Metadata = {},
+): Promise<Bytes> {
+  const canvas = isPixels(picture) ? canvasOf(picture) : picture;
+  const bytes = await encodeCanvas(canvas, 'image/jpeg', quality);
+  if (canvas !== picture) releaseCanvas(canvas);
+  return joined(writeJpeg(parseJpeg(bytes), metadata));
+}
+
+export function encodePng(picture: Pixels | OffscreenCanvas, metadata: Metadata = {}): Bytes {
+  const { width, height } = picture;
+  const pixels = isPixels(picture) ? picture : drawnPixels(picture, { x: 0, y: 0, width, height });
+  const layout = layoutOf(pixels, transparencyOf(pixels) === 'none', { palette: true, grey: !metadata.icc });
+  const rows = zlibStream([deflatePngBand(pixels, 0, layout)]);
+  return joined(writePng(pixels, layout, metadata, pngChunk('IDAT', ...rows)));
+}

@@ -1,0 +1,53 @@
+import { ascii, big, type Bytes, joined, textAt, viewOf } from '../containers/bytes';
+
+const DATASET_MARK = 0x1c;
+const DATASET_HEADER_BYTES = 5;
+const APPLICATION_RECORD = 2;
+/** Location code and name, city, sublocation, state, and country code and name. */
+const PLACE_DATASETS = [26, 27, 90, 92, 95, 100, 101];
+
+/** The ids of Photoshop's image resources, in which PSD holds all its metadata and JPEG its IPTC. */
+export const RESOURCE = { iptc: 0x0404, icc: 0x040f, exif: 0x0422, xmp: 0x0424 } as const;
+
+export function readResources(block: Bytes): Map<number, Bytes> {
+  const view = viewOf(block);
+  const resources = new Map<number, Bytes>();
+  for (let at = 0; textAt(block, at, 4) === '8BIM';) {
+    const lengthAt = at + 6 + (((block[at + 6] ?? 0) + 2) & ~1);
+    if (lengthAt + 4 > block.length) break;
+    const length = view.getUint32(lengthAt);
+    resources.set(view.getUint16(at + 4), block.subarray(lengthAt + 4, lengthAt + 4 + length));
+    at = lengthAt + 4 + length + (length % 2);
+  }
+  return resources;
+}
+
+export function iptcResource(iptc: Bytes): Bytes {
+  return joined([
+    ascii('8BIM'),
+    big(2, RESOURCE.iptc, 0),
+    big(4, iptc.length),
+    iptc,
+    new Uint8Array(iptc.length % 2),
+  ]);
+}
+
+function datasetsOf(iptc: Bytes): Bytes[] {
+  const datasets = [];
+  for (let at = 0; iptc[at] === DATASET_MARK && at + DATASET_HEADER_BYTES <= iptc.length;) {
+    const end = at + DATASET_HEADER_BYTES + viewOf(iptc).getUint16(at + 3);
+    datasets.push(iptc.subarray(at, end));
+    at = end;
+  }
+  return datasets;
+}
+
+const namesPlace = ([, record, number = 0]: Bytes) =>
+  record === APPLICATION_RECORD && PLACE_DATASETS.includes(number);
+
+export const iptcHasLocation = (iptc: Bytes): boolean => datasetsOf(iptc).some(namesPlace);
+
+export function iptcWithoutLocation(iptc: Bytes): Bytes | undefined {
+  const kept = datasetsOf(iptc).filter((dataset) => !namesPlace(dataset));
+  return kept.length > 0 ? joined(kept) : undefined;
+}

@@ -1,0 +1,100 @@
+import { areaOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
+import type { Bytes } from '../containers/bytes';
+import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
+
+/** Older iPhones refuse a larger canvas. */
+const SAFE_CANVAS_PIXELS = 4096 * 4096;
+const SAFE_CANVAS_SIDE = 16_384;
+const STRIP_PIXELS = 1_500_000;
+
+export type Context = OffscreenCanvasRenderingContext2D;
+
+/** A canvas in main memory. One on the graphics card would have to be read back. */
+export function newContext({ width, height }: Size, colorSpace: PredefinedColorSpace = 'srgb'): Context {
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    willReadFrequently: true,
+    colorSpace,
+  });
+  if (!context) throw new Error('There is no memory for a canvas.');
+  return context;
+}
+
+export function releaseCanvas(canvas: OffscreenCanvas): void {
+  canvas.width = 0;
+}
+
+/** A canvas that is too large fails silently: it draws nothing. */
+export function canvasHolds(size: Size): boolean {
+  if (areaOf(size) <= SAFE_CANVAS_PIXELS && Math.max(size.width, size.height) <= SAFE_CANVAS_SIDE)
+    return true;
+  try {
+    const context = newContext(size);
+    context.fillRect(0, 0, 1, 1);
+    const [, , , alpha] = context.getImageData(0, 0, 1, 1).data;
+    releaseCanvas(context.canvas);
+    return alpha !== 0;
+  } catch {
+    return false;
+  }
+}
+
+export function imageDataOf({ data, width, height }: Pixels): ImageData {
+  return new ImageData(new Uint8ClampedArray(data.buffer, data.byteOffset, data.length), width, height);
+}
+
+export function readCanvas(context: Context, { width, height }: Size = context.canvas): Pixels {
+  return { width, height, data: new Uint8Array(context.getImageData(0, 0, width, height).data.buffer) };
+}
+
+/** Reads whatever a canvas can draw, a strip at a time, so that no canvas is ever large. */
+export function drawnPixels(
+  source: CanvasImageSource,
+  rect: Rect,
+  colorSpace?: PredefinedColorSpace,
+): Pixels {
+  const strips = bandsOf(rect, STRIP_PIXELS);
+  const context = newContext(strips[0] ?? rect, colorSpace);
+  context.globalCompositeOperation = 'copy';
+  function read(strip: Rect) {
+    context.drawImage(source, -rect.x, -rect.y - strip.y);
+    return readCanvas(context, strip);
+  }
+
+  const pixels = strips.length > 1 ? blankPixels(rect) : read(wholeOf(rect));
+  if (strips.length > 1) for (const strip of strips) paste(read(strip), pixels, strip);
+  releaseCanvas(context.canvas);
+  return pixels;
+}
+
+/** A copy of a part of a picture. */
+export const pixelsIn = (picture: Picture, rect: Rect): Pixels =>
+  isPixels(picture) ? cropped(picture, rect) : drawnPixels(picture, rect);
+
+/** A copy of a part of a picture, left in its form: cheap enough for the page's thread. */
+export const partOf = async (picture: Picture, rect: Rect): Promise<Picture> =>
+  isPixels(picture)
+    ? cropped(picture, rect)
+    : createImageBitmap(picture, rect.x, rect.y, rect.width, rect.height);
+
+/** Uses the picture up. */
+export function intoPixels(picture: Picture): Pixels {
+  if (isPixels(picture)) return picture;
+  const pixels = drawnPixels(picture, wholeOf(picture));
+  release(picture);
+  return pixels;
+}
+
+export function canvasOf(picture: Picture): OffscreenCanvas {
+  const context = newContext(picture);
+  if (isPixels(picture)) context.putImageData(imageDataOf(picture), 0, 0);
+  else context.drawImage(picture, 0, 0);
+  return context.canvas;
+}
+
+/** Quality is from 1 to 100. */
+export async function encodeCanvas(canvas: OffscreenCanvas, type: string, quality: number): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
+  // A canvas answers with a PNG for a type that it lacks.
+  if (blob.type !== type) throw new Error(`A canvas cannot write ${type}.`);
+  return new Uint8Array(await blob.arrayBuffer());
+}

@@ -1,0 +1,93 @@
+import { transfer } from 'comlink';
+import { areaOf, clipped, type Rect, type Size } from '../../../core/image/geometry';
+import type { Bytes } from '../containers/bytes';
+
+/** Rows of red, green, blue and alpha bytes, not premultiplied. */
+export interface Pixels extends Size {
+  data: Bytes;
+}
+
+/** What the platform decodes stays a bitmap until its pixels are needed, which saves two copies on the way to a canvas. */
+export type Picture = Pixels | ImageBitmap;
+
+/** `binary` where every pixel is either opaque or clear. */
+export type Transparency = 'none' | 'binary' | 'partial';
+
+export const OPAQUE = 255;
+
+export const isPixels = (picture: Picture | OffscreenCanvas): picture is Pixels => 'data' in picture;
+
+export const blankPixels = ({ width, height }: Size): Pixels => ({
+  width,
+  height,
+  data: new Uint8Array(4 * width * height),
+});
+
+/** One number a pixel, with red in its low byte and alpha in its high byte. */
+export const wordsOf = (pixels: Pixels): Int32Array =>
+  new Int32Array(pixels.data.buffer, pixels.data.byteOffset, areaOf(pixels));
+
+/** Marks a value so that its pictures move to another thread, where they would otherwise be copied. */
+export function moving<T extends object>(value: T, ...pictures: Picture[]): T {
+  return transfer(
+    value,
+    pictures.map((picture) => (isPixels(picture) ? picture.data.buffer : picture)),
+  );
+}
+
+export const moved = <T extends Picture>(picture: T): T => moving(picture, picture);
+
+/** Frees a picture now. The collector would let several pile up first. */
+export function release(picture: Picture): void {
+  // `transfer` came with iOS 17.4.
+  if (isPixels(picture)) (picture.data.buffer as { transfer?: (length: number) => unknown }).transfer?.(0);
+  else picture.close();
+}
+
+/** Copies a part of `source` to a place in `target`, leaving out what would fall outside it. */
+export function copyPixels(
+  source: Pixels,
+  from: Rect,
+  target: Pixels,
+  { x, y }: Pick<Rect, 'x' | 'y'>,
+): void {
+  const { width, height } = clipped({ ...from, x, y }, target);
+  const [read, written] = [wordsOf(source), wordsOf(target)];
+  for (let row = 0; row < height && width > 0; row += 1) {
+    const start = (from.y + row) * source.width + from.x;
+    written.set(read.subarray(start, start + width), (y + row) * target.width + x);
+  }
+}
+
+export function cropped(source: Pixels, rect: Rect): Pixels {
+  const part = blankPixels(rect);
+  copyPixels(source, rect, part, { x: 0, y: 0 });
+  return part;
+}
+
+/** Puts a patch in its place, and frees it. */
+export function paste(patch: Pixels, target: Pixels, at: Pick<Rect, 'x' | 'y'>): void {
+  copyPixels(patch, { x: 0, y: 0, width: patch.width, height: patch.height }, target, at);
+  release(patch);
+}
+
+export function transparencyOf({ data }: Pixels): Transparency {
+  let found: Transparency = 'none';
+  for (let at = 3; at < data.length; at += 4) {
+    if (data[at] === OPAQUE) continue;
+    if (data[at] !== 0) return 'partial';
+    found = 'binary';
+  }
+  return found;
+}
+
+/** Whole rows of a picture, from the top, in parts of about `pixels` each. */
+export function bandsOf({ width, height }: Size, pixels: number): Rect[] {
+  const rows = Math.ceil(pixels / width);
+  return Array.from({ length: Math.ceil(height / rows) }, (_, i) => ({
+    x: 0,
+    y: i * rows,
+    width,
+    height: Math.min(rows, height - i * rows),
+  }));
+}

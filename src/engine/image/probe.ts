@@ -1,0 +1,37 @@
+import type { ImageFormat, ImageTarget } from '../../core/formats/image';
+import type { Task } from '../domain';
+import { blobSource } from '../io/reader';
+import { type Bytes, joined } from './containers/bytes';
+import { decodePage } from './decode/page';
+import { silenced } from './encode/plan';
+import { render } from './encode/render';
+import { intoPixels } from './pixels/canvas';
+import { oriented } from './pixels/orient';
+import { isSamplePicture, loadSample } from './samples';
+import { withSubject } from './subject';
+
+const inputOf = (bytes: Bytes, format: ImageFormat) => ({
+  source: blobSource(new Blob([bytes])),
+  head: bytes,
+  format,
+});
+
+function requireSample(bytes: Bytes, format: ImageFormat, task: Task): Promise<void> {
+  return withSubject(inputOf(bytes, format), task, async (subject) => {
+    const { picture, orientation } = await decodePage(subject, subject, task);
+    if (!isSamplePicture(oriented(intoPixels(picture), orientation)))
+      throw new Error('The sample came out wrong.');
+  });
+}
+
+export async function probeRead(format: ImageFormat, task: Task): Promise<void> {
+  await requireSample(await loadSample(format), format, task);
+}
+
+/** Converts a sample as any picture would be, then reads the result. */
+export async function probeWrite(target: ImageTarget, task: Task): Promise<void> {
+  const { parts } = await withSubject(inputOf(await loadSample('png'), 'png'), task, (subject) =>
+    render({ subject, target, options: {}, task: silenced(task) }, subject),
+  );
+  await requireSample(joined(parts), target, task);
+}
