@@ -102,7 +102,7 @@ export type ImageTarget = keyof typeof targets;
 function likeliestTarget(picked: Input[]): ImageTarget {
   if (picked.every(({ info }) => (info.frames ?? 1) > 1))
     return picked.every(({ info }) => info.format === 'gif') ? 'webp' : 'gif';
-  return picked.some(({ info }) => info.hasAlpha && info.format !== 'png') ? 'png' : 'jpeg';
+  return picked.some(({ info }) => info.hasAlpha) ? 'png' : 'jpeg';
 }
 
 export const image: DomainSpec = { inputs, targets, allowance: 'image-batch', likeliestTarget };

@@ -1,7 +1,7 @@
 // For other domains' workers, which have pixels of their own: each call does all its work on the calling thread.
 import { defaultQuality } from '../../core/image/quality';
+import { type Bytes, joined } from '../io/bytes';
 import { deflatePngBand, layoutOf, zlibStream } from './codecs/rows';
-import { type Bytes, joined } from './containers/bytes';
 import { writeJpeg } from './containers/jpeg';
 import { parseJpeg } from './containers/jpeg-segments';
 import { writePng } from './containers/png';

@@ -7,20 +7,19 @@ import { convertPicture } from './convert';
 import { decodePage } from './decode/page';
 import { decodingMemory } from './memory';
 import { hdrOfProfile } from './metadata/colour';
-import { hasLocation } from './metadata/metadata';
 import { moved } from './pixels/pixels';
 import { probeRead, probeWrite } from './probe';
-import { frameCountOf, type Subject, withSubject } from './subject';
+import { frameCountOf, holdsLocation, type Subject, withSubject } from './subject';
 import { withPictureWorker } from './workers';
 
 function inspectionOf(subject: Subject): Partial<Inspection> {
-  const { format, hasAlpha, pages, orientation, metadata, hidesLocation = false } = subject;
+  const { format, hasAlpha, pages, orientation } = subject;
   const frames = frameCountOf(subject);
   return {
     format,
     ...orientedSize(subject, orientation),
     hasAlpha,
-    hasLocation: hidesLocation || hasLocation(metadata),
+    hasLocation: holdsLocation(subject),
     ...(frames > 1 && { frames }),
     ...(pages.length > 1 && { pages: pages.length }),
   };

@@ -1,6 +1,7 @@
 import { transfer } from 'comlink';
 import type { ImageFormat } from '../../core/formats/image';
 import type { Orientation, Size } from '../../core/image/geometry';
+import type { Bytes } from '../io/bytes';
 import { serveWorker } from '../workers/serve';
 import { decodeFile, decodeManaged, type FileToDecode } from './codecs/decode-file';
 import { type BandEdit, editBand } from './codecs/edit-band';
@@ -9,7 +10,6 @@ import { openHeic, type OpenHeic } from './codecs/libheif';
 import { decodeFrames, decodeWithMagick, describeFrames } from './codecs/magick';
 import { deflatePngBand, deflateTiffStrip, type RowLayout } from './codecs/rows';
 import { thumbnailOf } from './codecs/thumbnail';
-import type { Bytes } from './containers/bytes';
 import { intoPixels } from './pixels/canvas';
 import { exposed, type LinearBand } from './pixels/exposure';
 import { oriented } from './pixels/orient';

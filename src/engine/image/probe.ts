@@ -1,7 +1,7 @@
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import type { Task } from '../domain';
+import { type Bytes, joined } from '../io/bytes';
 import { blobSource } from '../io/reader';
-import { type Bytes, joined } from './containers/bytes';
 import { decodePage } from './decode/page';
 import { silenced } from './encode/plan';
 import { render } from './encode/render';

@@ -3,9 +3,9 @@ import startLibRaw, { type LibRaw, type Settings } from 'libraw-wasm/dist/libraw
 import wasm from 'libraw-wasm/dist/libraw.wasm?file';
 import type { Rect } from '../../core/image/geometry';
 import { Failure } from '../../core/problems';
+import type { Bytes } from '../io/bytes';
 import { instantiating, loadWasm } from '../io/shipped';
 import { serveWorker } from '../workers/serve';
-import type { Bytes } from './containers/bytes';
 import { histogramsOf, type LinearBand } from './pixels/exposure';
 
 /** Interpolation looks at neighbouring rows. A band starts on a multiple of this, which every colour filter repeats in. */

@@ -5,7 +5,7 @@ import { areaOf, type Size } from '../../core/image/geometry';
 import { LIMITS } from '../../core/limits';
 import { Failure } from '../../core/problems';
 import type { EngineInput, Task } from '../domain';
-import { joined } from './containers/bytes';
+import { joined } from '../io/bytes';
 import type { Description, Page } from './containers/description';
 import { describeGif } from './containers/gif';
 import { describeHeif } from './containers/heif';
@@ -36,7 +36,8 @@ export interface Subject extends Description {
 
 export const frameCountOf = ({ animation }: Subject): number => animation?.frameCount ?? 1;
 
-export const holdsLocation = ({ hidesLocation = false, metadata }: Subject): boolean => hidesLocation || hasLocation(metadata);
+export const holdsLocation = ({ hidesLocation = false, metadata }: Subject): boolean =>
+  hidesLocation || hasLocation(metadata);
 
 type Describer = (file: PictureFile, task: Task) => Promise<Description>;
 

@@ -1,6 +1,6 @@
 import type { ImageFormat } from '../../../core/formats/image';
 import { wholeOf } from '../../../core/image/geometry';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import type { Page } from '../containers/description';
 import { isRgbProfile } from '../metadata/colour';
 import { drawnPixels, intoPixels, pixelsIn } from '../pixels/canvas';

@@ -1,5 +1,5 @@
 import type { Orientation } from '../../../core/image/geometry';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import type { Hdr } from '../metadata/colour';
 import { intoPixels } from '../pixels/canvas';
 import { flatten } from '../pixels/flatten';

@@ -2,8 +2,8 @@ import webpWasm from '@jsquash/webp/codec/enc/webp_enc_simd.wasm?file';
 import type { ImageTarget } from '../../../core/formats/image';
 import { areaOf } from '../../../core/image/geometry';
 import { searchQuality, type SizeGoal } from '../../../core/image/size-search';
+import type { Bytes } from '../../io/bytes';
 import { instantiating, loadWasm } from '../../io/shipped';
-import type { Bytes } from '../containers/bytes';
 import {
   canvasHolds,
   canvasOf,

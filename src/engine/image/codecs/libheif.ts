@@ -3,8 +3,8 @@ import script from 'libheif-js/libheif-wasm/libheif.js?file';
 import wasm from 'libheif-js/libheif-wasm/libheif.wasm?file';
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
+import type { Bytes } from '../../io/bytes';
 import { loadScript, loadWasm } from '../../io/shipped';
-import type { Bytes } from '../containers/bytes';
 import { blankPixels, type Pixels } from '../pixels/pixels';
 
 // From libheif's heif_image.h and heif_decoding.h.

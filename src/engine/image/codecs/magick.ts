@@ -2,8 +2,8 @@ import type { IMagickImage, MagickFormat } from '@imagemagick/magick-wasm';
 import wasm from '@imagemagick/magick-wasm/dist/x86/magick.wasm?file';
 import type { ImageFormat, ImageTarget } from '../../../core/formats/image';
 import { Failure } from '../../../core/problems';
+import type { Bytes } from '../../io/bytes';
 import { loadWasm } from '../../io/shipped';
-import type { Bytes } from '../containers/bytes';
 import { isRgbProfile, profileOf } from '../metadata/colour';
 import { bandsOf, blankPixels, type Pixels, transparencyOf } from '../pixels/pixels';
 

@@ -1,6 +1,6 @@
 // The lossless rows of PNG and TIFF. Bands are compressed apart, so that workers can share one picture.
 import { Deflate, deflateRaw, type DeflateOptions, Z_RLE, Z_SYNC_FLUSH, type ZStream } from 'pako';
-import { big, type Bytes, joined, type Parts } from '../containers/bytes';
+import { big, type Bytes, joined, type Parts } from '../../io/bytes';
 import { isPixels, type Picture, type Pixels, wordsOf } from '../pixels/pixels';
 
 /** How pixels become bytes: grey, RGB, RGBA, or numbers of `depth` bits in a palette. */

@@ -1,5 +1,5 @@
 import type { Size } from '../../../core/image/geometry';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import { encodeJpeg, encodePng } from '../encode-here';
 import { imageDataOf, intoPixels, newContext, readCanvas } from '../pixels/canvas';
 import { isPixels, type Picture, type Pixels, release, transparencyOf } from '../pixels/pixels';

@@ -1,5 +1,5 @@
 import { Failure } from '../../../core/problems';
-import { type Bytes, textAt, viewOf } from './bytes';
+import { type Bytes, textAt, viewOf } from '../../io/bytes';
 import { fileInMemory, type PictureFile, requireRange } from './picture-file';
 
 const HEADER_BYTES = 8;

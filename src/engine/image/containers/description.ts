@@ -1,8 +1,8 @@
 import type { ImageFormat, ImageProblem } from '../../../core/formats/image';
 import type { Orientation, Rect, Size } from '../../../core/image/geometry';
+import type { Parts } from '../../io/bytes';
 import type { Hdr } from '../metadata/colour';
 import type { Metadata } from '../metadata/metadata';
-import type { Parts } from './bytes';
 
 /** A picture as it is stored. */
 export interface Page extends Size {

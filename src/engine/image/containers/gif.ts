@@ -1,6 +1,6 @@
 import { sameSize, type Size, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { ascii, type Bytes, fromUtf8, joined, little, type Parts, textAt, viewOf } from './bytes';
+import { ascii, type Bytes, fromUtf8, joined, little, type Parts, textAt, viewOf } from '../../io/bytes';
 import { delaysInTicks } from './delays';
 import type { Description, StoredFrame } from './description';
 import { type PictureFile, requireRange } from './picture-file';

@@ -1,6 +1,6 @@
 import { Failure } from '../../../core/problems';
+import { type Bytes, textAt } from '../../io/bytes';
 import { type Box, boxesIn, fieldsOf, findBox } from './boxes';
-import { type Bytes, textAt } from './bytes';
 
 /** The version and flags that start most boxes. */
 const VERSION_BYTES = 4;

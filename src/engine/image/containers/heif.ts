@@ -7,11 +7,11 @@ import {
   UPRIGHT,
 } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
+import { big, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
 import { colourOfCodes } from '../metadata/colour';
 import { readExif, writeExif } from '../metadata/exif';
 import { hasLocation, type Metadata, resolutionIn, withoutLocation } from '../metadata/metadata';
 import { boxesOf, fieldsOf } from './boxes';
-import { big, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from './bytes';
 import type { Description } from './description';
 import { type Item, readItems } from './heif-items';
 import { type PictureFile, requireRange } from './picture-file';

@@ -1,6 +1,6 @@
+import { type Bytes, lengthOf, type Parts, viewOf } from '../../io/bytes';
 import { withoutLocation } from '../metadata/metadata';
 import { openDirectories } from '../metadata/read-directories';
-import { type Bytes, lengthOf, type Parts, viewOf } from './bytes';
 import { jpegHolds, jpegMetadata, writeJpeg } from './jpeg';
 import { applicationSegment, type Jpeg, parseJpeg, type Segment } from './jpeg-segments';
 import { fileInMemory, type PictureFile } from './picture-file';

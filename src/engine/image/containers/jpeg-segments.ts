@@ -1,6 +1,6 @@
 import { Failure } from '../../../core/problems';
+import { ascii, big, type Bytes, joined, textAt, viewOf } from '../../io/bytes';
 import { EXIF_PREFIX } from '../metadata/exif';
-import { ascii, big, type Bytes, joined, textAt, viewOf } from './bytes';
 import type { Description } from './description';
 import { requireRange } from './picture-file';
 

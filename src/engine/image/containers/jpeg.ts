@@ -1,8 +1,8 @@
 import { Failure } from '../../../core/problems';
+import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
 import { EXIF_PREFIX, exifHasLocation, orientationOf, readExif, writeExif } from '../metadata/exif';
 import { iptcResource, readResources, RESOURCE } from '../metadata/iptc';
 import { type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
-import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from './bytes';
 import type { Description } from './description';
 import {
   type Application,

@@ -1,10 +1,10 @@
-import initBrotli, { decompress } from 'brotli-dec-wasm/web';
 import brotliWasm from 'brotli-dec-wasm/pkg/brotli_dec_wasm_bg.wasm?file';
+import initBrotli, { decompress } from 'brotli-dec-wasm/web';
+import { type Bytes, fromUtf8, type Parts, textAt } from '../../io/bytes';
 import { loadWasm } from '../../io/shipped';
 import { readExif } from '../metadata/exif';
 import { type Metadata, resolutionIn } from '../metadata/metadata';
 import { type Box, boxesOf } from './boxes';
-import { type Bytes, fromUtf8, type Parts, textAt } from './bytes';
 import type { PictureFile } from './picture-file';
 
 const PART_NUMBER_BYTES = 4;

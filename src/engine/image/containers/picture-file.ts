@@ -1,7 +1,7 @@
 import { GB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
+import type { Bytes } from '../../io/bytes';
 import { type ReadableSource, Reader } from '../../io/reader';
-import type { Bytes } from './bytes';
 
 /** Decoders take a picture whole, and nothing larger fits in their memory beside its pixels. */
 const LARGEST_BYTES = GB;

@@ -1,10 +1,10 @@
 // The formats that say all that matters in one header.
 import { UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
+import { fromUtf8, viewOf } from '../../io/bytes';
 import { readExif } from '../metadata/exif';
 import { readResources, RESOURCE } from '../metadata/iptc';
 import { resolutionIn, resolutionOf } from '../metadata/metadata';
-import { fromUtf8, viewOf } from './bytes';
 import type { Description } from './description';
 import { type PictureFile, requireRange } from './picture-file';
 

@@ -1,6 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { Failure } from '../../../core/problems';
-import { ascii, big, type Bytes, lengthOf, type Parts, textAt, viewOf } from './bytes';
+import { ascii, big, type Bytes, lengthOf, type Parts, textAt, viewOf } from '../../io/bytes';
 import { type PictureFile, requireRange } from './picture-file';
 
 const SIGNATURE = ascii('\x89PNG\r\n\x1a\n');

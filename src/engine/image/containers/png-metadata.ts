@@ -2,10 +2,6 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 import { deflate, Inflate } from 'pako';
 import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
-import { readExif, writeExif } from '../metadata/exif';
-import { readResources, RESOURCE } from '../metadata/iptc';
-import { hasLocation, type Metadata, resolutionOf, UNITS_AN_INCH } from '../metadata/metadata';
-import { namesLocation } from '../metadata/xmp';
 import {
   ascii,
   big,
@@ -17,7 +13,11 @@ import {
   textAt,
   toUtf8,
   viewOf,
-} from './bytes';
+} from '../../io/bytes';
+import { readExif, writeExif } from '../metadata/exif';
+import { readResources, RESOURCE } from '../metadata/iptc';
+import { hasLocation, type Metadata, resolutionOf, UNITS_AN_INCH } from '../metadata/metadata';
+import { namesLocation } from '../metadata/xmp';
 import { pngChunk, type PngChunk } from './png-chunks';
 
 const TEXT_TYPES = ['tEXt', 'zTXt', 'iTXt'];

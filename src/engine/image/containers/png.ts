@@ -1,10 +1,10 @@
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
+import { big, type Bytes, little, type Parts, viewOf } from '../../io/bytes';
 import type { RowLayout } from '../codecs/rows';
 import { colourOfCodes, profileOf } from '../metadata/colour';
 import { orientationOf } from '../metadata/exif';
 import { type Metadata, withoutLocation } from '../metadata/metadata';
-import { big, type Bytes, little, type Parts, viewOf } from './bytes';
 import type { Description, FramePlacing, StoredFrame } from './description';
 import type { PictureFile } from './picture-file';
 import { dataOf, findChunk, pngChunk, type PngChunk, pngChunks, pngFile } from './png-chunks';

@@ -1,10 +1,10 @@
 import { Failure } from '../../../core/problems';
+import { textAt, viewOf } from '../../io/bytes';
 import { type Directory, TAG } from '../metadata/directory';
 import { exifOf, withoutMakerNote } from '../metadata/exif';
 import type { Metadata } from '../metadata/metadata';
 import { openDirectories } from '../metadata/read-directories';
 import { boxesIn, boxesOf, findBox } from './boxes';
-import { textAt, viewOf } from './bytes';
 import { jpegMetadata } from './jpeg';
 import { parseJpeg } from './jpeg-segments';
 import { fileInMemory, type PictureFile, requireRange } from './picture-file';

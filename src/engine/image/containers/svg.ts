@@ -1,6 +1,6 @@
 import { scaled, type Size, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { textAt } from './bytes';
+import { textAt } from '../../io/bytes';
 import type { Description } from './description';
 import type { PictureFile } from './picture-file';
 

@@ -1,11 +1,11 @@
 import { Failure } from '../../../core/problems';
+import { fromUtf8, type Parts, toUtf8 } from '../../io/bytes';
 import { Directory, TAG, TYPE } from '../metadata/directory';
 import { exifOf, orientationOf, withoutMakerNote } from '../metadata/exif';
 import { readResources, RESOURCE } from '../metadata/iptc';
 import { hasLocation, type Metadata, resolutionIn, TIFF_UNIT, withoutLocation } from '../metadata/metadata';
 import { openDirectories } from '../metadata/read-directories';
 import { DirectoryWriter } from '../metadata/write-directories';
-import { fromUtf8, type Parts, toUtf8 } from './bytes';
 import type { Description, Page } from './description';
 import { type PictureFile, requireRange } from './picture-file';
 

@@ -1,7 +1,5 @@
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { orientationOf, readExif, writeExif } from '../metadata/exif';
-import { type Metadata, resolutionIn, withoutLocation } from '../metadata/metadata';
 import {
   ascii,
   type Bytes,
@@ -13,7 +11,9 @@ import {
   textAt,
   toUtf8,
   viewOf,
-} from './bytes';
+} from '../../io/bytes';
+import { orientationOf, readExif, writeExif } from '../metadata/exif';
+import { type Metadata, resolutionIn, withoutLocation } from '../metadata/metadata';
 import { delaysInTicks } from './delays';
 import type { Description, StoredFrame } from './description';
 import { type PictureFile, requireRange } from './picture-file';

@@ -1,8 +1,8 @@
 import { areaOf, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import type { Task } from '../../domain';
+import { joined } from '../../io/bytes';
 import { mapAhead } from '../../workers/ahead';
-import { joined } from '../containers/bytes';
 import type { Animation, StoredFrame } from '../containers/description';
 import { intoPixels } from '../pixels/canvas';
 import { createCompositor } from '../pixels/frames';

@@ -1,5 +1,5 @@
 import type { ImageFormat } from '../../../core/formats/image';
-import { type Bytes, joined, type Parts } from '../containers/bytes';
+import { type Bytes, joined, type Parts } from '../../io/bytes';
 import { bareJpeg } from '../containers/jpeg';
 import { bareJxl } from '../containers/jxl';
 import type { PictureFile } from '../containers/picture-file';

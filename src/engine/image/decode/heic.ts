@@ -1,6 +1,6 @@
 import { clipped, orientedRect, orientedSize, type Size } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import { blankPixels, paste, type Pixels } from '../pixels/pixels';
 import type { Subject } from '../subject';
 import { withPictureWorker } from '../workers';

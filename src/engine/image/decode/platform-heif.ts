@@ -1,6 +1,6 @@
 import { orientedSize, sameSize } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import { type Gamut, gamutOfProfile } from '../metadata/colour';
 import type { Pixels } from '../pixels/pixels';
 import { isSamplePicture, loadSample } from '../samples';

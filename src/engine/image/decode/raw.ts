@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { areaOf, sameSize } from '../../../core/image/geometry';
 import { MB } from '../../../core/limits';
 import type { Task } from '../../domain';
-import { joined } from '../containers/bytes';
+import { joined } from '../../io/bytes';
 import { bareJpeg } from '../containers/jpeg';
 import { fileInMemory } from '../containers/picture-file';
 import { type LinearBand, whiteOf } from '../pixels/exposure';

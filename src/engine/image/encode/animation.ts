@@ -1,9 +1,9 @@
 import type { ImageTarget } from '../../../core/formats/image';
 import { type Size, wholeOf } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
+import type { Parts } from '../../io/bytes';
 import { mapAhead } from '../../workers/ahead';
 import { trueColourLayout } from '../codecs/rows';
-import type { Parts } from '../containers/bytes';
 import type { Animation, FramePlacing, StoredFrame } from '../containers/description';
 import { animatedGif } from '../containers/gif';
 import { pngAnimationChunks, writePng } from '../containers/png';

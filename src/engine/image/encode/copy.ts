@@ -3,7 +3,7 @@ import { removesLocation } from '../../../core/formats/options';
 import { framingOf } from '../../../core/image/framing';
 import { orientedSize, sameSize } from '../../../core/image/geometry';
 import { KB } from '../../../core/limits';
-import { lengthOf, type Parts } from '../containers/bytes';
+import { lengthOf, type Parts } from '../../io/bytes';
 import type { Page } from '../containers/description';
 import { gifWithoutLocation } from '../containers/gif';
 import { heifWithoutLocation } from '../containers/heif';

@@ -1,7 +1,7 @@
 import { areaOf } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
+import type { Parts } from '../../io/bytes';
 import { layoutOf, type RowLayout, zlibStream } from '../codecs/rows';
-import type { Parts } from '../containers/bytes';
 import { writePng } from '../containers/png';
 import { pngChunk } from '../containers/png-chunks';
 import type { TiffPage } from '../containers/tiff';

@@ -1,7 +1,7 @@
 import type { ImageTarget } from '../../../core/formats/image';
 import type { Task } from '../../domain';
+import { ascii, joined, type Parts, toUtf8 } from '../../io/bytes';
 import type { Encoding } from '../codecs/encode-file';
-import { ascii, joined, type Parts, toUtf8 } from '../containers/bytes';
 import { writeJpeg } from '../containers/jpeg';
 import { parseJpeg } from '../containers/jpeg-segments';
 import { writeWebp } from '../containers/webp';

@@ -1,5 +1,5 @@
 import { convertP3ToXyz65, convertRec2020ToXyz65, convertRgbToXyz65, convertXyz65ToXyz50 } from 'culori/fn';
-import { ascii, big, type Bytes, joined, lengthOf, type Parts, textAt, viewOf } from '../containers/bytes';
+import { ascii, big, type Bytes, joined, lengthOf, type Parts, textAt, viewOf } from '../../io/bytes';
 
 const TO_XYZ = {
   sRGB: convertRgbToXyz65,

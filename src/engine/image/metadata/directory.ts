@@ -1,4 +1,4 @@
-import { big, type Bytes, joined, little, viewOf } from '../containers/bytes';
+import { big, type Bytes, joined, little, viewOf } from '../../io/bytes';
 
 /** The TIFF tags that the engine reads or writes by name. EXIF and most RAW formats share them. */
 export const TAG = {

@@ -1,5 +1,5 @@
 import { type Orientation, type Size, UPRIGHT } from '../../../core/image/geometry';
-import { type Bytes, joined, textAt } from '../containers/bytes';
+import { type Bytes, joined, textAt } from '../../io/bytes';
 import { fileInMemory } from '../containers/picture-file';
 import { type Directory, type Field, TAG, TYPE } from './directory';
 import { openDirectories } from './read-directories';

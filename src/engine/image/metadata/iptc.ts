@@ -1,4 +1,4 @@
-import { ascii, big, type Bytes, joined, textAt, viewOf } from '../containers/bytes';
+import { ascii, big, type Bytes, joined, textAt, viewOf } from '../../io/bytes';
 
 const DATASET_MARK = 0x1c;
 const DATASET_HEADER_BYTES = 5;

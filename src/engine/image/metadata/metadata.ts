@@ -1,4 +1,4 @@
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import { type Directory, TAG } from './directory';
 import { exifHasLocation, exifWithoutLocation } from './exif';
 import { iptcHasLocation, iptcWithoutLocation } from './iptc';

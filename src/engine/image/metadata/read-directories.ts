@@ -1,6 +1,6 @@
 import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
-import { textAt, viewOf } from '../containers/bytes';
+import { textAt, viewOf } from '../../io/bytes';
 import type { PictureFile } from '../containers/picture-file';
 import { Directory, TAG, TYPE_BYTES, unsignedAt } from './directory';
 

@@ -1,4 +1,4 @@
-import { ascii, type Bytes, type Parts, viewOf } from '../containers/bytes';
+import { ascii, type Bytes, type Parts, viewOf } from '../../io/bytes';
 import { type Directory, type Field, TAG, TYPE, TYPE_BYTES } from './directory';
 
 const ENTRY_BYTES = 12;

@@ -1,5 +1,5 @@
 import { areaOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
 
 /** Older iPhones refuse a larger canvas. */

@@ -1,6 +1,6 @@
 import { transfer } from 'comlink';
 import { areaOf, clipped, type Rect, type Size } from '../../../core/image/geometry';
-import type { Bytes } from '../containers/bytes';
+import type { Bytes } from '../../io/bytes';
 
 /** Rows of red, green, blue and alpha bytes, not premultiplied. */
 export interface Pixels extends Size {

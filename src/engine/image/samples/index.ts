@@ -1,7 +1,7 @@
 import type { ImageFormat } from '../../../core/formats/image';
 import { sameSize } from '../../../core/image/geometry';
+import type { Bytes } from '../../io/bytes';
 import { loadFileBytes } from '../../io/shipped';
-import type { Bytes } from '../containers/bytes';
 import type { Pixels } from '../pixels/pixels';
 import avif from './sample.avif?file';
 import bmp from './sample.bmp?file';
