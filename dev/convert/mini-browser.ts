@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { machine } from 'node:os';
+import { own } from './child';
 
 /** WebKitGTK's own browser: `MINIBROWSER`, or where Debian puts it. */
 export function findMiniBrowser(): string {
@@ -24,9 +24,5 @@ export function launchMiniBrowser(program: string, url: string, displayEnv: Reco
     // Without the last two, GTK starts a message bus and an accessibility service, which outlive the browser.
     env: { ...process.env, ...displayEnv, DBUS_SESSION_BUS_ADDRESS: 'disabled:', NO_AT_BRIDGE: '1' },
   });
-  const exited = once(browser, 'exit');
-  return async () => {
-    browser.kill();
-    await exited;
-  };
+  return own(browser);
 }

@@ -19,6 +19,8 @@ function withBridge(page: string, address: string): string {
     const opened = new Promise((resolve) => (socket.onopen = resolve));
     socket.onmessage = () => window.readInbox();
     window.ReactNativeWebView = { postMessage: (text) => opened.then(() => socket.send(text)) };
+    // WebKitGTK crashes if a worker is the first to start GStreamer.
+    new Audio().canPlayType('audio/mpeg');
   }`;
   return page.replace('<meta http-equiv=', `<script>${bridge}</script>$&`);
 }
@@ -65,7 +67,7 @@ export const openWebKitView: OpenView = (pageUrl) => {
     async close() {
       await inOrder(unload);
       server.close();
-      (await display).close();
+      await (await display).close?.();
     },
   };
 };
