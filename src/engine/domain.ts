@@ -26,8 +26,11 @@ export interface Task {
   signal: AbortSignal;
   /** How many workers can run at once. */
   cores: number;
-  /** Waits for room in the memory budget, or refuses what can never fit. Call it once, with the peak, before the work. */
-  reserve(bytes: number): Promise<void>;
+  /**
+   * Waits for room in the memory budget, or refuses what can never fit. Call it with the peak, before the work.
+   * Resolves to a function that gives the room back early.
+   */
+  reserve(bytes: number): Promise<() => void>;
   /** Lends a worker and a core. A worker whose work throws is not used again. */
   withWorker<Api, T>(
     kind: WorkerKind<Api>,

@@ -1,5 +1,7 @@
+import { archiveEngine } from './archive';
+import { comicEngine } from './comic';
 import { imageEngine } from './image';
 import { servePage } from './page/serve';
 import { pdfEngine } from './pdf';
 
-servePage({ image: imageEngine, pdf: pdfEngine });
+servePage({ image: imageEngine, comic: comicEngine, archive: archiveEngine, pdf: pdfEngine });

@@ -1,7 +1,9 @@
 // One import an icon: Metro does not tree-shake, and the package's index holds every icon there is.
+export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
 export { default as ArrowLeftRightIcon } from 'lucide-react-native/icons/arrow-left-right';
 export { default as ArrowUpDownIcon } from 'lucide-react-native/icons/arrow-up-down';
 export { default as BanknoteIcon } from 'lucide-react-native/icons/banknote';
+export { default as BookOpenIcon } from 'lucide-react-native/icons/book-open';
 export { default as BookmarkIcon } from 'lucide-react-native/icons/bookmark';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';

@@ -28,6 +28,8 @@ export interface Inspection {
   frames?: number;
   pages?: number;
   entries?: number;
+  /** Its place in an archive's set of volumes, from 1. */
+  volume?: number | undefined;
   durationSec?: number;
   tracks?: Track[];
 }

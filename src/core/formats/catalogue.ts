@@ -1,19 +1,22 @@
 import { Failure } from '../problems';
+import { archive, type ArchiveProblem, containers } from './archive';
+import { comic, type ComicProblem } from './comic';
 import { image, type ImageProblem } from './image';
 import type { Options } from './options';
 import { pdf, type PdfProblem } from './pdf';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image, pdf } satisfies Record<string, DomainSpec>;
+export const catalogue = { image, comic, archive, pdf } satisfies Record<string, DomainSpec>;
 
 export type Domain = keyof typeof catalogue;
-export type DomainProblem = ImageProblem | PdfProblem;
+export type DomainProblem = ImageProblem | ComicProblem | ArchiveProblem | PdfProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 
 export function recognise(head: FileHead): { domain: Domain; format: string } | null {
-  for (const domain of DOMAINS) {
+  // A tar starts with a file's name, which can look like any signature.
+  for (const domain of containers.tar.matches(head) ? (['comic', 'archive'] as const) : DOMAINS) {
     const found = Object.entries(catalogue[domain].inputs).find(([, input]) => input.matches(head));
     if (found) return { domain, format: found[0] };
   }

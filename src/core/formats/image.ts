@@ -1,3 +1,4 @@
+import { PICTURE_PDF } from './picture-pdf';
 import { hasSignature, isoBrands, isRiff } from './signature';
 import type { DomainSpec, FileHead, Input, InputFormat, Target } from './types';
 
@@ -105,4 +106,10 @@ function likeliestTarget(picked: Input[]): ImageTarget {
   return picked.some(({ info }) => info.hasAlpha) ? 'png' : 'jpeg';
 }
 
-export const image: DomainSpec = { inputs, targets, allowance: 'image-batch', likeliestTarget };
+export const image: DomainSpec = {
+  inputs,
+  targets: { ...targets, pdf: PICTURE_PDF },
+  allowance: 'image-batch',
+  likeliestTarget,
+  itemsOf: (order) => (order.target === 'pdf' ? [order.inputs] : order.inputs.map((input) => [input])),
+};

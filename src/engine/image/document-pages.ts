@@ -7,60 +7,83 @@ import { type Bytes, joined } from '../io/bytes';
 import { mapAhead } from '../workers/ahead';
 import { layoutOf, type RowLayout } from './codecs/rows';
 import type { Page } from './containers/description';
+import { storedPngRows } from './containers/png';
 import { bareFile } from './decode/bare';
 import { pngRows } from './encode/lossless';
-import { type Commission, silenced, warnOfLosses } from './encode/plan';
+import { type Commission, warnOfLosses } from './encode/plan';
 import { preparePage } from './encode/prepare';
 import { encodeStill } from './encode/still';
 import { conversionMemory, pagesAtOnce } from './memory';
-import { isRgbProfile } from './metadata/colour';
+import { hdrOfProfile, isRgbProfile } from './metadata/colour';
 import type { Resolution } from './metadata/metadata';
-import { withSubject } from './subject';
+import { intoPixels } from './pixels/canvas';
+import type { Picture, Pixels } from './pixels/pixels';
+import { holdsLocation, type Subject, withSubject } from './subject';
 
 /** Lossy already, and many times larger as lossless rows. */
 const PHOTO_FORMATS: ImageFormat[] = ['jpeg', 'heic', 'avif', 'jxl', 'raw', 'dng'];
 const CHANNELS = { grey: 1, rgb: 3, cmyk: 4 } as const;
+const GREY: RowLayout = { channels: 1, depth: 8 };
+const RGB: RowLayout = { channels: 3, depth: 8 };
 /** A drawing gets three pixels for each of CSS's, which is fit to print. */
 const DRAWING = { scalePercent: 300, dpi: { x: 288, y: 288 } };
 
-/** An opaque picture in a form that PDF takes as it is, with no metadata and so no location. */
+/** A picture in a form that PDF takes as it is. */
 export interface DocumentPage extends Size, RowLayout {
   /** A JPEG file, where four channels are CMYK, or a zlib stream of rows with PNG's filters. */
   coding: 'jpeg' | 'png-rows';
   data: Bytes;
-  /** Other than upright only for a JPEG that was taken as it is. Its width and height are before turning. */
+  /** Such a stream of 8-bit opacities, for a picture that is not opaque. */
+  alpha?: Bytes | undefined;
+  /** Other than upright only for a picture that was not decoded. Its width and height are before turning. */
   orientation: Orientation;
   icc?: Bytes | undefined;
   dpi?: Resolution | undefined;
 }
 
-/**
- * Hands `take` each page in order, with transparency laid on white. It reserves no memory, since one call may read
- * many pictures: `needs` hears what this one will take, before the work.
- */
+interface Reading {
+  /** Only a JPEG that is taken as it is can carry one. */
+  keepsLocation: boolean;
+  /** Hears how much memory decoding will take, before the work. Nothing is reserved here. */
+  needs: (bytes: number) => unknown;
+  take: (page: DocumentPage) => unknown;
+}
+
+/** Hands over each page in order. */
 export function readDocumentPages(
   input: EngineInput<ImageFormat>,
   task: ConvertTask,
-  take: (page: DocumentPage) => unknown,
-  needs?: (bytes: number) => unknown,
+  { keepsLocation, needs, take }: Reading,
 ): Promise<void> {
   return withSubject(input, task, async (subject) => {
-    const { format, width, height, orientation, bitDepth, model = 'rgb', metadata, pages } = subject;
-    if (format === 'jpeg' && bitDepth === 8) {
-      const icc = metadata.icc && isRgbProfile(metadata.icc) === (model === 'rgb') ? metadata.icc : undefined;
-      const layout = { width, height, orientation, channels: CHANNELS[model], depth: 8 };
-      await take({ ...layout, coding: 'jpeg', data: await bareFile(subject), icc, dpi: metadata.dpi });
-      return;
-    }
-
-    await needs?.(conversionMemory(subject, 'jpeg', pages, task));
+    const { format, pages } = subject;
     const options = format === 'svg' ? { scalePercent: DRAWING.scalePercent } : {};
-    warnOfLosses({ subject, target: 'jpeg', options, task }, false);
-    // Paper is white and has no camera data, so what a JPEG would lose is no loss here.
+    const commission = { subject, target: 'png', options, task } as const;
+    warnOfLosses(commission, false);
+    const stored = await storedPage(subject, keepsLocation);
+    if (stored) return void (await take(stored));
+
+    await needs(conversionMemory(subject, 'png', pages, task));
     const encode = (page: Page) =>
-      encodePage({ subject, target: 'jpeg', options, task: silenced(task) }, page);
+      encodePage(commission, { ...page, metadata: { icc: page.metadata.icc, dpi: page.metadata.dpi } });
     for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await take(page);
   });
+}
+
+/** The picture as it is coded, where PDF has that coding. */
+async function storedPage(subject: Subject, keepsLocation: boolean): Promise<DocumentPage | undefined> {
+  const { format, file, width, height, orientation, model = 'rgb', metadata, losses = [] } = subject;
+  if (subject.hasAlpha || subject.animation || (subject.hdr ?? hdrOfProfile(metadata.icc))) return undefined;
+  const icc = metadata.icc && isRgbProfile(metadata.icc) === (model === 'rgb') ? metadata.icc : undefined;
+  const common = { width, height, orientation, icc, dpi: metadata.dpi };
+  if (subject.isCommonJpeg) {
+    const staysWhole =
+      losses.length === 0 && !subject.suspicion && (keepsLocation || !holdsLocation(subject));
+    const data = await (staysWhole ? file.whole() : bareFile(subject));
+    return { ...common, coding: 'jpeg', channels: CHANNELS[model], depth: 8, data };
+  }
+  const rows = format === 'png' ? await storedPngRows(file) : undefined;
+  return rows && { ...common, coding: 'png-rows', ...rows };
 }
 
 async function encodePage(commission: Commission, page: Page): Promise<DocumentPage> {
@@ -68,15 +91,20 @@ async function encodePage(commission: Commission, page: Page): Promise<DocumentP
   const prepared = await preparePage(commission, page);
   const { icc, dpi = subject.format === 'svg' ? DRAWING.dpi : undefined } = prepared.metadata;
   const common = { ...prepared.size, orientation: UPRIGHT, icc, dpi };
+  const rowsOf = async (picture: Picture, layout: RowLayout) => joined(await pngRows(picture, layout, task));
+
+  if (!prepared.isOpaque) {
+    const pixels = intoPixels(prepared.picture);
+    const alpha = await rowsOf(alphaAsGrey(pixels), GREY);
+    return { ...common, ...RGB, coding: 'png-rows', alpha, data: await rowsOf(pixels, RGB) };
+  }
   if (PHOTO_FORMATS.includes(subject.format) || subject.isLossy) {
     const parts = await encodeStill({ ...prepared, metadata: {} }, 'jpeg', defaultQuality('jpeg'), task);
-    return { ...common, channels: 3, depth: 8, coding: 'jpeg', data: joined(parts) };
+    return { ...common, ...RGB, coding: 'jpeg', data: joined(parts) };
   }
   const layout = layoutOf(prepared.picture, true, { palette: true, grey: !icc });
-  return {
-    ...common,
-    ...layout,
-    coding: 'png-rows',
-    data: joined(await pngRows(prepared.picture, layout, task)),
-  };
+  return { ...common, ...layout, coding: 'png-rows', data: await rowsOf(prepared.picture, layout) };
 }
+
+/** Grey is read from the first of a pixel's four bytes, so this moves each opacity there. */
+const alphaAsGrey = (pixels: Pixels): Pixels => ({ ...pixels, data: pixels.data.slice().copyWithin(0, 3) });

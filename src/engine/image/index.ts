@@ -3,6 +3,7 @@ import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import { orientedSize, scaled } from '../../core/image/geometry';
 import type { DomainEngine, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';
+import { picturesToPdf } from '../picture-pdf';
 import { convertPicture } from './convert';
 import { decodePage } from './decode/page';
 import { decodingMemory } from './memory';
@@ -39,13 +40,15 @@ async function previewOf(subject: Subject, side: number, task: Task): Promise<Pr
   return { images: [await toDataUrl(file)] };
 }
 
-export const imageEngine: DomainEngine<ImageFormat, ImageTarget> = {
+export const imageEngine: DomainEngine<ImageFormat, ImageTarget | 'pdf'> = {
   inspect: (input, task) => withSubject(input, task, inspectionOf),
   preview: async (input, request, task) =>
     request.kind === 'picture'
       ? withSubject(input, task, (subject) => previewOf(subject, request.size, task))
       : {},
-  convert: convertPicture,
+  convert: ({ target, ...rest }, task) =>
+    target === 'pdf' ? picturesToPdf(rest, task) : convertPicture({ ...rest, target }, task),
   probeRead,
-  probeWrite,
+  // A PDF holds what it cannot take as it is as a JPEG.
+  probeWrite: (target, task) => probeWrite(target === 'pdf' ? 'jpeg' : target, task),
 };

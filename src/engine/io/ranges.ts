@@ -28,8 +28,14 @@ const POLL_MS = 1;
 /** A part that never comes belongs to a call that has ended. */
 const MOST_POLLS = 30_000;
 
-export function requestRange(from: Blob | HostedFile, range: Range): PendingRange {
+export function requestRange(from: Blob | HostedFile | Uint8Array, range: Range): PendingRange {
+  if (from instanceof Uint8Array) return heldRange(from, range);
   return from instanceof Blob ? blobRange(from, range) : partRange(from, range);
+}
+
+function heldRange(bytes: Uint8Array, range: Range): PendingRange {
+  const part = bytes.subarray(range.offset, range.offset + range.length);
+  return { ...range, collect: () => Promise.resolve(part), collectSync: () => part, drop: () => undefined };
 }
 
 function blobRange(blob: Blob, range: Range): PendingRange {

@@ -5,7 +5,7 @@ import { type HostedFile, type PendingRange, requestRange } from './ranges';
 export interface ReadableSource {
   name: string;
   size: number;
-  from: Blob | HostedFile;
+  from: Blob | HostedFile | Uint8Array;
 }
 
 export const blobSource = (blob: Blob, name = ''): ReadableSource => ({ name, size: blob.size, from: blob });

@@ -47,6 +47,10 @@ export function createTask({ call, lane, controller, onActivity }: TaskSetting):
       const giveBack = await memory.take(Math.floor(bytes), rank, signal);
       if (signal.aborted) giveBack();
       else signal.addEventListener('abort', giveBack);
+      return () => {
+        signal.removeEventListener('abort', giveBack);
+        if (!signal.aborted) giveBack();
+      };
     },
 
     async withWorker(kind, work, { light = false, once = false } = {}) {

@@ -1,9 +1,11 @@
 import type { Domain } from '../../core/formats/catalogue';
 import type { Glyph } from '../../ui/Icon';
-import { FileTextIcon, ImageIcon } from '../../ui/icons';
+import { ArchiveIcon, BookOpenIcon, FileTextIcon, ImageIcon } from '../../ui/icons';
 
 const ICONS: Record<Domain, Glyph> = {
   image: ImageIcon,
+  comic: BookOpenIcon,
+  archive: ArchiveIcon,
   pdf: FileTextIcon,
 };
 

@@ -1,4 +1,6 @@
+import { archiveProblems } from './archive';
 import { bench } from './bench';
+import { comicProblems } from './comic';
 import { common, shell } from './common';
 import { domains } from './domains';
 import { files } from './files';
@@ -20,6 +22,6 @@ export const en = {
   limits,
   paste,
   paywall,
-  problems: { ...problems, ...imageProblems, ...pdfProblems },
+  problems: { ...problems, ...imageProblems, ...comicProblems, ...archiveProblems, ...pdfProblems },
   shell,
 } as const;

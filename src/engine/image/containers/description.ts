@@ -52,6 +52,8 @@ export interface Description extends Page {
   suspicion?: 'truncated' | 'damaged' | undefined;
   /** For a format that can be either. */
   isLossy?: boolean;
+  /** Whether it is the kind of JPEG that every decoder takes: 8 bits, Huffman codes, baseline or progressive. */
+  isCommonJpeg?: boolean;
   pages?: Page[];
   animation?: Animation | undefined;
   /** The size of the tiles that it is coded in. */

@@ -42,6 +42,7 @@ export async function describeJpeg(file: PictureFile): Promise<Description> {
     orientation: orientationOf(metadata.exif),
     hasAlpha: false,
     bitDepth: header.getUint8(FRAME.depthAt),
+    isCommonJpeg: frame.marker <= PROGRESSIVE && header.getUint8(FRAME.depthAt) === 8,
     model: MODELS[header.getUint8(FRAME.componentsAt)],
     metadata,
     hidesLocation: await hidesLocation(jpeg),

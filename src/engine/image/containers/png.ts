@@ -1,6 +1,6 @@
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { big, type Bytes, little, type Parts, viewOf } from '../../io/bytes';
+import { big, type Bytes, joined, little, type Parts, viewOf } from '../../io/bytes';
 import type { RowLayout } from '../codecs/rows';
 import { colourOfCodes, profileOf } from '../metadata/colour';
 import { orientationOf } from '../metadata/exif';
@@ -11,7 +11,7 @@ import { dataOf, findChunk, pngChunk, type PngChunk, pngChunks, pngFile } from '
 import { isPlainNote, pngMetadataChunks, readPngMetadata } from './png-metadata';
 
 const COLOUR_TYPE = { grey: 0, rgb: 2, palette: 3, greyAlpha: 4, rgba: 6 } as const;
-const HEADER = { widthAt: 0, heightAt: 4, depthAt: 8, colourTypeAt: 9 };
+const HEADER = { widthAt: 0, heightAt: 4, depthAt: 8, colourTypeAt: 9, interlaceAt: 12 };
 const CONTROL = {
   widthAt: 4,
   heightAt: 8,
@@ -81,6 +81,25 @@ const stored = (chunks: PngChunk[], types: string[]) =>
 /** The pixels alone. */
 export const barePng = async (file: PictureFile): Promise<Parts> =>
   pngFile(await stored(await loadedChunks(file), PIXEL_CHUNKS));
+
+/** An opaque PNG's compressed rows as they are stored, unless they are interlaced. */
+export async function storedPngRows(file: PictureFile): Promise<(RowLayout & { data: Bytes }) | undefined> {
+  const chunks = await loadedChunks(file);
+  const all = async (type: string) => joined((await stored(chunks, [type])).map(dataOf));
+  const [header, colours] = [viewOf(await all('IHDR')), viewOf(await all('PLTE'))];
+  if (header.getUint8(HEADER.interlaceAt)) return undefined;
+  const colourType = header.getUint8(HEADER.colourTypeAt);
+  const colourAt = (_: unknown, i: number) =>
+    colours.getUint16(3 * i, true) | (colours.getUint8(3 * i + 2) << 16);
+  return {
+    channels: colourType === COLOUR_TYPE.rgb ? 3 : 1,
+    depth: header.getUint8(HEADER.depthAt),
+    ...(colourType === COLOUR_TYPE.palette && {
+      palette: Array.from({ length: colours.byteLength / 3 }, colourAt),
+    }),
+    data: await all('IDAT'),
+  };
+}
 
 export async function pngWithoutLocation(file: PictureFile): Promise<Parts> {
   const chunks = await loadedChunks(file);

@@ -1,0 +1,80 @@
+import type { Container } from '../../core/formats/archive';
+import { formatLabel } from '../../core/formats/catalogue';
+import type { ComicFormat } from '../../core/formats/comic';
+import type { ImageFormat } from '../../core/formats/image';
+import type { Options } from '../../core/formats/options';
+import { byNaturalOrder } from '../../core/natural-order';
+import { Failure } from '../../core/problems';
+import { openParcel } from '../archive/parcel';
+import { parcelsOf } from '../archive/unpack';
+import { naming, packedOf, stemOfSet, volumeOf } from '../archive/picked';
+import { trySample } from '../archive/probe';
+import type { Conversion, ConvertTask, DomainEngine, EngineInput, Produced, Task } from '../domain';
+import { imageEngine } from '../image';
+import type { Bytes } from '../io/bytes';
+import { createPicturePdf } from '../picture-pdf';
+import type { About } from '../picture-pdf/writer';
+import { mapAhead } from '../workers/ahead';
+import { workerOf } from '../workers/pool';
+import { readComicInfo } from './comic-info';
+import type { ComicApi, ComicFile } from './comic.worker';
+import script from './comic.worker.ts?worker';
+
+const unpacker = workerOf<ComicApi>(script);
+const USUAL_CONTAINERS: Record<ComicFormat, Container> = { cbz: 'zip', cbr: 'rar', cb7: '7z', cbt: 'tar' };
+
+const named = ({ format }: EngineInput) => naming(formatLabel({ domain: 'comic', format }));
+
+function pictureOf(name: string, format: ImageFormat, data: Bytes): EngineInput<ImageFormat> {
+  return { format, head: data, source: { name, size: data.length, from: data } };
+}
+
+/** Pictures are written in the order in which they are stored, so a solid archive is unpacked only once. */
+async function toPdf(
+  inputs: Conversion['inputs'],
+  task: ConvertTask,
+  options: Options = {},
+): Promise<Produced> {
+  const pdf = createPicturePdf(options, task);
+  let about: About | undefined;
+
+  async function add(parcel: Bytes) {
+    const {
+      label: { name, format },
+      data,
+    } = openParcel<ComicFile>(parcel);
+    // The resolutions in a comic's pictures are accidents of scanning, which would make its pages jump in size.
+    if (format !== 'comic-info')
+      return { name, pages: await pdf.add(pictureOf(name, format, data), { dpi: undefined }) };
+    about ??= readComicInfo(data);
+    return { name, pages: [] };
+  }
+
+  const files = [];
+  for await (const file of mapAhead(parcelsOf(unpacker, inputs, task), task.cores + 1, add)) files.push(file);
+  const pages = files.sort((a, b) => byNaturalOrder(a.name, b.name)).flatMap((file) => file.pages);
+  if (pages.length === 0) throw new Failure('no-pages');
+  return { ...(await pdf.finish(pages, about)), ...stemOfSet(inputs) };
+}
+
+const probe = (format: ComicFormat, task: Task) => trySample(USUAL_CONTAINERS[format], task, toPdf);
+
+export const comicEngine: DomainEngine<ComicFormat, 'pdf'> = {
+  async inspect(input, task) {
+    if (input.format !== 'cbz') return { volume: volumeOf(input) };
+    const counting = task.withWorker(unpacker, (worker) => worker.countPages(packedOf([input])));
+    return { pages: await counting.catch(named(input)) };
+  },
+
+  async preview(input, request, task) {
+    if (request.kind !== 'picture' || volumeOf(input)) return {};
+    const parcel = await task.withWorker(unpacker, (worker) => worker.findCover(packedOf([input])));
+    if (!parcel) return {};
+    const { label, data } = openParcel<ComicFile & { format: ImageFormat }>(parcel);
+    return imageEngine.preview?.(pictureOf(label.name, label.format, data), request, task) ?? {};
+  },
+
+  convert: async ({ inputs, options }, task) => [await toPdf(inputs, task, options).catch(named(inputs[0]))],
+  probeRead: probe,
+  probeWrite: (_, task) => probe('cbt', task),
+};

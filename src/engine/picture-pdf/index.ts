@@ -1,0 +1,53 @@
+import type { ImageFormat } from '../../core/formats/image';
+import { type Options, removesLocation } from '../../core/formats/options';
+import { DEFAULT_PAGE_SIZE } from '../../core/formats/picture-pdf';
+import { Failure, problemOf } from '../../core/problems';
+import type { Conversion, ConvertTask, EngineInput, Produced } from '../domain';
+import { type DocumentPage, readDocumentPages } from '../image/document-pages';
+import { mapAhead } from '../workers/ahead';
+import { type About, PicturePdfWriter } from './writer';
+
+/** A PDF that pictures of any format are added to, several at once if need be. */
+export function createPicturePdf(options: Options, task: ConvertTask) {
+  const output = task.createOutput();
+  const writer = new PicturePdfWriter(output, options.pageSize ?? DEFAULT_PAGE_SIZE);
+  // One picture's progress is not the document's.
+  const pictureTask = { ...task, progress: () => undefined };
+
+  return {
+    /** Resolves to the picture's pages, for `finish`. */
+    async add(picture: EngineInput<ImageFormat>, overrides?: Partial<DocumentPage>): Promise<number[]> {
+      const pages: number[] = [];
+      let giveBack: (() => void) | undefined;
+      try {
+        await readDocumentPages(picture, pictureTask, {
+          keepsLocation: !removesLocation(options),
+          needs: async (bytes) => (giveBack = await task.reserve(bytes)),
+          take: async (page) => pages.push(await writer.addPage({ ...page, ...overrides })),
+        });
+        return pages;
+      } catch (error) {
+        const isUnreadable = ['damaged', 'truncated'].includes(problemOf(error).code);
+        throw isUnreadable ? new Failure('unreadable-picture', { name: picture.source.name }) : error;
+      } finally {
+        giveBack?.();
+      }
+    },
+
+    async finish(pages: number[], about?: About): Promise<Produced> {
+      await writer.finish(pages, about);
+      return { output, expect: { format: 'pdf', pages: pages.length } };
+    },
+  };
+}
+
+export async function picturesToPdf(
+  { inputs, options }: Omit<Conversion<ImageFormat>, 'target'>,
+  task: ConvertTask,
+): Promise<Produced[]> {
+  const pdf = createPicturePdf(options, task);
+  const pages = [];
+  for await (const added of mapAhead(inputs, task.cores, (input) => pdf.add(input)))
+    task.progress(pages.push(added) / inputs.length);
+  return [await pdf.finish(pages.flat())];
+}

@@ -1,0 +1,121 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import pLimit from 'p-limit';
+import type { Options } from '../../core/formats/options';
+import { LIMITS } from '../../core/limits';
+import { Failure } from '../../core/problems';
+import type { DocumentPage } from '../image/document-pages';
+import { ascii, type Bytes, little } from '../io/bytes';
+import type { Sink } from '../io/services';
+import { PdfFileWriter } from '../pdf/write/file-writer';
+import { layOut } from './layout';
+
+const DEVICE_SPACES = { 1: '/DeviceGray', 3: '/DeviceRGB', 4: '/DeviceCMYK' };
+/** Adobe's programs store a JPEG's CMYK inverted, and all others have followed. */
+const INVERTED_CMYK = '/Decode[1 0 1 0 1 0 1 0]';
+
+/** What a PDF says of itself. */
+export interface About {
+  Title?: string;
+  Author?: string;
+  Subject?: string;
+  readsRightToLeft?: boolean;
+}
+
+const numbers = (values: number[]) => values.map((value) => Number(value.toFixed(3))).join(' ');
+
+function textString(text: string): string {
+  return `<FEFF${text
+    .split('')
+    .map((unit) => unit.charCodeAt(0).toString(16).padStart(4, '0'))
+    .join('')}>`;
+}
+
+function imageEntries({ width, height, channels, depth, coding }: DocumentPage): string {
+  const filter =
+    coding === 'jpeg'
+      ? `/DCTDecode${channels === 4 ? INVERTED_CMYK : ''}`
+      : `/FlateDecode/DecodeParms<</Predictor 15/Colors ${channels}/BitsPerComponent ${depth}/Columns ${width}>>`;
+  return `/Type/XObject/Subtype/Image/Width ${width}/Height ${height}/BitsPerComponent ${depth}/Filter${filter}`;
+}
+
+/** Writes each picture as it comes, in flat memory. The order of the pages is given only at the end. */
+export class PicturePdfWriter {
+  private readonly file: PdfFileWriter;
+  private readonly tree: number;
+  private readonly inTurn = pLimit(1);
+  private profile: { icc: Bytes; number: number } | undefined;
+  private pageCount = 0;
+
+  constructor(
+    sink: Sink,
+    private readonly pageSize: NonNullable<Options['pageSize']>,
+  ) {
+    this.file = new PdfFileWriter(sink);
+    this.tree = this.file.reserve();
+  }
+
+  /** Resolves to the page's object number. */
+  addPage(picture: DocumentPage): Promise<number> {
+    if (++this.pageCount > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+    const { page, matrix } = layOut(picture, this.pageSize);
+    return this.inTurn(async () => {
+      const image = await this.image(picture);
+      const contents = await this.stream('', ascii(`${numbers(matrix)} cm/Picture Do`));
+      return this.object(
+        `/Type/Page/Parent ${this.tree} 0 R/MediaBox[0 0 ${numbers([page.width, page.height])}]` +
+          `/Resources<</XObject<</Picture ${image} 0 R>>>>/Contents ${contents} 0 R`,
+      );
+    });
+  }
+
+  async finish(pages: number[], { readsRightToLeft, ...texts }: About = {}): Promise<void> {
+    const kids = pages.map((page) => `${page} 0 R`).join(' ');
+    await this.file.object(this.tree, `<</Type/Pages/Count ${pages.length}/Kids[${kids}]>>`);
+    const direction = readsRightToLeft ? '/ViewerPreferences<</Direction/R2L>>' : '';
+    const root = await this.object(`/Type/Catalog/Pages ${this.tree} 0 R${direction}`);
+    const info = await this.object(
+      Object.entries(texts)
+        .map(([key, text]) => (text ? `/${key}${textString(text)}` : ''))
+        .join(''),
+    );
+    await this.file.finish(`/Root ${root} 0 R/Info ${info} 0 R`);
+  }
+
+  private async image(picture: DocumentPage): Promise<number> {
+    const maskEntries = `${imageEntries({ ...picture, coding: 'png-rows', channels: 1, depth: 8 })}/ColorSpace/DeviceGray`;
+    const mask = picture.alpha ? `/SMask ${await this.stream(maskEntries, picture.alpha)} 0 R` : '';
+    return this.stream(
+      `${imageEntries(picture)}/ColorSpace${await this.colourSpace(picture)}${mask}`,
+      picture.data,
+    );
+  }
+
+  private async colourSpace({ palette, icc, channels: stored }: DocumentPage): Promise<string> {
+    const channels = palette ? 3 : stored;
+    const base = icc ? `[/ICCBased ${await this.profileOf(icc, channels)} 0 R]` : DEVICE_SPACES[channels];
+    return palette
+      ? `[/Indexed${base} ${palette.length - 1}<${bytesToHex(little(3, ...palette.map((colour) => colour >>> 0)))}>]`
+      : base;
+  }
+
+  /** Pictures from one camera or scanner share a profile, which is written once. */
+  private async profileOf(icc: Bytes, channels: number): Promise<number> {
+    const last = this.profile;
+    if (last?.icc.length === icc.length && last.icc.every((byte, at) => byte === icc[at])) return last.number;
+    this.profile = { icc, number: this.file.reserve() };
+    await this.file.deflatedStream(this.profile.number, `/N ${channels}`, icc);
+    return this.profile.number;
+  }
+
+  private async stream(entries: string, data: Bytes): Promise<number> {
+    const number = this.file.reserve();
+    await this.file.stream(number, entries, data);
+    return number;
+  }
+
+  private async object(entries: string): Promise<number> {
+    const number = this.file.reserve();
+    await this.file.object(number, `<<${entries}>>`);
+    return number;
+  }
+}
