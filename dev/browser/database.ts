@@ -10,5 +10,9 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
       .catch(() => resolve(false));
   });
   if (!first) throw new Error('The app is open in another tab. Close that one, then reload.');
-  return openDatabaseAsync('converter.db');
+  const database = await openDatabaseAsync('converter.db');
+  // Each file operation is slow in a browser, and a write-ahead log needs far fewer than a journal. Without shared
+  // memory SQLite opens one only under an exclusive lock, which must therefore be set first.
+  await database.execAsync('pragma locking_mode = exclusive; pragma journal_mode = wal');
+  return database;
 }
