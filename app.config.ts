@@ -7,6 +7,7 @@ const {
   APPLE_TEAM_ID,
   BUILD_NUMBER = '1',
   PRO_PRODUCT_ID = `${APP_ID}.pro`,
+  RATES_URL,
 } = process.env;
 
 /** Libraries declare these, for parts of them that the app does not use. */
@@ -52,7 +53,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: true }],
     'expo-iap',
   ],
-  extra: { proProductId: PRO_PRODUCT_ID },
+  extra: { proProductId: PRO_PRODUCT_ID, ratesUrl: RATES_URL },
 };
 
 export default config;

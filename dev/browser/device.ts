@@ -1,9 +1,11 @@
 import { page } from '../../build/engine/assets';
 import type { Device } from '../../src/core/device';
+import { standInRateSource } from '../stand-ins/rates';
 import { createStandInStore } from '../stand-ins/store';
 import { openBrowserDatabase } from './database';
 import { browserFiles } from './files';
 import { createFrameLink } from './frame-link';
+import { watchBrowserOnline } from './online';
 import { browserPickers } from './pickers';
 import { browserSharing } from './sharing';
 
@@ -18,5 +20,7 @@ export async function openBrowserDevice(): Promise<Device> {
     pickers: browserPickers,
     sharing: browserSharing,
     store: createStandInStore(),
+    rateSource: standInRateSource,
+    online: watchBrowserOnline(),
   };
 }

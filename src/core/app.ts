@@ -1,10 +1,12 @@
 import { createBench } from './bench/bench';
 import { openCapabilities } from './capabilities/capabilities';
+import { openRates } from './currency/rates';
 import type { Device } from './device';
 import { openWorkshop } from './jobs/workshop';
 import { openEntitlement } from './plan/entitlement';
 import { openSettings } from './settings/settings';
 import { openDatabase } from './storage/database';
+import { openUnitMode } from './units/unit-mode';
 
 /** Opens everything that the screens use. An entry calls it once a process. */
 export async function openApp(device: Device) {
@@ -19,8 +21,10 @@ export async function openApp(device: Device) {
   });
   const capabilities = await openCapabilities({ db, engine: workshop.engine, build, now });
   const bench = createBench({ ...workshop, capabilities, settings });
+  const rates = await openRates(db, device);
+  const units = await openUnitMode({ db, bench, history: workshop.history, rates });
 
-  return { ...workshop, device, settings, entitlement, capabilities, bench };
+  return { ...workshop, device, settings, entitlement, capabilities, bench, rates, units };
 }
 
 export type App = Awaited<ReturnType<typeof openApp>>;

@@ -1,15 +1,11 @@
-/** Arabic-Indic and Persian digits. Each block's zero is at a multiple of 16. */
-const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+import { toAsciiDigits } from './numbers/digits';
+
 const ARABIC_DECIMAL_MARK = '\u066b';
 const GROUPED = /^[1-9]\d{0,2}([., '’\u066c])\d{3}(?:\1\d{3})*$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 
 export const inAscii = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(ARABIC_DECIMAL_MARK, '.')
-    .trim();
+  toAsciiDigits(text.normalize('NFKC')).replace(ARABIC_DECIMAL_MARK, '.').trim();
 
 /**
  * Reads an option's value, zero or more, with either decimal mark. "1,500" is 1500 where only whole numbers make

@@ -1,4 +1,5 @@
 import type { DomainProblem } from './formats/catalogue';
+import type { UnitProblem } from './units/problems';
 
 type CommonProblem =
   | 'empty-file'
@@ -18,7 +19,7 @@ type CommonProblem =
   | 'engine-stopped'
   | 'unexpected';
 
-export type ProblemCode = CommonProblem | DomainProblem;
+export type ProblemCode = CommonProblem | DomainProblem | UnitProblem;
 
 /** A failure or a warning. It is stored and crosses the engine link as it is; screens turn it into words. */
 export interface Problem {

@@ -1,7 +1,10 @@
 import Constants from 'expo-constants';
 import * as v from 'valibot';
 
-const ConfigSchema = v.object({ name: v.string(), extra: v.object({ proProductId: v.string() }) });
+const ConfigSchema = v.object({
+  name: v.string(),
+  extra: v.object({ proProductId: v.string(), ratesUrl: v.optional(v.string()) }),
+});
 
 /** What app.config.ts gave this build. */
 export const config = v.parse(ConfigSchema, Constants.expoConfig);

@@ -2,12 +2,14 @@ import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
 import { page } from '../../build/engine/assets';
+import { createServerSource } from '../core/currency/server-source';
 import type { Device } from '../core/device';
 import { createPhoneLink, type EngineView } from '../core/link/phone-link';
 import { config } from './config';
 import { openPhoneDatabase } from './database';
 import { engineFolder } from './engine-folder';
 import { phoneFiles } from './files';
+import { watchPhoneOnline } from './online';
 import { removeExpiredPicks } from './picked-files';
 import { phonePickers } from './pickers';
 import { phoneSharing } from './sharing';
@@ -25,5 +27,7 @@ export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
     pickers: phonePickers,
     sharing: phoneSharing,
     store: createPhoneStore(iap, config.extra.proProductId),
+    rateSource: createServerSource(config.extra.ratesUrl),
+    online: watchPhoneOnline(),
   };
 }

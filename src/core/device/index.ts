@@ -1,7 +1,9 @@
 import type { EngineLink } from '../link/protocol';
+import type { Observable } from '../observable';
 import type { SqlConnection } from './database';
 import type { Files } from './files';
 import type { Pickers } from './pickers';
+import type { RateSource } from './rates';
 import type { Sharing } from './sharing';
 import type { Store } from './store';
 
@@ -20,4 +22,7 @@ export interface Device extends JobDevice {
   pickers: Pickers;
   sharing: Sharing;
   store: Store;
+  rateSource: RateSource;
+  /** Whether the phone has a connection. */
+  online: Observable<boolean>;
 }

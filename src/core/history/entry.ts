@@ -1,4 +1,5 @@
 import type { Domain } from '../formats/catalogue';
+import type { UnitDetails } from '../units/details';
 
 /** A job with at least one completed item. The job's own rows hold its files and options. */
 export interface FileDetails {
@@ -14,6 +15,6 @@ export interface FileDetails {
 }
 
 /** What an entry shows and reopens, in values, so that it reads right in any language. */
-export type HistoryDetails = FileDetails;
+export type HistoryDetails = FileDetails | UnitDetails;
 
 export type HistoryEntry = { id: string; createdAt: string } & HistoryDetails;

@@ -2,6 +2,7 @@ import { archiveProblems } from './archive';
 import { bench } from './bench';
 import { comicProblems } from './comic';
 import { common, shell } from './common';
+import { currencyNames } from './currency-names';
 import { domains } from './domains';
 import { files } from './files';
 import { history } from './history';
@@ -11,10 +12,13 @@ import { paste } from './paste';
 import { limits, paywall } from './paywall';
 import { pdfProblems } from './pdf';
 import { problems } from './problems';
+import { unitNames } from './unit-names';
+import { thingNames, unitProblems, units } from './units';
 
 export const en = {
   bench,
   common,
+  currencyNames,
   domains,
   files,
   history,
@@ -22,6 +26,16 @@ export const en = {
   limits,
   paste,
   paywall,
-  problems: { ...problems, ...imageProblems, ...comicProblems, ...archiveProblems, ...pdfProblems },
+  problems: {
+    ...problems,
+    ...imageProblems,
+    ...comicProblems,
+    ...archiveProblems,
+    ...pdfProblems,
+    ...unitProblems,
+  },
   shell,
+  thingNames,
+  unitNames,
+  units,
 } as const;

@@ -1,0 +1,7 @@
+export type AmountProblem =
+  | 'amount-invalid'
+  | 'amount-unfinished'
+  | 'amount-ambiguous'
+  | 'amount-too-long'
+  | 'amount-exponent'
+  | 'amount-divided-by-zero';

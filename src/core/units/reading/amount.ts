@@ -1,0 +1,69 @@
+import type Fraction from 'fraction.js';
+import { ONE } from '../../numbers/exact';
+import { evaluate, type WrittenUnit } from '../../numbers/expression';
+import { normalise } from '../../numbers/notation';
+import { Failure } from '../../problems';
+import type { Category } from '../categories';
+import { measureOf, MEASURES, MINOR_UNITS } from '../measures';
+import { isWeight } from '../scales';
+import type { Dialect } from './dialect';
+import type { Match, Vocabulary } from './vocabulary';
+
+export interface Amount {
+  amount: Fraction;
+  /** The first unit that the text names, in which `amount` is counted. */
+  named: Match | undefined;
+}
+
+/** How many colons a value can have: 1:30:15 hours, but only 5:30 minutes. */
+const COLONS: Partial<Record<string, number>> = {
+  hour: 2,
+  degree: 2,
+  minute: 1,
+  minutePerKilometre: 1,
+  minutePerMile: 1,
+};
+
+/** "40 m2" and "40 ft2" are areas, never a length and a bit. "5ft2" may be a height. */
+const UNRAISED_POWER = /( ft|(?<![a-z])m)([23])(?![\w.,"]|\/\d)/gi;
+
+/** Whether amounts of the two can be added. */
+function addsUp(category: Category, first: string, next: string): boolean {
+  const isLinear = (id: string) => MEASURES.has(id) && !measureOf(id).reciprocal;
+  return (
+    category !== 'temperature' && isLinear(first) && isLinear(next) && isWeight(first) === isWeight(next)
+  );
+}
+
+/** "$10" becomes "10 $", and "$10 CAD" becomes "10 CAD". */
+function withSignLast(text: string, currencies: Vocabulary): string {
+  const start = text.startsWith('-') ? 1 : 0;
+  const sign = currencies.at(text, start);
+  if (!sign) return text;
+  const [written, rest] = [text.slice(start, sign.end), text.slice(0, start) + text.slice(sign.end).trim()];
+  return written === '$' && /\d ?[A-Z]{2}D$/.test(rest) ? rest : `${rest} ${written}`;
+}
+
+/** Reads a value that may name units of its category: "1 3/4", "5 ft 11 in". `unit` is that of a bare number. */
+export function readAmount(typed: string, category: Category, dialect: Dialect, unit?: string): Amount {
+  const plain = dialect
+    .withoutAnd(normalise(typed, dialect.notation.decimal))
+    .replace(UNRAISED_POWER, '$1^$2');
+  const text = category === 'currency' ? withSignLast(plain, dialect.units(category)) : plain;
+  let named: Match | undefined;
+
+  function readUnit(start: number): WrittenUnit | null {
+    const match = dialect.units(category).at(text, start);
+    if (!match) return null;
+    const first = (named ??= match).id;
+    if (match.id !== first && !addsUp(category, first, match.id)) return null;
+    const sizeOf = (id: string) => (id === first ? ONE : measureOf(id).size.div(measureOf(first).size));
+    const minor = MINOR_UNITS[match.id];
+    return { end: match.end, size: sizeOf(match.id), minor: minor && sizeOf(minor) };
+  }
+
+  const amount = evaluate(text, dialect.notation, readUnit);
+  const colons = /:\d+:/.test(text) ? 2 : Number(text.includes(':'));
+  if (colons > (COLONS[named?.id ?? unit ?? ''] ?? 0)) throw new Failure('amount-invalid');
+  return { amount, named };
+}

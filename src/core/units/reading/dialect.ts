@@ -1,0 +1,71 @@
+import { CURRENCY_SIGNS } from '../../currency/currencies';
+import type { Notation } from '../../numbers/notation';
+import { type Category, symbolOf, unitsOf, variantsOf } from '../categories';
+import { MEASURES } from '../measures';
+import { CHARTS } from '../sizes/charts';
+import { regionalTerms } from './regions';
+import { createSmallWords, type SmallWords } from './small-words';
+import { createVocabulary, type Term, type Vocabulary } from './vocabulary';
+
+/** One language's words. Each string is a list divided by "|". */
+export interface Wording {
+  /** By the id of a unit, an ingredient, a wearer or a category of sizes. The first is the one shown. */
+  names: Partial<Record<string, string>>;
+  joiners: string;
+  fillers: string;
+  and: string;
+}
+
+/** How one user writes amounts and units. */
+export interface Dialect extends SmallWords {
+  notation: Notation;
+  nameOf(id: string): string;
+  /** Every symbol and name that is read as it. */
+  termsOf(id: string): string[];
+  units(category: Category): Vocabulary;
+  variants(category: Category): Vocabulary;
+  sizeCategories(): Vocabulary;
+}
+
+function spellingsOf(id: string): string[] {
+  const symbol = symbolOf(id);
+  return MEASURES.get(id)?.spellings ?? (symbol ? [symbol, ...(CURRENCY_SIGNS[id] ?? [])] : []);
+}
+
+const termsFor = (ids: string[], textsOf: (id: string) => string[]) =>
+  ids.flatMap((id) => textsOf(id).map((text): Term => [text, id]));
+
+/** `wordings` are the languages that are read, the shown one first. */
+export function createDialect(wordings: Wording[], notation: Notation, region: string | null): Dialect {
+  const listed = (pick: (wording: Wording) => string | undefined) =>
+    wordings.flatMap((wording) => pick(wording)?.split('|') ?? []);
+  const namesOf = (id: string) => listed(({ names }) => names[id]);
+  const built = new Map<string, Vocabulary>();
+
+  function build(ids: string[]) {
+    const regional = regionalTerms(region).filter(([, id]) => ids.includes(id));
+    // A unit's own symbol goes before another's abbreviation, so "cal" and "mb/s" are not Cal and Mb/s.
+    const own = termsFor(ids, (id) => spellingsOf(id).slice(0, 1));
+    return createVocabulary([...regional, ...own, ...termsFor(ids, spellingsOf)], termsFor(ids, namesOf));
+  }
+
+  function vocabulary(key: string, ids: string[]) {
+    const found = built.get(key) ?? build(ids);
+    built.set(key, found);
+    return found;
+  }
+
+  return {
+    ...createSmallWords(
+      listed(({ joiners }) => joiners),
+      listed(({ fillers }) => fillers),
+      listed(({ and }) => and),
+    ),
+    notation,
+    nameOf: (id) => namesOf(id)[0] ?? id,
+    termsOf: (id) => [...spellingsOf(id), ...namesOf(id)],
+    units: (category) => vocabulary(category, unitsOf({ category })),
+    variants: (category) => vocabulary(`${category} variants`, variantsOf(category)),
+    sizeCategories: () => vocabulary('sizes', Object.keys(CHARTS)),
+  };
+}

@@ -1,0 +1,44 @@
+import { type Category, FIRST_PAIRS } from '../categories';
+import type { MeasureId } from '../measures';
+import { isWeight } from '../scales';
+
+const COUNTERPARTS: Partial<Record<string, MeasureId>> = {
+  mile: 'kilometre',
+  kilometre: 'mile',
+  nauticalMile: 'kilometre',
+  metre: 'foot',
+  yard: 'metre',
+  centimetre: 'inch',
+  millimetre: 'inch',
+  ounce: 'gram',
+  gram: 'ounce',
+  kelvin: 'celsius',
+  millilitre: 'usFluidOunce',
+  usFluidOunce: 'millilitre',
+  ukFluidOunce: 'millilitre',
+  usCup: 'millilitre',
+  usTablespoon: 'millilitre',
+  usTeaspoon: 'millilitre',
+  acre: 'hectare',
+  hectare: 'acre',
+  squareMile: 'squareKilometre',
+  squareKilometre: 'squareMile',
+  minutePerKilometre: 'minutePerMile',
+  minutePerMile: 'minutePerKilometre',
+  day: 'hour',
+  week: 'day',
+  month: 'day',
+  year: 'day',
+  terabyte: 'gigabyte',
+  kilopascal: 'psi',
+};
+
+/** What someone who names no target most likely wants. */
+export function likelyTarget(category: Category, from: string, variant?: string): string {
+  if (category === 'cooking') {
+    if (!variant) return 'millilitre';
+    return isWeight(from) ? 'usCup' : 'gram';
+  }
+  const first = FIRST_PAIRS[category];
+  return COUNTERPARTS[from] ?? (from === first.to ? first.from : first.to);
+}

@@ -1,0 +1,88 @@
+import { evaluate, LONGEST_AMOUNT } from '../../numbers/expression';
+import { normalise } from '../../numbers/notation';
+import { tooLong } from '../../numbers/numeral';
+import { Failure } from '../../problems';
+import { CATEGORIES, type Category, isSized, type UnitEntry } from '../categories';
+import { attempt, type Outcome } from '../problems';
+import { type Amount, readAmount } from './amount';
+import type { Dialect } from './dialect';
+import { extract, type Layout, layoutsOf } from './layouts';
+import { likelyTarget } from './likely-target';
+import { readSizePhrase } from './size-phrase';
+
+/** Currency is last, because some of its codes are words: a cup is no Cuban peso. */
+const COUNTED: Category[] = [
+  ...CATEGORIES.filter((category) => !isSized(category) && category !== 'currency'),
+  'currency',
+];
+
+/** Apart from its digits, no phrase is longer. */
+const LONGEST_WORDING = 200;
+
+/** Text that is no amount of this category may be one of the next. A fault in the number itself ends the search. */
+function amountIn(category: Category, text: string, dialect: Dialect): Amount | undefined {
+  const { value, problem } = attempt(() => readAmount(text, category, dialect));
+  if (problem && problem.code !== 'amount-invalid' && problem.code !== 'amount-unfinished') {
+    throw Failure.from(problem);
+  }
+  return value;
+}
+
+/** The field gets "26.2" of "26.2 miles", and all of "5 ft 11 in". */
+function fieldValue(given: string, { amount }: Amount, category: Category, dialect: Dialect): string {
+  const { rest } = extract(given, dialect.units(category), dialect);
+  return attempt(() => evaluate(rest, dialect.notation)).value?.equals(amount) ? rest : given;
+}
+
+function readLayout({ given, target }: Layout, categories: Category[], dialect: Dialect, variant?: string) {
+  const readings = categories.flatMap((category) => {
+    const to = target === undefined ? null : dialect.units(category).idOf(target);
+    const amount = to === undefined ? undefined : amountIn(category, given, dialect);
+    return amount?.named ? [{ category, to, amount, unit: amount.named }] : [];
+  });
+  const best = readings.find(({ unit }) => unit.isExact) ?? readings[0];
+  if (!best) return undefined;
+  const { category, amount, unit } = best;
+  const to = best.to ?? likelyTarget(category, unit.id, variant);
+  return { category, variant, value: fieldValue(given, amount, category, dialect), from: unit.id, to };
+}
+
+function readCounted(text: string, categories: Category[], dialect: Dialect, variant?: string) {
+  for (const layout of layoutsOf(text, dialect)) {
+    const entry = readLayout(layout, categories, dialect, variant);
+    if (entry) return entry;
+  }
+  return undefined;
+}
+
+function readRecipeLine(text: string, dialect: Dialect) {
+  const { id, rest } = extract(text, dialect.variants('cooking'), dialect);
+  return id === undefined ? undefined : readCounted(rest, ['cooking'], dialect, id);
+}
+
+function whyUnread(text: string, dialect: Dialect): Failure {
+  const isUnit = (name: string) => COUNTED.some((category) => dialect.units(category).idOf(name));
+  const [given = text, target] = dialect.cuts(text).find(([, after]) => after) ?? [];
+  if (target && readLayout({ given }, COUNTED, dialect)) {
+    return isUnit(target)
+      ? new Failure('different-kinds', { given, target })
+      : new Failure('unknown-unit', { text: target });
+  }
+  const name = /^-?\d[\d.,]* ?([^\d\s.,]\D*)$/.exec(given)?.[1];
+  return name && !isUnit(name) ? new Failure('unknown-unit', { text: name }) : new Failure('unknown-phrase');
+}
+
+/** Reads a whole request, such as "26.2 miles to km", "350F" or "2 cups of flour in grams". */
+export function readPhrase(typed: string, dialect: Dialect): Outcome<UnitEntry> {
+  return attempt(() => {
+    const start = normalise(typed.slice(0, LONGEST_AMOUNT), dialect.notation.decimal);
+    if (start.replace(/[\d., ]/g, '').length > LONGEST_WORDING) throw new Failure('unknown-phrase');
+    if (typed.length > LONGEST_AMOUNT) throw tooLong();
+
+    const text = dialect.trim(start);
+    const entry =
+      readRecipeLine(text, dialect) ?? readCounted(text, COUNTED, dialect) ?? readSizePhrase(text, dialect);
+    if (!entry) throw whyUnread(text, dialect);
+    return entry;
+  });
+}
