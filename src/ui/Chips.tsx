@@ -1,20 +1,22 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Choice, ChoiceProps } from './choice';
 import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useReveal } from './use-reveal';
 
 const GRID_COLUMNS = 4;
 
 interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   selected: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
   style?: ViewStyle;
 }
 
-function Chip({ label, disabled, locked, selected, onPress, style }: ChipProps) {
+function Chip({ label, disabled, locked, selected, onPress, onLayout, style }: ChipProps) {
   const styles = useStyles();
   const filled = selected && !disabled;
   const restingInk = disabled ? 'muted' : 'text';
@@ -24,6 +26,7 @@ function Chip({ label, disabled, locked, selected, onPress, style }: ChipProps) 
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, filled && styles.selected, disabled && styles.disabled, style]}
     >
       <Text variant="label" color={filled ? 'onAccent' : restingInk}>
@@ -45,6 +48,7 @@ export function Chips<T>({
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - 2 * space.lg);
+  const { scroller, measureScroller, measureItem } = useReveal(value);
   const cell = {
     minWidth: Math.floor((width + space.sm) / GRID_COLUMNS - space.sm),
     paddingHorizontal: space.sm,
@@ -63,6 +67,7 @@ export function Chips<T>({
           {...choice}
           selected={own === value}
           onPress={() => onChange(own)}
+          onLayout={layout === 'scroll' ? (event) => measureItem(own, event) : undefined}
           style={layout === 'grid' ? cell : undefined}
         />
       ))}
@@ -71,6 +76,8 @@ export function Chips<T>({
   if (layout !== 'scroll') return group;
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={measureScroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

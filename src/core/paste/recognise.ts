@@ -1,17 +1,18 @@
+import type { Dialect } from '../units/reading/dialect';
+import { bareNumber, type PastedAmount, unitPhrase } from './units';
+
 /** What pasted text turned out to be. The Paste tile opens each kind. */
-export type Pasted = { kind: 'number'; value: string };
+export type Pasted = PastedAmount;
 
 /** Gives `null` for text that is not its kind. */
-type Recogniser = (text: string) => Pasted | null;
-
-const bareNumber: Recogniser = (text) => (/^[\d.,]+$/.test(text) ? { kind: 'number', value: text } : null);
+type Recogniser = (text: string, dialect: Dialect) => Pasted | null;
 
 /** The first to answer wins, so the surest signs come first. A bare number fits many kinds, and stays last. */
-const RECOGNISERS: Recogniser[] = [bareNumber];
+const RECOGNISERS: Recogniser[] = [unitPhrase, bareNumber];
 
-export function recognise(text: string): Pasted | null {
+export function recognise(text: string, dialect: Dialect): Pasted | null {
   for (const recogniser of RECOGNISERS) {
-    const pasted = recogniser(text);
+    const pasted = recogniser(text, dialect);
     if (pasted) return pasted;
   }
   return null;

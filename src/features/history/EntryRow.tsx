@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { HistoryEntry } from '../../core/history/entry';
+import { UnitEntryRow } from '../units/UnitEntryRow';
 import { FileEntryRow } from './FileEntryRow';
 
 /** Each kind of entry draws and reopens itself. `actions` follow its own buttons. */
@@ -7,5 +8,7 @@ export function EntryRow({ entry, actions }: { entry: HistoryEntry; actions?: Re
   switch (entry.kind) {
     case 'file':
       return <FileEntryRow entry={entry} actions={actions} />;
+    case 'unit':
+      return <UnitEntryRow entry={entry} actions={actions} />;
   }
 }

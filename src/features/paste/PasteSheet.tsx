@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readPhrase } from '../../core/units/reading/phrase';
+import { describeProblem } from '../../locales/i18n';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
 import { ModalSheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
+import { useDialect } from '../units/use-dialect';
 
 /** Longer text is no phrase with a slip in it, so it is not offered for correction. */
 const LONGEST_TO_CORRECT = 200;
@@ -21,6 +24,8 @@ export function PasteSheet({ pasted, onOpen, onClose }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState(pasted.length > LONGEST_TO_CORRECT ? '' : pasted.trim());
   const [refused, setRefused] = useState(pasted.trim() !== '');
+  const dialect = useDialect();
+  const problem = refused ? readPhrase(text, dialect).problem : undefined;
   const examples = EXAMPLES.map((name) => t(`paste.examples.${name}`));
 
   function open(typed: string) {
@@ -44,7 +49,7 @@ export function PasteSheet({ pasted, onOpen, onClose }: Props) {
         autoFocus
         label={t('paste.field')}
         value={text}
-        error={refused ? t('paste.unknown') : undefined}
+        error={problem && describeProblem(t, problem)}
         enterKeyHint="go"
         onChangeText={edit}
         onSubmitEditing={() => open(text)}

@@ -1,19 +1,27 @@
 import { type Pasted, recognise } from '../../core/paste/recognise';
+import { useApp } from '../../shell/app-context';
 import { useOpenTab } from '../../shell/routes';
+import { useDialect } from '../units/use-dialect';
 
 /** Opens the conversion or tool that some text calls for, and says whether there was one. */
 export function useOpenText(): (text: string) => boolean {
+  const { units } = useApp();
+  const dialect = useDialect();
   const openTab = useOpenTab();
 
   function open(pasted: Pasted) {
     switch (pasted.kind) {
+      case 'phrase':
+        units.enter(pasted.entry, dialect);
+        return openTab('Bench');
       case 'number':
+        units.enter({ ...units.state.getState().entry, value: pasted.value }, dialect);
         return openTab('Bench');
     }
   }
 
   return (text) => {
-    const pasted = recognise(text);
+    const pasted = recognise(text, dialect);
     if (pasted) open(pasted);
     return pasted !== null;
   };

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { asShown, asTyped } from '../../core/numbers/format';
+import { isSized } from '../../core/units/categories';
+import { plainValue } from '../../core/units/display';
+import { swapped } from '../../core/units/edits';
+import { restate } from '../../core/units/restate';
+import { describeProblem } from '../../locales/i18n';
+import { IconButton } from '../../ui/Button';
+import { Card, CardBlock } from '../../ui/Card';
+import { CopyButton } from '../../ui/CopyButton';
+import { Icon } from '../../ui/Icon';
+import { ArrowUpDownIcon, EraserIcon } from '../../ui/icons';
+import { InlineNotice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Input } from '../../ui/TextField';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { FigureLine } from './FigureLine';
+import { UnitPicker } from './UnitPicker';
+import { SAMPLE_VALUE, type UnitModeView } from './use-unit-mode';
+import type { ValueField } from './use-value-field';
+
+const NO_RESULT = '–';
+
+export function ConverterCard({ view, field }: { view: UnitModeView; field: ValueField }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [choosing, setChoosing] = useState<'from' | 'to'>();
+  const { entry, drawn, conversion, dialect } = view;
+  const { input, props, clear, finish } = field;
+  const plain = drawn ? plainValue(drawn.result, entry.to) : '';
+  const result = asShown(plain, dialect.notation) || NO_RESULT;
+  const line = (side: 'from' | 'to') => ({
+    side,
+    unitName: dialect.nameOf(entry[side]),
+    onChoose() {
+      finish();
+      setChoosing(side);
+    },
+  });
+
+  return (
+    <Card>
+      <CardBlock style={styles.block}>
+        <FigureLine {...line('from')} length={entry.value.length}>
+          {(figure) => (
+            <Input
+              {...props}
+              ref={input}
+              aria-label={t('units.value')}
+              inputMode={entry.from === 'sizeLetter' ? 'text' : 'decimal'}
+              placeholder={isSized(entry.category) ? t('units.size') : SAMPLE_VALUE}
+              style={[figure, styles.input]}
+            />
+          )}
+        </FigureLine>
+        <Stack row style={styles.divider}>
+          <View style={styles.rule} />
+          <Touchable
+            aria-label={t('units.swap')}
+            onPress={() => view.enter(swapped(view, dialect.notation))}
+            style={styles.swap}
+          >
+            <Icon glyph={ArrowUpDownIcon} color="accent" />
+          </Touchable>
+          <View style={styles.rule} />
+        </Stack>
+        <FigureLine {...line('to')} length={result.length}>
+          {(figure) => (
+            <Text
+              role="status"
+              aria-live="polite"
+              variant="figure"
+              color={conversion ? 'accent' : 'muted'}
+              style={figure}
+            >
+              {result}
+            </Text>
+          )}
+        </FigureLine>
+        <Stack row style={styles.last}>
+          <Stack fill>
+            <Remark view={view} />
+          </Stack>
+          {entry.value !== '' && <IconButton icon={EraserIcon} label={t('units.clear')} onPress={clear} />}
+          <CopyButton label={t('units.result')} text={asTyped(plain, dialect.notation)} />
+        </Stack>
+      </CardBlock>
+      {choosing && <UnitPicker view={view} side={choosing} onClose={() => setChoosing(undefined)} />}
+    </Card>
+  );
+}
+
+/** Why there is no result, or the result put another way. */
+function Remark({ view: { problem, conversion, dialect } }: { view: UnitModeView }) {
+  const { t } = useTranslation();
+  const message = problem && describeProblem(t, problem);
+  // Someone half-way through "1 3/4" has made no mistake.
+  if (message && problem.code !== 'amount-unfinished')
+    return <InlineNotice tone="danger" message={message} />;
+  return (
+    <Text variant={message ? 'caption' : 'body'} color="muted">
+      {message ?? (conversion && restate(conversion, dialect.notation))}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  block: { gap: 0, paddingTop: space.lg, paddingBottom: space.xs },
+  // The caret shows the focus, and a ring would crowd a figure this large.
+  input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  divider: { marginVertical: -space.xs, zIndex: 1, pointerEvents: 'box-none' },
+  rule: { flex: 1, height: 1, backgroundColor: colors.line },
+  swap: { alignItems: 'center', borderRadius: radius.full, backgroundColor: colors.softAccent },
+  last: { marginEnd: -space.sm },
+}));

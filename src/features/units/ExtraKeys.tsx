@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Category } from '../../core/units/categories';
+import { Icon } from '../../ui/Icon';
+import { CheckIcon } from '../../ui/icons';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+/** What each key types. */
+const KEYS = {
+  minus: '-',
+  fraction: '/',
+  space: ' ',
+  feet: '′',
+  inches: '″',
+  degrees: '°',
+  minutes: '′',
+  seconds: '″',
+  colon: ':',
+  plus: '+',
+  times: '×',
+  exponent: 'e',
+};
+
+type Key = keyof typeof KEYS;
+
+const OWN_KEYS: Partial<Record<Category, Key[]>> = {
+  length: ['feet', 'inches'],
+  angle: ['degrees', 'minutes', 'seconds'],
+  time: ['colon'],
+  speed: ['colon'],
+};
+
+interface Props {
+  category: Category;
+  onKey: (text: string) => void;
+  onDone: () => void;
+}
+
+/** Sits on the number pad, which on iOS has nothing but digits and a decimal mark. */
+export function ExtraKeys({ category, onKey, onDone }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const keys: Key[] = [
+    'minus',
+    'fraction',
+    ...(OWN_KEYS[category] ?? []),
+    'space',
+    'plus',
+    'times',
+    'exponent',
+  ];
+  return (
+    <Stack row gap="sm">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.keys}
+      >
+        {keys.map((key) => (
+          <Touchable
+            key={key}
+            aria-label={t(`units.keys.${key}`)}
+            onPress={() => onKey(KEYS[key])}
+            style={styles.key}
+          >
+            <Text variant="title" maxFontSizeMultiplier={1.4}>
+              {key === 'space' ? '␣' : KEYS[key].replace('-', '−')}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      <Touchable aria-label={t('common.done')} onPress={onDone} style={styles.done}>
+        <Icon glyph={CheckIcon} color="onAccent" />
+      </Touchable>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  keys: { flexGrow: 1, gap: space.xs },
+  key: { flexGrow: 1, alignItems: 'center', borderRadius: radius.md, backgroundColor: colors.line },
+  done: { alignItems: 'center', borderRadius: radius.md, backgroundColor: colors.accent },
+}));

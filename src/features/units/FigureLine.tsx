@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextStyle, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { ChevronDownIcon } from '../../ui/icons';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles, typography } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+/** A semibold tabular digit's width in system fonts, as a share of its size, with a little to spare. */
+const DIGIT_WIDTH = 0.66;
+const SMALLEST_FIGURE = 16;
+
+interface Props {
+  side: 'from' | 'to';
+  unitName: string;
+  onChoose: () => void;
+  /** How many characters the figure has. */
+  length: number;
+  /** Draws the figure, at the largest size that fits. */
+  children: (style: TextStyle) => ReactNode;
+}
+
+/** A large figure and the button that chooses its unit. */
+export function FigureLine({ side, unitName, onChoose, length, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const fitting = width / (Math.max(length, 1) * DIGIT_WIDTH * fontScale);
+  const fontSize = Math.floor(Math.max(SMALLEST_FIGURE, Math.min(typography.figure.fontSize, fitting)));
+  return (
+    <Stack row gap="sm" style={styles.line}>
+      <View style={styles.figure} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {children({ ...typography.figure, fontSize, lineHeight: undefined })}
+      </View>
+      <Touchable
+        aria-label={t('units.chosen', { side: t(`units.${side}`), unit: unitName })}
+        onPress={onChoose}
+        style={styles.unit}
+      >
+        <Text variant="label">{unitName}</Text>
+        <Icon glyph={ChevronDownIcon} size={16} />
+      </Touchable>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: { minHeight: 52 },
+  figure: { flex: 1 },
+  unit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '52%',
+    paddingVertical: space.xs,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.background,
+  },
+}));
