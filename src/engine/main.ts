@@ -3,5 +3,12 @@ import { comicEngine } from './comic';
 import { imageEngine } from './image';
 import { servePage } from './page/serve';
 import { pdfEngine } from './pdf';
+import { textEngine } from './text';
 
-servePage({ image: imageEngine, comic: comicEngine, archive: archiveEngine, pdf: pdfEngine });
+servePage({
+  image: imageEngine,
+  comic: comicEngine,
+  archive: archiveEngine,
+  pdf: pdfEngine,
+  text: textEngine,
+});

@@ -38,4 +38,5 @@ export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
 export { default as WheatIcon } from 'lucide-react-native/icons/wheat';
+export { default as TypeIcon } from 'lucide-react-native/icons/type';
 export { default as XIcon } from 'lucide-react-native/icons/x';

@@ -4,13 +4,14 @@ import { comic, type ComicProblem } from './comic';
 import { image, type ImageProblem } from './image';
 import type { Options } from './options';
 import { pdf, type PdfProblem } from './pdf';
+import { text, type TextProblem } from './text';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image, comic, archive, pdf } satisfies Record<string, DomainSpec>;
+export const catalogue = { image, comic, archive, pdf, text } satisfies Record<string, DomainSpec>;
 
 export type Domain = keyof typeof catalogue;
-export type DomainProblem = ImageProblem | ComicProblem | ArchiveProblem | PdfProblem;
+export type DomainProblem = ImageProblem | ComicProblem | ArchiveProblem | PdfProblem | TextProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 

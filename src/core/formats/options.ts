@@ -2,10 +2,15 @@ import * as v from 'valibot';
 
 export const SMALLEST_TARGET_KB = 10;
 
+/** Those in which a scan can be read, by their ISO 639-3 codes. */
+export const SCAN_LANGUAGES = ['eng', 'deu', 'fra', 'spa'] as const;
+export type ScanLanguage = (typeof SCAN_LANGUAGES)[number];
+
 const whole = (min: number, max = Number.MAX_SAFE_INTEGER) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 const seconds = v.pipe(v.number(), v.finite(), v.minValue(0));
 const fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+const turn = v.picklist([0, 90, 180, 270]);
 
 /** Every option of every domain. The catalogue says which of them a target takes. */
 export const OptionsSchema = v.partial(
@@ -19,7 +24,7 @@ export const OptionsSchema = v.partial(
     /** The same as fractions of the upright picture, so that it suits any size. */
     cropFraction: v.strictObject({ x: fraction, y: fraction, width: fraction, height: fraction }),
     /** Degrees clockwise. */
-    rotate: v.picklist([0, 90, 180, 270]),
+    rotate: turn,
     quality: whole(1, 100),
     targetKB: whole(SMALLEST_TARGET_KB),
     allowSmallerDimensions: v.boolean(),
@@ -42,6 +47,10 @@ export const OptionsSchema = v.partial(
     split: v.string(),
     /** The pages that a tool applies to, such as "1-3,7". */
     pages: v.string(),
+    /** Further degrees for single pages, by page number. */
+    pageTurns: v.record(v.pipe(v.string(), v.digits()), turn),
+    /** Without it, each scanned page's language is worked out. */
+    scanLanguage: v.picklist(SCAN_LANGUAGES),
     dpi: whole(18, 1200),
     pageSize: v.picklist(['fit', 'a4', 'letter']),
   }),

@@ -54,3 +54,17 @@ export function suffixOf({ first, last }: PageRange, count: number): string {
   const ends = first === last ? [first] : [first, last];
   return ends.map((page) => `-${String(page).padStart(String(count).length, '0')}`).join('');
 }
+
+export const writeRanges = (ranges: PageRange[]): string =>
+  ranges.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
+
+/** "1-3, 7" for pages that are in order. */
+export function writePages(pages: number[]): string {
+  const ranges: PageRange[] = [];
+  for (const page of pages) {
+    const range = ranges.at(-1);
+    if (range?.last === page - 1) range.last = page;
+    else ranges.push({ first: page, last: page });
+  }
+  return writeRanges(ranges);
+}

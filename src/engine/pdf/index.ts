@@ -1,61 +1,43 @@
-import { DEFAULT_DPI, type PdfTarget } from '../../core/formats/pdf';
-import { chosenPages, suffixOf } from '../../core/pdf/page-ranges';
-import type { DomainEngine, Task } from '../domain';
+import type { PdfTarget } from '../../core/formats/pdf';
+import { scaled } from '../../core/image/geometry';
+import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
-import { blobSource } from '../io/reader';
-import { loadFile } from '../io/shipped';
-import { writeAll } from '../io/writer';
+import { showsLocation } from './location';
 import { withDocument } from './pdfium/lease';
-import sample from './sample.pdf?file';
-
-const QUALITY = 85;
-const scaled = ({ width, height }: { width: number; height: number }, scale: number) => ({
-  width: Math.max(1, Math.round(width * scale)),
-  height: Math.max(1, Math.round(height * scale)),
-});
-
-async function trial(target: PdfTarget, task: Task) {
-  await withDocument(task, blobSource(await loadFile(sample)), (viewer) =>
-    viewer.picture(1, { width: 8, height: 8 }, `image/${target}`, QUALITY),
-  );
-}
+import { probeRead, probeWrite } from './probe';
+import { pagesToImages } from './to-images';
+import { editPdf } from './to-pdf';
+import { pagesToText } from './to-text';
 
 export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
-  inspect: ({ source }, task) => withDocument(task, source, (_, pages) => ({ pages })),
+  async inspect({ source }, task) {
+    const [pages, hasLocation] = await Promise.all([
+      withDocument(task, source, (_, count) => count),
+      showsLocation(source),
+    ]);
+    return { pages, hasLocation };
+  },
 
   async preview({ source }, request, task) {
     if (request.kind !== 'picture' && request.kind !== 'pages') return {};
     return withDocument(task, source, async (viewer) => {
-      const sizes = await viewer.sizes(request.kind === 'pages' ? request.pages : [1]);
-      const pictures = sizes.map((size) =>
-        viewer.picture(
-          size.page,
-          scaled(size, request.size / Math.max(size.width, size.height)),
-          'image/jpeg',
-          QUALITY,
-        ),
-      );
-      return { images: await Promise.all(pictures.map((picture) => picture.then(toDataUrl))) };
+      const images = [];
+      for (const { page, points } of await viewer.sizes(request.kind === 'pages' ? request.pages : [1])) {
+        const size = scaled(points, request.size / Math.max(points.width, points.height));
+        const jpeg = await viewer.picture(page, size, { target: 'jpeg' });
+        images.push(await toDataUrl(new Blob([jpeg], { type: 'image/jpeg' })));
+      }
+      return { images };
     });
   },
 
-  convert: ({ inputs: [{ source }], target, options }, task) =>
-    withDocument(task, source, async (viewer, count) => {
-      const produced = [];
-      for (const { page, ...points } of await viewer.sizes(chosenPages(options.pages, count))) {
-        const size = scaled(points, (options.dpi ?? DEFAULT_DPI) / 72);
-        const picture = await viewer.picture(page, size, `image/${target}`, options.quality ?? QUALITY);
-        const output = task.createOutput();
-        await writeAll(output, new Uint8Array(await picture.arrayBuffer()));
-        produced.push({
-          output,
-          suffix: suffixOf({ first: page, last: page }, count),
-          expect: { format: target, ...size },
-        });
-      }
-      return produced;
-    }),
+  convert({ inputs: [{ source }, ...others], target, options }, task) {
+    if (target === 'pdf') return editPdf([source, ...others.map((input) => input.source)], options, task);
+    return target === 'txt'
+      ? pagesToText(source, options, task)
+      : pagesToImages(source, target, options, task);
+  },
 
-  probeRead: (_, task) => trial('png', task),
-  probeWrite: trial,
+  probeRead,
+  probeWrite,
 };

@@ -1,9 +1,8 @@
 import type { Options } from '../../core/formats/options';
 import { type Orientation, orientedRect, orientedSize, type Size } from '../../core/image/geometry';
+import { PAPER, POINTS_AN_INCH } from '../../core/pdf/paper';
 import type { DocumentPage } from '../image/document-pages';
 
-const POINTS_AN_INCH = 72;
-const PAPER = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 /** The sides of a page that every reader accepts, in points. */
 const SIDE = { shortest: 3, longest: 14_400 };
 /** Less is a placeholder, such as 1, rather than a measure. */

@@ -4,4 +4,5 @@ export const domains = {
   comic: { name: 'Comics', kind: '{{label}} comic' },
   archive: { name: 'Archives', kind: '{{label}} archive' },
   pdf: { name: 'PDFs', kind: '{{label}} document' },
+  text: { name: 'Text', kind: 'Plain text' },
 } as const;

@@ -12,6 +12,7 @@ import { paste } from './paste';
 import { limits, paywall } from './paywall';
 import { pdfProblems } from './pdf';
 import { problems } from './problems';
+import { textProblems } from './text';
 import { unitNames } from './unit-names';
 import { thingNames, unitProblems, units } from './units';
 
@@ -32,6 +33,7 @@ export const en = {
     ...comicProblems,
     ...archiveProblems,
     ...pdfProblems,
+    ...textProblems,
     ...unitProblems,
   },
   shell,

@@ -1,6 +1,8 @@
-import { GB, KiB, LIMITS } from '../../../core/limits';
+import type { Size } from '../../../core/image/geometry';
+import { GB, KiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import { type ReadableSource, Reader } from '../../io/reader';
+import { assertPageLimit, damagedPdf } from '../failures';
 import { allocateStruct, floatsFrom, type Pdfium } from './library';
 
 /** FPDF_ERR_PASSWORD, and FPDF_ERR_SECURITY for a file that is locked by a certificate. */
@@ -15,8 +17,6 @@ export interface OpenDocument {
   pageCount: number;
   close(): void;
 }
-
-export const damagedPdf = (): Failure => new Failure('damaged', { format: 'PDF' });
 
 /** PDFium reads only the parts of the source that it needs. */
 export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument {
@@ -37,7 +37,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
 
   const pageCount = handle && lib.FPDF_GetPageCount(handle);
   if (pageCount < 1) throw damagedPdf();
-  if (pageCount > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+  assertPageLimit(pageCount);
 
   function close() {
     lib.FPDF_CloseDocument(handle);
@@ -54,7 +54,7 @@ function hasEnding(reader: Reader, size: number): boolean {
 }
 
 /** In points, as displayed. Pages count from 1. */
-export function pageSize({ lib, handle }: OpenDocument, page: number): { width: number; height: number } {
+export function pageSize({ lib, handle }: OpenDocument, page: number): Size {
   const [width, height] = floatsFrom(lib, 2, (size) => lib.FPDF_GetPageSizeByIndexF(handle, page - 1, size));
   if (!width || !height) throw damagedPdf();
   return { width, height };

@@ -13,12 +13,7 @@ interface Runtime {
 
 export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & { pdfium: Runtime };
 
-let loading: Promise<Pdfium> | undefined;
-
-/** One instance a worker. */
-export const loadPdfium = (): Promise<Pdfium> => (loading ??= start());
-
-async function start(): Promise<Pdfium> {
+export async function startPdfium(): Promise<Pdfium> {
   const lib = await init({ instantiateWasm: instantiating(await loadWasm(wasm)) });
   lib.PDFiumExt_Init();
   return lib as unknown as Pdfium;

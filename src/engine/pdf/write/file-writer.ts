@@ -46,6 +46,20 @@ export class PdfFileWriter {
     await this.stream(number, `${entries}/Filter/FlateDecode`, await deflate(data, 'deflate'));
   }
 
+  /** Writes an object that nothing refers to yet, and resolves to its number. */
+  async add(text: string): Promise<number> {
+    const number = this.reserve();
+    await this.object(number, text);
+    return number;
+  }
+
+  /** The same for a stream, which it deflates. */
+  async addStream(entries: string, data: Bytes): Promise<number> {
+    const number = this.reserve();
+    await this.deflatedStream(number, entries, data);
+    return number;
+  }
+
   /** `trailer` holds at least `/Root`. Resolves to the file's size. */
   async finish(trailer: string): Promise<number> {
     const { writer, entries } = this;

@@ -1,0 +1,8 @@
+import { LIMITS } from '../../core/limits';
+import { Failure } from '../../core/problems';
+
+export const damagedPdf = (): Failure => new Failure('damaged', { format: 'PDF' });
+
+export function assertPageLimit(pages: number): void {
+  if (pages > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+}

@@ -1,0 +1,72 @@
+// libpdf parses, repairs and decrypts. Its own objects are not kept, since it writes them back with numbers rounded.
+import { PDF, PdfDict, type PdfObject, type PdfRef, PdfStream } from '@libpdf/core';
+import type { Bytes } from '../../io/bytes';
+import { byteText, Dict, indirect, type Value } from './values';
+
+/** Without what these refer to, a page is missing or blank. */
+const VITAL_KEYS = new Set(['Root', 'Pages', 'Kids', 'Contents', 'Resources']);
+
+export interface ParsedPdf {
+  trailer: Dict;
+  version: string;
+  /** Every dictionary and stream that is in use. */
+  dicts: Dict[];
+  /** Whether something that a page needs could not be read. */
+  hasHoles: boolean;
+}
+
+export async function parsePdf(bytes: Bytes): Promise<ParsedPdf> {
+  const pdf = await keepingNames(() => PDF.load(bytes));
+  return keepingNames(() => convertAll(pdf));
+}
+
+/**
+ * libpdf reads an escaped name as UTF-8, which destroys one in another encoding, such as the name of a Chinese font
+ * or a check box's "Männlich". It has no setting for this, so while it parses, its decoder keeps bytes as they are.
+ */
+function keepingNames<T>(parse: () => T): T {
+  const { decode } = TextDecoder.prototype;
+  TextDecoder.prototype.decode = byteText;
+  try {
+    return parse();
+  } finally {
+    TextDecoder.prototype.decode = decode;
+  }
+}
+
+function convertAll(pdf: PDF): ParsedPdf {
+  const parsed: ParsedPdf = { trailer: new Dict(), version: pdf.version, dicts: [], hasHoles: false };
+  const known = new Map<number, Value>();
+  // Chains of references, as among bookmarks, can be longer than the stack is deep.
+  const unfilled: [PdfDict, Dict][] = [[pdf.context.info.trailer, parsed.trailer]];
+
+  function follow(ref: PdfRef, key: string): Value {
+    let value = known.get(ref.objectNumber);
+    if (value !== undefined) return value;
+    known.set(ref.objectNumber, null);
+    const object = pdf.getObject(ref);
+    parsed.hasHoles ||= !object && VITAL_KEYS.has(key);
+    value = object && convert(object, key);
+    known.set(ref.objectNumber, value);
+    return typeof value === 'object' && value ? indirect(value) : value;
+  }
+
+  function convert(object: PdfObject, key: string): Value {
+    if (object instanceof PdfDict) {
+      const dict = new Dict();
+      if (object instanceof PdfStream) dict.data = object.data as Bytes;
+      unfilled.push([object, dict]);
+      parsed.dicts.push(dict);
+      return dict;
+    }
+    if (object.type === 'ref') return follow(object, key);
+    if (object.type === 'array') return object.toArray().map((item) => convert(item, key));
+    if (object.type === 'string') return object.bytes as Bytes;
+    return 'value' in object ? object.value : null;
+  }
+
+  for (const [from, dict] of unfilled)
+    for (const [{ value: key }, object] of from)
+      if (key !== 'Length' || !dict.data) dict.set(key, convert(object, key));
+  return parsed;
+}

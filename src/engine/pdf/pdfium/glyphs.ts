@@ -1,0 +1,54 @@
+import { type OpenDocument, withPage } from './document';
+import { floatsFrom, type Pdfium } from './library';
+
+/** What PDFium gives for a hyphen at the end of a line. */
+const BREAKING_HYPHEN = 2;
+
+/** In points, with y going down. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface Glyph extends Box {
+  text: string;
+  /** Quarter turns clockwise. */
+  turns: number;
+}
+
+/** A page's characters in the order that it draws them. None where its fonts do not say what most of them are. */
+export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
+  const { lib } = document;
+  return withPage(document, page, (handle) => {
+    const textPage = lib.FPDFText_LoadPage(handle);
+    const all = Array.from({ length: lib.FPDFText_CountChars(textPage) }, (_, index) => index);
+    const drawn = all.filter((index) => !lib.FPDFText_IsGenerated(textPage, index));
+    const unknown = drawn.filter((index) => lib.FPDFText_HasUnicodeMapError(textPage, index));
+    const glyphs =
+      unknown.length > drawn.length / 2 ? [] : drawn.map((index) => glyphAt(lib, textPage, index));
+    lib.FPDFText_ClosePage(textPage);
+    return glyphs.filter(({ text }) => text);
+  });
+}
+
+function glyphAt(lib: Pdfium, textPage: number, index: number): Glyph {
+  const code = lib.FPDFText_GetUnicode(textPage, index);
+  const [left = 0, top = 0, right = 0, bottom = 0] = floatsFrom(lib, 4, (box) =>
+    lib.FPDFText_GetLooseCharBox(textPage, index, box),
+  );
+  return {
+    text:
+      code === BREAKING_HYPHEN
+        ? '-'
+        : String.fromCodePoint(code)
+            .replace(/[\t\n\r\xa0]/, ' ')
+            .replace(/[\p{Cc}\ufeff\ufffe]/u, ''),
+    turns: Math.round(lib.FPDFText_GetCharAngle(textPage, index) / (Math.PI / 2)) & 3,
+    left,
+    right,
+    top: -top,
+    bottom: -bottom,
+  };
+}

@@ -1,0 +1,47 @@
+import type { Options } from '../../core/formats/options';
+import { DEFAULT_DPI } from '../../core/formats/pdf';
+import { areaOf, scaled } from '../../core/image/geometry';
+import { LIMITS, MB } from '../../core/limits';
+import { chosenPages, suffixOf } from '../../core/pdf/page-ranges';
+import { POINTS_AN_INCH } from '../../core/pdf/paper';
+import { Failure } from '../../core/problems';
+import type { ConvertTask, Produced } from '../domain';
+import type { ReadableSource } from '../io/reader';
+import { writeAll } from '../io/writer';
+import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
+import type { PictureSetting } from './pdfium/pdfium.worker';
+
+/** PDFium's bitmap, and the encoder's two copies of it. */
+const BYTES_A_PIXEL = 12;
+/** Very large pages are drawn fewer at a time, to stay within this. */
+const ALL_LANES_BYTES = 700 * MB;
+
+export async function pagesToImages(
+  file: ReadableSource,
+  target: PictureSetting['target'],
+  { pages, quality, dpi = DEFAULT_DPI }: Options,
+  task: ConvertTask,
+): Promise<Produced[]> {
+  const source = await sharedSource(file);
+  const { count, sizes } = await withDocument(task, source, async (viewer, count) => ({
+    count,
+    sizes: await viewer.sizes(chosenPages(pages, count)),
+  }));
+  const pictures = sizes.map(({ page, points }) => ({ page, size: scaled(points, dpi / POINTS_AN_INCH) }));
+  const pixels = Math.max(...pictures.map(({ size }) => areaOf(size)));
+  if (pixels > LIMITS.pictureMegapixels * 1e6)
+    throw new Failure('picture-too-large', { limit: LIMITS.pictureMegapixels });
+
+  const laneBytes = VIEWER_BYTES + pixels * BYTES_A_PIXEL;
+  const lanes = Math.min(task.cores, pictures.length, Math.floor(ALL_LANES_BYTES / laneBytes) || 1);
+  await task.reserve(lanes * laneBytes);
+
+  let done = 0;
+  return acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
+    const output = task.createOutput();
+    await writeAll(output, await viewer.picture(page, size, { target, quality, dpi }));
+    task.progress(++done / pictures.length);
+    const suffix = count > 1 ? suffixOf({ first: page, last: page }, count) : undefined;
+    return { output, suffix, expect: { format: target, ...size } };
+  });
+}

@@ -1,0 +1,90 @@
+import { proxy, type Remote } from 'comlink';
+import { type Options, removesLocation } from '../../core/formats/options';
+import { totalBytes } from '../../core/jobs/job';
+import { KB, LIMITS, MB } from '../../core/limits';
+import { suffixOf } from '../../core/pdf/page-ranges';
+import { compresses, toolOf } from '../../core/pdf/tools';
+import { Failure } from '../../core/problems';
+import type { ConvertTask, Produced } from '../domain';
+import { xmpWithoutLocation } from '../image/metadata/xmp';
+import { type ReadableSource, Reader } from '../io/reader';
+import type { Sink } from '../io/services';
+import { Writer } from '../io/writer';
+import { workerOf } from '../workers/pool';
+import { recodePictures } from './compress/recode';
+import type { EditorApi } from './edit/editor.worker';
+import script from './edit/editor.worker.ts?worker';
+import { showsLocation } from './location';
+import { VIEWER_BYTES } from './pdfium/lease';
+
+/** The files themselves, their parsed objects, and pictures that have been cleaned or recoded. */
+const MEMORY = { timesInput: 1.5, editor: 50 * MB };
+/** After more than this, the worker is ended so that its memory goes back at once. */
+const LARGE_INPUT_BYTES = 50 * MB;
+
+type Sources = [ReadableSource, ...ReadableSource[]];
+
+/** Merges, rotates, splits and compresses, in that order, as far as the options ask. */
+export async function editPdf(sources: Sources, options: Options, task: ConvertTask): Promise<Produced[]> {
+  const bytes = totalBytes(sources);
+  if (bytes > LIMITS.wholePdfBytes) throw new Failure('file-too-large', { limit: LIMITS.wholePdfBytes });
+  await task.reserve(
+    bytes * MEMORY.timesInput + MEMORY.editor + (compresses(options) ? task.cores * VIEWER_BYTES : 0),
+  );
+  return task.withWorker(
+    workerOf<EditorApi>(script),
+    async (editor) => {
+      const produced = await writeParts(editor, sources, options, task);
+      await editor.close();
+      return produced;
+    },
+    { light: compresses(options), once: bytes > LARGE_INPUT_BYTES },
+  );
+}
+
+async function writeParts(editor: Remote<EditorApi>, sources: Sources, options: Options, task: ConvertTask) {
+  const { parts, pageCount, losses, hadLocation } = await editor.open(
+    sources,
+    options,
+    proxy(xmpWithoutLocation),
+  );
+  const produced: Produced[] = [];
+  let [largest, linksDropped] = [0, 0];
+  for (const part of parts) {
+    const onProgress = (fraction: number) => task.progress((produced.length + fraction) / parts.length);
+    const recoded = compresses(options)
+      ? await recodePictures({ editor, part, task, onProgress }, options)
+      : [];
+    const output = task.createOutput();
+    const written = await editor.writePart(part, recoded, output);
+    largest = Math.max(largest, written.size);
+    linksDropped += written.linksDropped;
+    onProgress(1);
+    const suffix = options.split === undefined ? undefined : suffixOf(part, pageCount);
+    produced.push({ output, suffix, expect: { format: 'pdf', pages: part.last - part.first + 1 } });
+  }
+
+  const [source] = sources;
+  const keepsOriginal = largest >= source.size && !hadLocation && (await originalWouldDo(source, options));
+  const size = keepsOriginal ? source.size : largest;
+  if (size > (options.targetKB ?? Infinity) * KB) task.warn('pdf-above-target', { size });
+  if (keepsOriginal) {
+    task.warn('already-compact');
+    return [{ output: await copyOf(source, task.createOutput()), expect: { format: 'pdf' } }];
+  }
+  for (const loss of losses) task.warn(loss);
+  if (linksDropped > 0) task.warn('links-dropped', { count: linksDropped });
+  return produced;
+}
+
+/** A location can also lie in what earlier saves left behind, which no page uses. */
+async function originalWouldDo(source: ReadableSource, options: Options): Promise<boolean> {
+  return toolOf(options) === 'compress' && !(removesLocation(options) && (await showsLocation(source)));
+}
+
+async function copyOf(source: ReadableSource, output: Sink): Promise<Sink> {
+  const writer = new Writer(output);
+  for await (const chunk of new Reader(source).chunks()) await writer.write(chunk);
+  await writer.flush();
+  return output;
+}

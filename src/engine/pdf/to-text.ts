@@ -1,0 +1,53 @@
+import pLimit from 'p-limit';
+import type { Options } from '../../core/formats/options';
+import { chosenPages, writePages } from '../../core/pdf/page-ranges';
+import { Failure } from '../../core/problems';
+import type { ConvertTask, Produced } from '../domain';
+import { toUtf8 } from '../io/bytes';
+import type { ReadableSource } from '../io/reader';
+import { writeAll } from '../io/writer';
+import { readScan, RECOGNISER_BYTES } from './ocr/read-scan';
+import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
+
+/** A form feed, as other programs that turn PDFs into text write between pages. */
+const PAGE_BREAK = '\n\f\n';
+/** Fewer are read sooner than another worker opens the document. */
+const PAGES_A_LANE = 8;
+/** What recognising a page takes, against reading its text. */
+const RECOGNITION_COST = 200;
+/** More would not fit in the memory of a small phone. */
+const MOST_RECOGNISERS = 4;
+
+export async function pagesToText(
+  file: ReadableSource,
+  options: Options,
+  task: ConvertTask,
+): Promise<Produced[]> {
+  const source = await sharedSource(file);
+  const numbers = await withDocument(task, source, (_, count) => chosenPages(options.pages, count));
+  const lanes = Math.min(task.cores, Math.ceil(numbers.length / PAGES_A_LANE));
+  let [work, done] = [numbers.length, 0];
+  const pages = await acrossWorkers({ task, source, lanes }, numbers, async (viewer, number) => {
+    const text = await viewer.text(number);
+    if (!text) work += RECOGNITION_COST;
+    task.progress(++done / work);
+    return { number, text, isSure: true };
+  });
+
+  const scans = pages.filter(({ text }) => !text);
+  if (scans.length > 0) {
+    const atOnce = Math.min(task.cores, scans.length, MOST_RECOGNISERS);
+    await task.reserve(atOnce * (VIEWER_BYTES + RECOGNISER_BYTES));
+    await pLimit(atOnce).map(scans, async (page) => {
+      Object.assign(page, await readScan(source, page.number, options.scanLanguage, task));
+      task.progress((done += RECOGNITION_COST) / work);
+    });
+  }
+
+  if (pages.every(({ text }) => !text)) throw new Failure('no-text-found');
+  const unsure = pages.filter(({ text, isSure }) => text && !isSure).map(({ number }) => number);
+  if (unsure.length > 0) task.warn('recognition-unsure', { count: unsure.length, pages: writePages(unsure) });
+  const output = task.createOutput();
+  await writeAll(output, toUtf8(`${pages.map(({ text }) => text).join(PAGE_BREAK)}\n`));
+  return [{ output, expect: null }];
+}

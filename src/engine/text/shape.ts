@@ -1,0 +1,76 @@
+import type { Glyph } from 'fontkit';
+import { bidi } from './bidi';
+import { type Typeface, UNITS_AN_EM } from './typeface';
+
+/** A piece of a letter that stands for no text, such as the dots of an Arabic one. */
+export interface Ornament {
+  face: Typeface;
+  glyph: Glyph;
+  x: number;
+  y: number;
+}
+
+/** Text of one font and one direction, ready to draw. Lengths are in `UNITS_AN_EM`. */
+export interface Shaped {
+  face: Typeface;
+  /** Its depth in the bidirectional algorithm. Odd runs right to left. */
+  level: number;
+  width: number;
+  isSpace: boolean;
+  /** Draws it at the pen, and moves the pen on. */
+  operators: string;
+  /** Drawn as shapes. As characters they would turn up as junk in what a reader copies or searches. */
+  ornaments: Ornament[];
+}
+
+const WORDS_REMEMBERED = 50_000;
+
+/** Shaping is slow, and a text repeats its words. */
+export function createShaper(): (text: string, face: Typeface, level: number) => Shaped {
+  const known = new Map<string, Shaped>();
+  return (text, face, level) => {
+    const key = `${face.name} ${level} ${text}`;
+    const shaped = known.get(key) ?? shape(text, face, level);
+    if (known.size === WORDS_REMEMBERED) known.clear();
+    known.set(key, shaped);
+    return shaped;
+  };
+}
+
+function shape(text: string, face: Typeface, level: number): Shaped {
+  const isRightToLeft = level % 2 === 1;
+  const seen = isRightToLeft
+    ? text.replace(/./gu, (character) => bidi.getMirroredCharacter(character) ?? character)
+    : text;
+  const { glyphs, positions } = face.font.layout(seen, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
+
+  const ornaments: Ornament[] = [];
+  let [operators, width, pen, rise] = ['[', 0, 0, 0];
+  function moveTo(x: number, y: number) {
+    if (y !== rise) operators += `]TJ ${y / UNITS_AN_EM} Ts[`;
+    if (x !== pen) operators += pen - x;
+    [pen, rise] = [x, y];
+  }
+
+  for (const [at, glyph] of glyphs.entries()) {
+    const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[at] ?? {};
+    const [x, y] = [width + face.scaled(xOffset), face.scaled(yOffset)];
+    const meaning = String.fromCodePoint(...glyph.codePoints);
+    width += face.scaled(xAdvance);
+    if (!meaning) ornaments.push({ face, glyph, x, y });
+    // An invisible character comes back as a space without width.
+    if (!meaning || (meaning === ' ' && xAdvance === 0)) continue;
+    moveTo(x, y);
+    operators += `<${face.codeOf(glyph, meaning)}>`;
+    pen += face.scaled(glyph.advanceWidth);
+  }
+  moveTo(width, 0);
+  return {
+    face,
+    level,
+    width,
+    ornaments,
+    isSpace: !text.trim(),
+    operators: `${operators.replaceAll('><', '')}]TJ`,
+  };
+}
