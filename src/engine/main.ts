@@ -1,5 +1,6 @@
 import { archiveEngine } from './archive';
 import { comicEngine } from './comic';
+import { dataEngine } from './data';
 import { imageEngine } from './image';
 import { servePage } from './page/serve';
 import { pdfEngine } from './pdf';
@@ -10,5 +11,6 @@ servePage({
   comic: comicEngine,
   archive: archiveEngine,
   pdf: pdfEngine,
+  data: dataEngine,
   text: textEngine,
 });

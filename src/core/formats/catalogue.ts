@@ -1,6 +1,7 @@
 import { Failure } from '../problems';
 import { archive, type ArchiveProblem, containers } from './archive';
 import { comic, type ComicProblem } from './comic';
+import { data, type DataProblem } from './data';
 import { image, type ImageProblem } from './image';
 import type { Options } from './options';
 import { pdf, type PdfProblem } from './pdf';
@@ -8,10 +9,11 @@ import { text, type TextProblem } from './text';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image, comic, archive, pdf, text } satisfies Record<string, DomainSpec>;
+export const catalogue = { image, comic, archive, pdf, data, text } satisfies Record<string, DomainSpec>;
 
 export type Domain = keyof typeof catalogue;
-export type DomainProblem = ImageProblem | ComicProblem | ArchiveProblem | PdfProblem | TextProblem;
+export type DomainProblem =
+  ImageProblem | ComicProblem | ArchiveProblem | PdfProblem | DataProblem | TextProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 

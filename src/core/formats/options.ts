@@ -53,6 +53,9 @@ export const OptionsSchema = v.partial(
     scanLanguage: v.picklist(SCAN_LANGUAGES),
     dpi: whole(18, 1200),
     pageSize: v.picklist(['fit', 'a4', 'letter']),
+
+    /** Whether a table's bare numbers, true and false stop being text. */
+    readNumbers: v.boolean(),
   }),
 );
 

@@ -50,6 +50,8 @@ export interface DomainSpec {
   codecs?: Record<string, string>;
   allowance?: Allowance;
   likeliestTarget(inputs: Input[]): string;
+  /** Whether these inputs leave anything to choose. Without it, all do. */
+  hasOptions?(inputs: Input[]): boolean;
   /** Whether the order uses a Pro tool. Pro targets are marked on the target. */
   usesProTool?(order: Order): boolean;
   /** Groups the inputs that join into one output. Without it, each input is an item. */

@@ -1,6 +1,6 @@
 import type { Domain } from '../../core/formats/catalogue';
 import type { Glyph } from '../../ui/Icon';
-import { ArchiveIcon, BookOpenIcon, FileTextIcon, ImageIcon, TypeIcon } from '../../ui/icons';
+import { ArchiveIcon, BookOpenIcon, BracesIcon, FileTextIcon, ImageIcon, TypeIcon } from '../../ui/icons';
 
 const ICONS: Record<Domain, Glyph> = {
   image: ImageIcon,
@@ -8,6 +8,7 @@ const ICONS: Record<Domain, Glyph> = {
   archive: ArchiveIcon,
   pdf: FileTextIcon,
   text: TypeIcon,
+  data: BracesIcon,
 };
 
 export const iconOf = (domain: Domain): Glyph => ICONS[domain];

@@ -5,4 +5,5 @@ export const domains = {
   archive: { name: 'Archives', kind: '{{label}} archive' },
   pdf: { name: 'PDFs', kind: '{{label}} document' },
   text: { name: 'Text', kind: 'Plain text' },
+  data: { name: 'Data', kind: '{{label}} data' },
 } as const;

@@ -3,6 +3,7 @@ import { bench } from './bench';
 import { comicProblems } from './comic';
 import { common, shell } from './common';
 import { currencyNames } from './currency-names';
+import { data, dataProblems } from './data';
 import { domains } from './domains';
 import { files } from './files';
 import { history } from './history';
@@ -20,6 +21,7 @@ export const en = {
   bench,
   common,
   currencyNames,
+  data,
   domains,
   files,
   history,
@@ -33,6 +35,7 @@ export const en = {
     ...comicProblems,
     ...archiveProblems,
     ...pdfProblems,
+    ...dataProblems,
     ...textProblems,
     ...unitProblems,
   },

@@ -1,0 +1,107 @@
+const QUOTE = 0x22;
+const SPACE = 0x20;
+const LF = 0x0a;
+const CR = 0x0d;
+
+export interface Dialect {
+  separator: string;
+  /** Whether spaces after a separator are layout rather than part of the cell. */
+  padded?: boolean;
+}
+
+/**
+ * Reads CSV row by row. papaparse takes one kind of line end for a whole file and splits a quoted cell that has a
+ * space before it, and so misreads both without an error.
+ */
+export class CsvRows {
+  /** Where the latest row began. */
+  start = 0;
+  /** The columns of the latest row that were in quotes. */
+  quoted: number[] = [];
+  /** Whether empty rows came before the latest row. */
+  afterGap = false;
+  /** Why reading stopped short of the end. */
+  flaw?: { code: 'data-unclosed' | 'csv-after-quote'; at: number };
+  private readonly separator: number;
+  private readonly padded: boolean;
+
+  constructor(
+    private readonly text: string,
+    { separator, padded = false }: Dialect,
+    public position = 0,
+  ) {
+    this.separator = separator.charCodeAt(0);
+    this.padded = padded;
+  }
+
+  /** The next row that is not empty. A cell in quotes is a value, even with nothing between them. */
+  next(): string[] | null {
+    this.afterGap = false;
+    while (this.position < this.text.length) {
+      const cells = this.row();
+      if (this.flaw) return null;
+      if (this.quoted.length > 0 || cells.some((cell) => cell.trim())) return cells;
+      this.afterGap = true;
+    }
+    return null;
+  }
+
+  private row(): string[] {
+    const cells: string[] = [];
+    this.start = this.position;
+    this.quoted = [];
+    let stop: number;
+    do {
+      cells.push(this.cell(cells.length));
+      stop = this.codeAt(this.position++);
+    } while (stop === this.separator);
+    if (stop === CR && this.codeAt(this.position) === LF) this.position += 1;
+    return cells;
+  }
+
+  private cell(column: number): string {
+    const first = this.afterSpaces(this.position);
+    const content = this.codeAt(first) === QUOTE ? this.quotedCell(first) : null;
+    if (content !== null) {
+      this.quoted.push(column);
+      return content;
+    }
+    const start = this.padded ? first : this.position;
+    let end = first;
+    while (!this.endsCell(end)) end += 1;
+    this.position = end;
+    return this.text.slice(start, end);
+  }
+
+  private quotedCell(opening: number): string | null {
+    const { text } = this;
+    const firstQuote = text.indexOf('"', opening + 1);
+    let closing = firstQuote;
+    while (closing >= 0 && this.codeAt(closing + 1) === QUOTE) closing = text.indexOf('"', closing + 2);
+    const end = this.afterSpaces(closing + 1);
+    if (closing >= 0 && this.endsCell(end)) {
+      this.position = end;
+      const content = text.slice(opening + 1, closing);
+      return closing === firstQuote ? content : content.replaceAll('""', '"');
+    }
+    // After a space, a quote that does not enclose the cell is an ordinary character.
+    if (opening === this.position)
+      this.flaw ??= { code: closing < 0 ? 'data-unclosed' : 'csv-after-quote', at: opening };
+    return null;
+  }
+
+  private afterSpaces(start: number): number {
+    let at = start;
+    while (this.codeAt(at) === SPACE) at += 1;
+    return at;
+  }
+
+  private endsCell(at: number): boolean {
+    const code = this.codeAt(at);
+    return code === this.separator || code === LF || code === CR;
+  }
+
+  private codeAt(at: number): number {
+    return at < this.text.length ? this.text.charCodeAt(at) : LF;
+  }
+}

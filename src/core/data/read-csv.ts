@@ -1,0 +1,66 @@
+import { layoutOf, spanOf } from './csv-layout';
+import { CsvRows } from './csv-rows';
+import { distinctNames } from './names';
+import type { Report } from './report';
+import { isEmpty, JSON_NUMBER, type List, Mapping, Numeral, type Scalar } from './value';
+
+function typed(cell: string): Scalar {
+  if (cell === 'true' || cell === 'false') return cell === 'true';
+  return JSON_NUMBER.test(cell) ? new Numeral(cell) : cell;
+}
+
+/** Changes each cell of the latest row that was not in quotes. */
+function mapBare<T>(rows: CsvRows, cells: string[], change: (cell: string) => T): (T | string)[] {
+  const quoted = new Set(rows.quoted);
+  return cells.map((cell, column) => (quoted.has(column) ? cell : change(cell)));
+}
+
+function nextRow(rows: CsvRows, report: Report): string[] | null {
+  const cells = rows.next();
+  if (rows.flaw) throw report.failure(rows.flaw.code, {}, rows.flaw.at);
+  report.reached = rows.position;
+  return cells;
+}
+
+/** A name for each of `width` columns, where the header may have none. */
+function namesOf(header: string[], width: number, report: Report, at: number): string[] {
+  const names = Array.from({ length: width }, (_, index) => {
+    if (header[index]) return header[index];
+    const name = `column_${index + 1}`;
+    report.warn('csv-unnamed', { column: index + 1, name }, at);
+    return name;
+  });
+  return distinctNames(names, report);
+}
+
+/** A table as a list of its rows. Every cell is text, unless `readNumbers` is set and it is plainly not. */
+export function readCsv(text: string, report: Report, readNumbers: boolean): List {
+  const layout = layoutOf(text);
+  const top = new CsvRows(text, layout, layout.start);
+  const written = nextRow(top, report);
+  if (!written) throw report.failure('data-empty');
+  if (layout.title !== undefined) report.warn('csv-title', { title: layout.title }, layout.start);
+
+  const header = mapBare(top, written, (name) => name.trim());
+  if (layout.padded || header.join() !== written.join()) report.warn('csv-spaces');
+  const columns = namesOf(header, spanOf(header, (top.quoted.at(-1) ?? 0) + 1), report, layout.start);
+
+  function fitted(cells: string[], at: number): string[] {
+    cells.length = spanOf(cells, columns.length);
+    if (cells.length === columns.length) return columns;
+    if (cells.length < columns.length) report.warn('csv-short-row', {}, at);
+    return namesOf(columns, cells.length, report, at);
+  }
+
+  const table: List = {
+    *[Symbol.iterator]() {
+      const rows = new CsvRows(text, layout, top.position);
+      for (let cells = nextRow(rows, report); cells; cells = nextRow(rows, report)) {
+        const names = cells.length === columns.length ? columns : fitted(cells, rows.start);
+        yield new Mapping(names, readNumbers ? mapBare(rows, cells, typed) : cells);
+      }
+    },
+  };
+  if (isEmpty(table)) report.warn('csv-no-rows', { header: columns.join(', ') });
+  return table;
+}

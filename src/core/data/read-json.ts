@@ -1,0 +1,63 @@
+// The package's main file hides its `require` calls from Metro, so a phone would not find its parts.
+import { type JSONVisitor, printParseErrorCode, visit } from 'jsonc-parser/lib/esm/main.js';
+import { LIMITS } from '../limits';
+import { distinctNames } from './names';
+import type { Report } from './report';
+import { Mapping, Numeral, type Value } from './value';
+
+const UNCLOSED = ['UnexpectedEndOfString', 'UnexpectedEndOfComment'];
+const BAD_TEXT = ['InvalidUnicode', 'InvalidEscapeCharacter', 'InvalidCharacter'];
+
+/** Each top-level value: one, or many in JSON Lines. Comments and a comma after a last item are let pass. */
+export function readJson(text: string, report: Report): Value[] {
+  const documents = new Mapping();
+  const outer: Mapping[] = [];
+  /** What is being filled. For a list, it has no names. */
+  let open = documents;
+  let start = 0;
+  let next: number | null = 0;
+
+  function begin(offset: number) {
+    if (outer.push(open) > LIMITS.dataDepth)
+      throw report.failure('data-too-deep', { limit: LIMITS.dataDepth }, start + offset);
+    open = new Mapping();
+  }
+
+  function end(value: Value) {
+    open = outer.pop() ?? documents;
+    open.values.push(value);
+  }
+
+  function failureOf(error: string, at: number, length: number) {
+    if (length === 0) return report.failure('data-unclosed', {}, text.trimEnd().length);
+    if (UNCLOSED.includes(error)) return report.failure('data-unclosed', {}, at);
+    if (BAD_TEXT.includes(error)) return report.failure('json-bad-text', {}, at);
+    return report.failure('json-unexpected', { found: text.slice(at, at + length) }, at);
+  }
+
+  const visitor: JSONVisitor = {
+    onObjectBegin: begin,
+    onArrayBegin: begin,
+    onObjectProperty: (name) => open.names.push(name),
+    onObjectEnd: () => end(new Mapping(distinctNames(open.names, report), open.values)),
+    onArrayEnd: () => end(open.values),
+    onLiteralValue(value: null | boolean | string | number, offset, length) {
+      const at = start + offset;
+      open.values.push(typeof value === 'number' ? new Numeral(text.slice(at, at + length)) : value);
+    },
+    onComment: (offset) => report.warn('data-comments', {}, start + offset),
+    onError(code, offset, length) {
+      const error = printParseErrorCode(code);
+      const at = start + offset;
+      const startsAnother = /[\r\n]/.test(text.charAt(at - 1)) || /[{[]/.test(text.charAt(at));
+      if (error !== 'EndOfFileExpected' || !startsAnother) throw failureOf(error, at, length);
+      next = at;
+    },
+  };
+
+  while (next !== null) {
+    [start, next] = [next, null];
+    visit(text.slice(start), visitor, { allowTrailingComma: true, allowEmptyContent: true });
+  }
+  return documents.values;
+}

@@ -1,0 +1,41 @@
+import { excerpt } from '../excerpt';
+import { Failure, type Problem } from '../problems';
+import type { DataProblem } from './problems';
+
+type Values = NonNullable<Problem['values']>;
+
+function lineAt(text: string, offset: number): number {
+  const lineEnd = /\r\n?|\n/g;
+  let line = 1;
+  while (lineEnd.test(text) && lineEnd.lastIndex <= offset) line += 1;
+  return line;
+}
+
+/** What one conversion has to tell. `at` is an offset in the text, which the user is told as a line. */
+export class Report {
+  private readonly warned = new Map<DataProblem, Problem>();
+  /** How far into the text a table's rows have been read. */
+  reached = 0;
+
+  constructor(private readonly text: string) {}
+
+  get warnings(): Problem[] {
+    return [...this.warned.values()];
+  }
+
+  /** The first of each kind stands for all, however many rows repeat it. */
+  warn(code: DataProblem, values?: Values, at?: number): void {
+    if (!this.warned.has(code)) this.warned.set(code, this.problem(code, values, at));
+  }
+
+  failure(code: DataProblem, values?: Values, at?: number): Failure {
+    return Failure.from(this.problem(code, values, at));
+  }
+
+  private problem(code: DataProblem, given: Values = {}, at?: number): Problem {
+    const values: Values = at === undefined ? {} : { line: lineAt(this.text, at) };
+    for (const [name, value] of Object.entries(given))
+      values[name] = typeof value === 'string' ? excerpt(value) : value;
+    return { code, values };
+  }
+}
