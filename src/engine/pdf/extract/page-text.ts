@@ -1,16 +1,18 @@
 import { bidi, reordered, RIGHT_TO_LEFT } from '../../text/bidi';
 import type { Glyph } from '../pdfium/glyphs';
+import { lettersOf } from './letters';
 import { heightOf, phrasesOf } from './phrases';
 import { inReadingOrder, type Line } from './reading-order';
 
 /** In line heights. */
-const GAP = { word: 0.12, paragraph: 0.9 };
+const GAP = { word: 0.12, wide: 0.6, paragraph: 0.9 };
 const IDEOGRAPHIC = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 
 /** A page's text as it is read: column by column, line by line, with a blank line between blocks. */
 export function textOf(glyphs: Glyph[]): string {
+  const letters = lettersOf(glyphs);
   const directions = [0, 1, 2, 3].map((turns) =>
-    glyphs.filter((glyph) => glyph.turns === turns).map((glyph) => turnedBack(glyph, turns)),
+    letters.filter((glyph) => glyph.turns === turns).map((glyph) => turnedBack(glyph, turns)),
   );
   return directions
     .sort((a, b) => b.length - a.length)
@@ -58,41 +60,31 @@ function startsBlock([phrase]: Line, [above]: Line = []): boolean {
 }
 
 function textOfLine(line: Line): string {
-  const drawn = line.toSorted((a, b) => a.left - b.left).flatMap(({ glyphs }) => clustersOf(glyphs));
-  const isMixed = drawn.some(({ text }) => RIGHT_TO_LEFT.test(text));
-  const seen = spaced(isMixed ? drawn.sort((a, b) => a.left + a.right - b.left - b.right) : drawn);
-  const read = isMixed ? inLogicalOrder(seen, isMostlyRightToLeft(drawn)) : seen;
+  const drawn = line.toSorted((a, b) => a.left - b.left).flatMap(({ glyphs }) => glyphs);
+  const read = drawn.some(({ text }) => RIGHT_TO_LEFT.test(text)) ? inLogicalOrder(drawn) : spaced(drawn);
   return read.join('').replace(/ +/g, ' ').trim();
 }
 
-/** Joins accents to their letters, and the letters of one ligature, so that no reordering parts them. */
-function clustersOf(glyphs: Glyph[]): Glyph[] {
-  const clusters: Glyph[] = [];
-  for (const glyph of glyphs) {
-    const last = clusters.at(-1);
-    const joins = /^\p{M}/u.test(glyph.text) || (last?.left === glyph.left && last.right === glyph.right);
-    if (last && joins) last.text += glyph.text;
-    else clusters.push({ ...glyph });
-  }
-  return clusters;
-}
-
 /** Most PDFs draw no spaces, and only leave room for them. */
-function spaced(glyphs: Glyph[]): string[] {
-  return glyphs.flatMap((glyph, at) => {
-    const before = glyphs[at - 1];
-    if (!before) return [glyph.text];
-    const least = IDEOGRAPHIC.test(glyph.text) && IDEOGRAPHIC.test(before.text) ? GAP.paragraph : GAP.word;
-    return glyph.left - before.right > least * Math.max(heightOf(glyph), heightOf(before))
-      ? [' ', glyph.text]
-      : [glyph.text];
-  });
+const spaced = (glyphs: Glyph[]) =>
+  glyphs.flatMap((glyph, at) => (isSetApart(glyph, glyphs[at - 1]) ? [' ', glyph.text] : [glyph.text]));
+
+function isSetApart(glyph: Glyph, before: Glyph | undefined): boolean {
+  if (!before) return false;
+  const gap = (glyph.left - before.right) / Math.max(heightOf(glyph), heightOf(before));
+  if (IDEOGRAPHIC.test(glyph.text) && IDEOGRAPHIC.test(before.text)) return gap > GAP.wide;
+  if (glyph.startsWord === undefined) return gap > GAP.word;
+  return gap > GAP.wide || (glyph.startsWord && (gap > GAP.word || !/\p{M}/u.test(before.text + glyph.text)));
 }
 
-function inLogicalOrder(seen: string[], isRightToLeft: boolean): string[] {
+function inLogicalOrder(drawn: Glyph[]): string[] {
+  // PDFium lists the runs of such a line from the right, which settles the order of two at one place.
+  const byPlace = drawn.toReversed().sort((a, b) => a.left + a.right - b.left - b.right);
+  const seen = spaced(byPlace.map((glyph) => ({ ...glyph, startsWord: undefined })));
+  const direction = isMostlyRightToLeft(drawn) ? 'rtl' : 'ltr';
   const { levels } = bidi.getEmbeddingLevels(
-    seen.map((text) => text[0]).join(''),
-    isRightToLeft ? 'rtl' : 'ltr',
+    seen.map((text) => text.replace(/\p{M}+$/u, '').at(-1) ?? ' ').join(''),
+    direction,
   );
   return reordered(seen.map((text, at) => ({ text, level: levels[at] ?? 0 }))).map(({ text }) => text);
 }

@@ -19,9 +19,9 @@ export function phrasesOf(glyphs: Glyph[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (const glyph of glyphs) {
     const phrase = phrases.at(-1);
-    // A space widens no phrase, since text is often padded into columns with them.
+    // A space widens no phrase, since text is often padded into columns with them. One without width is PDFium's guess.
     if (glyph.text === ' ') {
-      if (phrase && continues(phrase, glyph)) phrase.glyphs.push(glyph);
+      if (phrase && glyph.right > glyph.left && continues(phrase, glyph)) phrase.glyphs.push(glyph);
     } else if (phrase && continues(phrase, glyph)) extend(phrase, glyph);
     else phrases.push({ ...glyph, glyphs: [glyph], index: phrases.length });
   }
@@ -30,10 +30,7 @@ export function phrasesOf(glyphs: Glyph[]): Phrase[] {
 
 function continues(phrase: Phrase, glyph: Glyph): boolean {
   const gap = Math.max(glyph.left - phrase.right, phrase.left - glyph.right);
-  const isMark = /^\p{M}/u.test(glyph.text);
-  return (
-    (isMark || shareLine(phrase, glyph)) && gap <= WIDEST_SPACE * Math.max(heightOf(phrase), heightOf(glyph))
-  );
+  return shareLine(phrase, glyph) && gap <= WIDEST_SPACE * Math.max(heightOf(phrase), heightOf(glyph));
 }
 
 /** Its height is its latest full-sized character's, so that a tall initial does not draw the next line in. */

@@ -15,6 +15,8 @@ export interface OpenDocument {
   lib: Pdfium;
   handle: number;
   pageCount: number;
+  /** What draws its form fields, or 0 where it has none. */
+  form: number;
   close(): void;
 }
 
@@ -39,12 +41,17 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
   if (pageCount < 1) throw damagedPdf();
   assertPageLimit(pageCount);
 
+  const formInfo = lib.PDFiumExt_OpenFormFillInfo();
+  const form = lib.FPDF_GetFormType(handle) && lib.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+
   function close() {
+    if (form) lib.PDFiumExt_ExitFormFillEnvironment(form);
+    lib.PDFiumExt_CloseFormFillInfo(formInfo);
     lib.FPDF_CloseDocument(handle);
     pdfium.wasmExports.free(access);
     pdfium.removeFunction(getBlock);
   }
-  return { lib, handle, pageCount, close };
+  return { lib, handle, pageCount, form, close };
 }
 
 function hasEnding(reader: Reader, size: number): boolean {
@@ -60,12 +67,18 @@ export function pageSize({ lib, handle }: OpenDocument, page: number): Size {
   return { width, height };
 }
 
-export function withPage<T>({ lib, handle }: OpenDocument, page: number, work: (handle: number) => T): T {
+export function withPage<T>(
+  { lib, handle, form }: OpenDocument,
+  page: number,
+  work: (handle: number) => T,
+): T {
   const loaded = lib.FPDF_LoadPage(handle, page - 1);
   if (!loaded) throw damagedPdf();
+  if (form) lib.FORM_OnAfterLoadPage(loaded, form);
   try {
     return work(loaded);
   } finally {
+    if (form) lib.FORM_OnBeforeClosePage(loaded, form);
     lib.FPDF_ClosePage(loaded);
   }
 }

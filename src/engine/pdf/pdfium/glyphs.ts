@@ -3,6 +3,7 @@ import { floatsFrom, type Pdfium } from './library';
 
 /** What PDFium gives for a hyphen at the end of a line. */
 const BREAKING_HYPHEN = 2;
+const AS_DISPLAYED = 0;
 
 /** In points, with y going down. */
 export interface Box {
@@ -16,20 +17,26 @@ export interface Glyph extends Box {
   text: string;
   /** Quarter turns clockwise. */
   turns: number;
+  /** PDFium's view, which knows the font's own spacing. It holds only in PDFium's order. */
+  startsWord: boolean | undefined;
 }
 
 /** A page's characters in the order that it draws them. None where its fonts do not say what most of them are. */
 export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
   const { lib } = document;
+  // Flattening, in memory only, makes what was typed into a form part of the page.
+  if (document.form) withPage(document, page, (handle) => lib.FPDFPage_Flatten(handle, AS_DISPLAYED));
   return withPage(document, page, (handle) => {
     const textPage = lib.FPDFText_LoadPage(handle);
     const all = Array.from({ length: lib.FPDFText_CountChars(textPage) }, (_, index) => index);
     const drawn = all.filter((index) => !lib.FPDFText_IsGenerated(textPage, index));
-    const unknown = drawn.filter((index) => lib.FPDFText_HasUnicodeMapError(textPage, index));
-    const glyphs =
-      unknown.length > drawn.length / 2 ? [] : drawn.map((index) => glyphAt(lib, textPage, index));
+    const unknown = new Set(drawn.filter((index) => lib.FPDFText_HasUnicodeMapError(textPage, index)));
+    // Of an unknown character PDFium gives the font's own code, which can be right only if it is ASCII.
+    const glyphs = drawn
+      .map((index) => glyphAt(lib, textPage, index))
+      .filter(({ text }, at) => (unknown.has(drawn[at] ?? 0) ? /[ -~]/.test(text) : text));
     lib.FPDFText_ClosePage(textPage);
-    return glyphs.filter(({ text }) => text);
+    return unknown.size > drawn.length / 2 ? [] : glyphs;
   });
 }
 
@@ -43,8 +50,9 @@ function glyphAt(lib: Pdfium, textPage: number, index: number): Glyph {
       code === BREAKING_HYPHEN
         ? '-'
         : String.fromCodePoint(code)
-            .replace(/[\t\n\r\xa0]/, ' ')
+            .replace(/[\t\n\r\p{Zs}]/u, ' ')
             .replace(/[\p{Cc}\ufeff\ufffe]/u, ''),
+    startsWord: lib.FPDFText_IsGenerated(textPage, index - 1) === 1,
     turns: Math.round(lib.FPDFText_GetCharAngle(textPage, index) / (Math.PI / 2)) & 3,
     left,
     right,

@@ -20,9 +20,11 @@ export async function withPixels<T>(
   if (!bitmap) throw new Failure('engine-stopped');
   try {
     lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-    withPage(document, page, (handle) =>
-      lib.FPDF_RenderPageBitmap(bitmap, handle, 0, 0, width, height, 0, FLAGS.annotations | FLAGS.redFirst),
-    );
+    withPage(document, page, (handle) => {
+      const flags = FLAGS.annotations | FLAGS.redFirst;
+      lib.FPDF_RenderPageBitmap(bitmap, handle, 0, 0, width, height, 0, flags);
+      if (document.form) lib.FPDF_FFLDraw(document.form, bitmap, handle, 0, 0, width, height, 0, flags);
+    });
     const start = lib.FPDFBitmap_GetBuffer(bitmap) >>> 0;
     return await use({
       width,
