@@ -13,10 +13,17 @@ convert "$work/rgb.png" -strip -compress Zip sample.tiff
 cjxl --quiet -d 0 sample.png sample.jxl
 
 # Stored on their side and in Display P3, so that they show a decoder that fails to turn them or changes their colours.
+# heif-enc 1.15 cannot write a rotation, so Perl adds one as the fifth property.
 convert "$work/rgb.png" -strip -rotate 270 -quality 100 -sampling-factor 2x2 "$work/turned.jpg"
-exiftool -q -n -Orientation=6 "$work/turned.jpg"
+npx tsx -e "process.stdout.write(require('../metadata/colour.ts').profileOf('Display P3'))" > "$work/p3.icc"
+exiftool -q "-ICC_Profile<=$work/p3.icc" "$work/turned.jpg"
 for type in heic avif; do
-  heif-enc -q 70 --colour_primaries 12 --transfer_characteristic 13 "$work/turned.jpg" -o "sample.$type"
+  heif-enc -q 70 "$work/turned.jpg" -o "sample.$type"
+  perl -0777 -pi -e '
+    sub grow { my $at = index($_, $_[0]) + $_[1]; substr($_, $at, 4) = pack "N", $_[2] + unpack "N", substr $_, $at, 4 }
+    s/(....ipma.{10})\x04(....)/\0\0\0\x09irot\x03$1\x05$2\x85/s or die;
+    grow "ipco", -4, 9; grow "ipma", -4, 1; grow "iprp", -4, 10; grow "meta", -4, 10; grow "iloc", 16, 10;
+  ' "sample.$type"
 done
 
 # Linear light under a colour filter, from a camera whose primaries are sRGB's.
