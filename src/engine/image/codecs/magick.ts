@@ -159,7 +159,8 @@ export function encodeWithMagick(
   profiles: Profiles = {},
 ): Promise<Bytes> {
   return withPixels(pixels, (image, { MagickFormat }) => {
-    image.hasAlpha = transparencyOf(pixels) !== 'none';
+    // Setting this to true would make every pixel opaque.
+    if (transparencyOf(pixels) === 'none') image.hasAlpha = false;
     // At 100 it asks for lossless AVIF, which its encoder refuses.
     image.quality = target === 'avif' ? Math.min(quality, 99) : quality;
     image.settings.setDefine('heic:speed', AVIF_SPEED);
