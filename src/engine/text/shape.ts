@@ -71,6 +71,6 @@ function shape(text: string, face: Typeface, level: number): Shaped {
     width,
     ornaments,
     isSpace: !text.trim(),
-    operators: `${operators.replaceAll('><', '')}]TJ`,
+    operators: `${operators}]TJ`,
   };
 }

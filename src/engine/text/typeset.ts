@@ -81,7 +81,7 @@ function drawLine({ runs, indent }: Line, baseline: number, used: Map<string, Or
     }
     pen += width;
   }
-  return `BT ${placeAt(MARGIN + points(indent), baseline)} Tm${text} ET${shapes}`;
+  return `BT ${placeAt(MARGIN + points(indent), baseline)} Tm${text.replaceAll(']TJ[', '').replaceAll('><', '')} ET${shapes}`;
 }
 
 async function embedResources(file: PdfFileWriter, faces: Typeface[], ornaments: Map<string, Ornament>) {

@@ -5,7 +5,7 @@ import { heightOf, phrasesOf } from './phrases';
 import { inReadingOrder, type Line } from './reading-order';
 
 /** In line heights. */
-const GAP = { word: 0.12, wide: 0.6, paragraph: 0.9 };
+const GAP = { none: 0.01, word: 0.12, wide: 0.6, paragraph: 0.9 };
 const IDEOGRAPHIC = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 
 /** A page's text as it is read: column by column, line by line, with a blank line between blocks. */
@@ -74,7 +74,9 @@ function isSetApart(glyph: Glyph, before: Glyph | undefined): boolean {
   const gap = (glyph.left - before.right) / Math.max(heightOf(glyph), heightOf(before));
   if (IDEOGRAPHIC.test(glyph.text) && IDEOGRAPHIC.test(before.text)) return gap > GAP.wide;
   if (glyph.startsWord === undefined) return gap > GAP.word;
-  return gap > GAP.wide || (glyph.startsWord && (gap > GAP.word || !/\p{M}/u.test(before.text + glyph.text)));
+  // Slanted letters reach over a space, which PDFium allows for. It also sees spaces beside accents and between letters that touch.
+  const isDoubtful = Math.abs(gap) < GAP.none || (gap < GAP.word && /\p{M}/u.test(before.text + glyph.text));
+  return gap > GAP.wide || (glyph.startsWord && !isDoubtful);
 }
 
 function inLogicalOrder(drawn: Glyph[]): string[] {

@@ -6,7 +6,7 @@ const [FIRST_PRINTABLE, LAST_PRINTABLE] = [0x20, 0x7e];
 const MOST_DECIMALS = 20;
 
 export const nameSyntax = (name: string): string =>
-  `/${name.replace(UNFIT_FOR_NAME, (byte) => `#${byte.charCodeAt(0).toString(16).padStart(2, '0')}`)}`;
+  `/${name.replace(UNFIT_FOR_NAME, (byte) => `#${byte.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0')}`)}`;
 
 export function stringSyntax(bytes: Uint8Array): string {
   let text = '';
