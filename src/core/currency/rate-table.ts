@@ -46,7 +46,7 @@ export function withFallback(table: RateTable, fallback: RateTable | undefined):
 /** Time zones and a slow clock can put a true date a little ahead. */
 const AHEAD_MS = 2 * 24 * 3600 * 1000;
 
-/** The table to keep after a reply. Throws if the reply is bad, empty or older than the one held. */
+/** The table in a reply. Throws if the reply is bad, empty or older than the one held. */
 export function acceptTable(reply: unknown, held: RateTable | undefined, now: Date): RateTable {
   const table = v.parse(RateTableSchema, reply);
   if (held && table.date < held.date)
@@ -55,5 +55,5 @@ export function acceptTable(reply: unknown, held: RateTable | undefined, now: Da
   if (table.date > new Date(now.getTime() + AHEAD_MS).toISOString()) {
     throw new Error(`The table of ${table.date} is from the future.`);
   }
-  return withFallback(table, held);
+  return table;
 }

@@ -5,7 +5,7 @@ import type { Observable } from '../observable';
 import type { Database } from '../storage/database';
 import { openDocument } from '../storage/document';
 import firstTable from './first-table.json';
-import { acceptTable, RateTableSchema } from './rate-table';
+import { acceptTable, RateTableSchema, withFallback } from './rate-table';
 
 const FRESH_MS = 12 * 3600 * 1000;
 
@@ -37,7 +37,8 @@ export async function openRates(
   async function download() {
     status.setState('updating');
     try {
-      const table = acceptTable(await rateSource.fetchTable(), stored.state.getState().table, now());
+      const held = stored.state.getState().table;
+      const table = withFallback(acceptTable(await rateSource.fetchTable(), held, now()), held);
       await stored.update({ table, fetchedAt: now().toISOString() });
       status.setState('idle');
       return true;
