@@ -267,7 +267,7 @@ export const GNU_NAMES = {
     inchOfWater: 'inH2O',
     footOfWater: 'ft water',
     ksi: 'ksi',
-    psf: 'psf',
+    psf: 'lbf/ft^2',
   },
   K: {
     celsius: 'tempC',

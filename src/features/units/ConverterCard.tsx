@@ -57,7 +57,7 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
             />
           )}
         </FigureLine>
-        <Stack row style={styles.divider}>
+        <Stack row>
           <View style={styles.rule} />
           <Touchable
             aria-label={t('units.swap')}
@@ -71,7 +71,7 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
         <FigureLine {...line('to')} length={result.length}>
           {(figure) => (
             <Text
-              role="status"
+              testID="result"
               aria-live="polite"
               variant="figure"
               color={conversion ? 'accent' : 'muted'}
@@ -82,7 +82,7 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
           )}
         </FigureLine>
         <Stack row style={styles.last}>
-          <Stack fill>
+          <Stack fill style={styles.remark}>
             <Remark view={view} />
           </Stack>
           {entry.value !== '' && <IconButton icon={EraserIcon} label={t('units.clear')} onPress={clear} />}
@@ -112,8 +112,8 @@ const useStyles = themedStyles((colors) => ({
   block: { gap: 0, paddingTop: space.lg, paddingBottom: space.xs },
   // The caret shows the focus, and a ring would crowd a figure this large.
   input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
-  divider: { marginVertical: -space.xs, zIndex: 1, pointerEvents: 'box-none' },
   rule: { flex: 1, height: 1, backgroundColor: colors.line },
   swap: { alignItems: 'center', borderRadius: radius.full, backgroundColor: colors.softAccent },
+  remark: { paddingVertical: space.sm },
   last: { marginEnd: -space.sm },
 }));

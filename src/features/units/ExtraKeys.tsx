@@ -26,6 +26,9 @@ const KEYS = {
 
 type Key = keyof typeof KEYS;
 
+/** What a key shows, where what it types would be hard to see. */
+const FACES: Partial<Record<Key, string>> = { minus: '−', space: '␣', feet: 'ft', inches: 'in' };
+
 const OWN_KEYS: Partial<Record<Category, Key[]>> = {
   length: ['feet', 'inches'],
   angle: ['degrees', 'minutes', 'seconds'],
@@ -68,7 +71,7 @@ export function ExtraKeys({ category, onKey, onDone }: Props) {
             style={styles.key}
           >
             <Text variant="title" maxFontSizeMultiplier={1.4}>
-              {key === 'space' ? '␣' : KEYS[key].replace('-', '−')}
+              {FACES[key] ?? KEYS[key]}
             </Text>
           </Touchable>
         ))}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, useWindowDimensions, View } from 'react-native';
+import { type TextStyle, useWindowDimensions } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { ChevronDownIcon } from '../../ui/icons';
 import { Stack } from '../../ui/Stack';
@@ -11,6 +11,8 @@ import { Touchable } from '../../ui/Touchable';
 /** A semibold tabular digit's width in system fonts, as a share of its size, with a little to spare. */
 const DIGIT_WIDTH = 0.66;
 const SMALLEST_FIGURE = 16;
+/** With text larger than this, the unit goes above the figure. */
+const SIDE_BY_SIDE_SCALE = 1.3;
 
 interface Props {
   side: 'from' | 'to';
@@ -27,18 +29,19 @@ export function FigureLine({ side, unitName, onChoose, length, children }: Props
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const row = fontScale <= SIDE_BY_SIDE_SCALE;
   const [width, setWidth] = useState(Infinity);
   const fitting = width / (Math.max(length, 1) * DIGIT_WIDTH * fontScale);
   const fontSize = Math.floor(Math.max(SMALLEST_FIGURE, Math.min(typography.figure.fontSize, fitting)));
   return (
-    <Stack row gap="sm" style={styles.line}>
-      <View style={styles.figure} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {children({ ...typography.figure, fontSize, lineHeight: undefined })}
-      </View>
+    <Stack row={row} gap="sm" style={!row && styles.stacked}>
+      <Stack fill={row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {children({ ...typography.figure, fontSize, lineHeight: undefined, writingDirection: 'ltr' })}
+      </Stack>
       <Touchable
         aria-label={t('units.chosen', { side: t(`units.${side}`), unit: unitName })}
         onPress={onChoose}
-        style={styles.unit}
+        style={[styles.unit, row && styles.beside]}
       >
         <Text variant="label">{unitName}</Text>
         <Icon glyph={ChevronDownIcon} size={16} />
@@ -48,13 +51,12 @@ export function FigureLine({ side, unitName, onChoose, length, children }: Props
 }
 
 const useStyles = themedStyles((colors) => ({
-  line: { minHeight: 52 },
-  figure: { flex: 1 },
+  stacked: { flexDirection: 'column-reverse' },
+  beside: { maxWidth: '52%' },
   unit: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    maxWidth: '52%',
     paddingVertical: space.xs,
     paddingStart: space.md,
     paddingEnd: space.sm,

@@ -17,7 +17,7 @@ export function RatesRow({ currencies = [] }: { currencies?: string[] }) {
   const status = useStore(rates.status);
   const online = useStore(device.online);
   // Local noon, since a bare date is midnight in Greenwich and so the day before in the Americas.
-  const day = new Date(`${dateOf(table, currencies)}T12:00:00`);
+  const date = new Date(`${dateOf(table, currencies)}T12:00:00`);
   const note = fetchedAt === null ? 'units.rates.bundled' : 'units.rates.indicative';
 
   async function update() {
@@ -27,7 +27,7 @@ export function RatesRow({ currencies = [] }: { currencies?: string[] }) {
   return (
     <Row
       icon={online ? BanknoteIcon : CloudOffIcon}
-      title={t(online ? 'units.rates.from' : 'units.rates.offline', { day })}
+      title={t(online ? 'units.rates.from' : 'units.rates.offline', { date })}
       subtitle={t(status === 'updating' ? 'units.rates.updating' : note)}
       actions={
         <IconButton

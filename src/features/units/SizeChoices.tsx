@@ -35,6 +35,7 @@ export function SizeChoice({ view: { entry, dialect, type } }: { view: UnitModeV
   return (
     <>
       <Chips
+        key={sizes.join()}
         layout="scroll"
         label={t('units.size')}
         choices={sizes.map((value) => ({ value, label: value }))}

@@ -1,19 +1,34 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
 
+const AT_END = { start: Infinity, end: Infinity };
+
 /** The value's input, and what the extra keys need to type into it. */
 export function useValueField(value: string, onChange: (value: string) => void) {
   const input = useRef<TextInput>(null);
-  /** Counted back from the end of the text, where it stays true while text is typed before it. */
-  const selected = useRef({ start: 0, end: 0 });
+  const selected = useRef(AT_END);
+  /** The last text typed here. A value from anywhere else, such as Swap, has its caret at the end. */
+  const typed = useRef(value);
   /** Set only after an extra key, since a selection that is always controlled fights the keyboard's own. */
   const [caret, setCaret] = useState<{ start: number; end: number }>();
   const [editing, setEditing] = useState(false);
 
   useEffect(() => {
+    if (value !== typed.current) selected.current = AT_END;
+  }, [value]);
+
+  useEffect(() => {
     const hiding = Keyboard.addListener('keyboardDidHide', () => setEditing(false));
     return () => hiding.remove();
   }, []);
+
+  function change(text: string, position?: number) {
+    typed.current = text;
+    const forced = position === undefined ? undefined : { start: position, end: position };
+    selected.current = forced ?? selected.current;
+    setCaret(forced);
+    onChange(text);
+  }
 
   const props = {
     value,
@@ -21,14 +36,9 @@ export function useValueField(value: string, onChange: (value: string) => void) 
     onFocus: () => setEditing(true),
     // Android's Back hides the keyboard and leaves the focus, so the next tap brings no onFocus.
     onPressIn: () => setEditing(true),
-    onChangeText(text) {
-      selected.current.start = selected.current.end;
-      setCaret(undefined);
-      onChange(text);
-    },
-    onSelectionChange({ nativeEvent: { selection } }) {
-      const back = (position: number) => Math.max(0, value.length - position);
-      selected.current = { start: back(selection.start), end: back(selection.end) };
+    onChangeText: (text) => change(text),
+    onSelectionChange({ nativeEvent }) {
+      selected.current = nativeEvent.selection;
       setCaret(undefined);
     },
   } satisfies TextInputProps;
@@ -38,17 +48,12 @@ export function useValueField(value: string, onChange: (value: string) => void) 
     props,
     editing,
     insert(text: string) {
-      const at = (back: number) => Math.max(0, value.length - back);
-      const { start, end } = selected.current;
-      const before = value.slice(0, at(start)) + text;
-      selected.current = { start: end, end };
-      setCaret({ start: before.length, end: before.length });
-      onChange(before + value.slice(at(end)));
+      const before = value.slice(0, selected.current.start) + text;
+      change(before + value.slice(selected.current.end), before.length);
       input.current?.focus();
     },
     clear() {
-      selected.current = { start: 0, end: 0 };
-      onChange('');
+      change('');
       input.current?.focus();
     },
     finish() {

@@ -76,8 +76,8 @@ export const units = {
   size: 'Size',
   brandsDiffer: 'Brands differ, so check the maker’s own chart.',
   rates: {
-    from: 'Rates from {{day, datetime(day: numeric; month: short; year: numeric)}}',
-    offline: 'Offline, rates from {{day, datetime(day: numeric; month: short; year: numeric)}}',
+    from: 'Rates from {{date, datetime(day: numeric; month: short; year: numeric)}}',
+    offline: 'Offline, rates from {{date, datetime(day: numeric; month: short; year: numeric)}}',
     bundled: 'Connect once to download rates',
     updating: 'Updating rates…',
     failed: 'The rates could not be updated. Try again later.',

@@ -37,8 +37,9 @@ const termsFor = (ids: string[], textsOf: (id: string) => string[]) =>
 
 /** `wordings` are the languages that are read, the shown one first. */
 export function createDialect(wordings: Wording[], notation: Notation, region: string | null): Dialect {
-  const listed = (pick: (wording: Wording) => string | undefined) =>
-    wordings.flatMap((wording) => pick(wording)?.split('|') ?? []);
+  const listed = (pick: (wording: Wording) => string | undefined) => [
+    ...new Set(wordings.flatMap((wording) => pick(wording)?.split('|') ?? [])),
+  ];
   const namesOf = (id: string) => listed(({ names }) => names[id]);
   const built = new Map<string, Vocabulary>();
 
