@@ -1,4 +1,5 @@
 import { archiveEngine } from './archive';
+import { audioEngine } from './audio';
 import { comicEngine } from './comic';
 import { dataEngine } from './data';
 import { imageEngine } from './image';
@@ -8,6 +9,7 @@ import { textEngine } from './text';
 
 servePage({
   image: imageEngine,
+  audio: audioEngine,
   comic: comicEngine,
   archive: archiveEngine,
   pdf: pdfEngine,

@@ -1,4 +1,5 @@
 import { GB, KB, MB } from '../core/limits';
+import { writeTime } from '../core/trim/time';
 
 const BYTE_UNITS = [
   { symbol: 'GB', size: GB },
@@ -17,12 +18,7 @@ export function formatBytes(bytes: number, language: string | undefined): string
 }
 
 /** "0:07", "2:05", "1:02:05". */
-export function formatDuration(seconds: number): string {
-  const whole = Math.round(seconds);
-  const twoDigits = (part: number) => String(part % 60).padStart(2, '0');
-  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60)];
-  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole)}`;
-}
+export const formatDuration = (seconds: number): string => writeTime(Math.round(seconds));
 
 /** Sets short facts on one line, leaving out those that do not apply. */
 export const joinFacts = (facts: (string | false | undefined)[]): string => facts.filter(Boolean).join(' · ');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type TextInputProps, useWindowDimensions } from 'react-native';
 import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
@@ -16,6 +16,8 @@ export interface FieldRowProps<T> extends Pick<TextInputProps, 'placeholder' | '
   label: string;
   hint?: string;
   unit?: string;
+  /** Icon buttons after the field. */
+  actions?: ReactNode;
   /** `undefined` is an empty field. */
   value: T | undefined;
   /** Hears only of valid text. Invalid text shows its error and blocks the surrounding form. */
@@ -29,6 +31,7 @@ export function FieldRow<T extends string | number>({
   label,
   hint,
   unit,
+  actions,
   value,
   onChange,
   read,
@@ -75,7 +78,7 @@ export function FieldRow<T extends string | number>({
     />
   );
   return (
-    <Row title={label} subtitle={hint} trailing={field}>
+    <Row title={label} subtitle={hint} trailing={field} actions={actions}>
       {error ? <InlineNotice tone="danger" message={error} /> : null}
     </Row>
   );

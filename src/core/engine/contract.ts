@@ -40,7 +40,9 @@ export type PreviewRequest =
   | { kind: 'frames'; size: number; times: number[] }
   /** Pages count from 1. */
   | { kind: 'pages'; size: number; pages: number[] }
-  | { kind: 'waveform'; bars: number };
+  | { kind: 'waveform'; bars: number }
+  /** Times are in seconds. */
+  | { kind: 'sound'; start: number; end: number };
 
 /** Empty where a file has nothing of the kind to show. */
 export interface Preview {
@@ -48,6 +50,8 @@ export interface Preview {
   images?: string[];
   /** From 0 to 1. */
   peaks?: number[];
+  /** A data URL that any player takes. */
+  sound?: string;
 }
 
 /** One item: its inputs join, in order, into its outputs. */

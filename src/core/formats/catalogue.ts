@@ -1,5 +1,6 @@
 import { Failure } from '../problems';
 import { archive, type ArchiveProblem, containers } from './archive';
+import { audio, type AudioProblem } from './audio';
 import { comic, type ComicProblem } from './comic';
 import { data, type DataProblem } from './data';
 import { image, type ImageProblem } from './image';
@@ -9,11 +10,14 @@ import { text, type TextProblem } from './text';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image, comic, archive, pdf, data, text } satisfies Record<string, DomainSpec>;
+export const catalogue = { image, audio, comic, archive, pdf, data, text } satisfies Record<
+  string,
+  DomainSpec
+>;
 
 export type Domain = keyof typeof catalogue;
 export type DomainProblem =
-  ImageProblem | ComicProblem | ArchiveProblem | PdfProblem | DataProblem | TextProblem;
+  ImageProblem | AudioProblem | ComicProblem | ArchiveProblem | PdfProblem | DataProblem | TextProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 

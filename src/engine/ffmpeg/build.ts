@@ -13,13 +13,13 @@ import { instantiating, loadScript, loadWasm } from '../io/shipped';
 // prettier-ignore
 export const COMPONENTS = {
   protocol: ['file'],
-  demuxer: ['aac', 'aiff', 'amr', 'ffmetadata', 'flac', 'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'wav'],
+  demuxer: ['aac', 'aiff', 'amr', 'ffmetadata', 'flac', 'image_jpeg_pipe', 'image_png_pipe', 'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'wav'],
   muxer: ['adts', 'aiff', 'data', 'flac', 'ipod', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav'],
   decoder: ['aac', 'ac3', 'adpcm_*', 'alac', 'eac3', 'flac', 'gsm_ms', 'mjpeg', 'mp2', 'mp3float', 'opus', 'pcm_*', 'png', 'vorbis'],
   encoder: ['aac', 'alac', 'flac', 'libmp3lame', 'libopus', 'libvorbis', 'pcm_*'],
   parser: ['aac', 'ac3', 'flac', 'mpegaudio', 'opus', 'vorbis'],
-  bsf: ['aac_adtstoasc'],
-  filter: ['aformat', 'aresample', 'asetpts', 'atrim'],
+  bsf: ['aac_adtstoasc', 'setts'],
+  filter: ['aformat', 'aresample', 'asetpts', 'atrim', 'channelmap'],
 } as const;
 
 export interface Core extends Program {
@@ -30,6 +30,7 @@ export interface Core extends Program {
   setLogger(logger: (line: { type: 'stdout' | 'stderr'; message: string }) => void): void;
   /** `time` is how much has been written, in microseconds. */
   setProgress(handler: (progress: { time: number | bigint }) => void): void;
+  FS: Program['FS'] & { stat(path: string): { size: number } };
 }
 
 interface Internals {

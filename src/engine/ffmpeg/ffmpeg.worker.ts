@@ -1,7 +1,7 @@
 import { serveWorker } from '../workers/serve';
-import { probe, run } from './run';
+import { capture, probe, run } from './run';
 
-const api = { run, probe };
+const api = { run, capture, probe };
 
 export type FfmpegApi = typeof api;
 serveWorker(api);

@@ -1,10 +1,12 @@
 // FFmpeg for the page. A worker that has more to do with the bytes calls `./run` itself.
 import { proxy } from 'comlink';
 import type { LeaseOptions, Task } from '../domain';
+import type { Bytes } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import { workerOf } from '../workers/pool';
 import type { FfmpegApi } from './ffmpeg.worker';
 import script from './ffmpeg.worker.ts?worker';
+import { errorsOf } from './log';
 import type { Probed } from './probed';
 import type { Command, OnTime, Run } from './run';
 
@@ -21,4 +23,18 @@ export function ffmpeg(
 /** It takes no core, since it is over in milliseconds and should not wait behind an encoder. */
 export function ffprobe(task: Task, source: ReadableSource, args?: string[]): Promise<Probed> {
   return task.withWorker(ffmpegWorker, (worker) => worker.probe(source, args), { light: true });
+}
+
+/** For a run that the input cannot fail. */
+export function assertFinished({ finished, log }: Run): void {
+  if (!finished) throw new Error(errorsOf(log));
+}
+
+/** The bytes of a small file, which the command writes under the name "output". */
+export async function ffmpegBytes(task: Task, command: Omit<Command, 'outputs'>): Promise<Bytes> {
+  const { output, ...run } = await task.withWorker(ffmpegWorker, (worker) => worker.capture(command), {
+    light: true,
+  });
+  assertFinished(run);
+  return output;
 }

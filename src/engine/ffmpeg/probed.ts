@@ -48,6 +48,7 @@ export interface Probed {
   /** Missing when the file could not be opened. */
   format?: { format_name: string; start_time?: string; duration?: string; bit_rate?: string; tags?: Tags };
   streams: ProbedStream[];
+  chapters?: { start_time: string; end_time: string; tags?: Tags }[];
   log: LogLine[];
 }
 

@@ -1,13 +1,14 @@
 // Runs FFmpeg on the calling thread, and blocks it. Workers only.
 import { type Drain, type Feed, mountInput, mountOutput } from '../io/mounts';
+import type { Bytes } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
 import { createCore } from './build';
-import { createLog, LOG_ARGS, type LogLine } from './log';
+import { Log, LOG_ARGS, type LogLine } from './log';
 import type { Probed } from './probed';
 
 export interface Command<Input = ReadableSource, Output = Sink> {
-  /** The command line, in which files go by their keys below. Users' text, such as a name, never belongs here. */
+  /** The command line, in which files go by their keys below. No shell reads it. */
   args: string[];
   inputs: Record<string, Input>;
   /** FFmpeg can seek in an output but not read it back, so `+faststart` fails: reserve room with `-moov_size`. */
@@ -18,6 +19,12 @@ export interface Run {
   /** Whether FFmpeg got to the end. It does so past much damage, which only the log tells of. */
   finished: boolean;
   log: LogLine[];
+  /** The time that the output reached. */
+  seconds: number;
+  /** How many samples of each channel went into the last sound encoder. */
+  samples: number;
+  /** Of all outputs together. */
+  bytes: number;
 }
 
 /** Hears how many seconds have been written. */
@@ -28,11 +35,11 @@ const MICROSECONDS = 1e6;
 
 async function start(inputs: Record<string, ReadableSource | Feed>) {
   const core = await createCore();
-  const log = createLog();
+  const log = new Log();
   const printed: string[] = [];
   core.setLogger(({ type, message }) => (type === 'stdout' ? printed.push(message) : log.add(message)));
   for (const [name, input] of Object.entries(inputs)) mountInput(core, name, input);
-  return { core, log: log.lines, printed };
+  return { core, log, printed };
 }
 
 export async function run(
@@ -41,17 +48,39 @@ export async function run(
 ): Promise<Run> {
   const { core, log } = await start(inputs);
   const flushes = Object.entries(outputs).map(([name, output]) => mountOutput(core, name, output));
-  core.setProgress(({ time }) => onTime?.(Math.max(0, Number(time) / MICROSECONDS)));
+  let seconds = 0;
+  core.setProgress(({ time }) => {
+    seconds = Math.max(0, Number(time) / MICROSECONDS);
+    onTime?.(seconds);
+  });
   const status = core.exec(...LOG_ARGS, ...PROGRESS_ARGS, ...args);
   await Promise.all(flushes.map((flush) => flush()));
-  return { finished: status === 0, log };
+  const bytes = Object.keys(outputs).reduce((sum, name) => sum + core.FS.stat(name).size, 0);
+  return { finished: status === 0, log: log.lines, seconds, samples: log.samples, bytes };
 }
 
-const PROBE_ARGS = ['-print_format', 'json=compact=1', '-show_error', '-show_format', '-show_streams'];
+/** Keeps in memory what the command writes under the name "output". */
+export async function capture(command: Omit<Command, 'outputs'>): Promise<Run & { output: Bytes }> {
+  const writes: [Uint8Array, number][] = [];
+  const keep: Drain = (bytes, position) => writes.push([bytes.slice(), position]);
+  const result = await run({ ...command, outputs: { output: keep } });
+  const output = new Uint8Array(result.bytes);
+  for (const [bytes, position] of writes) output.set(bytes, position);
+  return { ...result, output };
+}
+
+const PROBE_ARGS = [
+  '-print_format',
+  'json=compact=1',
+  '-show_error',
+  '-show_format',
+  '-show_streams',
+  '-show_chapters',
+];
 
 /** `args` add to the format and the streams, as `-count_packets` or `-show_entries packet=pts_time` do. */
 export async function probe(source: ReadableSource, args: string[] = []): Promise<Probed> {
   const { core, log, printed } = await start({ input: source });
   core.ffprobe(...LOG_ARGS, ...PROBE_ARGS, ...args, 'input');
-  return { streams: [], ...(JSON.parse(printed.join('\n')) as Partial<Probed>), log };
+  return { streams: [], ...(JSON.parse(printed.join('\n')) as Partial<Probed>), log: log.lines };
 }

@@ -1,9 +1,18 @@
 import type { Domain } from '../../core/formats/catalogue';
 import type { Glyph } from '../../ui/Icon';
-import { ArchiveIcon, BookOpenIcon, BracesIcon, FileTextIcon, ImageIcon, TypeIcon } from '../../ui/icons';
+import {
+  ArchiveIcon,
+  AudioLinesIcon,
+  BookOpenIcon,
+  BracesIcon,
+  FileTextIcon,
+  ImageIcon,
+  TypeIcon,
+} from '../../ui/icons';
 
 const ICONS: Record<Domain, Glyph> = {
   image: ImageIcon,
+  audio: AudioLinesIcon,
   comic: BookOpenIcon,
   archive: ArchiveIcon,
   pdf: FileTextIcon,

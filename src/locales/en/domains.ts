@@ -1,6 +1,7 @@
 /** `name` stands for the whole domain, and `kind` for files of one format, as on the Bench's type chip. */
 export const domains = {
   image: { name: 'Images', kind: '{{label}} image' },
+  audio: { name: 'Audio', kind: '{{label}} audio' },
   comic: { name: 'Comics', kind: '{{label}} comic' },
   archive: { name: 'Archives', kind: '{{label}} archive' },
   pdf: { name: 'PDFs', kind: '{{label}} document' },

@@ -1,4 +1,5 @@
 import { archiveProblems } from './archive';
+import { audio, audioProblems, trim } from './audio';
 import { bench } from './bench';
 import { comicProblems } from './comic';
 import { common, shell } from './common';
@@ -18,6 +19,7 @@ import { unitNames } from './unit-names';
 import { thingNames, unitProblems, units } from './units';
 
 export const en = {
+  audio,
   bench,
   common,
   currencyNames,
@@ -32,6 +34,7 @@ export const en = {
   problems: {
     ...problems,
     ...imageProblems,
+    ...audioProblems,
     ...comicProblems,
     ...archiveProblems,
     ...pdfProblems,
@@ -41,6 +44,7 @@ export const en = {
   },
   shell,
   thingNames,
+  trim,
   unitNames,
   units,
 } as const;

@@ -1,0 +1,68 @@
+import { type Encoding, encodingFor } from '../../core/audio/encoding';
+import { type AudioTarget, audioTargets } from '../../core/formats/audio';
+import type { Options } from '../../core/formats/options';
+import { GB } from '../../core/limits';
+import { Failure } from '../../core/problems';
+import { keptRange } from '../../core/trim/range';
+import type { ConvertTask } from '../domain';
+import { CODECS } from './codecs';
+import type { Passage } from './passage';
+import type { Depth, Sound } from './sound';
+import { speakerFilters } from './speakers';
+
+/** How one sound becomes one output. */
+export interface Plan extends Encoding {
+  target: AudioTarget;
+  passage: Passage;
+  seconds: number;
+  depth: Depth;
+  /** From the passage to what the encoder takes. */
+  filters: string[];
+}
+
+type Warn = ConvertTask['warn'];
+
+/** Their headers count bytes in 32 bits, and AIFF's with a sign. */
+const LARGEST_BYTES: Partial<Record<AudioTarget, number>> = { wav: 4 * GB, aiff: 2 * GB };
+
+const bitsOf = (depth: Depth) => Number(depth.slice(1));
+
+function encodingOf(sound: Sound, target: AudioTarget, options: Options, warn: Warn): Encoding {
+  const format = audioTargets[target].label;
+  const encoding = encodingFor(target, sound, options);
+  const { sampleRateHz: hz, bitrateKbps: kbps } = encoding;
+  const { sampleRateHz: wantedHz = Math.max(hz, sound.sampleRateHz), bitrateKbps: wantedKbps } = options;
+  if (hz !== wantedHz) warn('sample-rate-adjusted', { format, wanted: wantedHz / 1000, used: hz / 1000 });
+  if (kbps && wantedKbps && kbps !== wantedKbps)
+    warn('bitrate-adjusted', { format, wanted: wantedKbps, used: kbps });
+  return encoding;
+}
+
+function depthFor({ depth }: Sound, target: AudioTarget, warn: Warn): Depth {
+  const { deepest } = CODECS[target];
+  if (!deepest || bitsOf(depth) <= bitsOf(deepest)) return depth;
+  warn('depth-reduced', { format: audioTargets[target].label, from: bitsOf(depth), to: bitsOf(deepest) });
+  return deepest;
+}
+
+export function planFor(sound: Sound, target: AudioTarget, options: Options, warn: Warn): Plan {
+  const { start, end } = keptRange(options, sound.durationSec);
+  const encoding = encodingOf(sound, target, options, warn);
+  const { sampleRateHz, channels } = encoding;
+  const depth = depthFor(sound, target, warn);
+
+  const limit = LARGEST_BYTES[target] ?? Infinity;
+  if (((end - start) * sampleRateHz * channels * bitsOf(depth)) / 8 > limit)
+    throw new Failure('sound-too-long', { format: audioTargets[target].label, limit });
+
+  // Twice the default length of filter, which keeps the treble flat to 20 kHz.
+  const resample = sampleRateHz === sound.sampleRateHz ? [] : [`aresample=${sampleRateHz}:filter_size=64`];
+  return {
+    ...encoding,
+    target,
+    passage: { sound, start, end: end < sound.durationSec ? end : undefined },
+    seconds: end - start,
+    depth,
+    filters: [...resample, ...speakerFilters(sound, target, channels, warn)],
+  };
+}

@@ -1,0 +1,62 @@
+import { encodingFor } from '../../core/audio/encoding';
+import type { Preview, PreviewRequest } from '../../core/engine/contract';
+import type { Task } from '../domain';
+import { assertFinished, ffprobe } from '../ffmpeg';
+import type { Parts } from '../io/bytes';
+import { toDataUrl } from '../io/data-url';
+import type { ReadableSource } from '../io/reader';
+import { CODECS } from './codecs';
+import { coversOf } from './covers';
+import type { Passage } from './passage';
+import { openRecording } from './sound';
+import { MIX_TO_STEREO } from './speakers';
+import { audioWorker } from './worker';
+import { imageEngine } from '../image';
+import { blobSource } from '../io/reader';
+import { HEAD_BYTES } from '../../core/formats/signature';
+
+/** LAME's quickest setting, and no header that would need going back for. */
+const QUICK_MP3 = ['-compression_level', '9', '-write_xing', '0', '-f', 'mp3'];
+
+/** As MP3, which every phone's player takes, whatever the recording's own format. */
+async function excerptOf(passage: Passage, task: Task): Promise<string> {
+  const { sound } = passage;
+  const encoding = encodingFor('mp3', sound, {});
+  const parts: Parts = [];
+  const command = {
+    filters: sound.channels > encoding.channels ? [MIX_TO_STEREO] : [],
+    args: ['-map', '[sound]', ...CODECS.mp3.encoder({ ...sound, ...encoding }), ...QUICK_MP3, 'output'],
+    inputs: {},
+    outputs: { output: task.pipe((bytes) => void parts.push(bytes)) },
+  };
+  assertFinished(await task.withWorker(audioWorker, (worker) => worker.decode(passage, command)));
+  return toDataUrl(new Blob(parts, { type: 'audio/mpeg' }));
+}
+
+async function coverPreview(source: ReadableSource, request: PreviewRequest, task: Task): Promise<Preview> {
+  const [cover] = await coversOf({ source, probed: await ffprobe(task, source) }, 1, task);
+  if (!cover) return {};
+  const { bytes, mime } = cover;
+  const format = mime === 'image/png' ? 'png' : 'jpeg';
+  const picture = {
+    source: blobSource(new Blob([bytes])),
+    head: bytes.subarray(0, HEAD_BYTES),
+    format,
+  } as const;
+  return (await imageEngine.preview?.(picture, request, task)) ?? {};
+}
+
+export async function previewSound(
+  source: ReadableSource,
+  label: string,
+  request: PreviewRequest,
+  task: Task,
+): Promise<Preview> {
+  if (request.kind === 'picture') return coverPreview(source, request, task);
+  const [sound] = (await openRecording(source, label, task)).sounds;
+  if (request.kind === 'sound') return { sound: await excerptOf({ sound, ...request }, task) };
+  if (request.kind !== 'waveform') return {};
+  return {
+    peaks: await task.withWorker(audioWorker, (worker) => worker.peaks({ sound, start: 0 }, request.bars)),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Signal } from '../../core/audio/encoding';
+import { Failure } from '../../core/problems';
+import type { Task } from '../domain';
+import { ffmpeg, ffprobe } from '../ffmpeg';
+import type { LogLine } from '../ffmpeg/log';
+import type { Probed, ProbedStream } from '../ffmpeg/probed';
+import type { ReadableSource } from '../io/reader';
+import { soundCodecName } from './codec-names';
+
+/** How a sample is stored, in FFmpeg's words. */
+export type Depth = 's16' | 's24' | 's32' | 'f32' | 'f64';
+
+/** One track that can be decoded. It can be passed to a worker. */
+export interface Sound extends Signal {
+  source: ReadableSource;
+  /** The first of the demuxer's names. */
+  container: string;
+  stream: ProbedStream;
+  /** What holds its samples without loss. Lossy sound has no depth of its own, and counts as 16-bit. */
+  depth: Depth;
+  /** From the start of the file, which in a video can come before the start of the sound. */
+  durationSec: number;
+}
+
+/** A file with sound in it, which may be a video. */
+export interface Recording {
+  source: ReadableSource;
+  /** The format's name, for messages. */
+  label: string;
+  probed: Probed;
+  sounds: [Sound, ...Sound[]];
+  undecodable: ProbedStream[];
+}
+
+export const says = (log: LogLine[], pattern: RegExp): boolean => log.some(({ text }) => pattern.test(text));
+
+export const ESTIMATED_LENGTH = /Estimating duration from bitrate/;
+const ENDS_EARLY = /moov atom not found|End of file|prematurely/;
+/** The sample entries of FairPlay, Audible and Common Encryption. */
+const PROTECTED_TAGS = ['drms', 'aavd', 'enca'];
+
+const isDecodable = ({ sample_fmt, sample_rate, channels }: ProbedStream) =>
+  Boolean(sample_fmt && Number(sample_rate) && channels);
+
+function depthOf({ codec_name = '', bits_per_raw_sample, bits_per_sample = 0 }: ProbedStream): Depth {
+  if (codec_name.startsWith('pcm_f')) return bits_per_sample > 32 ? 'f64' : 'f32';
+  const bits = Number(bits_per_raw_sample) || bits_per_sample;
+  if (bits <= 16) return 's16';
+  return bits <= 24 ? 's24' : 's32';
+}
+
+/** A length guessed from the bitrate can be out by half, so such a file, like one with none, is read through. */
+async function durationOf(source: ReadableSource, { format, log }: Probed, stream: ProbedStream, task: Task) {
+  const lateBy = Number(stream.start_time) - Number(format?.start_time) || 0;
+  const stated = lateBy + Number(stream.duration) || Number(format?.duration);
+  if (stated && !says(log, ESTIMATED_LENGTH)) return stated;
+  const args = ['-i', 'input', '-map', `0:${stream.index}`, '-c', 'copy', '-f', 'null', '-'];
+  return (await ffmpeg(task, { args, inputs: { input: source } }, { light: true })).seconds;
+}
+
+function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[], label: string): Failure {
+  if (format && !stream) return new Failure('no-sound');
+  if (stream && !stream.sample_fmt) return new Failure('no-decoder', { codec: soundCodecName(stream) });
+  return new Failure(says(log, ENDS_EARLY) ? 'truncated' : 'damaged', { format: label });
+}
+
+export async function openRecording(
+  source: ReadableSource,
+  label: string,
+  task: Task,
+  known?: Probed,
+): Promise<Recording> {
+  const probed = known ?? (await ffprobe(task, source));
+  const streams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
+  if (streams.some(({ codec_tag_string = '' }) => PROTECTED_TAGS.includes(codec_tag_string)))
+    throw new Failure('sound-protected');
+
+  const open = async (stream: ProbedStream): Promise<Sound> => ({
+    source,
+    container: probed.format?.format_name.split(',')[0] ?? '',
+    stream,
+    sampleRateHz: Number(stream.sample_rate),
+    channels: Number(stream.channels),
+    depth: depthOf(stream),
+    durationSec: await durationOf(source, probed, stream, task),
+  });
+  const [first, ...rest] = await Promise.all(streams.filter(isDecodable).map(open));
+  if (!first) throw whyNoSound(probed, streams, label);
+  const undecodable = streams.filter((stream) => !isDecodable(stream));
+  return { source, label, probed, sounds: [first, ...rest], undecodable };
+}

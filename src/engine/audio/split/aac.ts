@@ -1,0 +1,51 @@
+import { MB } from '../../../core/limits';
+import { assertFinished, ffmpeg } from '../../ffmpeg';
+import { joined } from '../../io/bytes';
+import { blobSource } from '../../io/reader';
+import { CODECS, usesFastAacCoder } from '../codecs';
+import { withSleeve } from '../sleeve';
+import { changeOverWhereAlike, type Splicer } from './splicer';
+
+const FRAME_SAMPLES = 1024;
+/** The packets wait in memory until FFmpeg puts them into an M4A. */
+const MOST_BYTES = 100 * MB;
+const BYTES_A_KILOBIT = 125;
+
+/**
+ * The encoder's rate control takes many seconds to climb from its usual first guess, 120, to where easy sound
+ * leaves it, but comes down quickly. So later parts start it high.
+ */
+const HIGH_FIRST_GUESS = ['-global_quality', '1000'];
+
+/** Times the packets as the encoder would have: the first is its delay, and the last ends with the sound. */
+function timing(samples: number): string {
+  const start = `(N-1)*${FRAME_SAMPLES}`;
+  return `setts=ts=round(${start}/SR/TB):duration=round(min(${FRAME_SAMPLES}\\,${samples}-${start})/SR/TB)`;
+}
+
+export const aacSplicer: Splicer = {
+  frameSamples: FRAME_SAMPLES,
+  runInFrames: 150,
+  // The other coder's rate control remembers too long for any run-in.
+  suits: (plan) =>
+    usesFastAacCoder(plan) && plan.seconds * (plan.bitrateKbps ?? 0) * BYTES_A_KILOBIT <= MOST_BYTES,
+  packetArgs: (isFirstPart) => [...(isFirstPart ? [] : HIGH_FIRST_GUESS), '-f', 'adts'],
+  changeOver: changeOverWhereAlike((earlier, later) => Math.abs(earlier.length - later.length)),
+
+  open(output, plan, sleeve, task) {
+    const held: Blob[] = [];
+    return {
+      add: (packets) => void held.push(new Blob([joined(packets)])),
+      async finish(samples) {
+        const { args, inputs } = withSleeve(sleeve, '0:a');
+        const copy = ['-c:a', 'copy', '-bsf:a', timing(samples), ...CODECS.aac.muxer(plan), 'output'];
+        const run = await ffmpeg(task, {
+          args: ['-f', 'aac', '-i', 'input', ...args, ...copy],
+          inputs: { ...inputs, input: blobSource(new Blob(held)) },
+          outputs: { output },
+        });
+        assertFinished(run);
+      },
+    };
+  },
+};

@@ -1,0 +1,12 @@
+import type { Probed } from './probed';
+
+/** Android writes "location", Apple "com.apple.quicktime.location.ISO6709", and some recorders "GPS...". */
+const NAMES_A_PLACE = /location|gps|latitude|longitude|xyz/i;
+/** XMP travels whole inside one tag. */
+const XMP_PLACE = /GPS(?:Latitude|Longitude|Coordinates)/;
+
+export function hasLocation({ format, streams }: Probed): boolean {
+  return [format, ...streams]
+    .flatMap((owner) => Object.entries(owner?.tags ?? {}))
+    .some(([name, value]) => NAMES_A_PLACE.test(name) || (/xmp/i.test(name) && XMP_PLACE.test(value)));
+}
