@@ -13,6 +13,7 @@ import { jobs } from './jobs';
 import { paste } from './paste';
 import { limits, paywall } from './paywall';
 import { pdfProblems } from './pdf';
+import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
 import { textProblems } from './text';
 import { unitNames } from './unit-names';
@@ -31,6 +32,7 @@ export const en = {
   limits,
   paste,
   paywall,
+  picturePdf,
   problems: {
     ...problems,
     ...imageProblems,
@@ -42,6 +44,7 @@ export const en = {
     ...textProblems,
     ...unitProblems,
   },
+  reorder,
   shell,
   thingNames,
   trim,
