@@ -2,8 +2,9 @@ import { page } from '../../build/engine/assets';
 import type { Device } from '../../src/core/device';
 import { standInRateSource } from '../stand-ins/rates';
 import { createStandInStore } from '../stand-ins/store';
+import { createBlobContents } from './contents';
 import { openBrowserDatabase } from './database';
-import { browserFiles } from './files';
+import { blobOf, browserFiles } from './files';
 import { createFrameLink } from './frame-link';
 import { watchBrowserOnline } from './online';
 import { browserPickers } from './pickers';
@@ -17,6 +18,7 @@ export async function openBrowserDevice(): Promise<Device> {
     files: browserFiles,
     database: await openBrowserDatabase(),
     engineLink: createFrameLink(),
+    contents: createBlobContents(blobOf),
     pickers: browserPickers,
     sharing: browserSharing,
     store: createStandInStore(),

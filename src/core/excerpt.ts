@@ -5,10 +5,10 @@ export const startOf = (text: string, length: number): string =>
 const EXCERPT_LENGTH = 48;
 
 /** Enough of the user's text, on one line, to know it by in a message or in History. */
-export const excerpt = (text: string): string =>
+export const excerpt = (text: string, length = EXCERPT_LENGTH): string =>
   startOf(
-    startOf(text, 10 * EXCERPT_LENGTH)
+    startOf(text, 10 * length)
       .replace(/\s+/g, ' ')
       .trim(),
-    EXCERPT_LENGTH,
+    length,
   );

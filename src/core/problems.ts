@@ -1,4 +1,5 @@
 import type { DomainProblem } from './formats/catalogue';
+import type { ToolProblem } from './tools/problems';
 import type { UnitProblem } from './units/problems';
 
 type CommonProblem =
@@ -19,7 +20,7 @@ type CommonProblem =
   | 'engine-stopped'
   | 'unexpected';
 
-export type ProblemCode = CommonProblem | DomainProblem | UnitProblem;
+export type ProblemCode = CommonProblem | DomainProblem | UnitProblem | ToolProblem;
 
 /** A failure or a warning. It is stored and crosses the engine link as it is; screens turn it into words. */
 export interface Problem {

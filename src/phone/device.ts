@@ -6,6 +6,7 @@ import { createServerSource } from '../core/currency/server-source';
 import type { Device } from '../core/device';
 import { createPhoneLink, type EngineView } from '../core/link/phone-link';
 import { config } from './config';
+import { phoneContents } from './contents';
 import { openPhoneDatabase } from './database';
 import { engineFolder } from './engine-folder';
 import { phoneFiles } from './files';
@@ -24,6 +25,7 @@ export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
     files: phoneFiles,
     database: await openPhoneDatabase(),
     engineLink: createPhoneLink(engineFolder, engineView),
+    contents: phoneContents,
     pickers: phonePickers,
     sharing: phoneSharing,
     store: createPhoneStore(iap, config.extra.proProductId),

@@ -6,6 +6,7 @@ import {
 import { JobProgressSheet } from '../features/job-progress/JobProgressSheet';
 import { ResultSheet } from '../features/job-progress/ResultSheet';
 import { PaywallSheet } from '../features/paywall/PaywallSheet';
+import { ToolScreen } from '../features/tools/typed/ToolScreen';
 import { useColors, useIsDark } from '../ui/theme';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -30,6 +31,7 @@ export function Navigation() {
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tool" component={ToolScreen} />
         <Stack.Group screenOptions={AS_SHEET}>
           <Stack.Screen name="JobProgress" component={JobProgressSheet} />
           <Stack.Screen name="Result" component={ResultSheet} />

@@ -1,14 +1,18 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { JobItem } from '../core/jobs/job';
+import type { ToolInput } from '../core/tools/input';
 
 export type TabRoutes = {
   Bench: undefined;
+  Tools: undefined;
   History: undefined;
 };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `saved` says that History has this input already. */
+  Tool: { input: ToolInput; saved?: true };
   JobProgress: undefined;
   Result: { item: JobItem };
   Paywall: undefined;

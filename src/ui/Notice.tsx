@@ -1,13 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
-import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from './icons';
+import { CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon } from './icons';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
 const TONES = {
   info: { glyph: InfoIcon, ink: 'accent', ground: 'softAccent' },
+  success: { glyph: CircleCheckIcon, ink: 'accent', ground: 'softAccent' },
   warning: { glyph: TriangleAlertIcon, ink: 'warning', ground: 'softWarning' },
   danger: { glyph: CircleAlertIcon, ink: 'danger', ground: 'softDanger' },
 } as const;

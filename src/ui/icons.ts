@@ -52,4 +52,5 @@ export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle
 export { default as TypeIcon } from 'lucide-react-native/icons/type';
 export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
 export { default as WheatIcon } from 'lucide-react-native/icons/wheat';
+export { default as WrenchIcon } from 'lucide-react-native/icons/wrench';
 export { default as XIcon } from 'lucide-react-native/icons/x';

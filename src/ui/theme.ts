@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
 
 const light = {
   background: '#F5F6F4',
@@ -57,6 +57,12 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   small: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  code: {
+    fontSize: 15,
+    lineHeight: 22,
+    fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+    writingDirection: 'ltr',
+  },
 } as const satisfies Record<string, TextStyle>;
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';

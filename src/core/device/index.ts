@@ -1,5 +1,6 @@
 import type { EngineLink } from '../link/protocol';
 import type { Observable } from '../observable';
+import type { Contents } from './contents';
 import type { SqlConnection } from './database';
 import type { Files } from './files';
 import type { Pickers } from './pickers';
@@ -19,6 +20,7 @@ export interface JobDevice {
 export interface Device extends JobDevice {
   /** Changes whenever the app, its engine or the system is updated, so that the probe runs again. */
   build: string;
+  contents: Contents;
   pickers: Pickers;
   sharing: Sharing;
   store: Store;

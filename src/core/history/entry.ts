@@ -1,4 +1,5 @@
 import type { Domain } from '../formats/catalogue';
+import type { ToolDetails } from '../tools/input';
 import type { UnitDetails } from '../units/details';
 
 /** A job with at least one completed item. The job's own rows hold its files and options. */
@@ -15,6 +16,6 @@ export interface FileDetails {
 }
 
 /** What an entry shows and reopens, in values, so that it reads right in any language. */
-export type HistoryDetails = FileDetails | UnitDetails;
+export type HistoryDetails = FileDetails | UnitDetails | ToolDetails;
 
 export type HistoryEntry = { id: string; createdAt: string } & HistoryDetails;

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+import type { Files } from '../device/files';
 import { type NameParts, safeName } from '../formats/file-name';
 
 /** Android's shared storage ignores letter case, and APFS ignores how accents are composed. */
@@ -15,3 +17,22 @@ export function createNamer(existing: string[]): (parts: NameParts) => string {
     }
   };
 }
+
+export type FreeName = (parts: NameParts) => Promise<string>;
+
+/** Lends the app folder's free names to one saver at a time, so that two cannot choose the same. */
+export function createNameLender(files: Files) {
+  const inTurn = pLimit(1);
+  return <T>(save: (freeName: FreeName) => Promise<T>): Promise<T> => {
+    let nextName: ReturnType<typeof createNamer> | undefined;
+    const freeName: FreeName = async (parts) => {
+      nextName ??= createNamer(await files.outputNames());
+      const name = nextName(parts);
+      // Android does not list files that another app, or an earlier install, put in the folder.
+      return (await files.size(files.outputUri(name))) === null ? name : freeName(parts);
+    };
+    return inTurn(save, freeName);
+  };
+}
+
+export type NameLender = ReturnType<typeof createNameLender>;

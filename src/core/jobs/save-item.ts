@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type { Files, OutputFile } from '../device/files';
 import type { Converted } from '../engine/contract';
 import { rethrowWithCause } from '../engine/file-failure';
@@ -6,31 +5,26 @@ import { targetOf } from '../formats/catalogue';
 import { stemOf } from '../formats/file-name';
 import type { Job, JobItem } from './job';
 import type { JobRecords } from './job-records';
-import { createNamer } from './output-names';
+import type { FreeName, NameLender } from './output-names';
 
 /**
  * Moves an item's outputs into the app folder and records it as done. The names are stored before the first move,
  * so that launch recovery can take back the files of an item whose app was killed halfway.
  */
-export function createItemSaver(files: Files, records: JobRecords) {
-  // One item at a time, so that two cannot choose the same name.
-  const inTurn = pLimit(1);
-
-  /** Android does not list files that another app, or an earlier install, put in the folder. */
-  async function firstUnused(nextName: () => string): Promise<string> {
-    const name = nextName();
-    return (await files.size(files.outputUri(name))) === null ? name : firstUnused(nextName);
-  }
-
-  async function save(job: Job, item: JobItem, converted: Converted): Promise<OutputFile[]> {
+export function createItemSaver(files: Files, records: JobRecords, withFreeNames: NameLender) {
+  async function save(
+    job: Job,
+    item: JobItem,
+    converted: Converted,
+    freeName: FreeName,
+  ): Promise<OutputFile[]> {
     const { extension, mime } = targetOf(job.domain, job.target);
     const sourceStem = stemOf(item.inputs[0]?.file.name ?? '');
     const leftovers = converted.outputs.map(({ uri }) => uri);
     try {
-      const freeName = createNamer(await files.outputNames());
       const moves: { from: string; to: OutputFile }[] = [];
       for (const { uri, size, stem = sourceStem, suffix } of converted.outputs) {
-        const name = await firstUnused(() => freeName({ stem, suffix, extension }));
+        const name = await freeName({ stem, suffix, extension });
         moves.push({ from: uri, to: { uri: files.outputUri(name), name, size, mime } });
       }
       const outputs = moves.map(({ to }) => to);
@@ -54,5 +48,6 @@ export function createItemSaver(files: Files, records: JobRecords) {
     }
   }
 
-  return (job: Job, item: JobItem, converted: Converted) => inTurn(save, job, item, converted);
+  return (job: Job, item: JobItem, converted: Converted) =>
+    withFreeNames((freeName) => save(job, item, converted, freeName));
 }

@@ -5,6 +5,7 @@ import { openUsage } from '../plan/usage';
 import type { Database } from '../storage/database';
 import { convertItem } from './convert-item';
 import { createJobRecords } from './job-records';
+import { createNameLender } from './output-names';
 import { recoverJobs } from './recovery';
 import { createRunner } from './runner';
 import { createItemSaver } from './save-item';
@@ -27,7 +28,8 @@ export async function openWorkshop({ files, engineLink, now }: JobDevice, { db, 
   const history = createHistory(db, now, () =>
     records.forgetAllBut(runner.jobs.getState().map(({ id }) => id)),
   );
-  const saveItem = createItemSaver(files, records);
+  const withFreeNames = createNameLender(files);
+  const saveItem = createItemSaver(files, records, withFreeNames);
 
   const runner = createRunner(
     {
@@ -46,7 +48,7 @@ export async function openWorkshop({ files, engineLink, now }: JobDevice, { db, 
     await recoverJobs(records, files),
   );
 
-  return { engine, runner, history, usage, findJob: records.find };
+  return { engine, runner, history, usage, withFreeNames, findJob: records.find };
 }
 
 export type Workshop = Awaited<ReturnType<typeof openWorkshop>>;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { HistoryEntry } from '../../core/history/entry';
+import { ToolEntryRow } from '../tools/typed/ToolEntryRow';
 import { UnitEntryRow } from '../units/UnitEntryRow';
 import { FileEntryRow } from './FileEntryRow';
 
@@ -10,5 +11,7 @@ export function EntryRow({ entry, actions }: { entry: HistoryEntry; actions?: Re
       return <FileEntryRow entry={entry} actions={actions} />;
     case 'unit':
       return <UnitEntryRow entry={entry} actions={actions} />;
+    case 'tool':
+      return <ToolEntryRow entry={entry} actions={actions} />;
   }
 }

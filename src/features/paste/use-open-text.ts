@@ -1,6 +1,6 @@
 import { type Pasted, recognise } from '../../core/paste/recognise';
 import { useApp } from '../../shell/app-context';
-import { useOpenTab } from '../../shell/routes';
+import { useOpenTab, useRoutes } from '../../shell/routes';
 import { useDialect } from '../units/use-dialect';
 
 /** Opens the conversion or tool that some text calls for, and says whether there was one. */
@@ -8,9 +8,12 @@ export function useOpenText(): (text: string) => boolean {
   const { units } = useApp();
   const dialect = useDialect();
   const openTab = useOpenTab();
+  const routes = useRoutes();
 
   function open(pasted: Pasted) {
     switch (pasted.kind) {
+      case 'tool':
+        return routes.push('Tool', { input: pasted.input });
       case 'phrase':
         units.enter(pasted.entry, dialect);
         return openTab('Bench');

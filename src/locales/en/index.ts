@@ -16,6 +16,8 @@ import { pdfProblems } from './pdf';
 import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
 import { textProblems } from './text';
+import { tools } from './tools';
+import { toolProblems, typedTools } from './typed-tools';
 import { unitNames } from './unit-names';
 import { thingNames, unitProblems, units } from './units';
 
@@ -41,11 +43,14 @@ export const en = {
     ...archiveProblems,
     ...pdfProblems,
     ...dataProblems,
+    ...toolProblems,
     ...textProblems,
     ...unitProblems,
   },
   reorder,
   shell,
+  tools,
+  typedTools,
   thingNames,
   trim,
   unitNames,

@@ -1,0 +1,81 @@
+import { Failure } from '../problems';
+
+/** A date and time as written. */
+export interface WrittenDate {
+  /** Its whole seconds as if they were in UTC, in milliseconds since 1970. */
+  clock: number;
+  /** The digits after the seconds' point. */
+  places: string;
+  /** Minutes ahead of UTC, where it names a zone. */
+  offset?: number;
+}
+
+export const MINUTE_MS = 60_000;
+
+const MONTHS = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const COMPACT = /^(\d{4})(\d\d)(\d\d)t(\d\d)(\d\d)(\d\d)/;
+const IN_NUMBERS = /^\d+([./-]) ?\d+\1 ?\d+\.?$/;
+const TIME =
+  /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?: ?([ap])\.?m\.?)?(?: ?(z|utc|gmt))?(?: ?([+-])([01]?\d|2[0-3])(?::?([0-5]\d))?(?!\d))?/;
+
+/** Year, month and day, from a date in any order that can only be read one way. */
+function dayOf(text: string): number[] {
+  const words = text.replace(/(\d)(?:st|nd|rd|th)\b/, '$1').match(/[^\s,./-]+/g) ?? [];
+  const numbers = words.filter((word) => /^\d{1,4}$/.test(word));
+  const year = numbers.find(({ length }) => length === 4);
+  const [first, second] = numbers.filter(({ length }) => length <= 2).map(Number);
+  const month =
+    1 + MONTHS.findIndex((name) => words.some((word) => word.length >= 3 && name.startsWith(word)));
+  if (words.length !== 3 || !year || first === undefined) throw new Failure('time-invalid');
+  if (month > 0) return [Number(year), month, first];
+  if (second === undefined || words[1] === year || !IN_NUMBERS.test(text)) throw new Failure('time-invalid');
+
+  // No country writes the month first with points.
+  const isDayFirst = words[0] !== year && (first > 12 || text.includes('.'));
+  if (isDayFirst) return [Number(year), second, first];
+  if (words[0] !== year && second <= 12 && first !== second) throw new Failure('time-ambiguous', { text });
+  return [Number(year), first, second];
+}
+
+/** `Date` rolls 30 February over into March, and `Date.UTC` takes year 50 for 1950. */
+function clockOf(
+  [year = 0, month = 0, day = 0]: number[],
+  hour: number,
+  minute: number,
+  second: number,
+): number {
+  const date = new Date(0);
+  date.setUTCFullYear(year, month - 1, day);
+  const exists = date.getUTCMonth() === month - 1 && hour < 24 && minute < 60 && second < 60;
+  if (!exists) throw new Failure('time-no-such-date');
+  return date.setUTCHours(hour, minute, second);
+}
+
+/** Reads ISO 8601 and the usual spellings of mail, logs and people. Hermes's `Date.parse` knows few of them. */
+export function readDate(typed: string): WrittenDate {
+  const text = typed
+    .toLowerCase()
+    .replace(WEEKDAY, '')
+    .replace(COMPACT, '$1-$2-$3t$4:$5:$6')
+    .replace(/([+-]\d{4}) \(.*\)$/, '$1');
+  const [
+    ,
+    hours = '0',
+    minutes = '0',
+    seconds = '0',
+    places = '',
+    half,
+    utc,
+    sign,
+    zoneHours,
+    zoneMinutes = '0',
+  ] = TIME.exec(text) ?? [];
+  if (half && Number(hours) > 12) throw new Failure('time-no-such-date');
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  const clock = clockOf(dayOf(text.replace(TIME, ' ').trim()), hour, Number(minutes), Number(seconds));
+  if (!sign) return { clock, places, offset: utc ? 0 : undefined };
+  return { clock, places, offset: (sign === '-' ? -1 : 1) * (60 * Number(zoneHours) + Number(zoneMinutes)) };
+}

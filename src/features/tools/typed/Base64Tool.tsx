@@ -1,0 +1,58 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Base64Order, convertBase64 } from '../../../core/tools/base64';
+import { useApp } from '../../../shell/app-context';
+import { Card } from '../../../ui/Card';
+import { Segmented } from '../../../ui/Segmented';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { ResultCard } from './ResultCard';
+import { SourceField } from './SourceField';
+import type { ToolProps } from './tool';
+import { useRecord } from './use-record';
+import { useWork } from './use-work';
+
+const DIRECTIONS: Base64Order['direction'][] = ['encode', 'decode'];
+
+export function Base64Tool({ input, onChange }: ToolProps<'base64'>) {
+  const { t } = useTranslation();
+  const { device } = useApp();
+  const { direction, urlSafe = false } = input;
+  const source = input.file ?? input.text;
+  const work = useWork(
+    useCallback(
+      async (signal) => (source ? convertBase64(device, source, { direction, urlSafe }, signal) : undefined),
+      [device, source, direction, urlSafe],
+    ),
+  );
+  const label = work.value?.kind.label ?? t(`typedTools.base64.${direction}.result`);
+  useRecord(input, work.value && !work.busy ? (work.value.text ?? label) : undefined);
+
+  return (
+    <>
+      <Segmented
+        label={t('typedTools.base64.direction')}
+        choices={DIRECTIONS.map((value) => ({ value, label: t(`typedTools.base64.${value}.name`) }))}
+        value={direction}
+        onChange={(chosen) => onChange({ direction: chosen })}
+      />
+      <SourceField
+        label={t(`typedTools.base64.${direction}.field`)}
+        placeholder={t(`typedTools.base64.${direction}.placeholder`)}
+        input={input}
+        problem={work.problem}
+        onChange={onChange}
+      />
+      {direction === 'encode' && (
+        <Card>
+          <SwitchRow
+            label={t('typedTools.base64.urlSafe')}
+            hint={t('typedTools.base64.urlSafeHint')}
+            value={urlSafe}
+            onChange={(chosen) => onChange({ urlSafe: chosen })}
+          />
+        </Card>
+      )}
+      <ResultCard label={label} source={source} work={work} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Problem } from '../../../core/problems';
+import { describeProblem } from '../../../locales/i18n';
+import { IconButton } from '../../../ui/Button';
+import { ClipboardPasteIcon, XIcon } from '../../../ui/icons';
+import { useOverlays } from '../../../ui/Overlays';
+import { TextField } from '../../../ui/TextField';
+import { typography } from '../../../ui/theme';
+
+/** Half-typed text is usually wrong, so it is not called so until typing pauses. */
+const PATIENCE_MS = 500;
+
+interface Props {
+  label: string;
+  placeholder: string;
+  text: string;
+  problem?: Problem;
+  multiline?: boolean;
+  onChange: (text: string) => void;
+}
+
+/** A field for codes, with Paste while it is empty and Clear once it is not. */
+export function ToolField({ text, problem, onChange, ...field }: Props) {
+  const { t } = useTranslation();
+  const { attempt, toast } = useOverlays();
+  const [settled, setSettled] = useState(text);
+  const { label, multiline } = field;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  async function paste() {
+    const pasted = await getStringAsync();
+    if (pasted) onChange(pasted);
+    else toast(t('paste.empty'));
+  }
+
+  const button = text ? (
+    <IconButton icon={XIcon} label={t('typedTools.clear', { label })} onPress={() => onChange('')} />
+  ) : (
+    <IconButton
+      icon={ClipboardPasteIcon}
+      color="accent"
+      label={t('typedTools.pasteInto', { label })}
+      onPress={() => attempt(paste)}
+    />
+  );
+  return (
+    <TextField
+      {...field}
+      value={text}
+      error={problem && settled === text ? describeProblem(t, problem) : undefined}
+      spellCheck={false}
+      trailing={button}
+      style={multiline ? styles.lines : styles.line}
+      onChangeText={onChange}
+    />
+  );
+}
+
+const { fontFamily, writingDirection } = typography.code;
+
+const styles = StyleSheet.create({
+  line: { fontFamily, writingDirection },
+  // It scrolls rather than grows, so that the result stays above the keyboard.
+  lines: { ...typography.code, height: 128 },
+});

@@ -1,0 +1,14 @@
+import { File, FileMode } from 'expo-file-system';
+import BlobUtil from 'react-native-blob-util';
+import type { Contents } from '../core/device/contents';
+import { atOffset } from './file-access';
+import { pathOf } from './file-uri';
+import { promised } from './promised';
+
+export const phoneContents: Contents = {
+  read: promised((uri: string, offset: number, length: number) =>
+    atOffset(new File(uri), FileMode.ReadOnly, offset, (handle) => handle.readBytes(length)),
+  ),
+  // Both platforms hash a megabyte at a time on a thread of their own. Android opens a document by its address.
+  hash: (uri, algorithm) => BlobUtil.fs.hash(uri.startsWith('content:') ? uri : pathOf(uri), algorithm),
+};
