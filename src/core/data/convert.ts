@@ -35,10 +35,10 @@ export function decodeText(bytes: Uint8Array): string {
   throw new Failure('not-utf8');
 }
 
-function read(text: string, { from, to, readNumbers = false }: DataOrder, report: Report): Value {
+function read({ from, to, readNumbers = false }: DataOrder, report: Report): Value {
   // From table to table, a number must not gain the quotes that text gets.
-  if (from === 'csv') return readCsv(text, report, readNumbers || to === 'csv');
-  const documents = (from === 'json' ? readJson : readYaml)(text, report);
+  if (from === 'csv') return readCsv(report, readNumbers || to === 'csv');
+  const documents = (from === 'json' ? readJson : readYaml)(report);
   const [first] = documents;
   if (first === undefined) throw report.failure('data-empty');
   if (documents.length === 1) return first;
@@ -54,7 +54,7 @@ export function convertData(
 ): Problem[] {
   const text = unwrapped(given);
   const report = new Report(text);
-  const value = read(text, order, report);
+  const value = read(order, report);
   let [piece, written] = ['', 0];
 
   function flush() {

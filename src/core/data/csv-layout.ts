@@ -12,7 +12,6 @@ interface SampleRow {
   cells: string[];
   start: number;
   afterGap: boolean;
-  /** Its width without the empty cells at its end, with which a spreadsheet pads a title. */
   span: number;
 }
 
@@ -25,17 +24,11 @@ export interface Layout extends Dialect {
   widths: number[];
 }
 
-export function spanOf(cells: string[], atLeast = 0): number {
-  let span = cells.length;
-  while (span > atLeast && !cells[span - 1]?.trim()) span -= 1;
-  return span;
-}
-
 function sampleOf(text: string, separator: string, from: number): SampleRow[] {
   const rows = new CsvRows(text, { separator }, from);
   const sample: SampleRow[] = [];
   for (let cells = rows.next(); cells && sample.length < SAMPLE_ROWS; cells = rows.next())
-    sample.push({ cells, start: rows.start, afterGap: rows.afterGap, span: spanOf(cells) });
+    sample.push({ cells, start: rows.start, afterGap: rows.afterGap, span: rows.spanOf(cells) });
   return sample;
 }
 

@@ -46,6 +46,15 @@ export class CsvRows {
     return null;
   }
 
+  /** The latest row's width without the blank cells at its end, with which a spreadsheet pads it. */
+  spanOf(cells: string[]): number {
+    const quoted = new Set(this.quoted);
+    const isBlank = (column: number) => !(quoted.has(column) ? cells[column] : cells[column]?.trim());
+    let span = cells.length;
+    while (span > 1 && isBlank(span - 1)) span -= 1;
+    return span;
+  }
+
   private row(): string[] {
     const cells: string[] = [];
     this.start = this.position;

@@ -1,4 +1,4 @@
-import { layoutOf, spanOf } from './csv-layout';
+import { layoutOf } from './csv-layout';
 import { CsvRows } from './csv-rows';
 import { distinctNames } from './names';
 import type { Report } from './report';
@@ -34,7 +34,8 @@ function namesOf(header: string[], width: number, report: Report, at: number): s
 }
 
 /** A table as a list of its rows. Every cell is text, unless `readNumbers` is set and it is plainly not. */
-export function readCsv(text: string, report: Report, readNumbers: boolean): List {
+export function readCsv(report: Report, readNumbers: boolean): List {
+  const { text } = report;
   const layout = layoutOf(text);
   const top = new CsvRows(text, layout, layout.start);
   const written = nextRow(top, report);
@@ -43,20 +44,22 @@ export function readCsv(text: string, report: Report, readNumbers: boolean): Lis
 
   const header = mapBare(top, written, (name) => name.trim());
   if (layout.padded || header.join() !== written.join()) report.warn('csv-spaces');
-  const columns = namesOf(header, spanOf(header, (top.quoted.at(-1) ?? 0) + 1), report, layout.start);
+  const columns = namesOf(header, top.spanOf(header), report, layout.start);
 
-  function fitted(cells: string[], at: number): string[] {
-    cells.length = spanOf(cells, columns.length);
-    if (cells.length === columns.length) return columns;
-    if (cells.length < columns.length) report.warn('csv-short-row', {}, at);
-    return namesOf(columns, cells.length, report, at);
+  function fitted(cells: string[], rows: CsvRows): string[] {
+    if (cells.length < columns.length) {
+      report.warn('csv-short-row', {}, rows.start);
+      return columns.slice(0, cells.length);
+    }
+    cells.length = Math.max(columns.length, rows.spanOf(cells));
+    return cells.length > columns.length ? namesOf(columns, cells.length, report, rows.start) : columns;
   }
 
   const table: List = {
     *[Symbol.iterator]() {
       const rows = new CsvRows(text, layout, top.position);
       for (let cells = nextRow(rows, report); cells; cells = nextRow(rows, report)) {
-        const names = cells.length === columns.length ? columns : fitted(cells, rows.start);
+        const names = cells.length === columns.length ? columns : fitted(cells, rows);
         yield new Mapping(names, readNumbers ? mapBare(rows, cells, typed) : cells);
       }
     },

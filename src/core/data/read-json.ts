@@ -9,7 +9,8 @@ const UNCLOSED = ['UnexpectedEndOfString', 'UnexpectedEndOfComment'];
 const BAD_TEXT = ['InvalidUnicode', 'InvalidEscapeCharacter', 'InvalidCharacter'];
 
 /** Each top-level value: one, or many in JSON Lines. Comments and a comma after a last item are let pass. */
-export function readJson(text: string, report: Report): Value[] {
+export function readJson(report: Report): Value[] {
+  const { text } = report;
   const documents = new Mapping();
   const outer: Mapping[] = [];
   /** What is being filled. For a list, it has no names. */

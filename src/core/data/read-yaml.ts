@@ -160,5 +160,7 @@ function merge(value: Value, entries: Map<string, Value>, merged: Set<string>): 
 }
 
 /** Each document of the text, with its aliases and merges resolved. */
-export const readYaml = (text: string, report: Report): Value[] =>
-  new Builder(text, yamlEvents(text, report), report).documents();
+export function readYaml(report: Report): Value[] {
+  const events = yamlEvents(report);
+  return new Builder(report.text, events, report).documents();
+}

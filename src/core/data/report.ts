@@ -11,13 +11,14 @@ function lineAt(text: string, offset: number): number {
   return line;
 }
 
-/** What one conversion has to tell. `at` is an offset in the text, which the user is told as a line. */
+/** One conversion's text and what there is to tell of it. `at` is an offset in the text, which the user is told as a line. */
 export class Report {
   private readonly warned = new Map<DataProblem, Problem>();
   /** How far into the text a table's rows have been read. */
   reached = 0;
 
-  constructor(private readonly text: string) {}
+  /** A reader that mends the text, and keeps its lines, puts the mended one here. */
+  constructor(public text: string) {}
 
   get warnings(): Problem[] {
     return [...this.warned.values()];
