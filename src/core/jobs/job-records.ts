@@ -16,19 +16,22 @@ const outcomeOf = ({ state, outputs, warnings, error }: JobItem) => ({
   error: error && JSON.stringify(error),
 });
 
-function summarise({ id, domain, target, items }: Job): FileDetails {
-  const done = items.filter(({ state }) => state === 'done');
-  const sources = done.flatMap(({ inputs }) => inputs.map(({ file }) => file));
-  return {
+/** Adds a completed item to its job's History entry. */
+async function addToHistory(db: Database, { id, domain, target }: Job, item: JobItem, moment: Date) {
+  const row = await db.selectFrom('history').select('details').where('jobId', '=', id).executeTakeFirst();
+  const before = row && (JSON.parse(row.details) as FileDetails);
+  const sources = item.inputs.map(({ file }) => file);
+  const details: FileDetails = {
     kind: 'file',
     jobId: id,
     domain,
     target,
-    sourceName: sources[0]?.name ?? '',
-    sourceCount: sources.length,
-    sourceBytes: totalBytes(sources),
-    outputBytes: totalBytes(done.flatMap(({ outputs }) => outputs)),
+    sourceName: before?.sourceName ?? sources[0]?.name ?? '',
+    sourceCount: (before?.sourceCount ?? 0) + sources.length,
+    sourceBytes: (before?.sourceBytes ?? 0) + totalBytes(sources),
+    outputBytes: (before?.outputBytes ?? 0) + totalBytes(item.outputs),
   };
+  await writeEntry(db, details, moment);
 }
 
 interface Dependencies {
@@ -54,10 +57,10 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
     };
   }
 
-  async function find(id: string, within = db): Promise<Job | undefined> {
-    const job = await within.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
+  async function find(id: string): Promise<Job | undefined> {
+    const job = await db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
     if (!job) return undefined;
-    const rows = await within
+    const rows = await db
       .selectFrom('jobItems')
       .selectAll()
       .where('jobId', '=', id)
@@ -81,7 +84,7 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
   }
 
   return {
-    find: (id: string) => find(id),
+    find,
     update: (item: JobItem) => update(item),
 
     insert: ({ items, options, ...job }: Job) =>
@@ -106,7 +109,7 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
         if (!(await update(item, within))) return;
         const allowance = dailyAllowanceOf(job.domain);
         if (allowance) await countConversion(within, allowance, now());
-        await writeEntry(within, summarise((await find(job.id, within)) ?? job), now());
+        await addToHistory(within, job, item, now());
       }),
 
     async unfinished(): Promise<Job[]> {
