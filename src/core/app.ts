@@ -2,6 +2,7 @@ import { createBench } from './bench/bench';
 import { openCapabilities } from './capabilities/capabilities';
 import { openRates } from './currency/rates';
 import type { Device } from './device';
+import { whenIdle } from './jobs/runner';
 import { openWorkshop } from './jobs/workshop';
 import { openEntitlement } from './plan/entitlement';
 import { openSettings } from './settings/settings';
@@ -19,7 +20,13 @@ export async function openApp(device: Device) {
     owner: 'app',
     isPro: () => entitlement.state.getState().pro,
   });
-  const capabilities = await openCapabilities({ db, engine: workshop.engine, build, now });
+  const capabilities = await openCapabilities({
+    db,
+    engine: workshop.engine,
+    build,
+    now,
+    whenIdle: () => whenIdle(workshop.runner),
+  });
   const bench = createBench({ ...workshop, capabilities, settings });
   const rates = await openRates(db, device);
   const units = await openUnitMode({ db, bench, history: workshop.history, rates });

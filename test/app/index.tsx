@@ -6,7 +6,8 @@ import { Root } from '../../src/shell/Root';
 import { withSetting } from './setting';
 
 const app = openBrowserDevice()
-  .then((device) => openApp(withSetting(device, window.testSetting ?? {})))
+  .then((device) => withSetting(device, window.testSetting ?? {}))
+  .then(openApp)
   .then((opened) => (window.app = opened));
 
 registerRootComponent(() => <Root app={app} />);

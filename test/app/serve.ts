@@ -1,10 +1,12 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
+import { execFile } from 'node:child_process';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { buildEngine } from '../../scripts/engine-bundle';
+import { probeOnce } from './probe';
 
 const ROOT = resolve(__dirname, '../..');
 const EXPORT = join(__dirname, 'dist');
@@ -36,13 +38,15 @@ export function serveFolder(root: string): Promise<{ url: string; close: () => v
 /** Bundles the test entry with Metro, if it has changed, and serves it. */
 export async function serveApp() {
   await buildEngine();
+  const findings = probeOnce();
   if (isStale()) {
     const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
       cwd: __dirname,
       env,
     });
   }
+  writeFileSync(join(EXPORT, 'probe.json'), JSON.stringify(await findings));
   return serveFolder(EXPORT);
 }
 

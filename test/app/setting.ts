@@ -1,6 +1,7 @@
 import { createStandInStore, type StoreAccount } from '../../dev/stand-ins/store';
 import type { RateTable } from '../../src/core/currency/rate-table';
 import type { Device } from '../../src/core/device';
+import { openDatabase } from '../../src/core/storage/database';
 
 /** What a test hands in. The page keeps it as `window.testSetting`, where a test can change it later. */
 export interface TestSetting {
@@ -10,9 +11,17 @@ export interface TestSetting {
   /** What the rate source answers. To go offline, use the browser context's `setOffline`. */
   rates?: RateTable | 'unreachable';
   photosDenied?: boolean;
+  /** Leaves the probe to the app. Otherwise it starts with what the probe found when the tests began. */
+  firstLaunch?: boolean;
 }
 
-export function withSetting(device: Device, setting: TestSetting): Device {
+async function storeFindings({ database, build }: Device) {
+  const rows = (await (await fetch('/probe.json')).json()).map((row) => ({ ...row, build }));
+  await (await openDatabase(database)).insertInto('capabilities').orIgnore().values(rows).execute();
+}
+
+export async function withSetting(device: Device, setting: TestSetting): Promise<Device> {
+  if (!setting.firstLaunch) await storeFindings(device);
   return {
     ...device,
     now: () => (setting.now ? new Date(setting.now) : new Date()),

@@ -8,7 +8,7 @@ import { checkId, type Findings } from './availability';
 
 export interface Capabilities {
   state: Observable<{ findings: Findings; measuring: boolean }>;
-  /** Runs the checks that this build has not run, one at a time, so that the engine stays free for the user. */
+  /** Runs the checks that this build has not run, one at a time and only between the user's jobs. */
   measure(): Promise<void>;
   /** Runs at once what the target picker needs for these input formats. */
   measureFor(domain: Domain, formats: string[]): Promise<void>;
@@ -36,10 +36,18 @@ interface Dependencies {
   engine: Pick<Engine, 'probe'>;
   build: string;
   now: () => Date;
+  /** Resolves when no job is running. */
+  whenIdle: () => Promise<unknown>;
 }
 
 /** The capability probe and what it has found. Findings from another build do not count. */
-export async function openCapabilities({ db, engine, build, now }: Dependencies): Promise<Capabilities> {
+export async function openCapabilities({
+  db,
+  engine,
+  build,
+  now,
+  whenIdle,
+}: Dependencies): Promise<Capabilities> {
   const rows = await db.selectFrom('capabilities').selectAll().where('build', '=', build).execute();
   const stored = rows.map(({ measuredAt, problem, ...check }) => {
     return [
@@ -71,7 +79,8 @@ export async function openCapabilities({ db, engine, build, now }: Dependencies)
   async function measure() {
     state.setState({ measuring: true });
     try {
-      for (const check of ALL_CHECKS) await runOnce(check);
+      for (const check of ALL_CHECKS)
+        await (started.get(checkId(check)) ?? whenIdle().then(() => runOnce(check)));
     } finally {
       state.setState({ measuring: false });
     }

@@ -5,7 +5,7 @@ import type { OutputFile } from '../device/files';
 import type { ConvertControl, Converted } from '../engine/contract';
 import { type Domain, itemsOf, optionsFor, targetOf } from '../formats/catalogue';
 import type { Order } from '../formats/types';
-import type { Observable } from '../observable';
+import { type Observable, until } from '../observable';
 import { dailyAllowanceOf, type Refusal, refusalOf, type Standing } from '../plan/free-limits';
 import { type ItemEvent, itemMachine } from './item-machine';
 import { isActive, type Job, type JobItem } from './job';
@@ -78,8 +78,8 @@ export function createRunner(dependencies: Dependencies, recovered: Job[]): Runn
         error: context.error,
       });
       if (state === 'done') actors.delete(item.id);
-      // If this write fails the row stays unfinished, which the next launch reads as "Interrupted".
-      else records.update(item).catch(() => undefined);
+      // A row left as queued, by choice or by a failed write, reads as "Interrupted" at the next launch.
+      else if (state !== 'running') records.update(item).catch(() => undefined);
       // Later, so that cancelling many items does not start the ones that are about to be cancelled.
       queueMicrotask(startWaiting);
     }
@@ -171,23 +171,20 @@ export function createRunner(dependencies: Dependencies, recovered: Job[]): Runn
     interrupt: () => allItems().forEach(({ id }) => send(id, 'interrupt')),
 
     dismissEnded() {
-      const ended = jobs.getState().filter(({ items }) => !items.some(isActive));
+      const ended = jobs.getState().filter(hasEnded);
       for (const { id } of ended.flatMap(({ items }) => items)) actors.delete(id);
       setJobs((all) => all.filter((job) => !ended.includes(job)));
     },
   };
 }
 
+const hasEnded = ({ items }: Job) => !items.some(isActive);
+
 /** Resolves when no item of the job is queued or running. */
 export function whenEnded({ jobs }: Pick<Runner, 'jobs'>, jobId: string): Promise<Job> {
-  return new Promise((resolve) => {
-    const stop = jobs.subscribe(look);
-    look();
-    function look() {
-      const job = jobs.getState().find(({ id }) => id === jobId);
-      if (!job || job.items.some(isActive)) return;
-      stop();
-      resolve(job);
-    }
-  });
+  return until(jobs, (all) => all.find((job) => job.id === jobId && hasEnded(job)));
+}
+
+export function whenIdle({ jobs }: Pick<Runner, 'jobs'>): Promise<unknown> {
+  return until(jobs, (all) => all.every(hasEnded));
 }
