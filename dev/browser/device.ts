@@ -3,6 +3,7 @@ import type { Device } from '../../src/core/device';
 import { standInRateSource } from '../stand-ins/rates';
 import { createStandInStore } from '../stand-ins/store';
 import { createBlobContents } from './contents';
+import { browserCropper } from './cropper';
 import { openBrowserDatabase } from './database';
 import { blobOf, browserFiles } from './files';
 import { createFrameLink } from './frame-link';
@@ -20,6 +21,7 @@ export async function openBrowserDevice(): Promise<Device> {
     engineLink: createFrameLink(),
     contents: createBlobContents(blobOf),
     pickers: browserPickers,
+    cropper: browserCropper,
     sharing: browserSharing,
     store: createStandInStore(),
     rateSource: standInRateSource,

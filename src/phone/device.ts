@@ -7,6 +7,7 @@ import type { Device } from '../core/device';
 import { createPhoneLink, type EngineView } from '../core/link/phone-link';
 import { config } from './config';
 import { phoneContents } from './contents';
+import { phoneCropper } from './cropper';
 import { openPhoneDatabase } from './database';
 import { engineFolder } from './engine-folder';
 import { phoneFiles } from './files';
@@ -27,6 +28,7 @@ export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
     engineLink: createPhoneLink(engineFolder, engineView),
     contents: phoneContents,
     pickers: phonePickers,
+    cropper: phoneCropper,
     sharing: phoneSharing,
     store: createPhoneStore(iap, config.extra.proProductId),
     rateSource: createServerSource(config.extra.ratesUrl),

@@ -13,6 +13,7 @@ export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-do
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
+export { default as ChevronsLeftRightIcon } from 'lucide-react-native/icons/chevrons-left-right';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
 export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
@@ -41,6 +42,8 @@ export { default as PaletteIcon } from 'lucide-react-native/icons/palette';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
+export { default as RotateCcwIcon } from 'lucide-react-native/icons/rotate-ccw';
+export { default as RotateCwIcon } from 'lucide-react-native/icons/rotate-cw';
 export { default as RulerIcon } from 'lucide-react-native/icons/ruler';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-check';

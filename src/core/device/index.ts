@@ -1,6 +1,7 @@
 import type { EngineLink } from '../link/protocol';
 import type { Observable } from '../observable';
 import type { Contents } from './contents';
+import type { Cropper } from './cropper';
 import type { SqlConnection } from './database';
 import type { Files } from './files';
 import type { Pickers } from './pickers';
@@ -22,6 +23,7 @@ export interface Device extends JobDevice {
   build: string;
   contents: Contents;
   pickers: Pickers;
+  cropper: Cropper;
   sharing: Sharing;
   store: Store;
   rateSource: RateSource;

@@ -80,6 +80,7 @@ const TOOLS = [
   'scalePercent',
   'crop',
   'cropFraction',
+  'cropAspect',
   'rotate',
   'targetKB',
   'allowSmallerDimensions',

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 export const SMALLEST_TARGET_KB = 10;
+export const LARGEST_SCALE_PERCENT = 400;
 
 /** Those in which a scan can be read, by their ISO 639-3 codes. */
 export const SCAN_LANGUAGES = ['eng', 'deu', 'fra', 'spa'] as const;
@@ -18,11 +19,13 @@ export const OptionsSchema = v.partial(
     /** With `height`, a box in pixels to fit inside. */
     width: whole(1),
     height: whole(1),
-    scalePercent: whole(1, 400),
+    scalePercent: whole(1, LARGEST_SCALE_PERCENT),
     /** In pixels of the upright picture. */
     crop: v.strictObject({ x: whole(0), y: whole(0), width: whole(1), height: whole(1) }),
     /** The same as fractions of the upright picture, so that it suits any size. */
     cropFraction: v.strictObject({ x: fraction, y: fraction, width: fraction, height: fraction }),
+    /** Width over height. The crop, or else the whole picture, is trimmed to this shape from its middle. */
+    cropAspect: v.pipe(v.number(), v.finite(), v.gtValue(0)),
     /** Degrees clockwise. */
     rotate: turn,
     quality: whole(1, 100),

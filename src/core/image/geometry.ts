@@ -28,6 +28,12 @@ export function scaled({ width, height }: Size, scale: number): Size {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
+/** As large as `room` allows, and not rounded. */
+export function fitted({ width, height }: Size, room: Size): Size {
+  const scale = Math.min(room.width / width, room.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
 /** The part of `rect` that lies inside `size`. A side of it is 0 or less where none does. */
 export function clipped({ x, y, width, height }: Rect, size: Size): Rect {
   return { x, y, width: Math.min(width, size.width - x), height: Math.min(height, size.height - y) };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OutputFile } from '../../core/device/files';
+import type { JobItem } from '../../core/jobs/job';
 import { problemOf } from '../../core/problems';
 import { EmptyState } from '../../ui/EmptyState';
 import { FileIcon } from '../../ui/icons';
@@ -9,31 +10,33 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, themedStyles } from '../../ui/theme';
 import { describeFacts } from '../files/describe';
-import { useInspected, usePreview } from '../files/use-preview';
+import { LARGE_PICTURE, useInspected, usePreview } from '../files/use-preview';
+import { BeforeAndAfter } from './BeforeAndAfter';
 
-const REQUEST = { kind: 'picture', size: 1200 } as const;
 const SHARE_OF_SCREEN = 0.5;
 
 /** Reads the output itself, so that what shows is what was written. */
-export function OutputPreview({ output }: { output: OutputFile }) {
+export function OutputPreview({ item, output }: { item: JobItem; output: OutputFile }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const inspected = useInspected(output);
-  const preview = usePreview(inspected.data, REQUEST);
+  const preview = usePreview(inspected.data, LARGE_PICTURE);
   const uri = preview.data?.images?.[0];
 
   function content() {
     if (inspected.isLoading || preview.isLoading) return <Spinner />;
     if (uri) {
       return (
-        <Image
-          accessible
-          aria-label={t('jobs.previewOf', { name: output.name })}
-          source={{ uri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
+        <BeforeAndAfter item={item}>
+          <Image
+            accessible
+            aria-label={t('jobs.previewOf', { name: output.name })}
+            source={{ uri }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </BeforeAndAfter>
       );
     }
     if (inspected.error && problemOf(inspected.error).code === 'source-missing') {

@@ -20,7 +20,7 @@ export function ResultSheet({ route, navigation }: RouteProps<'Result'>) {
 
   return (
     <Sheet title={output.name} onClose={navigation.goBack}>
-      <OutputPreview output={output} />
+      <OutputPreview item={route.params.item} output={output} />
       {outputs.length > 1 && (
         <Stack row>
           <IconButton

@@ -8,8 +8,9 @@ import { data, dataProblems } from './data';
 import { domains } from './domains';
 import { files } from './files';
 import { history } from './history';
-import { imageProblems } from './image';
+import { image, imageProblems } from './image';
 import { jobs } from './jobs';
+import { options } from './options';
 import { paste } from './paste';
 import { limits, paywall } from './paywall';
 import { pdfProblems } from './pdf';
@@ -30,8 +31,10 @@ export const en = {
   domains,
   files,
   history,
+  image,
   jobs,
   limits,
+  options,
   paste,
   paywall,
   picturePdf,

@@ -15,6 +15,7 @@ const BMP = {
   heightAt: 22,
   depthAt: 28,
   compressionAt: 30,
+  lengthAt: 34,
   xAt: 38,
   yAt: 42,
 };
@@ -38,8 +39,10 @@ export async function describeBmp(file: PictureFile): Promise<Description> {
     Math.abs(at(BMP.heightAt)),
     header.getUint16(BMP.depthAt, true),
   ];
-  if (UNCOMPRESSED_BMP.includes(at(BMP.compressionAt)))
-    requireRange(file, at(BMP.pixelsAt), (width * height * depth) / 8);
+  const length = UNCOMPRESSED_BMP.includes(at(BMP.compressionAt))
+    ? (width * height * depth) / 8
+    : at(BMP.lengthAt);
+  requireRange(file, at(BMP.pixelsAt), length);
   return {
     ...plain,
     width,

@@ -1,7 +1,7 @@
 import type { ImageTarget } from '../../../core/formats/image';
 import { removesLocation } from '../../../core/formats/options';
-import { framingOf } from '../../../core/image/framing';
-import { orientedSize, sameSize } from '../../../core/image/geometry';
+import { keepsPixels } from '../../../core/image/framing';
+import { orientedSize } from '../../../core/image/geometry';
 import { KB } from '../../../core/limits';
 import { lengthOf, type Parts } from '../../io/bytes';
 import type { Page } from '../containers/description';
@@ -31,14 +31,8 @@ const WITHOUT_LOCATION: Record<ImageTarget, (file: PictureFile) => Promise<Parts
 
 /** The file with its coded pixels untouched, where nothing is asked for that would change them. */
 export async function copyOf({ subject, target, options, task }: Commission): Promise<Parts | undefined> {
-  function staysAsItIs(page: Page) {
-    const upright = orientedSize(page, page.orientation);
-    const { crop, turns, size } = framingOf(upright, options);
-    return turns === 0 && sameSize(crop, upright) && sameSize(size, upright);
-  }
-  if (subject.format !== target || options.quality !== undefined || !subject.pages.every(staysAsItIs))
-    return undefined;
-
+  const staysAsItIs = (page: Page) => keepsPixels(orientedSize(page, page.orientation), options);
+  if (subject.format !== target || !subject.pages.every(staysAsItIs)) return undefined;
   // Whoever asks for a JPEG of a printer's JPEG wants one that screens show properly.
   if (target === 'jpeg' && subject.model === 'cmyk' && !holdsLocation(subject)) return undefined;
 
