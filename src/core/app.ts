@@ -5,6 +5,7 @@ import type { Device } from './device';
 import { whenIdle } from './jobs/runner';
 import { openWorkshop } from './jobs/workshop';
 import { openEntitlement } from './plan/entitlement';
+import { openRecipes } from './recipes/recipes';
 import { openSettings } from './settings/settings';
 import { openDatabase } from './storage/database';
 import { openUnitMode } from './units/unit-mode';
@@ -15,11 +16,8 @@ export async function openApp(device: Device) {
   const db = await openDatabase(device.database);
   const settings = await openSettings(db);
   const entitlement = await openEntitlement(db, device.store, now);
-  const workshop = await openWorkshop(device, {
-    db,
-    owner: 'app',
-    isPro: () => entitlement.state.getState().pro,
-  });
+  const isPro = () => entitlement.state.getState().pro;
+  const workshop = await openWorkshop(device, { db, owner: 'app', isPro });
   const capabilities = await openCapabilities({
     db,
     engine: workshop.engine,
@@ -28,10 +26,11 @@ export async function openApp(device: Device) {
     whenIdle: () => whenIdle(workshop.runner),
   });
   const bench = createBench({ ...workshop, capabilities, settings });
+  const recipes = await openRecipes(db, now, isPro);
   const rates = await openRates(db, device);
   const units = await openUnitMode({ db, bench, history: workshop.history, rates });
 
-  return { ...workshop, device, settings, entitlement, capabilities, bench, rates, units };
+  return { ...workshop, device, settings, entitlement, capabilities, bench, recipes, rates, units };
 }
 
 export type App = Awaited<ReturnType<typeof openApp>>;

@@ -6,6 +6,7 @@ import {
 import { JobProgressSheet } from '../features/job-progress/JobProgressSheet';
 import { ResultSheet } from '../features/job-progress/ResultSheet';
 import { PaywallSheet } from '../features/paywall/PaywallSheet';
+import { RecipeSheet } from '../features/recipes/RecipeSheet';
 import { ToolScreen } from '../features/tools/typed/ToolScreen';
 import { useColors, useIsDark } from '../ui/theme';
 import type { Routes } from './routes';
@@ -35,6 +36,7 @@ export function Navigation() {
         <Stack.Group screenOptions={AS_SHEET}>
           <Stack.Screen name="JobProgress" component={JobProgressSheet} />
           <Stack.Screen name="Result" component={ResultSheet} />
+          <Stack.Screen name="Recipe" component={RecipeSheet} />
           <Stack.Screen name="Paywall" component={PaywallSheet} />
         </Stack.Group>
       </Stack.Navigator>

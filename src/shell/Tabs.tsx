@@ -9,9 +9,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BenchScreen } from '../features/bench/BenchScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { JobBar } from '../features/job-progress/JobBar';
+import { RecipesScreen } from '../features/recipes/RecipesScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { type Glyph, Icon } from '../ui/Icon';
-import { ArrowLeftRightIcon, HistoryIcon, WrenchIcon } from '../ui/icons';
+import { ArrowLeftRightIcon, BookmarkIcon, HistoryIcon, WrenchIcon } from '../ui/icons';
 import { space, useColors } from '../ui/theme';
 import type { TabRoutes } from './routes';
 
@@ -47,6 +48,7 @@ export function Tabs() {
       <Tab.Screen name="Bench" component={BenchScreen} options={tab(t('bench.title'), ArrowLeftRightIcon)} />
       <Tab.Screen name="Tools" component={ToolsScreen} options={tab(t('tools.title'), WrenchIcon)} />
       <Tab.Screen name="History" component={HistoryScreen} options={tab(t('history.title'), HistoryIcon)} />
+      <Tab.Screen name="Recipes" component={RecipesScreen} options={tab(t('recipes.title'), BookmarkIcon)} />
     </Tab.Navigator>
   );
 }

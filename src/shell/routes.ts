@@ -1,5 +1,6 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Preset } from '../core/bench/draft';
 import type { JobItem } from '../core/jobs/job';
 import type { ToolInput } from '../core/tools/input';
 
@@ -7,6 +8,7 @@ export type TabRoutes = {
   Bench: undefined;
   Tools: undefined;
   History: undefined;
+  Recipes: undefined;
 };
 
 export type Routes = {
@@ -15,6 +17,7 @@ export type Routes = {
   Tool: { input: ToolInput; saved?: true };
   JobProgress: undefined;
   Result: { item: JobItem };
+  Recipe: { mode: 'new' | 'edit' | 'rename'; start: Preset & { id?: string; name?: string } };
   Paywall: undefined;
 };
 

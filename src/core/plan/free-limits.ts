@@ -19,7 +19,8 @@ export type Refusal =
   | { reason: 'pro-only' }
   | { reason: 'image-batch'; limit: number }
   | { reason: 'daily'; allowance: DailyAllowance; limit: number; left: number }
-  | { reason: 'video-length'; limitSec: number };
+  | { reason: 'video-length'; limitSec: number }
+  | { reason: 'recipes'; limit: number };
 
 export function dailyAllowanceOf(domain: Domain): DailyAllowance | undefined {
   const { allowance } = catalogue[domain];
@@ -57,4 +58,9 @@ export function refusalOf(domain: Domain, order: Order, standing: Standing): Ref
   if (allowance === 'video' && order.inputs.some(tooLong))
     return { reason: 'video-length', limitSec: FREE.videoSeconds };
   return null;
+}
+
+/** Whether a recipe may be added or changed at this place in the list, counted from 0. */
+export function recipeRefusal(place: number, pro: boolean): Refusal | null {
+  return pro || place < FREE.recipes ? null : { reason: 'recipes', limit: FREE.recipes };
 }

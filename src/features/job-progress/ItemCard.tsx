@@ -17,6 +17,7 @@ import { space } from '../../ui/theme';
 import { describeNames } from '../files/describe';
 import { Thumbnail } from '../files/Thumbnail';
 import { useExplainRefusal } from '../paywall/use-explain-refusal';
+import { SaveAsRecipe } from '../recipes/SaveAsRecipe';
 import { OutputActions } from './OutputActions';
 import { SizeChange } from './SizeChange';
 
@@ -109,7 +110,9 @@ function Done({ item }: Props) {
           </Stack>
         )}
       </Row>
-      <OutputActions outputs={item.outputs} />
+      <OutputActions outputs={item.outputs}>
+        <SaveAsRecipe itemId={item.id} />
+      </OutputActions>
     </>
   );
 }

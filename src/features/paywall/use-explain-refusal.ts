@@ -22,6 +22,8 @@ function describeRefusal(t: TFunction, refusal: Refusal): DialogContent {
         message: t(`limits.dailyAdvice.${allowance}`, { limit }),
       };
     }
+    case 'recipes':
+      return { title: t('recipes.full', { limit: refusal.limit }), message: t('recipes.fullAdvice') };
     case 'video-length':
       return {
         title: t('limits.videoLength'),

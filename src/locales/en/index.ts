@@ -16,6 +16,7 @@ import { limits, paywall } from './paywall';
 import { pdfProblems } from './pdf';
 import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
+import { recipes } from './recipes';
 import { textProblems } from './text';
 import { tools } from './tools';
 import { toolProblems, typedTools } from './typed-tools';
@@ -51,6 +52,7 @@ export const en = {
     ...unitProblems,
   },
   reorder,
+  recipes,
   shell,
   tools,
   typedTools,
