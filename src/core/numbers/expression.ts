@@ -26,6 +26,8 @@ const CLOCK = /(\d{1,15}):([0-5]\d)(?::([0-5]\d))?/y;
 const POWER = /\^ ?([+-]?\d+)(?![\d.,])/y;
 /** The x of 0x10 is no sign. */
 const TIMES = /\*|(?<!\b0)x(?= ?[\d(])/iy;
+/** Accounts write a loss as (12.50). */
+const LONE_BRACKETS = /^\([\d.,' ]+\)\D*$/;
 const UNFINISHED = /(?:[-+*/^(]|^[.,]|\de|\d \d+|:\d?)$/i;
 
 function bounded(value: Fraction): Fraction {
@@ -188,5 +190,6 @@ class Expression {
 /** The exact value of normalised text: a number, a fraction or simple arithmetic, with units where they can be read. */
 export function evaluate(text: string, notation: Notation, readUnit: UnitReader = () => null): Fraction {
   if (text.length > LONGEST_AMOUNT) throw tooLong();
+  if (LONE_BRACKETS.test(text)) throw new Failure('amount-bracketed');
   return new Expression(text, notation, readUnit).whole();
 }

@@ -2,6 +2,7 @@ export type AmountProblem =
   | 'amount-invalid'
   | 'amount-unfinished'
   | 'amount-ambiguous'
+  | 'amount-bracketed'
   | 'amount-too-long'
   | 'amount-exponent'
   | 'amount-divided-by-zero';

@@ -89,7 +89,7 @@ export const units = {
   /** Words that stand between an amount and its target in a phrase, divided by "|". */
   joiners: 'to|in|into|as',
   /** Words that may stand before or after the parts of a phrase, and mean nothing to it. */
-  fillers: 'convert|what is|what’s|how much is|how many|is|are|equals|of|for|size|please',
+  fillers: 'convert|what is|what’s|how much is|how many|is|are|equals|of|for|size|about|please',
   /** Words between the parts of one amount, as in "5 feet and 11 inches". */
   and: 'and|&',
 } as const;
@@ -153,6 +153,8 @@ export const unitProblems = {
   'amount-unfinished': 'This number is not finished.',
   'amount-ambiguous':
     '{{text}} can be read in two ways. Leave out the thousands separator, or use your own decimal mark.',
+  'amount-bracketed':
+    'Brackets round a number can mean a minus. Write it with a minus sign, or without brackets.',
   'amount-too-long': 'This number is over the limit of {{limit, number}} digits.',
   'amount-exponent': 'This exponent is past the limit of ±{{limit, number}}.',
   'amount-divided-by-zero': 'Nothing can be divided by zero.',

@@ -27,6 +27,9 @@ const COLONS: Partial<Record<string, number>> = {
 /** "40 m2" and "40 ft2" are areas, never a length and a bit. "5ft2" may be a height. */
 const UNRAISED_POWER = /( ft|(?<![a-z])m)([23])(?![\w.,"]|\/\d)/gi;
 
+/** On a drawing, 5'-11" is five feet and eleven inches. */
+const FEET_DASH = /('|ft(?=-)) ?- ?(?=(?:1[01]|\d)(?!\d)[\d ./,-]{0,12}(?:"|in\b|$))/gi;
+
 /** Whether amounts of the two can be added. */
 function addsUp(category: Category, first: string, next: string): boolean {
   const isLinear = (id: string) => MEASURES.has(id) && !measureOf(id).reciprocal;
@@ -48,7 +51,8 @@ function withSignLast(text: string, currencies: Vocabulary): string {
 export function readAmount(typed: string, category: Category, dialect: Dialect, unit?: string): Amount {
   const plain = dialect
     .withoutAnd(normalise(typed, dialect.notation.decimal))
-    .replace(UNRAISED_POWER, '$1^$2');
+    .replace(UNRAISED_POWER, '$1^$2')
+    .replace(FEET_DASH, '$1 ');
   const text = category === 'currency' ? withSignLast(plain, dialect.units(category)) : plain;
   let named: Match | undefined;
 
