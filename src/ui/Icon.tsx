@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { ChevronLeftIcon, ChevronRightIcon } from './icons';
 import { type Color, useColors } from './theme';
@@ -9,7 +10,7 @@ export type Glyph = LucideIcon;
 const DIRECTIONAL = [ChevronLeftIcon, ChevronRightIcon];
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   color = 'muted',
   size = 20,
@@ -24,7 +25,7 @@ export function Icon({
       <Shape color={colors[color]} size={size} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 /** An icon on a soft square, as at the start of a row. */
 export function IconTile({ glyph, size = 40 }: { glyph: Glyph; size?: number }) {

@@ -41,6 +41,8 @@ export interface UnitMode {
   load(entry: UnitEntry): void;
   /** Shows an entry, and saves its result to History once no other follows. */
   enter(entry: UnitEntry, dialect: Dialect): void;
+  /** The same for a change to the entry that is shown. */
+  change(change: Partial<UnitEntry>, dialect: Dialect): void;
 }
 
 interface Dependencies {
@@ -85,6 +87,15 @@ export async function openUnitMode({ db, bench, history, rates }: Dependencies):
     remember(entry);
   }
 
+  function enter(entry: UnitEntry, dialect: Dialect) {
+    load(entry);
+    // Worked out when it is saved, since new rates may arrive during the pause.
+    record(() => {
+      const { value: conversion } = convert(entry, dialect, rates.state.getState().table);
+      return conversion ? detailsOf(conversion, dialect.notation) : null;
+    });
+  }
+
   // Files that reach the Bench, from History, a recipe or a link, must not wait unseen behind unit mode.
   bench.draft.subscribe(({ inspecting, preset }, before) => {
     if (inspecting > before.inspecting || (preset && preset !== before.preset))
@@ -97,13 +108,7 @@ export async function openUnitMode({ db, bench, history, rates }: Dependencies):
     show: (shown) => state.setState({ shown }),
     entryFor,
     load,
-    enter(entry, dialect) {
-      load(entry);
-      // Worked out when it is saved, since new rates may arrive during the pause.
-      record(() => {
-        const { value: conversion } = convert(entry, dialect, rates.state.getState().table);
-        return conversion ? detailsOf(conversion, dialect.notation) : null;
-      });
-    },
+    enter,
+    change: (change, dialect) => enter({ ...state.getState().entry, ...change }, dialect),
   };
 }

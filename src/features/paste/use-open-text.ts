@@ -18,7 +18,7 @@ export function useOpenText(): (text: string) => boolean {
         units.enter(pasted.entry, dialect);
         return openTab('Bench');
       case 'number':
-        units.enter({ ...units.state.getState().entry, value: pasted.value }, dialect);
+        units.change({ value: pasted.value }, dialect);
         return openTab('Bench');
     }
   }

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORIES, type Category } from '../../core/units/categories';
@@ -12,7 +12,7 @@ import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 /** A line of categories, and a button that lays all of them out. */
-export const CategoryBar = memo(function CategoryBar({ category }: { category: Category }) {
+export function CategoryBar({ category }: { category: Category }) {
   const { t } = useTranslation();
   const { units } = useApp();
   const styles = useStyles();
@@ -41,7 +41,7 @@ export const CategoryBar = memo(function CategoryBar({ category }: { category: C
       )}
     </Stack>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   all: { alignItems: 'center', borderRadius: radius.md, backgroundColor: colors.softAccent },

@@ -6,11 +6,12 @@ import { sizesIn } from '../../core/units/sizes/look-up';
 import { Chips } from '../../ui/Chips';
 import { InlineNotice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
-import type { UnitModeView } from './use-unit-mode';
+import { useUnitMode } from './use-unit-mode';
 
 const MOST_SEGMENTS = 3;
 
-export function WearerChoice({ view: { entry, dialect, enter } }: { view: UnitModeView }) {
+export function WearerChoice() {
+  const { entry, dialect, enter } = useUnitMode();
   const { t } = useTranslation();
   const wearers = {
     label: t('units.wearer'),
@@ -26,7 +27,8 @@ export function WearerChoice({ view: { entry, dialect, enter } }: { view: UnitMo
 }
 
 /** The sizes that the chart has, to tap instead of typing. */
-export function SizeChoice({ view: { entry, dialect, type } }: { view: UnitModeView }) {
+export function SizeChoice() {
+  const { entry, dialect, enter } = useUnitMode();
   const { t } = useTranslation();
   const sizes = [...new Set(sizesIn(chartOf(entry), entry.from))].map((size) =>
     asTyped(size, dialect.notation),
@@ -40,7 +42,7 @@ export function SizeChoice({ view: { entry, dialect, type } }: { view: UnitModeV
         label={t('units.size')}
         choices={sizes.map((value) => ({ value, label: value }))}
         value={entry.value}
-        onChange={type}
+        onChange={(value) => enter({ ...entry, value })}
       />
       <InlineNotice message={t('units.brandsDiffer')} />
     </>

@@ -1,7 +1,9 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 import { isSized } from '../../core/units/categories';
+import { useApp } from '../../shell/app-context';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -14,44 +16,53 @@ import { OtherUnits } from './OtherUnits';
 import { RatesCard } from './RatesCard';
 import { SizeChoice, WearerChoice } from './SizeChoices';
 import { useUnitMode } from './use-unit-mode';
-import { useValueField } from './use-value-field';
+import { useValueField, type ValueField } from './use-value-field';
 
 /** On a shorter screen, the keyboard leaves room for the value and its result but not for the choices above them. */
-const ROOMY_HEIGHT = 800;
+const ROOMY_HEIGHT = 900;
 
 /** The Bench in unit mode. */
 export function UnitScreen(header: { title: string; action?: ReactNode }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const view = useUnitMode();
-  const { category, from, to, value } = view.entry;
-  const field = useValueField(value, view.type);
-  // The long list may follow a frame behind, so that it never holds up the result.
-  const listed = useDeferredValue(view.drawn);
-
+  const category = useStore(useApp().units.state, ({ entry }) => entry.category);
+  const field = useValueField();
   return (
     <Screen
       {...header}
       footer={field.editing && <ExtraKeys category={category} onKey={field.insert} onDone={field.finish} />}
     >
-      {(!field.editing || height / fontScale >= ROOMY_HEIGHT) && (
+      {(!field.covered || height / fontScale >= ROOMY_HEIGHT) && (
         <>
           <ModeSwitch />
           <CategoryBar category={category} />
-          {isSized(category) && <WearerChoice view={view} />}
+          {isSized(category) && <WearerChoice />}
         </>
       )}
-      <ConverterCard view={view} field={field} />
-      {view.unsaved && <Notice tone="warning" message={t('units.unsaved')} />}
-      {isSized(category) && <SizeChoice view={view} />}
-      {category === 'cooking' && <IngredientCard view={view} />}
-      {category === 'currency' && <RatesCard from={from} to={to} />}
-      {listed?.entry.category === category && <OtherUnits conversion={listed} recent={view.recent} />}
+      <Figures field={field}>
+        {isSized(category) && <SizeChoice />}
+        {category === 'cooking' && <IngredientCard />}
+      </Figures>
       {category === 'currency' && (
         <Text variant="caption" color="muted" centered>
           {t('units.rates.credit')}
         </Text>
       )}
     </Screen>
+  );
+}
+
+/** All that a keystroke draws again. Its children stand between the result and the other units. */
+function Figures({ field, children }: { field: ValueField; children: ReactNode }) {
+  const { t } = useTranslation();
+  const view = useUnitMode();
+  return (
+    <>
+      <ConverterCard view={view} field={field} />
+      {view.unsaved && <Notice tone="warning" message={t('units.unsaved')} />}
+      {view.entry.category === 'currency' && <RatesCard from={view.entry.from} to={view.entry.to} />}
+      {children}
+      {view.drawn && <OtherUnits conversion={view.drawn} recent={view.recent} />}
+    </>
   );
 }

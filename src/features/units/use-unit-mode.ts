@@ -39,7 +39,6 @@ export function useUnitMode() {
     conversion: isEmpty ? undefined : drawn,
     problem: isEmpty ? undefined : problem,
     enter: (next: UnitEntry) => units.enter(next, dialect),
-    type: (value: string) => units.enter({ ...entry, value }, dialect),
   };
 }
 

@@ -1,42 +1,63 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
+import { useApp } from '../../shell/app-context';
+import { useDialect } from './use-dialect';
 
 const AT_END = { start: Infinity, end: Infinity };
 
-/** The value's input, and what the extra keys need to type into it. */
-export function useValueField(value: string, onChange: (value: string) => void) {
+/** Whether the value is being typed, and whether that is on a keyboard that covers part of the screen. */
+function useEditing() {
+  const [editing, setEditing] = useState(false);
+  const [keyboardShown, setKeyboardShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      // Only iOS tells beforehand.
+      Keyboard.addListener('keyboardWillShow', () => setKeyboardShown(true)),
+      Keyboard.addListener('keyboardDidShow', () => setKeyboardShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => {
+        setKeyboardShown(false);
+        setEditing(false);
+      }),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return { editing, setEditing, covered: editing && keyboardShown };
+}
+
+/** The value's input, and what the extra keys need to type into it. A keystroke does not render its user again. */
+export function useValueField() {
+  const { units } = useApp();
+  const dialect = useDialect();
+  const { editing, setEditing, covered } = useEditing();
   const input = useRef<TextInput>(null);
   const selected = useRef(AT_END);
-  /** The last text typed here. A value from anywhere else, such as Swap, has its caret at the end. */
-  const typed = useRef(value);
+  const lastTyped = useRef('');
   /** Set only after an extra key, since a selection that is always controlled fights the keyboard's own. */
-  const [caret, setCaret] = useState<{ start: number; end: number }>();
-  const [editing, setEditing] = useState(false);
+  const [caret, setCaret] = useState<typeof AT_END>();
 
-  useEffect(() => {
-    if (value !== typed.current) selected.current = AT_END;
-  }, [value]);
+  // A value from anywhere else, such as Swap, has its caret at the end.
+  useEffect(
+    () =>
+      units.state.subscribe(({ entry: { value } }, before) => {
+        if (value !== before.entry.value && value !== lastTyped.current) selected.current = AT_END;
+      }),
+    [units],
+  );
 
-  useEffect(() => {
-    const hiding = Keyboard.addListener('keyboardDidHide', () => setEditing(false));
-    return () => hiding.remove();
-  }, []);
-
-  function change(text: string, position?: number) {
-    typed.current = text;
+  function type(value: string, position?: number) {
     const forced = position === undefined ? undefined : { start: position, end: position };
     selected.current = forced ?? selected.current;
+    lastTyped.current = value;
     setCaret(forced);
-    onChange(text);
+    units.change({ value }, dialect);
   }
 
   const props = {
-    value,
     selection: caret,
     onFocus: () => setEditing(true),
     // Android's Back hides the keyboard and leaves the focus, so the next tap brings no onFocus.
     onPressIn: () => setEditing(true),
-    onChangeText: (text) => change(text),
+    onChangeText: (text) => type(text),
     onSelectionChange({ nativeEvent }) {
       selected.current = nativeEvent.selection;
       setCaret(undefined);
@@ -47,13 +68,15 @@ export function useValueField(value: string, onChange: (value: string) => void) 
     input,
     props,
     editing,
+    covered,
     insert(text: string) {
+      const { value } = units.state.getState().entry;
       const before = value.slice(0, selected.current.start) + text;
-      change(before + value.slice(selected.current.end), before.length);
+      type(before + value.slice(selected.current.end), before.length);
       input.current?.focus();
     },
     clear() {
-      change('');
+      type('');
       input.current?.focus();
     },
     finish() {
