@@ -27,6 +27,7 @@ export { default as EllipsisVerticalIcon } from 'lucide-react-native/icons/ellip
 export { default as EraserIcon } from 'lucide-react-native/icons/eraser';
 export { default as FileIcon } from 'lucide-react-native/icons/file';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
+export { default as FilmIcon } from 'lucide-react-native/icons/film';
 export { default as FolderIcon } from 'lucide-react-native/icons/folder';
 export { default as FolderOpenIcon } from 'lucide-react-native/icons/folder-open';
 export { default as HashIcon } from 'lucide-react-native/icons/hash';

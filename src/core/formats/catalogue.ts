@@ -8,16 +8,24 @@ import type { Options } from './options';
 import { pdf, type PdfProblem } from './pdf';
 import { text, type TextProblem } from './text';
 import type { DomainSpec, FileHead, Input, Order, Target } from './types';
+import { video, type VideoProblem } from './video';
 
 /** Every format that the app knows. Recognition tries domains in this order. */
-export const catalogue = { image, audio, comic, archive, pdf, data, text } satisfies Record<
+export const catalogue = { image, audio, video, comic, archive, pdf, data, text } satisfies Record<
   string,
   DomainSpec
 >;
 
 export type Domain = keyof typeof catalogue;
 export type DomainProblem =
-  ImageProblem | AudioProblem | ComicProblem | ArchiveProblem | PdfProblem | DataProblem | TextProblem;
+  | ImageProblem
+  | AudioProblem
+  | VideoProblem
+  | ComicProblem
+  | ArchiveProblem
+  | PdfProblem
+  | DataProblem
+  | TextProblem;
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 

@@ -41,7 +41,7 @@ export interface ProbedStream {
   color_space?: string;
   color_transfer?: string;
   color_primaries?: string;
-  side_data_list?: { side_data_type: string; rotation?: number }[];
+  side_data_list?: { side_data_type: string; rotation?: number; dv_profile?: number }[];
 }
 
 export interface Probed {
@@ -49,6 +49,8 @@ export interface Probed {
   format?: { format_name: string; start_time?: string; duration?: string; bit_rate?: string; tags?: Tags };
   streams: ProbedStream[];
   chapters?: { start_time: string; end_time: string; tags?: Tags }[];
+  /** Only when asked for. */
+  packets?: { stream_index: number; pts_time?: string; dts_time?: string; duration_time?: string }[];
   log: LogLine[];
 }
 

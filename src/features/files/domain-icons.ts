@@ -6,6 +6,7 @@ import {
   BookOpenIcon,
   BracesIcon,
   FileTextIcon,
+  FilmIcon,
   ImageIcon,
   TypeIcon,
 } from '../../ui/icons';
@@ -13,6 +14,7 @@ import {
 const ICONS: Record<Domain, Glyph> = {
   image: ImageIcon,
   audio: AudioLinesIcon,
+  video: FilmIcon,
   comic: BookOpenIcon,
   archive: ArchiveIcon,
   pdf: FileTextIcon,

@@ -2,6 +2,7 @@
 export const domains = {
   image: { name: 'Images', kind: '{{label}} image' },
   audio: { name: 'Audio', kind: '{{label}} audio' },
+  video: { name: 'Videos', kind: '{{label}} video' },
   comic: { name: 'Comics', kind: '{{label}} comic' },
   archive: { name: 'Archives', kind: '{{label}} archive' },
   pdf: { name: 'PDFs', kind: '{{label}} document' },

@@ -22,6 +22,7 @@ import { tools } from './tools';
 import { toolProblems, typedTools } from './typed-tools';
 import { unitNames } from './unit-names';
 import { thingNames, unitProblems, units } from './units';
+import { video, videoProblems } from './video';
 
 export const en = {
   audio,
@@ -43,6 +44,7 @@ export const en = {
     ...problems,
     ...imageProblems,
     ...audioProblems,
+    ...videoProblems,
     ...comicProblems,
     ...archiveProblems,
     ...pdfProblems,
@@ -60,4 +62,5 @@ export const en = {
   trim,
   unitNames,
   units,
+  video,
 } as const;

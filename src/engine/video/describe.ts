@@ -1,0 +1,100 @@
+import { formatLabel } from '../../core/formats/catalogue';
+import type { VideoFormat } from '../../core/formats/video';
+import { Failure } from '../../core/problems';
+import { soundTrackOf } from '../audio/inspect';
+import type { EngineInput, Task } from '../domain';
+import { ffprobe } from '../ffmpeg';
+import { isCover, type Probed, type ProbedStream } from '../ffmpeg/probed';
+import { hasLocation } from '../ffmpeg/tags';
+import { pictureCodecName } from './codec-names';
+import { isCutShort } from './cut-short';
+import { type Movie, storedSize } from './movie';
+import { timeTracks } from './track-times';
+
+const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
+/** The tracks in which GoPro and Street View cameras record where they are. */
+const LOCATION_TRACKS = ['gpmd', 'camm'];
+const USUAL_FRAME_RATE = 30;
+/** A higher rate is the container's clock, reported for want of a frame rate. */
+const HIGHEST_FRAME_RATE = 480;
+
+/** Reads "30000/1001" and "4:3". What FFmpeg does not know is "0/0" or "0:1". */
+function ratio(text = ''): number | undefined {
+  const [numerator, denominator] = text.split(/[/:]/).map(Number);
+  return numerator && denominator ? numerator / denominator : undefined;
+}
+
+function frameRateOf({ avg_frame_rate, r_frame_rate }: ProbedStream): number {
+  const rates = [ratio(avg_frame_rate), ratio(r_frame_rate)];
+  return rates.find((rate) => rate && rate <= HIGHEST_FRAME_RATE) ?? USUAL_FRAME_RATE;
+}
+
+function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = [] }: ProbedStream) {
+  const turned = side_data_list.some(({ rotation = 0 }) => Math.round(rotation / 90) % 2 !== 0);
+  const square = { width: Math.round(width * (ratio(sample_aspect_ratio) ?? 1)), height };
+  return { turned, ...storedSize({ turned }, square) };
+}
+
+export const pictureStreams = ({ streams }: Probed): ProbedStream[] =>
+  streams.filter((stream) => stream.codec_type === 'video' && !isCover(stream));
+
+/** Reads a file's headers. There is no `movie` when it holds no picture track. */
+export async function describe({ source, format, head }: EngineInput<VideoFormat>, task: Task) {
+  const label = formatLabel({ domain: 'video', format });
+  const [probed, cutShort] = await Promise.all([ffprobe(task, source), isCutShort(source, format)]);
+  if (cutShort) throw new Failure('truncated', { format: label });
+  if (!probed.format) throw new Failure('damaged', { format: label });
+  const [stream] = pictureStreams(probed);
+  if (!stream) return { label, probed };
+
+  const framesPerSecond = frameRateOf(stream);
+  const soundStreams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
+  const file = { source, format, label, probed };
+  const { span, endOf } = await timeTracks(file, [stream, ...soundStreams], 1 / framesPerSecond, task);
+  const { width, height, turned } = shapeOf(stream);
+  if (!(width && height && span.end > span.start)) throw new Failure('damaged', { format: label });
+
+  const codec = pictureCodecName(stream, head);
+  const hdr = HDR_TRANSFERS.includes(stream.color_transfer ?? '');
+  const dolbyVisionProfile = stream.side_data_list?.find(({ dv_profile }) => dv_profile)?.dv_profile;
+  const bitrateKbps = Number(stream.bit_rate) / 1000 || undefined;
+  const movie: Movie = {
+    ...file,
+    span,
+    picture: {
+      stream,
+      codec,
+      end: endOf(stream),
+      width,
+      height,
+      turned,
+      hdr,
+      dolbyVisionProfile,
+      framesPerSecond,
+    },
+    sounds: soundStreams.map((sound) => ({
+      stream: sound,
+      codec: soundTrackOf(sound).codec,
+      end: endOf(sound),
+    })),
+    info: {
+      width,
+      height,
+      durationSec: span.end - span.start,
+      hasLocation:
+        hasLocation(probed) ||
+        probed.streams.some(({ codec_tag_string = '' }) => LOCATION_TRACKS.includes(codec_tag_string)),
+      tracks: [
+        { kind: 'video', codec, framesPerSecond, hdr, bitrateKbps },
+        ...soundStreams.map(soundTrackOf),
+      ],
+    },
+  };
+  return { label, probed, movie };
+}
+
+export async function openMovie(input: EngineInput<VideoFormat>, task: Task): Promise<Movie> {
+  const { movie, label } = await describe(input, task);
+  if (!movie) throw new Failure('damaged', { format: label });
+  return movie;
+}

@@ -1,0 +1,43 @@
+import type { Inspection } from '../../core/engine/contract';
+import type { VideoFormat } from '../../core/formats/video';
+import type { Range } from '../../core/trim/range';
+import type { Size } from '../../core/video/picture-size';
+import type { Probed, ProbedStream } from '../ffmpeg/probed';
+import type { ReadableSource } from '../io/reader';
+
+/** In seconds on the file's own clock, which need not start at zero. */
+export type Span = Range;
+
+export interface MovieTrack {
+  stream: ProbedStream;
+  /** The name that people know. */
+  codec: string;
+  /** When it stops, on the file's clock. */
+  end: number;
+}
+
+/** The size is as displayed: after rotation, and in square pixels. */
+export interface Picture extends MovieTrack, Size {
+  /** Whether it is stored on its side. */
+  turned: boolean;
+  hdr: boolean;
+  dolbyVisionProfile?: number;
+  framesPerSecond: number;
+}
+
+/** All that is known of a video file before any of it is converted. It can be passed to a worker. */
+export interface Movie {
+  source: ReadableSource;
+  format: VideoFormat;
+  /** The container's name, for messages. */
+  label: string;
+  probed: Probed;
+  info: Partial<Inspection> & Size & { durationSec: number };
+  span: Span;
+  picture: Picture;
+  sounds: MovieTrack[];
+}
+
+/** The size at which a picture is stored, from the size at which it is displayed. */
+export const storedSize = ({ turned }: Pick<Picture, 'turned'>, { width, height }: Size): Size =>
+  turned ? { width: height, height: width } : { width, height };

@@ -1,0 +1,66 @@
+import { proxy } from 'comlink';
+import type { Preview, PreviewRequest } from '../../core/engine/contract';
+import type { Options } from '../../core/formats/options';
+import { fitInside } from '../../core/video/picture-size';
+import { planFrames } from '../../core/video/stills';
+import type { ConvertTask, Produced, Task } from '../domain';
+import { toDataUrl } from '../io/data-url';
+import { writeAll } from '../io/writer';
+import { memoryFor, withVideoWorker } from './lease';
+import type { Movie } from './movie';
+import type { StillsJob } from './worker/stills';
+import type { OnStill } from './worker/video.worker';
+
+/** Many videos fade in from black. */
+const COVER_SECONDS = 0.5;
+
+/** Hands over each picture in turn. A conversion also hears of progress and of damage. */
+export async function takeStills(
+  movie: Movie,
+  job: StillsJob,
+  task: Task & Partial<ConvertTask>,
+  onStill: OnStill,
+): Promise<void> {
+  let taken = 0;
+  const take: OnStill = (bytes) => {
+    task.progress?.(taken++ / job.times.length);
+    return onStill(bytes);
+  };
+  const { damaged } = await withVideoWorker(movie, task, (worker, open) =>
+    worker.stills(movie, open, job, proxy(take)),
+  );
+  if (damaged) task.warn?.('video-partly-damaged');
+}
+
+export async function convertToFrames(
+  movie: Movie,
+  options: Options,
+  task: ConvertTask,
+): Promise<Produced[]> {
+  const { times, size } = planFrames(movie.info, options);
+  await task.reserve(memoryFor(movie));
+  const produced: Produced[] = [];
+  await takeStills(movie, { times, size, form: 'jpeg' }, task, (jpeg) => {
+    const output = task.createOutput();
+    const number = String(produced.length + 1).padStart(String(times.length).length, '0');
+    produced.push({
+      output,
+      suffix: times.length > 1 ? `-${number}` : '',
+      expect: { format: 'jpeg', ...size },
+    });
+    return writeAll(output, jpeg);
+  });
+  return produced;
+}
+
+export async function previewMovie(movie: Movie, request: PreviewRequest, task: Task): Promise<Preview> {
+  if (request.kind !== 'picture' && request.kind !== 'frames') return {};
+  const times =
+    request.kind === 'frames' ? request.times : [Math.min(COVER_SECONDS, movie.info.durationSec / 2)];
+  const size = fitInside(movie.picture, { width: request.size, height: request.size });
+  const images: string[] = [];
+  await takeStills(movie, { times, size, form: 'jpeg' }, task, async (jpeg) =>
+    images.push(await toDataUrl(new Blob([jpeg], { type: 'image/jpeg' }))),
+  );
+  return { images };
+}

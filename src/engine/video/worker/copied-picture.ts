@@ -1,0 +1,77 @@
+import {
+  type EncodedPacket,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  type InputVideoTrack,
+} from 'mediabunny';
+import { isIso } from '../../../core/formats/video';
+import type { Span } from '../movie';
+import { INSTANT } from './frames';
+import type { Lane } from './lane';
+import { nalCheckFor } from './nal-units';
+import type { Packets, Reading } from './reading';
+
+/** How far apart H.264 and HEVC let the orders of storing and showing frames be. */
+const MOST_REORDERED_FRAMES = 16;
+const TIMES_ONLY = { metadataOnly: true };
+
+/** The key frame at this very time, if no frame that is stored after it is shown before it. */
+async function cleanStart(sink: EncodedPacketSink, time: number): Promise<EncodedPacket | null> {
+  const key = await sink.getKeyPacket(time + INSTANT, { verifyKeyPackets: true });
+  if (!key || key.timestamp < time - INSTANT) return null;
+  const next = await sink.getNextPacket(key, TIMES_ONLY);
+  return next && next.timestamp < key.timestamp ? null : key;
+}
+
+/** The first packet that is not needed, and whether all that come before it are shown before this time. */
+async function endAt(sink: EncodedPacketSink, time: number) {
+  let [stop, past, clean] = [undefined as EncodedPacket | undefined, 0, true];
+  const key = await sink.getKeyPacket(time - INSTANT, TIMES_ONLY);
+  for await (const packet of sink.packets(key ?? undefined, undefined, TIMES_ONLY)) {
+    if (packet.timestamp >= time - INSTANT) stop ??= packet;
+    else if (stop) [stop, clean] = [undefined, false];
+    if (stop && ++past > MOST_REORDERED_FRAMES) break;
+  }
+  return { stop, clean };
+}
+
+/** Nothing when a cut falls where a copy would have to bring along frames that the user cut. */
+async function directPackets(track: InputVideoTrack, span: Span, whole: Span): Promise<Packets | undefined> {
+  const sink = new EncodedPacketSink(track);
+  const first = await (span.start > whole.start ? cleanStart(sink, span.start) : sink.getFirstKeyPacket());
+  const { stop, clean } = await endAt(sink, span.end);
+  return first && (clean || span.end >= whole.end)
+    ? { track, packets: sink.packets(first, stop) }
+    : undefined;
+}
+
+function packetsOf(reading: Reading, span: Span): Promise<Packets | undefined> | undefined {
+  const { directPicture, movie } = reading;
+  if (directPicture) return directPackets(directPicture, span, movie.span);
+  // An MP4 that mediabunny did not open has an edit list, which a copy would lose.
+  const trimmed = span.start > movie.span.start || span.end < movie.span.end;
+  if (trimmed || isIso(movie.format)) return undefined;
+  return reading.feed(movie.picture, { from: span.start, args: ['-c', 'copy'] });
+}
+
+/** The picture's own packets, or nothing when a copy cannot show exactly the span. */
+export async function copiedPicture(reading: Reading, span: Span): Promise<Lane | undefined> {
+  const { track, packets = [] } = (await packetsOf(reading, span)) ?? {};
+  if (!track?.isVideoTrack()) return undefined;
+  const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
+  if (!codec || !decoderConfig) return undefined;
+  const turn = { rotation: await track.getRotation(), flip: await track.getFlip() };
+  const source = new EncodedVideoPacketSource(codec);
+  const isWhole = nalCheckFor(decoderConfig);
+
+  async function* steps(meta: EncodedVideoChunkMetadata) {
+    for await (const packet of packets) {
+      reading.damaged ||= !isWhole(packet.data);
+      const timestamp = packet.timestamp - span.start;
+      await source.add(packet.clone({ timestamp }), meta);
+      yield timestamp;
+    }
+    source.close();
+  }
+  return { addTo: (output) => output.addVideoTrack(source, turn), steps: steps({ decoderConfig }) };
+}

@@ -1,0 +1,64 @@
+import { type VideoSample, VideoSampleSink } from 'mediabunny';
+import { Failure } from '../../../core/problems';
+import type { Size } from '../../../core/video/picture-size';
+import type { Span } from '../movie';
+import type { Reading } from './reading';
+import { isInterlaced, wasmFrames } from './wasm-frames';
+
+/** Times this close are the same: Matroska and FLV count in milliseconds. */
+export const INSTANT = 0.0006;
+
+/** The platform's decoder first. FFmpeg takes over where there is none, or from where it gives up. */
+async function* decode(reading: Reading, { start, end }: Span, size: Size): AsyncGenerator<VideoSample> {
+  const track = isInterlaced(reading.movie.picture.stream) ? undefined : reading.directPicture;
+  let reached: number | undefined;
+  try {
+    if (track && (await track.canDecode())) {
+      for await (const frame of new VideoSampleSink(track).samples(start, end)) {
+        reached = frame.timestamp;
+        yield frame;
+      }
+      if (reached !== undefined) return;
+    }
+  } catch {
+    // Hardware refuses some whole files. If this one is damaged, FFmpeg will say so.
+  }
+  yield* wasmFrames(reading, { start: reached ?? start, end }, size);
+}
+
+/**
+ * The frames that are on screen during a span, timed so that they fill it exactly. One that comes less than
+ * `leastGap` after the last is left out. Each is closed when the next is asked for. `size` is a hint.
+ */
+export async function* framesDuring(
+  reading: Reading,
+  span: Span,
+  size: Size,
+  leastGap = INSTANT,
+): AsyncGenerator<VideoSample> {
+  let shown: VideoSample | undefined;
+  try {
+    for await (const next of decode(
+      reading,
+      { start: span.start + INSTANT, end: span.end - INSTANT },
+      size,
+    )) {
+      if (!shown || next.timestamp <= span.start + INSTANT) {
+        next.setTimestamp(span.start);
+      } else if (next.timestamp - shown.timestamp >= leastGap) {
+        shown.setDuration(next.timestamp - shown.timestamp);
+        yield shown;
+      } else {
+        next.close();
+        continue;
+      }
+      shown?.close();
+      shown = next;
+    }
+    if (!shown) throw new Failure('damaged', { format: reading.movie.label });
+    shown.setDuration(span.end - shown.timestamp);
+    yield shown;
+  } finally {
+    shown?.close();
+  }
+}

@@ -1,0 +1,119 @@
+// Every track reaches the rest of the worker as a mediabunny track: straight from the file where mediabunny can read
+// it, and otherwise from a feed, which FFmpeg writes as fragmented QuickTime so that exact times come with it.
+import {
+  CustomSource,
+  type EncodedPacket,
+  EncodedPacketSink,
+  Input,
+  type InputTrack,
+  Logging,
+  MATROSKA,
+  MP4,
+  QTFF,
+  ReadableStreamSource,
+  WEBM,
+} from 'mediabunny';
+import pLimit from 'p-limit';
+import { isIso, isMatroska } from '../../../core/formats/video';
+import { MiB } from '../../../core/limits';
+import { Failure } from '../../../core/problems';
+import type { LogLine } from '../../ffmpeg/log';
+import type { Run } from '../../ffmpeg/run';
+import { Reader } from '../../io/reader';
+import type { Feed } from '../feeds';
+import type { Movie, MovieTrack } from '../movie';
+
+export type OpenFeed = (args: string[]) => Promise<Feed>;
+
+export interface Packets<Track = InputTrack> {
+  track: Track;
+  packets: AsyncIterable<EncodedPacket>;
+}
+
+interface FeedRequest {
+  /** FFmpeg starts at the key frame before this time. */
+  from: number;
+  args: string[];
+  packetBytes?: number;
+}
+
+const formats = [MP4, QTFF, WEBM, MATROSKA];
+
+const KEEP_CLOCK = ['-copyts', '-seek_timestamp', '1', '-noaccurate_seek', '-noautorotate'];
+const FRAGMENT_BYTES = MiB / 4;
+const FRAGMENTED = `-f mov -movflags delay_moov+default_base_moof+skip_trailer -frag_size ${FRAGMENT_BYTES}`;
+const ONE_TRACK = '-map_metadata -1 -map_chapters -1 -write_tmcd 0 -seekable 0';
+
+/** This build's AV1 decoder is only a front for hardware. */
+const NO_DECODER = /^Decoder .*not found|hardware accelerated AV1/;
+const DAMAGE = /corrupt|^Error while decoding/;
+
+/** Decoders also complain of harmless things, such as references from before a seek. Demuxers do not. */
+const tellsOfDamage = ({ level, from, text }: LogLine) =>
+  from === '' ? DAMAGE.test(text) : level === 'error' && /^(matroska|mov,|avi|flv$)/.test(from);
+
+function failureOf({ finished, log }: Run, { label }: Movie, { codec }: MovieTrack) {
+  if (log.some(({ text }) => NO_DECODER.test(text))) return new Failure('no-decoder', { codec });
+  return finished ? undefined : new Failure('damaged', { format: label });
+}
+
+/** No tracks when mediabunny cannot open the file, or would ignore a part of its edit list. */
+async function directTracks(input: Input): Promise<InputTrack[]> {
+  const warnings: unknown[] = [];
+  const stopListening = Logging.on('warn', (words) => warnings.push(...words));
+  const tracks = await input.getTracks().catch(() => []);
+  stopListening();
+  return warnings.join().includes('edit list') ? [] : tracks;
+}
+
+export async function openReading(movie: Movie, openFeed: OpenFeed) {
+  const reader = new Reader(movie.source);
+  const inTurn = pLimit(1);
+  const source = new CustomSource({
+    getSize: () => movie.source.size,
+    read: (start, end) => inTurn(() => reader.read(start, end - start)),
+    prefetchProfile: 'fileSystem',
+  });
+  const file = new Input({ formats, source });
+  const tracks = isIso(movie.format) || isMatroska(movie.format) ? await directTracks(file) : [];
+
+  const reading = {
+    movie,
+    /** Whether anything read so far showed damage. */
+    damaged: false,
+    directPicture: tracks.find((track) => track.isVideoTrack()),
+    directSounds: tracks.filter((track) => track.isAudioTrack()),
+    close: () => file.dispose(),
+
+    async feed(of: MovieTrack, { from, args, packetBytes = 0 }: FeedRequest): Promise<Packets> {
+      const seek = from > movie.span.start ? ['-ss', from.toFixed(6)] : [];
+      const input = [...KEEP_CLOCK, ...seek, '-i', 'input', '-map', `0:${of.stream.index}`];
+      const feed = await openFeed([...input, ...args, ...`${FRAGMENTED} ${ONE_TRACK} output`.split(' ')]);
+      let failure: Failure | undefined;
+      const bytes = new ReadableStream<Uint8Array>({
+        async pull(controller) {
+          const next = await feed.read();
+          if (next instanceof Uint8Array) return controller.enqueue(next);
+          failure = failureOf(next, movie, of);
+          // FFmpeg takes AMR's frames of silence for errors.
+          if (!of.stream.codec_name?.startsWith('amr')) reading.damaged ||= next.log.some(tellsOfDamage);
+          controller.close();
+        },
+      });
+
+      const maxCacheSize = 8 * MiB + 4 * packetBytes;
+      const fed = new Input({ formats, source: new ReadableStreamSource(bytes, { maxCacheSize }) });
+      const [track] = await fed.getTracks().catch(() => []);
+      if (!track) throw failure ?? new Failure('damaged', { format: movie.label });
+      async function* packets(sink: EncodedPacketSink) {
+        for (let packet = await sink.getFirstPacket(); packet; packet = await sink.getNextPacket(packet))
+          yield packet;
+        if (failure) throw failure;
+      }
+      return { track, packets: packets(new EncodedPacketSink(track)) };
+    },
+  };
+  return reading;
+}
+
+export type Reading = Awaited<ReturnType<typeof openReading>>;

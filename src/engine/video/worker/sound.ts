@@ -1,0 +1,69 @@
+import { EncodedAudioPacketSource, EncodedPacketSink } from 'mediabunny';
+import { isIso } from '../../../core/formats/video';
+import { Failure } from '../../../core/problems';
+import type { SoundEncoding } from '../../../core/video/encoding';
+import type { MovieTrack, Span } from '../movie';
+import type { Lane } from './lane';
+import type { Packets, Reading } from './reading';
+
+export type SoundJob = MovieTrack & SoundEncoding;
+
+/** Phones do not play the Main and LTP profiles. */
+const PLAYABLE_PROFILE = /^(LC|HE-AAC)/;
+const PLAYABLE =
+  'aformat=channel_layouts=mono|stereo|5.1:sample_rates=8000|11025|12000|16000|22050|24000|32000|44100|48000';
+/** A decoder needs some sound before a cut to be right at it. */
+const RUN_UP_SECONDS = 0.5;
+/** Silence fills a late start and every gap of a frame or more, so that sound stays with the picture. */
+const FILL_GAPS = 'aresample=async=1:min_hard_comp=0.019:first_pts=0';
+const LANGUAGE = /^[a-z]{3}$/;
+
+function encoded(reading: Reading, sound: SoundJob, { start, end }: Span): Promise<Packets> {
+  const [from, to, length] = [start, end, Math.max(0, Math.min(end, sound.end) - start) || end - start].map(
+    (time) => time.toFixed(6),
+  );
+  const filters = `atrim=${from}:${to},asetpts=PTS-${from}/TB,${FILL_GAPS},apad=whole_dur=${length},${PLAYABLE}`;
+  return reading.feed(sound, {
+    from: start - RUN_UP_SECONDS,
+    args: ['-af', filters, '-c:a', 'aac', '-b:a', `${Math.round(sound.kbps)}k`],
+  });
+}
+
+function copied(reading: Reading, sound: SoundJob, span: Span): Packets | Promise<Packets> | undefined {
+  const { movie, directSounds } = reading;
+  // A copy could be cut only between packets.
+  const trimmed = span.start > movie.span.start || span.end < movie.span.end;
+  if (trimmed || !sound.kept || !PLAYABLE_PROFILE.test(sound.stream.profile ?? '')) return undefined;
+  // The other containers round times to milliseconds, and FFmpeg restores them to the sample.
+  if (!isIso(movie.format)) return reading.feed(sound, { from: span.start, args: ['-c', 'copy'] });
+  const track = directSounds[movie.sounds.findIndex(({ stream }) => stream.index === sound.stream.index)];
+  if (!track || directSounds.length !== movie.sounds.length) return undefined;
+  return { track, packets: new EncodedPacketSink(track).packets() };
+}
+
+/** One sound track as AAC, with its language and its name. */
+export async function soundLane(reading: Reading, sound: SoundJob, span: Span): Promise<Lane> {
+  const copy = await copied(reading, sound, span);
+  const { track, packets } = copy ?? (await encoded(reading, sound, span));
+  const decoderConfig = track.isAudioTrack() && (await track.getDecoderConfig());
+  if (!decoderConfig) throw new Failure('damaged', { format: reading.movie.label });
+  const source = new EncodedAudioPacketSource('aac');
+
+  async function* steps(meta: EncodedAudioChunkMetadata) {
+    for await (const packet of packets) {
+      const timestamp = packet.timestamp - (copy ? span.start : 0);
+      if (timestamp >= span.end - span.start) continue;
+      await source.add(packet.clone({ timestamp }), meta);
+      yield timestamp;
+    }
+    source.close();
+  }
+
+  const { tags: { language = '', title } = {}, disposition } = sound.stream;
+  const metadata = {
+    name: title,
+    languageCode: LANGUAGE.exec(language)?.[0],
+    disposition: { default: disposition?.default === 1 },
+  };
+  return { addTo: (output) => output.addAudioTrack(source, metadata), steps: steps({ decoderConfig }) };
+}

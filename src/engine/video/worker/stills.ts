@@ -1,0 +1,50 @@
+import type { Size } from '../../../core/video/picture-size';
+import type { Stills } from '../../../core/video/stills';
+import { createCanvas } from './canvas';
+import { framesDuring, INSTANT } from './frames';
+import type { Reading } from './reading';
+
+export interface StillsJob extends Stills {
+  form: 'jpeg' | 'rgba';
+}
+
+const JPEG_QUALITY = 0.92;
+/** About the distance between key frames: past it, seeking is quicker than decoding on. */
+const SEEK_PAST_SECONDS = 3;
+
+/** Splits ascending times into runs that are each decoded in one go. */
+function runsOf(times: number[]): number[][] {
+  const starts = times.flatMap((time, i) =>
+    time - (times[i - 1] ?? -Infinity) > SEEK_PAST_SECONDS ? [i] : [],
+  );
+  return starts.map((start, i) => times.slice(start, starts[i + 1]));
+}
+
+async function bytesOf(
+  context: OffscreenCanvasRenderingContext2D,
+  { width, height }: Size,
+  form: StillsJob['form'],
+) {
+  if (form === 'rgba') return new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+  const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+/** The upright picture that is on screen at each time. */
+export async function* stillsOf(
+  reading: Reading,
+  { times, size, form }: StillsJob,
+): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+  const { span, picture } = reading.movie;
+  const context = createCanvas(size);
+  for (const run of runsOf(times.map((time) => Math.min(span.start + time, picture.end)))) {
+    const during = { start: run[0] ?? 0, end: (run.at(-1) ?? 0) + 3 * INSTANT };
+    let taken = 0;
+    for await (const frame of framesDuring(reading, during, size)) {
+      for (; (run[taken] ?? Infinity) + INSTANT < frame.timestamp + frame.duration; taken += 1) {
+        frame.drawWithFit(context, { fit: 'fill' });
+        yield await bytesOf(context, size, form);
+      }
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import { VideoSample } from 'mediabunny';
+import { evenSize, pixelsOf, type Size } from '../../../core/video/picture-size';
+import type { ProbedStream } from '../../ffmpeg/probed';
+import { type Picture, type Span, storedSize } from '../movie';
+import type { Reading } from './reading';
+
+/** TypeScript's names for colour spaces lack the HDR ones. */
+const colours = (primaries: string, transfer: string, matrix: string) =>
+  ({ primaries, transfer, matrix, fullRange: false }) as VideoColorSpaceInit;
+
+const SMALLEST_HD_HEIGHT = 720;
+const MOST_BYTES_A_PIXEL = 3;
+const TONE_MAP =
+  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
+
+export const isInterlaced = ({ field_order = '' }: ProbedStream): boolean => /^[tb]{2}$/.test(field_order);
+
+/** Players take an untagged video to be BT.709 when it is HD, and BT.601 when it is smaller. */
+function matrixOf({ color_space, height = 0 }: ProbedStream) {
+  return (color_space ? color_space === 'bt709' : height >= SMALLEST_HD_HEIGHT) ? 'bt709' : 'smpte170m';
+}
+
+function platformTakesTenBits(): boolean {
+  try {
+    const format = 'I420P10' as VideoPixelFormat;
+    new VideoFrame(new Uint16Array(6), { format, codedWidth: 2, codedHeight: 2, timestamp: 0 }).close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The platform maps HDR many times faster than FFmpeg does, so it gets all ten bits if it takes them. */
+function rawFormOf({ stream, hdr }: Picture, { width, height }: Size) {
+  const scale = `scale=${width}:${height}:out_range=tv`;
+  if (hdr && platformTakesTenBits()) {
+    const colorSpace = colours('bt2020', stream.color_transfer === 'smpte2084' ? 'pq' : 'hlg', 'bt2020-ncl');
+    return { format: 'I420P10', colorSpace, filters: `${scale},format=yuv420p10le` } as const;
+  }
+  const matrix = hdr ? 'bt709' : matrixOf(stream);
+  const filters = hdr
+    ? `${scale},${TONE_MAP}`
+    : `${scale}:in_color_matrix=${matrix}:out_color_matrix=${matrix}`;
+  return {
+    format: 'I420',
+    colorSpace: colours('bt709', 'bt709', matrix),
+    filters: `${filters},format=yuv420p`,
+  } as const;
+}
+
+/** Decodes with FFmpeg, from the key frame before the span. It scales too, so that fewer bytes cross threads. */
+export async function* wasmFrames(
+  reading: Reading,
+  span: Span,
+  displayed: Size,
+): AsyncGenerator<VideoSample> {
+  const { picture } = reading.movie;
+  const size = evenSize(storedSize(picture, displayed));
+  const { filters, ...form } = rawFormOf(picture, size);
+  const chain = `trim=end=${span.end.toFixed(6)},${isInterlaced(picture.stream) ? 'yadif,' : ''}${filters}`;
+  const { track, packets } = await reading.feed(picture, {
+    from: span.start,
+    args: ['-vf', chain, '-c:v', 'rawvideo', '-fps_mode', 'vfr', '-enc_time_base', '-1'],
+    packetBytes: pixelsOf(size) * MOST_BYTES_A_PIXEL,
+  });
+
+  const turn = track.isVideoTrack() && { rotation: await track.getRotation(), flip: await track.getFlip() };
+  const frame = { ...form, ...turn, codedWidth: size.width, codedHeight: size.height };
+  for await (const { data, timestamp, duration } of packets)
+    yield new VideoSample(data, { ...frame, timestamp, duration });
+}
