@@ -5,6 +5,7 @@ import { Button, type ButtonVariant } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
+import { useModalKeys } from './use-modal-keys';
 
 export interface DialogAction {
   label: string;
@@ -30,6 +31,7 @@ export function Dialog({
 }: DialogContent & { onClose: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const view = useModalKeys(onClose);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -47,6 +49,7 @@ export function Dialog({
 
   return (
     <View
+      ref={view}
       aria-modal
       role="alertdialog"
       aria-label={title}

@@ -8,6 +8,7 @@ import { Overlays } from './Overlays';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { column, radius, space, themedStyles } from './theme';
+import { useModalKeys } from './use-modal-keys';
 import { useSheetMotion } from './use-sheet-motion';
 
 interface Props extends BodyProps {
@@ -22,6 +23,7 @@ interface Props extends BodyProps {
 export function Sheet({ title, subtitle, tall, onClose, ...body }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const view = useModalKeys(onClose);
   const insets = useSafeAreaInsets();
   const { panHandlers, motion } = useSheetMotion(onClose);
   const clear = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom };
@@ -29,6 +31,7 @@ export function Sheet({ title, subtitle, tall, onClose, ...body }: Props) {
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
+        ref={view}
         role="dialog"
         aria-modal
         aria-label={title}
