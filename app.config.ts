@@ -19,6 +19,8 @@ const UNUSED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt', 'ja', 'zh-Hans', 'ar'];
+
 const photosPermission = 'To convert the photos and videos that you pick. They stay on this phone.';
 const savePhotosPermission = 'To add converted photos and videos to your library.';
 
@@ -50,7 +52,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-localization', { supportsRTL: true }],
+    // The app sets its own direction (src/ui/Flow.tsx). The list puts iOS's pickers and sheets in these languages.
+    ['expo-localization', { supportsRTL: false, supportedLocales: { ios: LANGUAGES } }],
     'expo-iap',
   ],
   extra: { proProductId: PRO_PRODUCT_ID, ratesUrl: RATES_URL },

@@ -101,6 +101,7 @@ export default defineConfig(
         ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((name) =>
           notOnHermes(name, 'Intl'),
         ),
+        { object: 'I18nManager', property: 'isRTL', message: 'It is always false. Use useIsRightToLeft.' },
         { object: 'Date', property: 'parse', message: 'Hermes reads fewer date spellings than V8.' },
         {
           object: 'Alert',

@@ -4,7 +4,7 @@ import { symbolOf } from '../../src/core/units/categories';
 import { convert } from '../../src/core/units/conversion';
 import { readPhrase } from '../../src/core/units/reading/phrase';
 import { dialectOf, type Region } from '../../src/locales/dialect';
-import { createI18n, describeProblem } from '../../src/locales/i18n';
+import { createI18n, describeProblem, openI18n } from '../../src/locales/i18n';
 
 const PRECISION = { exact: 40, rounded: 20 };
 
@@ -19,11 +19,11 @@ function regionOf(locale: string): Region {
 }
 
 /** The dialect of a phone that is set to this locale. */
-export const dialectFor = (locale: string) => dialectOf(createI18n(locale).t, regionOf(locale));
+export const dialectFor = (locale: string, { t } = createI18n(locale)) => dialectOf(t, regionOf(locale));
 
 /** Reads each phrase as the Bench's Paste does. Currency uses the bundled table. */
-export function runTextCommand(texts: string[], locale: string) {
-  const dialect = dialectFor(locale);
+export async function runTextCommand(texts: string[], locale: string) {
+  const dialect = dialectFor(locale, await openI18n(locale));
   const { t } = createI18n('en');
   return texts.map((text) => {
     const phrase = readPhrase(text, dialect);

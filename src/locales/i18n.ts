@@ -1,7 +1,9 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Problem, ProblemCode } from '../core/problems';
+import { offeredLanguage } from './choice';
 import { en } from './en';
 import { formatBytes } from './formats';
+import { TRANSLATIONS } from './registry';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,18 +12,33 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: string): i18n {
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const ISOLATE = { start: '\u2068', end: '\u2069' };
+
+/** In right-to-left text, keeps a value such as a file's name in one piece, and from turning its sentence round. */
+const isolated = (value: string) =>
+  /\p{L}/u.test(value) ? RIGHT_TO_LEFT_MARK + ISOLATE.start + value + ISOLATE.end : value;
+
+const languageOf = (locale: string) => locale.replace(/-.*/, '');
+
+/** Writes numbers and dates as the locale does. Without a translation, its words are English. */
+export function createI18n(locale: string, translation: object = en): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng: locale,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, [languageOf(locale)]: { translation } },
     initAsync: false,
-    // React Native draws text, never markup.
-    interpolation: { escapeValue: false },
+    // React Native draws text, never markup, so values need no other escaping.
+    interpolation: { escapeValue: instance.dir(locale) === 'rtl', escape: isolated },
   });
   instance.services.formatter?.add('bytes', formatBytes);
   return instance;
+}
+
+/** The same in the locale's own words, where the app has them. */
+export async function openI18n(locale: string): Promise<i18n> {
+  return createI18n(locale, await TRANSLATIONS[offeredLanguage(languageOf(locale)) ?? 'en']?.());
 }
 
 type Singular<Key> = Key extends `${infer Stem}_other` ? Stem : Key;

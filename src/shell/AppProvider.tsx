@@ -1,20 +1,19 @@
-// Hermes has no Intl.PluralRules, and without it i18next picks wrong plurals silently.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '../locales/plural-rules';
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { type PropsWithChildren, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import type { App } from '../core/app';
 import { problemOf } from '../core/problems';
-import { createI18n, describeProblem } from '../locales/i18n';
+import { describeProblem } from '../locales/i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { CircleAlertIcon } from '../ui/icons';
 import { Overlays } from '../ui/Overlays';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { AppContext } from './app-context';
+import { LanguageProvider } from './LanguageProvider';
 
 type Props = PropsWithChildren<{ app: Promise<App> }>;
 
@@ -24,37 +23,48 @@ const LOCAL = { networkMode: 'always', retry: false } as const;
 /** Gives one React root all that screens need. Its children show once the app has opened. */
 export function AppProvider(props: Props) {
   const { background } = useColors();
-  const [i18n] = useState(() => createI18n(getLocales()[0].languageTag));
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: LOCAL, mutations: LOCAL } }));
   return (
     <SafeAreaProvider style={{ backgroundColor: background }}>
-      <I18nextProvider i18n={i18n}>
-        <QueryClientProvider client={queries}>
-          <Opened {...props} />
-        </QueryClientProvider>
-      </I18nextProvider>
+      <QueryClientProvider client={queries}>
+        <Opening {...props} />
+      </QueryClientProvider>
     </SafeAreaProvider>
   );
 }
 
-function Opened({ app, children }: Props) {
-  const { t } = useTranslation();
+function Opening({ app, children }: Props) {
   const { data, error } = useQuery({ queryKey: ['app'], queryFn: () => app, staleTime: 'static' });
   if (error) {
     return (
-      <EmptyState
-        icon={CircleAlertIcon}
-        title={t('shell.failed')}
-        message={describeProblem(t, problemOf(error))}
-      >
-        <Text centered>{t('shell.failedAdvice')}</Text>
-      </EmptyState>
+      <LanguageProvider chosen={null}>
+        <Failed error={error} />
+      </LanguageProvider>
     );
   }
-  if (!data) return null;
+  return data ? <Opened app={data}>{children}</Opened> : null;
+}
+
+function Opened({ app, children }: PropsWithChildren<{ app: App }>) {
+  const chosen = useStore(app.settings.state, ({ language }) => language);
   return (
-    <AppContext value={data}>
-      <Overlays>{children}</Overlays>
+    <AppContext value={app}>
+      <LanguageProvider chosen={chosen}>
+        <Overlays>{children}</Overlays>
+      </LanguageProvider>
     </AppContext>
+  );
+}
+
+function Failed({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CircleAlertIcon}
+      title={t('shell.failed')}
+      message={describeProblem(t, problemOf(error))}
+    >
+      <Text centered>{t('shell.failedAdvice')}</Text>
+    </EmptyState>
   );
 }

@@ -3,11 +3,13 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useContext } from 'react';
 import { JobProgressSheet } from '../features/job-progress/JobProgressSheet';
 import { ResultSheet } from '../features/job-progress/ResultSheet';
 import { PaywallSheet } from '../features/paywall/PaywallSheet';
 import { RecipeSheet } from '../features/recipes/RecipeSheet';
 import { ToolScreen } from '../features/tools/typed/ToolScreen';
+import { LanguageDirection } from '../ui/Flow';
 import { useColors, useIsDark } from '../ui/theme';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -29,7 +31,11 @@ function useNavigationTheme(): Theme {
 
 export function Navigation() {
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      direction={useContext(LanguageDirection)}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Tool" component={ToolScreen} />

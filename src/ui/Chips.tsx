@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { Choice, ChoiceProps } from './choice';
+import { Flow } from './Flow';
 import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -48,14 +49,15 @@ export function Chips<T>({
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - 2 * space.lg);
-  const { scroller, measureScroller, measureItem } = useReveal(value);
+  const inView = choices.find((choice) => choice.value === value) ?? choices[0];
+  const { scroller, measureScroller, measureItem } = useReveal(inView?.value);
   const cell = {
     minWidth: Math.floor((width + space.sm) / GRID_COLUMNS - space.sm),
     paddingHorizontal: space.sm,
   };
 
   const group = (
-    <View
+    <Flow
       role="radiogroup"
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -71,28 +73,31 @@ export function Chips<T>({
           style={layout === 'grid' ? cell : undefined}
         />
       ))}
-    </View>
+    </Flow>
   );
   if (layout !== 'scroll') return group;
   return (
-    <ScrollView
-      ref={scroller}
-      onLayout={measureScroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-    >
-      {group}
-    </ScrollView>
+    <Flow direction="ltr" style={styles.bleed}>
+      <ScrollView
+        ref={scroller}
+        onLayout={measureScroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grown}
+      >
+        {group}
+      </ScrollView>
+    </Flow>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  inset: { paddingHorizontal: space.lg },
+  bleed: { marginHorizontal: -space.lg },
+  grown: { flexGrow: 1 },
+  inset: { flexGrow: 1, paddingHorizontal: space.lg },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsRightToLeft } from './Flow';
 import { ChevronLeftIcon, ChevronRightIcon } from './icons';
 import { type Color, useColors } from './theme';
 
@@ -20,8 +21,9 @@ export const Icon = memo(function Icon({
   size?: number;
 }) {
   const colors = useColors();
+  const mirrored = useIsRightToLeft() && DIRECTIONAL.includes(Shape);
   return (
-    <View aria-hidden style={I18nManager.isRTL && DIRECTIONAL.includes(Shape) && styles.mirrored}>
+    <View aria-hidden style={mirrored && styles.mirrored}>
       <Shape color={colors[color]} size={size} strokeWidth={1.9} />
     </View>
   );

@@ -1,10 +1,11 @@
 import { createContext, type PropsWithChildren, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { problemOf } from '../core/problems';
 import { describeProblem } from '../locales/i18n';
 import { Dialog, type DialogContent } from './Dialog';
+import { Flow } from './Flow';
 import { Stack } from './Stack';
 import { Toast } from './Toast';
 
@@ -57,11 +58,13 @@ export function Overlays({ children }: PropsWithChildren) {
   return (
     <OverlaysContext value={controls}>
       <GestureHandlerRootView>
-        <Stack fill collapsable={false} aria-hidden={dialog !== undefined}>
-          {children}
-        </Stack>
-        {dialog && <Dialog {...dialog} onClose={() => setDialog(undefined)} />}
-        {toast && <Toast {...toast} />}
+        <Flow style={StyleSheet.absoluteFill}>
+          <Stack fill collapsable={false} aria-hidden={dialog !== undefined}>
+            {children}
+          </Stack>
+          {dialog && <Dialog {...dialog} onClose={() => setDialog(undefined)} />}
+          {toast && <Toast {...toast} />}
+        </Flow>
       </GestureHandlerRootView>
     </OverlaysContext>
   );

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';
+import { Flow, useIsRightToLeft } from './Flow';
 import { MinusIcon, PlusIcon } from './icons';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -23,6 +24,7 @@ interface Props {
 export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, onChange }: Props) {
   const { t, i18n } = useTranslation();
   const colors = useColors();
+  const rightToLeft = useIsRightToLeft();
   return (
     <Row
       title={label}
@@ -36,22 +38,25 @@ export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, 
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Slider
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          onValueChange={onChange}
-          tapToSeek
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.line}
-          thumbTintColor={colors.accent}
-          style={styles.slider}
-        />
+        <Flow direction="ltr" style={styles.track}>
+          <Slider
+            aria-label={label}
+            aria-valuemin={min}
+            aria-valuemax={max}
+            aria-valuenow={value}
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            onValueChange={onChange}
+            tapToSeek
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.line}
+            thumbTintColor={colors.accent}
+            inverted={rightToLeft}
+            style={styles.slider}
+          />
+        </Flow>
         <IconButton
           icon={PlusIcon}
           label={t('common.increase', { label })}
@@ -65,5 +70,6 @@ export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, 
 
 const styles = StyleSheet.create({
   controls: { marginHorizontal: -space.md, marginTop: -space.sm },
+  track: { flex: 1, flexDirection: 'row' },
   slider: { flex: 1, height: TOUCH_TARGET },
 });

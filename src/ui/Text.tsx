@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { useIsRightToLeft } from './Flow';
 import { type Color, typography, useColors } from './theme';
 
 interface Props extends TextProps {
@@ -9,10 +10,17 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: Props) {
   const colors = useColors();
+  const aligned = useIsRightToLeft() ? styles.fromRight : styles.fromLeft;
   return (
     <NativeText
       {...rest}
-      style={[styles.text, typography[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color] },
+        centered ? styles.centered : aligned,
+        style,
+      ]}
     />
   );
 }
@@ -20,4 +28,7 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...res
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centered: { textAlign: 'center' },
+  fromLeft: { textAlign: 'left' },
+  // A phone reads "left" as the side where lines start.
+  fromRight: { textAlign: Platform.OS === 'web' ? 'right' : 'left' },
 });

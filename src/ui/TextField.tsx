@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { useIsRightToLeft } from './Flow';
 import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
 import { Stack } from './Stack';
@@ -12,6 +13,7 @@ type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 export function Input({ style, ...rest }: InputProps) {
   const colors = useColors();
   const styles = useStyles();
+  const oneLine = useIsRightToLeft() && styles.fromRight;
   return (
     <TextInput
       autoCapitalize="none"
@@ -19,7 +21,7 @@ export function Input({ style, ...rest }: InputProps) {
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       {...rest}
-      style={[styles.input, rest.multiline && styles.multiline, style]}
+      style={[styles.input, rest.multiline ? styles.multiline : oneLine, style]}
     />
   );
 }
@@ -77,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
     outlineColor: colors.accent,
   },
+  fromRight: { textAlign: 'right' },
   multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
   label: { marginHorizontal: space.xs },
   box: {

@@ -6,6 +6,7 @@ import type { Input } from '../../core/formats/types';
 import { byNaturalOrder } from '../../core/natural-order';
 import { Button, IconButton } from '../../ui/Button';
 import { CardBlock } from '../../ui/Card';
+import { LeftToRight } from '../../ui/Flow';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../ui/icons';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -58,50 +59,54 @@ export function ReorderGrid({ label, inputs, onChange }: Props) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {columns > 0 && (
-          <Sortable.Grid
-            columns={columns}
-            data={inputs}
-            keyExtractor={keyOf}
-            itemEntering={null}
-            itemExiting={null}
-            onDragEnd={({ data, key }) => {
-              setChosenKey(key);
-              onChange(data);
-            }}
-            renderItem={({ item, index }) => (
-              <Tile
-                input={item}
-                place={index + 1}
-                total={inputs.length}
-                size={Math.floor(width / columns)}
-                chosen={item === chosen}
-                onPress={() => setChosenKey(keyOf(item))}
-              />
-            )}
-          />
+          <LeftToRight>
+            <Sortable.Grid
+              columns={columns}
+              data={inputs}
+              keyExtractor={keyOf}
+              itemEntering={null}
+              itemExiting={null}
+              onDragEnd={({ data, key }) => {
+                setChosenKey(key);
+                onChange(data);
+              }}
+              renderItem={({ item, index }) => (
+                <Tile
+                  input={item}
+                  place={index + 1}
+                  total={inputs.length}
+                  size={Math.floor(width / columns)}
+                  chosen={item === chosen}
+                  onPress={() => setChosenKey(keyOf(item))}
+                />
+              )}
+            />
+          </LeftToRight>
         )}
       </View>
-      <Stack row style={styles.bar}>
-        <Stack fill>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {chosen.file.name}
-          </Text>
+      <LeftToRight>
+        <Stack row style={styles.bar}>
+          <Stack fill>
+            <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {chosen.file.name}
+            </Text>
+          </Stack>
+          <IconButton
+            icon={ChevronLeftIcon}
+            color="accent"
+            label={t('reorder.earlier')}
+            disabled={at === 0}
+            onPress={() => moveTo(at - 1)}
+          />
+          <IconButton
+            icon={ChevronRightIcon}
+            color="accent"
+            label={t('reorder.later')}
+            disabled={at === inputs.length - 1}
+            onPress={() => moveTo(at + 1)}
+          />
         </Stack>
-        <IconButton
-          icon={ChevronLeftIcon}
-          color="accent"
-          label={t('reorder.earlier')}
-          disabled={at === 0}
-          onPress={() => moveTo(at - 1)}
-        />
-        <IconButton
-          icon={ChevronRightIcon}
-          color="accent"
-          label={t('reorder.later')}
-          disabled={at === inputs.length - 1}
-          onPress={() => moveTo(at + 1)}
-        />
-      </Stack>
+      </LeftToRight>
     </CardBlock>
   );
 }

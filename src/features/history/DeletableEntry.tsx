@@ -1,12 +1,12 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { HistoryEntry } from '../../core/history/entry';
 import { useApp } from '../../shell/app-context';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Flow, useIsRightToLeft } from '../../ui/Flow';
 import { Icon } from '../../ui/Icon';
 import { TrashIcon } from '../../ui/icons';
 import { useOverlays } from '../../ui/Overlays';
@@ -20,6 +20,7 @@ const DELETING_DISTANCE = 120;
 export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rightToLeft = useIsRightToLeft();
   const { history } = useApp();
   const { attempt } = useOverlays();
   const [swiping, setSwiping] = useRecyclingState(false, [entry.id]);
@@ -29,31 +30,35 @@ export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
 
   const remove = () => attempt(() => history.remove(entry.id));
   const underneath = () => (
-    <View style={styles.underneath}>
+    <Flow style={styles.underneath}>
       <Icon glyph={TrashIcon} color="danger" size={22} />
-    </View>
+    </Flow>
   );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      {...(I18nManager.isRTL ? { renderLeftActions: underneath } : { renderRightActions: underneath })}
-      leftThreshold={DELETING_DISTANCE}
-      rightThreshold={DELETING_DISTANCE}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
-      onSwipeableOpen={remove}
-      containerStyle={styles.entry}
-    >
-      <Swiping value={swiping}>
-        <Card>
-          <EntryRow
-            entry={entry}
-            actions={<IconButton icon={TrashIcon} label={t('history.delete')} onPress={remove} />}
-          />
-        </Card>
-      </Swiping>
-    </Swipeable>
+    <Flow direction="ltr">
+      <Swipeable
+        ref={swipeable}
+        {...(rightToLeft ? { renderLeftActions: underneath } : { renderRightActions: underneath })}
+        leftThreshold={DELETING_DISTANCE}
+        rightThreshold={DELETING_DISTANCE}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableClose={() => setSwiping(false)}
+        onSwipeableOpen={remove}
+        containerStyle={styles.entry}
+      >
+        <Swiping value={swiping}>
+          <Flow>
+            <Card>
+              <EntryRow
+                entry={entry}
+                actions={<IconButton icon={TrashIcon} label={t('history.delete')} onPress={remove} />}
+              />
+            </Card>
+          </Flow>
+        </Swiping>
+      </Swipeable>
+    </Flow>
   );
 }
 

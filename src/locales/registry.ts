@@ -1,0 +1,8 @@
+import { en } from './en';
+import type { Language } from './languages';
+import type { Translation } from './translation';
+
+/** The languages on offer. Each but English is imported when it is chosen, so a launch reads only one. */
+export const TRANSLATIONS: { [Each in Language]?: () => Promise<Translation<Each>> } = {
+  en: () => Promise.resolve(en),
+};
