@@ -28,6 +28,8 @@ export function parseTarHeader(block: Bytes) {
   };
 }
 
+export type TarHeader = ReturnType<typeof parseTarHeader>;
+
 export function textOf(field: Bytes): string {
   const end = field.indexOf(0);
   return end === 0 ? '' : decodeName(end < 0 ? field : field.subarray(0, end));

@@ -6,7 +6,7 @@ import { Reader } from '../../io/reader';
 import type { Archive, Content, Entry, Packed, Visitor } from '../entry';
 import { createTally } from '../tally';
 import { feed, type Parser, take } from './parser';
-import { parsePax, parseTarHeader, type PaxRecords, sizeOf, textOf } from './tar-header';
+import { parsePax, parseTarHeader, type PaxRecords, sizeOf, type TarHeader, textOf } from './tar-header';
 import { fillHoles, readSparseMap } from './tar-sparse';
 
 /** Any other type is a file, as POSIX says. */
@@ -91,22 +91,22 @@ export function readTar({ container, freeBytes }: Packed, visit: Visitor): Conte
 const paddingOf = (size: number) => (TAR_BLOCK_BYTES - (size % TAR_BLOCK_BYTES)) % TAR_BLOCK_BYTES;
 
 /** Reads on to the header of the entry that the notes describe. */
-function* parseNotes(first: Bytes): Parser<{ block: Bytes; records: PaxRecords }> {
+function* parseNotes(first: Bytes): Parser<{ block: Bytes; header: TarHeader; records: PaxRecords }> {
   let records: PaxRecords = [];
-  for (let block = first, total = 0; isTarHeader(block); block = yield* take(TAR_BLOCK_BYTES)) {
-    const { type, size } = parseTarHeader(block);
-    const parseNote = NOTES[type];
-    if (!parseNote) return { block, records };
-    if ((total += size) > LONGEST_NOTE_BYTES) break;
-    records = records.concat(parseNote(yield* take(size)));
-    yield { length: paddingOf(size) };
+  for (let block = first, total = 0; ;) {
+    const header = parseTarHeader(block);
+    const parseNote = NOTES[header.type];
+    if (!parseNote) return { block, header, records };
+    if ((total += header.size) > LONGEST_NOTE_BYTES) throw new Failure('damaged');
+    records = records.concat(parseNote(yield* take(header.size)));
+    yield { length: paddingOf(header.size) };
+    block = yield* take(TAR_BLOCK_BYTES);
+    if (!isTarHeader(block)) throw new Failure('damaged');
   }
-  throw new Failure('damaged');
 }
 
 function* parseEntry(first: Bytes, visit: Visitor): Parser {
-  const { block, records } = yield* parseNotes(first);
-  const header = parseTarHeader(block);
+  const { block, header, records } = yield* parseNotes(first);
   const pax = new Map(records);
   const name = pax.get('GNU.sparse.name') ?? pax.get('path') ?? header.name;
   const kind = KINDS[header.type] ?? (name.endsWith('/') ? 'folder' : 'file');

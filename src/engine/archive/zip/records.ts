@@ -67,10 +67,11 @@ function timeFields(modified: number): Bytes[] {
   return fits ? [field(FIELD.time, [1, HAS_MODIFIED_TIME], [4, modified])] : [];
 }
 
-/** Local time to two seconds, from 1980 to 2107. */
+const DOS_YEARS = { first: new Date(1980, 0).getTime(), last: new Date(2108, 0).getTime() - 1 };
+
+/** Local time to two seconds. */
 function dosTime(modified: number): number {
-  const [first, last] = [new Date(1980, 0).getTime(), new Date(2108, 0).getTime() - 1];
-  const at = new Date(Math.min(Math.max(modified * 1000, first), last));
+  const at = new Date(Math.min(Math.max(modified * 1000, DOS_YEARS.first), DOS_YEARS.last));
   const day = ((at.getFullYear() - 1980) << 9) | ((at.getMonth() + 1) << 5) | at.getDate();
   return day * 2 ** 16 + ((at.getHours() << 11) | (at.getMinutes() << 5) | (at.getSeconds() >> 1));
 }
