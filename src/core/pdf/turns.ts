@@ -11,8 +11,6 @@ export function turnsOf({ rotate, pages, pageTurns = {} }: Options, count: numbe
   return Array.from({ length: count }, (_, at) => plus(chosen.has(at + 1) ? rotate : 0, pageTurns[at + 1]));
 }
 
-export const withAllTurned = ({ rotate }: Options, by: Turn): Options => ({ rotate: plus(rotate, by) });
-
 export function withPageTurned({ pageTurns = {} }: Options, page: number): Options {
   return { pageTurns: { ...pageTurns, [page]: plus(pageTurns[page], 90) } };
 }

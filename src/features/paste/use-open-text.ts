@@ -1,6 +1,7 @@
 import { type Pasted, recognise } from '../../core/paste/recognise';
 import { useApp } from '../../shell/app-context';
 import { useOpenTab, useRoutes } from '../../shell/routes';
+import { useOpenProse } from '../pdf-tools/use-open-prose';
 import { useDialect } from '../units/use-dialect';
 
 /** Opens the conversion or tool that some text calls for, and says whether there was one. */
@@ -9,6 +10,7 @@ export function useOpenText(): (text: string) => boolean {
   const dialect = useDialect();
   const openTab = useOpenTab();
   const routes = useRoutes();
+  const openProse = useOpenProse();
 
   function open(pasted: Pasted) {
     switch (pasted.kind) {
@@ -17,6 +19,8 @@ export function useOpenText(): (text: string) => boolean {
       case 'phrase':
         units.enter(pasted.entry, dialect);
         return openTab('Bench');
+      case 'prose':
+        return openProse(pasted.text);
       case 'number':
         units.change({ value: pasted.value }, dialect);
         return openTab('Bench');

@@ -13,7 +13,7 @@ import { jobs } from './jobs';
 import { options } from './options';
 import { paste } from './paste';
 import { limits, paywall } from './paywall';
-import { pdfProblems } from './pdf';
+import { pdf, pdfProblems } from './pdf';
 import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
 import { recipes } from './recipes';
@@ -39,6 +39,7 @@ export const en = {
   options,
   paste,
   paywall,
+  pdf,
   picturePdf,
   problems: {
     ...problems,

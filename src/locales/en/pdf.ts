@@ -1,3 +1,72 @@
+export const pdf = {
+  section: 'PDF',
+  tool: 'Tool',
+  tools: {
+    fromImages: 'Images to PDF',
+    toImages: 'PDF to images',
+    merge: 'Merge',
+    split: 'Split',
+    rotate: 'Rotate',
+    compress: 'Compress',
+    fromText: 'Text to PDF',
+    toText: 'PDF to text',
+  },
+  toolHints: {
+    fromImages: 'A page for each photo',
+    toImages: 'A JPEG or PNG of each page',
+    merge: 'Join PDFs in your order',
+    split: 'By ranges, or page by page',
+    rotate: 'All pages, or single ones',
+    compress: 'Small enough to send',
+    fromText: 'From a file or pasted text',
+    toText: 'Reads scanned pages too',
+  },
+
+  page: 'Page {{page, number}}',
+  pageNumber: '{{page, number}}',
+  pages: 'Pages',
+  allPages: 'All, or such as 1-3, 7',
+  pagesHint: 'Tap pages to use only those',
+  chosen: 'Chosen',
+  resolution: 'Resolution',
+  dpi: '{{dpi, number}} dpi',
+  scanLanguage: 'Language of scanned pages',
+  languages: { any: 'Automatic', eng: 'English', deu: 'German', fra: 'French', spa: 'Spanish' },
+
+  strength: 'Compression',
+  presets: { small: 'Smallest', medium: 'Balanced', high: 'Sharpest' },
+  presetHints: {
+    none: 'Choose one to shrink the pictures. Without one, the file is only packed more tightly.',
+    small: 'Pictures suit a phone’s screen. Text stays text.',
+    medium: 'Pictures suit any screen. Text stays text.',
+    high: 'Pictures suit printing. Text stays text.',
+    size: 'Pictures stay as sharp as your size allows. Text stays text.',
+  },
+
+  order: 'Order of the files',
+  mergeNeedsTwo: 'Add at least one more PDF to merge.',
+  mergeOrder: 'Files are joined in the order in which they are picked.',
+
+  splitBy: 'Split by',
+  eachPage: 'Each page',
+  byRanges: 'Ranges',
+  ranges: 'A PDF for each range',
+  rangesExample: 'Such as 1-3, 4-',
+  rangesMissing: 'Enter at least one range.',
+  splitHint: 'Tap a page to start a new part there',
+  part: 'Part {{number, number}}',
+  makes_one: 'Makes {{count, number}} PDF',
+  makes_other: 'Makes {{count, number}} PDFs',
+
+  rotateHint: 'Tap a page to turn it alone',
+  degrees: '{{degrees, number}}°',
+
+  text: 'Text',
+  textPlaceholder: 'Type or paste it here',
+  pickTextFile: 'Pick a text file',
+  continue: 'Continue',
+} as const;
+
 export const pdfProblems = {
   'pdf-password':
     'This PDF needs a password. Open it in a PDF reader, save a copy without one, and pick that.',
