@@ -121,7 +121,6 @@ test('Base64 and hashes take text and files', async ({ app, page }) => {
   await app.pick(file('disk.img', large));
   await app.button('Save as a file').click();
   expect(String((await app.download()).bytes) === large.toString('base64')).toBe(true);
-  await look(page, 'tool-base64');
 
   const picture = readFileSync(fixture('image/alpha.png'));
   await app.button('Clear Text').click();
@@ -129,4 +128,5 @@ test('Base64 and hashes take text and files', async ({ app, page }) => {
   await field('Base64').fill(`data:image/png;base64,${picture.toString('base64')}`);
   await app.button('Save as a file').click();
   expect(await app.download()).toEqual({ name: 'Converted.png', bytes: picture });
+  await look(page, 'tool-base64');
 });

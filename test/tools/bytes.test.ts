@@ -18,7 +18,7 @@ const disk = { files, contents: createBlobContents(openAsBlob) };
 const save = (result, stem: string) => saveResult(files, createNameLender(files), result, stem);
 
 describe('Base64', () => {
-  const encode = (source, urlSafe = false) => convertBase64(disk, source, { direction: 'encode', urlSafe });
+  const encode = (source, style = 'standard') => convertBase64(disk, source, { direction: 'encode', style });
   const decode = (source) => convertBase64(disk, source, { direction: 'decode' });
 
   test.each([
@@ -44,11 +44,20 @@ describe('Base64', () => {
     });
   });
 
+  test('makes a data URL', async () => {
+    expect((await encode('???é', 'dataUrl')).text).toBe('data:text/plain;charset=utf-8;base64,Pz8/w6k=');
+  });
+
+  test('finds the last line of a PEM text that two slices share', async () => {
+    const digits = 'QUFB'.repeat(24_570);
+    expect((await decode(`-----BEGIN CRL-----\n${digits}\n-----END CRL-----`)).size).toBe(3 * 24_570);
+  });
+
   test('agrees with Node on text in any script', () =>
     fc.assert(
       fc.asyncProperty(fc.string({ unit: 'grapheme' }), fc.boolean(), async (text, urlSafe) => {
         const expected = Buffer.from(text).toString(urlSafe ? 'base64url' : 'base64');
-        expect((await encode(text, urlSafe)).text).toBe(expected);
+        expect((await encode(text, urlSafe ? 'urlSafe' : 'standard')).text).toBe(expected);
         expect((await decode(expected)).text).toBe(text);
       }),
     ));

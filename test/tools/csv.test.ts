@@ -32,6 +32,7 @@ describe('a table as people save it', () => {
     ['a title', `Prices\n${clean}`, 'csv-title'],
     ['a title padded by a spreadsheet', `Prices;;\n;;\n${semicolons}`, 'csv-title'],
     ['titles with commas', `Prices, May\nOslo, Norway\n${semicolons}`, 'csv-title'],
+    ['group names', `Product,,Money,\n${clean.replace('price', 'price,tax')}`, 'csv-title', 'csv-short-row'],
     ['export details', `Exported,2024-05-02\nBy,Ann\nRows,2\n\n${clean}`, 'csv-title'],
   ])('reads the same with %s', (_, csv, ...codes) => expect(read(csv)).toEqual({ rows, codes }));
 });
@@ -117,4 +118,9 @@ test('any table of text comes back from CSV as it was, and papaparse agrees both
     }),
     { numRuns: 1000 },
   );
+});
+
+test('records with no key in common are refused before their square of empty cells is written', () => {
+  const json = JSON.stringify(Array.from({ length: 40_000 }, (_, i) => ({ [i]: i })));
+  expect(failureOf(() => write(json))).toMatchObject({ code: 'data-result-too-large' });
 });

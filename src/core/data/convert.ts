@@ -1,4 +1,4 @@
-import { GB, MB } from '../limits';
+import { MB } from '../limits';
 import { Failure, type Problem } from '../problems';
 import { readCsv } from './read-csv';
 import { readJson } from './read-json';
@@ -19,8 +19,6 @@ export interface DataOrder {
 
 /** A longer input is for programs, not people: its JSON has a line for each record, and is a third smaller. */
 const LONGEST_INDENTED = MB;
-/** A table repeats its header in every record, and records with no key in common make a square of empty cells. */
-const LONGEST_RESULT = GB;
 const PIECE_LENGTH = 64_000;
 
 /** Text in any other encoding is refused, since a guess at it could garble every accent. */
@@ -59,7 +57,7 @@ export function convertData(
 
   function flush() {
     written += piece.length;
-    if (written > LONGEST_RESULT) throw report.failure('data-result-too-large', { limit: LONGEST_RESULT });
+    report.assertRoomFor(written);
     take(piece, report.reached / text.length);
     piece = '';
   }

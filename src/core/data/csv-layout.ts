@@ -61,6 +61,15 @@ function isHeaderUnderTitle(row: SampleRow, index: number, sample: SampleRow[]):
   return isSetApart ? figures < names.length : figures === 0 && (widest === 1 || widest * 2 < row.span);
 }
 
+/** Whether a row is the header, under one that only names groups of columns, as merged cells leave it. */
+function isHeaderUnderGroups({ cells, span }: SampleRow, index: number, sample: SampleRow[]): boolean {
+  const filled = (row: string[]) => row.filter(Boolean).length;
+  const hasFigure = (row: string[]) => row.some((cell) => FIGURE.test(cell));
+  const below = sample.slice(index + 1);
+  if (index !== 1 || below.length === 0 || filled(cells) < span || hasFigure(cells)) return false;
+  return 2 * filled(sample[0]?.cells ?? []) <= span && below.every((row) => hasFigure(row.cells));
+}
+
 /** Finds a table's separator and its header. */
 export function layoutOf(text: string): Layout {
   const [declaration = '', declared] = SEPARATOR_LINE.exec(text) ?? [];
@@ -71,7 +80,7 @@ export function layoutOf(text: string): Layout {
   const best = (declared ? [declared] : SEPARATORS).map(trial).reduce((a, b) => (b.fit > a.fit ? b : a));
   const { separator, sample } = (declared ?? best.fit > 0) ? best : trial(',');
 
-  const headerAt = Math.max(0, sample.findIndex(isHeaderUnderTitle));
+  const headerAt = Math.max(0, sample.findIndex(isHeaderUnderTitle), sample.findIndex(isHeaderUnderGroups));
   const table = sample.slice(headerAt);
   const start = table[0]?.start ?? declaration.length;
   const [, ...laterNames] = text.slice(start, table[1]?.start).trimEnd().split(separator);

@@ -1,8 +1,12 @@
 import { excerpt } from '../excerpt';
+import { GB } from '../limits';
 import { Failure, type Problem } from '../problems';
 import type { DataProblem } from './problems';
 
 type Values = NonNullable<Problem['values']>;
+
+/** A table repeats its header in every record, and records with no key in common make a square of empty cells. */
+const LONGEST_RESULT = GB;
 
 function lineAt(text: string, offset: number): number {
   const lineEnd = /\r\n?|\n/g;
@@ -31,6 +35,10 @@ export class Report {
 
   failure(code: DataProblem, values?: Values, at?: number): Failure {
     return Failure.from(this.problem(code, values, at));
+  }
+
+  assertRoomFor(length: number): void {
+    if (length > LONGEST_RESULT) throw this.failure('data-result-too-large', { limit: LONGEST_RESULT });
   }
 
   private problem(code: DataProblem, given: Values = {}, at?: number): Problem {

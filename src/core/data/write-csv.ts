@@ -90,7 +90,11 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
     cells[place.column] = value;
   }
 
-  for (const row of rows) spread(row, top, []);
+  let count = 0;
+  for (const row of rows) {
+    spread(row, top, []);
+    report.assertRoomFor(++count * header.length);
+  }
   emit(lineOf(distinctNames(header, report).map((name) => textCell(name, report))));
   for (const row of rows) {
     const cells: Value[] = [];

@@ -1,4 +1,4 @@
-import { base64, base64urlnopad } from '@scure/base';
+import { base64, base64urlnopad, type BytesCoder } from '@scure/base';
 import { catalogue, DOMAINS, formatLabel, recognise } from '../formats/catalogue';
 import { Failure } from '../problems';
 import { type FileKind, type Glimpse, glimpseOf, type LongResult } from './result';
@@ -6,7 +6,7 @@ import { type Bytes, type Disk, type Flow, flowOf, type Source, utf8 } from './s
 
 export interface Base64Order {
   direction: 'encode' | 'decode';
-  urlSafe?: boolean;
+  style: 'standard' | 'urlSafe' | 'dataUrl';
 }
 
 const TEXT: FileKind = { extension: 'txt', mime: 'text/plain' };
@@ -15,13 +15,22 @@ const UNKNOWN: FileKind = { extension: 'bin', mime: 'application/octet-stream' }
 export const DATA_URL = /^\s*data:[^,]*;base64,/i;
 /** Line breaks, and the lines around a PEM key or certificate. */
 const WRAPPING = /-----(?:BEGIN|END) [A-Z\d ]+-----|\s/g;
+/** What may be the first half of such a line, whose dashes would pass for digits. */
+const UNFINISHED_LINE = /\n-[-A-Z\d ]{0,60}$/;
+/** What React Native draws on both platforms. */
+const DRAWABLE = /^image\/(?:png|jpeg|gif|webp|bmp)$/;
 const [GROUP_BYTES, GROUP_LENGTH] = [3, 4];
 
-/** Every slice of a source but the last is a whole number of groups, so each is encoded by itself. */
+/** Every piece of a source or of decoded bytes but the last is a whole number of groups, so each is encoded by itself. */
 const encoded =
-  (flow: Flow, urlSafe = false): Flow =>
-  (take) =>
-    flow((bytes) => take(utf8((urlSafe ? base64urlnopad : base64).encode(bytes))));
+  (flow: Flow, coder: BytesCoder, prefix = ''): Flow =>
+  async (take) => {
+    if (prefix) await take(utf8(prefix));
+    await flow((bytes) => take(utf8(coder.encode(bytes))));
+  };
+
+const asDataUrl = (flow: Flow, { mime }: FileKind) =>
+  encoded(flow, base64, `data:${mime}${mime === TEXT.mime ? ';charset=utf-8' : ''};base64,`);
 
 /** Decodes either alphabet, without padding. As in browsers, spare bits in a last group need not be zero. */
 function bytesOf(digits: string): Bytes {
@@ -49,8 +58,13 @@ const decoded =
       return take(bytesOf(text.slice(0, whole)));
     }
 
-    await flow((bytes) => add(decoder.decode(bytes, { stream: true })));
-    await add(decoder.decode());
+    let held = '';
+    await flow((bytes) => {
+      const piece = held + decoder.decode(bytes, { stream: true });
+      [held = ''] = UNFINISHED_LINE.exec(piece) ?? [];
+      return add(piece.slice(0, piece.length - held.length));
+    });
+    await add(held + decoder.decode());
     const last = (rest ?? '').replaceAll('=', '');
     if (last.length === 1) throw new Failure('base64-cut-short');
     await take(bytesOf(last));
@@ -69,16 +83,27 @@ function kindOf({ head, text }: Glimpse): FileKind {
   };
 }
 
+async function decodedResult(flow: Flow, signal?: AbortSignal): Promise<LongResult> {
+  const glimpse = await glimpseOf(flow, signal);
+  const kind = kindOf(glimpse);
+  const url =
+    glimpse.size && DRAWABLE.test(kind.mime) ? await glimpseOf(asDataUrl(flow, kind), signal) : null;
+  return { ...glimpse, flow, warnings: [], kind, picture: url?.size ? url.text : null };
+}
+
 export async function convertBase64(
   disk: Disk,
   source: Source,
-  { direction, urlSafe }: Base64Order,
+  { direction, style }: Base64Order,
   signal?: AbortSignal,
 ): Promise<LongResult> {
   const given = flowOf(disk, source);
-  const flow = direction === 'encode' ? encoded(given, urlSafe) : decoded(given);
-  const glimpse = await glimpseOf(flow, signal);
-  return { ...glimpse, flow, warnings: [], kind: direction === 'encode' ? TEXT : kindOf(glimpse) };
+  if (direction === 'decode') return decodedResult(decoded(given), signal);
+  const flow =
+    style === 'dataUrl'
+      ? asDataUrl(given, kindOf(await glimpseOf(given, signal)))
+      : encoded(given, style === 'urlSafe' ? base64urlnopad : base64);
+  return { ...(await glimpseOf(flow, signal)), flow, warnings: [], kind: TEXT };
 }
 
 /** Whether pasted text is surely Base64. Any long word is valid Base64, so it must also decode to readable text. */

@@ -28,7 +28,7 @@ export const BLANK: { [T in Tool]: ToolInput<T> } = {
   timestamp: { tool: 'timestamp', text: '' },
   roman: { tool: 'roman', text: '' },
   data: { tool: 'data', text: '' },
-  base64: { tool: 'base64', text: '', direction: 'encode' },
+  base64: { tool: 'base64', text: '', direction: 'encode', style: 'standard' },
   hash: { tool: 'hash', text: '', expected: '' },
 };
 

@@ -23,6 +23,8 @@ export interface Glimpse {
 /** A tool's result of any size. */
 export interface LongResult extends Omit<Glimpse, 'head'> {
   kind: FileKind;
+  /** A data URL, where the result is a small picture. */
+  picture?: string | null;
   warnings: Problem[];
   flow: Flow;
 }

@@ -17,7 +17,7 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 export type Flow = (take: (bytes: Bytes) => void | Promise<void>, signal?: AbortSignal) => Promise<void>;
 
 /** Longer text is too slow to edit in a field, or to convert at every key on the screen's own thread. */
-const LONGEST_TYPED = 20_000;
+export const LONGEST_TYPED = 20_000;
 
 /** Small enough to work through between two frames. */
 const SLICE_BYTES = 96 * KiB;

@@ -6,7 +6,7 @@ export const typedTools = {
   characters_other: '{{count, number}} characters',
   result: 'Result',
   over: 'Over {{bytes, bytes}}',
-  tooLongToCopy: 'This is too long to copy. Save it as a file to get all of it.',
+  tooLongToCopy: 'This is too long to copy. Save it as a file.',
   notText: 'This is not UTF-8 text. Save it as a file to open it.',
   save: 'Save as a file',
   saved: 'Saved · {{bytes, bytes}}',
@@ -18,7 +18,7 @@ export const typedTools = {
 
   bases: {
     title: 'Number bases',
-    summary: 'Binary, hex and any base to 36',
+    summary: 'Binary, hex, any from 2 to 36',
     field: 'Number',
     from: 'Written in',
     to: 'Another base',
@@ -29,7 +29,7 @@ export const typedTools = {
   },
   colour: {
     title: 'Colour codes',
-    summary: 'HEX, RGB, HSL, CMYK and more',
+    summary: 'HEX, RGB, HSL and more',
     field: 'Code or name',
     swatch: 'A swatch of the colour, close to {{name}}',
     name: 'CSS name',
@@ -64,7 +64,7 @@ export const typedTools = {
   },
   data: {
     title: 'CSV, JSON, YAML',
-    summary: 'Any to any, with every value kept',
+    summary: 'Any to any, values intact',
     field: 'Data',
     placeholder: 'Type or paste CSV, JSON or YAML',
     from: 'From',
@@ -76,12 +76,12 @@ export const typedTools = {
     direction: 'Direction',
     encode: { name: 'Encode', field: 'Text', placeholder: 'Type or paste any text', result: 'Base64' },
     decode: { name: 'Decode', field: 'Base64', placeholder: 'Paste Base64 or a data URL', result: 'Decoded' },
-    urlSafe: 'URL-safe',
-    urlSafeHint: 'Uses - and _, with no padding',
+    style: 'Style',
+    styles: { standard: 'Standard', urlSafe: 'URL-safe', dataUrl: 'Data URL' },
   },
   hash: {
     title: 'Hashes',
-    summary: 'MD5, SHA-1 and SHA-256 checksums',
+    summary: 'MD5, SHA-1 and SHA-256',
     field: 'Text',
     placeholder: 'Type or paste any text',
     expected: 'Expected checksum',

@@ -2,9 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Base64Order, convertBase64 } from '../../../core/tools/base64';
 import { useApp } from '../../../shell/app-context';
-import { Card } from '../../../ui/Card';
+import { Chips } from '../../../ui/Chips';
 import { Segmented } from '../../../ui/Segmented';
-import { SwitchRow } from '../../../ui/SwitchRow';
 import { ResultCard } from './ResultCard';
 import { SourceField } from './SourceField';
 import type { ToolProps } from './tool';
@@ -12,16 +11,17 @@ import { useRecord } from './use-record';
 import { useWork } from './use-work';
 
 const DIRECTIONS: Base64Order['direction'][] = ['encode', 'decode'];
+const STYLES: Base64Order['style'][] = ['standard', 'urlSafe', 'dataUrl'];
 
 export function Base64Tool({ input, onChange }: ToolProps<'base64'>) {
   const { t } = useTranslation();
   const { device } = useApp();
-  const { direction, urlSafe = false } = input;
+  const { direction, style } = input;
   const source = input.file ?? input.text;
   const work = useWork(
     useCallback(
-      async (signal) => (source ? convertBase64(device, source, { direction, urlSafe }, signal) : undefined),
-      [device, source, direction, urlSafe],
+      async (signal) => (source ? convertBase64(device, source, { direction, style }, signal) : undefined),
+      [device, source, direction, style],
     ),
   );
   const label = work.value?.kind.label ?? t(`typedTools.base64.${direction}.result`);
@@ -43,14 +43,12 @@ export function Base64Tool({ input, onChange }: ToolProps<'base64'>) {
         onChange={onChange}
       />
       {direction === 'encode' && (
-        <Card>
-          <SwitchRow
-            label={t('typedTools.base64.urlSafe')}
-            hint={t('typedTools.base64.urlSafeHint')}
-            value={urlSafe}
-            onChange={(chosen) => onChange({ urlSafe: chosen })}
-          />
-        </Card>
+        <Chips
+          label={t('typedTools.base64.style')}
+          choices={STYLES.map((value) => ({ value, label: t(`typedTools.base64.styles.${value}`) }))}
+          value={style}
+          onChange={(chosen) => onChange({ style: chosen })}
+        />
       )}
       <ResultCard label={label} source={source} work={work} />
     </>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
 import { startOf } from '../../../core/excerpt';
 import { stemOf } from '../../../core/formats/file-name';
 import { LARGEST_COPY, type LongResult, saveResult } from '../../../core/tools/result';
@@ -40,7 +41,7 @@ export function ResultCard({ label, source, work: { value: result, busy } }: Pro
   // Typed text is done within a frame or two, so its last result stays up rather than flicker.
   if (busy && !isTyped(source)) return <Spinner />;
   if (!result) return null;
-  const { text, size } = result;
+  const { text, size, picture } = result;
   const saved = saving.variables === result && saving.data;
   const save = () => attempt(() => saving.mutateAsync(result));
 
@@ -67,7 +68,7 @@ export function ResultCard({ label, source, work: { value: result, busy } }: Pro
             </>
           }
         >
-          {(text === null || size === null) && (
+          {!picture && (text === null || size === null) && (
             <InlineNotice message={t(text === null ? 'typedTools.notText' : 'typedTools.tooLongToCopy')} />
           )}
         </Row>
@@ -79,6 +80,17 @@ export function ResultCard({ label, source, work: { value: result, busy } }: Pro
           />
         )}
         {saved && <OutputActions outputs={[saved]} />}
+        {picture && (
+          <CardBlock>
+            <Image
+              accessible
+              aria-label={t('typedTools.result')}
+              source={{ uri: picture }}
+              resizeMode="contain"
+              style={styles.picture}
+            />
+          </CardBlock>
+        )}
         {text !== null && (
           <CardBlock role="group" aria-label={t('typedTools.result')}>
             <Text variant="code" selectable={text.length <= LONGEST_SHOWN}>
@@ -90,3 +102,5 @@ export function ResultCard({ label, source, work: { value: result, busy } }: Pro
     </>
   );
 }
+
+const styles = StyleSheet.create({ picture: { width: '100%', height: 200 } });

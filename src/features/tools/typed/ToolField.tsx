@@ -2,7 +2,9 @@ import { getStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { startOf } from '../../../core/excerpt';
 import type { Problem } from '../../../core/problems';
+import { LONGEST_TYPED } from '../../../core/tools/source';
 import { describeProblem } from '../../../locales/i18n';
 import { IconButton } from '../../../ui/Button';
 import { ClipboardPasteIcon, XIcon } from '../../../ui/icons';
@@ -53,7 +55,7 @@ export function ToolField({ text, problem, onChange, ...field }: Props) {
   return (
     <TextField
       {...field}
-      value={text}
+      value={startOf(text, LONGEST_TYPED)}
       error={problem && settled === text ? describeProblem(t, problem) : undefined}
       spellCheck={false}
       trailing={button}
