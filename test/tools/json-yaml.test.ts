@@ -65,6 +65,11 @@ test.each([
   expect(failureOf(() => convert(text, from, 'json'))).toMatchObject({ code, values: { line } });
 });
 
+test('a value of many megabytes is written whole', () => {
+  const json = JSON.stringify(`${'é😀abc '.repeat(2e6)}x`);
+  expect(convert(json, 'json', 'yaml').text === `${json}\n`).toBe(true);
+});
+
 test('the deepest nesting allowed goes to YAML and back', () => {
   expect(convert(convert(nested(200), 'json', 'yaml').text, 'yaml', 'json').compact).toBe(nested(200));
 });

@@ -8,18 +8,21 @@ const MISREAD = /^(?:y|n|yes|no|on|off|true|false|null|e[-+]?\d+)$|: | #|[: ]$/i
 const BLOCK = /^[^\s\p{C}](?:[^\p{C}\p{Zl}\p{Zp}]|\n)*$/u;
 /** What JSON leaves bare, and YAML refuses or takes for a line end. */
 const UNPRINTABLE = /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g;
-const LONGEST_BLOCK = 100_000;
+/** Longer text always gets quotes: the patterns above would overflow the stack on megabytes. */
+const LONGEST_UNQUOTED = 100_000;
 /** A longer key needs a question mark before it. */
 const LONGEST_SIMPLE_KEY = 1000;
 
 const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 const lineOf = (text: string) =>
-  PLAIN.test(text) && !MISREAD.test(text) ? text : JSON.stringify(text).replace(UNPRINTABLE, escaped);
+  text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !MISREAD.test(text)
+    ? text
+    : JSON.stringify(text).replace(UNPRINTABLE, escaped);
 
 function textOf(text: string, indent: string): string {
   const isBlock =
-    text.length < LONGEST_BLOCK && text.includes('\n') && BLOCK.test(text) && !/\s\n$| $/.test(text);
+    text.length < LONGEST_UNQUOTED && text.includes('\n') && BLOCK.test(text) && !/\s\n$| $/.test(text);
   if (!isBlock) return lineOf(text);
   return `${text.endsWith('\n') ? '|' : '|-'}\n${text.replace(/\n$/, '').replace(/^(?=.)/gm, indent || '  ')}`;
 }

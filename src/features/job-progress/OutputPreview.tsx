@@ -8,7 +8,7 @@ import { FileIcon } from '../../ui/icons';
 import { Spinner } from '../../ui/Spinner';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, themedStyles } from '../../ui/theme';
+import { radius, space, themedStyles } from '../../ui/theme';
 import { describeFacts } from '../files/describe';
 import { LARGE_PICTURE, useInspected, usePreview } from '../files/use-preview';
 import { BeforeAndAfter } from './BeforeAndAfter';
@@ -26,6 +26,13 @@ export function OutputPreview({ item, output }: { item: JobItem; output: OutputF
 
   function content() {
     if (inspected.isLoading || preview.isLoading) return <Spinner />;
+    if (preview.data?.text) {
+      return (
+        <Text variant="code" style={styles.text}>
+          {preview.data.text}
+        </Text>
+      );
+    }
     if (uri) {
       return (
         <BeforeAndAfter item={item}>
@@ -68,4 +75,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.line,
   },
+  text: { flexGrow: 1, padding: space.lg },
 }));
