@@ -8,6 +8,7 @@ import { type Attempt, bestAttempt, type Way } from '../../core/video/attempts';
 import { planEncoding } from '../../core/video/encoding';
 import { fitInside } from '../../core/video/picture-size';
 import type { ConvertTask, Produced } from '../domain';
+import { hasHoles } from './holes';
 import { memoryFor, withVideoWorker } from './lease';
 import { warnOfLeftOut } from './left-out';
 import type { Movie, MovieTrack } from './movie';
@@ -89,7 +90,9 @@ export async function convertMovie(order: MovieOrder, task: ConvertTask): Promis
   const copyable = !resized && playsAsItIs(movie, target);
   const { job, damaged } = await bestAttempt({ footage, options, copyable, attempt }, task);
 
-  if (damaged) task.warn('video-partly-damaged');
+  // A feed of sound has had FFmpeg read the file already.
+  if (damaged || (job.sounds.length === 0 && (await hasHoles(movie, job.span, task))))
+    task.warn('video-partly-damaged');
   if (job.picture !== 'copy' && movie.picture.hdr) task.warn('hdr-flattened');
   if (job.picture === 'copy' && movie.picture.dolbyVisionProfile) task.warn('dolby-vision-left-out');
   warnOfLeftOut(original, task.warn);

@@ -6,6 +6,7 @@ import { planFrames } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';
 import { writeAll } from '../io/writer';
+import { hasHoles } from './holes';
 import { memoryFor, withVideoWorker } from './lease';
 import type { Movie } from './movie';
 import type { StillsJob } from './worker/stills';
@@ -29,7 +30,9 @@ export async function takeStills(
   const { damaged } = await withVideoWorker(movie, task, (worker, open) =>
     worker.stills(movie, open, job, proxy(take)),
   );
-  if (damaged) task.warn?.('video-partly-damaged');
+  const [start = 0, end = 0] = [job.times[0], job.times.at(-1)].map((time = 0) => movie.span.start + time);
+  if (task.warn && (damaged || (await hasHoles(movie, { start, end }, task))))
+    task.warn('video-partly-damaged');
 }
 
 export async function convertToFrames(

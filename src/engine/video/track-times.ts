@@ -3,6 +3,7 @@ import { Failure } from '../../core/problems';
 import type { Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
 import type { ProbedStream } from '../ffmpeg/probed';
+import { tellsOfCut } from './complaints';
 import type { Movie, Span } from './movie';
 
 type File = Pick<Movie, 'source' | 'format' | 'label' | 'probed'>;
@@ -10,7 +11,6 @@ type File = Pick<Movie, 'source' | 'format' | 'label' | 'probed'>;
 /** Longer than the tracks of a file lie apart. */
 const TAIL_SECONDS = 3;
 const PACKET_TIMES = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time'];
-const CUT_MID_PACKET = /ended prematurely|Packet corrupt/;
 
 const startOf = ({ start_time = '0' }: ProbedStream) => Number(start_time);
 
@@ -21,7 +21,7 @@ async function measuredEnds({ source, label, probed }: File, frameSeconds: numbe
   const from = Number(probed.format?.duration ?? 0) - TAIL_SECONDS;
   const tail = from > 0 ? ['-read_intervals', `${from}%`] : [];
   const { packets = [], log } = await ffprobe(task, source, [...PACKET_TIMES, ...tail]);
-  if (log.some(({ text }) => CUT_MID_PACKET.test(text))) throw new Failure('truncated', { format: label });
+  if (log.some(tellsOfCut)) throw new Failure('truncated', { format: label });
 
   const ends = new Map<number, number>();
   for (const { stream_index, pts_time, dts_time, duration_time } of packets) {

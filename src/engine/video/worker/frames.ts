@@ -1,12 +1,14 @@
 import { type VideoSample, VideoSampleSink } from 'mediabunny';
 import { Failure } from '../../../core/problems';
 import type { Size } from '../../../core/video/picture-size';
-import type { Span } from '../movie';
+import type { Movie, Span } from '../movie';
 import type { Reading } from './reading';
 import { isInterlaced, wasmFrames } from './wasm-frames';
 
 /** Times this close are the same: Matroska and FLV count in milliseconds. */
 export const INSTANT = 0.0006;
+/** Xvid pads its end with frames that show nothing. */
+const MOST_HELD_FRAMES = 3;
 
 /** The platform's decoder first. FFmpeg takes over where there is none, or from where it gives up. */
 async function* decode(reading: Reading, { start, end }: Span, size: Size): AsyncGenerator<VideoSample> {
@@ -25,6 +27,12 @@ async function* decode(reading: Reading, { start, end }: Span, size: Size): Asyn
   }
   yield* wasmFrames(reading, { start: reached ?? start, end }, size);
 }
+
+/** An AVI's frames are timed by counting them, so any that are lost only show as an early end. */
+const lostFrames = ({ format, picture }: Movie, span: Span, reached: number) =>
+  format === 'avi' &&
+  span.end >= picture.end &&
+  reached + MOST_HELD_FRAMES / picture.framesPerSecond < picture.end;
 
 /**
  * The frames that are on screen during a span, timed so that they fill it exactly. One that comes less than
@@ -56,6 +64,7 @@ export async function* framesDuring(
       shown = next;
     }
     if (!shown) throw new Failure('damaged', { format: reading.movie.label });
+    reading.damaged ||= lostFrames(reading.movie, span, shown.timestamp + shown.duration + leastGap);
     shown.setDuration(span.end - shown.timestamp);
     yield shown;
   } finally {

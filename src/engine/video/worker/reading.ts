@@ -17,9 +17,9 @@ import pLimit from 'p-limit';
 import { isIso, isMatroska } from '../../../core/formats/video';
 import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
-import type { LogLine } from '../../ffmpeg/log';
 import type { Run } from '../../ffmpeg/run';
 import { Reader } from '../../io/reader';
+import { tellsOfDamage, tellsOfNoDecoder } from '../complaints';
 import type { Feed } from '../feeds';
 import type { Movie, MovieTrack } from '../movie';
 
@@ -44,16 +44,8 @@ const FRAGMENT_BYTES = MiB / 4;
 const FRAGMENTED = `-f mov -movflags delay_moov+default_base_moof+skip_trailer -frag_size ${FRAGMENT_BYTES}`;
 const ONE_TRACK = '-map_metadata -1 -map_chapters -1 -write_tmcd 0 -seekable 0';
 
-/** This build's AV1 decoder is only a front for hardware. */
-const NO_DECODER = /^Decoder .*not found|hardware accelerated AV1/;
-const DAMAGE = /corrupt|^Error while decoding/;
-
-/** Decoders also complain of harmless things, such as references from before a seek. Demuxers do not. */
-const tellsOfDamage = ({ level, from, text }: LogLine) =>
-  from === '' ? DAMAGE.test(text) : level === 'error' && /^(matroska|mov,|avi|flv$)/.test(from);
-
 function failureOf({ finished, log }: Run, { label }: Movie, { codec }: MovieTrack) {
-  if (log.some(({ text }) => NO_DECODER.test(text))) return new Failure('no-decoder', { codec });
+  if (log.some(tellsOfNoDecoder)) return new Failure('no-decoder', { codec });
   return finished ? undefined : new Failure('damaged', { format: label });
 }
 

@@ -57,9 +57,11 @@ export async function* wasmFrames(
   const { picture } = reading.movie;
   const size = evenSize(storedSize(picture, displayed));
   const { filters, ...form } = rawFormOf(picture, size);
-  const chain = `trim=end=${span.end.toFixed(6)},${isInterlaced(picture.stream) ? 'yadif,' : ''}${filters}`;
+  // FFmpeg rounds both times to the track's clock, which in an AVI ticks once a frame.
+  const slack = 1 / picture.framesPerSecond;
+  const chain = `trim=end=${(span.end + slack).toFixed(6)},${isInterlaced(picture.stream) ? 'yadif,' : ''}${filters}`;
   const { track, packets } = await reading.feed(picture, {
-    from: span.start,
+    from: span.start - slack,
     args: ['-vf', chain, '-c:v', 'rawvideo', '-fps_mode', 'vfr', '-enc_time_base', '-1'],
     packetBytes: pixelsOf(size) * MOST_BYTES_A_PIXEL,
   });
@@ -67,5 +69,5 @@ export async function* wasmFrames(
   const turn = track.isVideoTrack() && { rotation: await track.getRotation(), flip: await track.getFlip() };
   const frame = { ...form, ...turn, codedWidth: size.width, codedHeight: size.height };
   for await (const { data, timestamp, duration } of packets)
-    yield new VideoSample(data, { ...frame, timestamp, duration });
+    if (timestamp < span.end) yield new VideoSample(data, { ...frame, timestamp, duration });
 }
