@@ -19,14 +19,19 @@ export type OpenView = (
   scratch: string,
 ) => EngineView & { pid: number | undefined; close: () => Promise<void> };
 
-interface PhoneSetting {
+interface PhoneSetting extends Pick<JobDevice, 'compressor'> {
   outputFolder: string;
   openView?: OpenView;
   bundle?: EngineBundle;
 }
 
 /** A phone's parts on a desktop: the phone's own link code, over `node:fs`, to the engine page on `file://`. */
-export async function openPhoneDevice({ outputFolder, openView = openChromiumView, bundle }: PhoneSetting) {
+export async function openPhoneDevice({
+  outputFolder,
+  openView = openChromiumView,
+  bundle,
+  compressor,
+}: PhoneSetting) {
   const engineBundle = bundle ?? (await buildEngine());
   await mkdir(outputFolder, { recursive: true });
   const scratch = await mkdtemp(join(tmpdir(), 'converter-'));
@@ -37,6 +42,7 @@ export async function openPhoneDevice({ outputFolder, openView = openChromiumVie
     files: createNodeFiles(outputFolder, join(outputFolder, `.${basename(scratch)}`)),
     database: openNodeSqlite(),
     engineLink: createPhoneLink(createNodeEngineFolder(engineFolder, engineBundle), view),
+    compressor,
   };
   return {
     device,

@@ -5,6 +5,7 @@ import { page } from '../../build/engine/assets';
 import { createServerSource } from '../core/currency/server-source';
 import type { Device } from '../core/device';
 import { createPhoneLink, type EngineView } from '../core/link/phone-link';
+import { phoneCompressor } from './compressor';
 import { config } from './config';
 import { phoneContents } from './contents';
 import { phoneCropper } from './cropper';
@@ -27,6 +28,7 @@ export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
     database: await openPhoneDatabase(),
     engineLink: createPhoneLink(engineFolder, engineView),
     contents: phoneContents,
+    compressor: phoneCompressor,
     pickers: phonePickers,
     cropper: phoneCropper,
     sharing: phoneSharing,

@@ -2,6 +2,7 @@ import type { EngineLink } from '../link/protocol';
 import type { Observable } from '../observable';
 import type { Contents } from './contents';
 import type { Cropper } from './cropper';
+import type { Compressor } from './compressor';
 import type { SqlConnection } from './database';
 import type { Files } from './files';
 import type { Pickers } from './pickers';
@@ -15,6 +16,8 @@ export interface JobDevice {
   files: Files;
   database: SqlConnection;
   engineLink: EngineLink;
+  /** Only a phone has one. */
+  compressor?: Compressor;
 }
 
 /** Everything outside the app. The phone entry builds it from native modules, the dev entry for a browser. */

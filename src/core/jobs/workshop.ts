@@ -6,6 +6,7 @@ import type { Database } from '../storage/database';
 import { convertItem } from './convert-item';
 import { createJobRecords } from './job-records';
 import { createNameLender } from './output-names';
+import { withNativeCompression } from './native-compression';
 import { recoverJobs } from './recovery';
 import { createRunner } from './runner';
 import { createItemSaver } from './save-item';
@@ -21,7 +22,10 @@ interface Setting {
 }
 
 /** The whole path of a job, from the limits to History. The app and the `convert` command both run it. */
-export async function openWorkshop({ files, engineLink, now }: JobDevice, { db, owner, isPro }: Setting) {
+export async function openWorkshop(
+  { files, engineLink, now, compressor }: JobDevice,
+  { db, owner, isPro }: Setting,
+) {
   const engine = createEngine(engineLink, files);
   const records = createJobRecords({ db, files, now, owner });
   const usage = await openUsage(db, now);
@@ -30,6 +34,7 @@ export async function openWorkshop({ files, engineLink, now }: JobDevice, { db, 
   );
   const withFreeNames = createNameLender(files);
   const saveItem = createItemSaver(files, records, withFreeNames);
+  const convert = convertItem.bind(null, { engine, files });
 
   const runner = createRunner(
     {
@@ -37,7 +42,7 @@ export async function openWorkshop({ files, engineLink, now }: JobDevice, { db, 
       now,
       itemsAtOnce: ITEMS_AT_ONCE,
       standing: () => ({ pro: isPro(), used: usage.today() }),
-      convert: (job, item, control) => convertItem({ engine, files }, job, item, control),
+      convert: compressor ? withNativeCompression(convert, { engine, files, compressor }) : convert,
       async save(job, item, converted) {
         const outputs = await saveItem(job, item, converted);
         await usage.reload();
