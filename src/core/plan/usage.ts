@@ -1,17 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../observable';
 import type { Database } from '../storage/database';
+import { localDay } from './day';
 import type { DailyAllowance } from './free-limits';
 
 type Counts = Record<DailyAllowance, number>;
 
 const NONE: Counts = { audio: 0, video: 0, archive: 0 };
-
-/** The local day, as YYYY-MM-DD. */
-export function localDay(moment: Date): string {
-  const parts = [moment.getFullYear(), moment.getMonth() + 1, moment.getDate()];
-  return parts.map((part) => String(part).padStart(2, '0')).join('-');
-}
 
 export async function countConversion(db: Database, allowance: DailyAllowance, moment: Date): Promise<void> {
   await db
