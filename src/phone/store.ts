@@ -67,6 +67,13 @@ export function createPhoneStore(iap: typeof ExpoIap, sku: string): Store {
     return false;
   }
 
+  /** On iOS the sync rejects when the user backs out of signing in, though the phone may hold the purchase. */
+  const restore = () =>
+    iap.restorePurchases().then(ownsPro, async (error: unknown) => {
+      if ((await held()) === 'purchased') return true;
+      throw error;
+    });
+
   function settle(purchases: ExpoIap.Purchase[]) {
     const outcome = outcomeOf(purchases.filter(isPro));
     if (outcome) buying?.resolve(outcome);
@@ -101,7 +108,7 @@ export function createPhoneStore(iap: typeof ExpoIap, sku: string): Store {
     price: connected(price),
     buy: connected(buy),
     ownsPro: connected(ownsPro),
-    restore: connected(() => iap.restorePurchases().then(ownsPro)),
+    restore: connected(restore),
     onPurchase: (listener) => void listeners.push(listener),
   };
 }

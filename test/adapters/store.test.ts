@@ -97,3 +97,9 @@ test.each([
   await expect(store.ownsPro()).rejects.toThrow();
   await expect(store.restore()).rejects.toThrow();
 });
+
+test('a failed sync still restores a purchase that the phone holds, and never denies one', async () => {
+  const restorePurchases = failing('sync-error');
+  expect(await open({ restorePurchases, ...holding(PAID) }).store.restore()).toBe(true);
+  await expect(open({ restorePurchases }).store.restore()).rejects.toThrow('sync-error');
+});
