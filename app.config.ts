@@ -4,8 +4,10 @@ import type { ExpoConfig } from 'expo/config';
 const {
   APP_ID = 'com.example.offlineconverter',
   APP_SCHEME = 'offlineconverter',
+  APP_STORE_ID,
   APPLE_TEAM_ID,
   BUILD_NUMBER = '1',
+  FEEDBACK_ADDRESS = 'feedback@example.com',
   PRO_PRODUCT_ID = `${APP_ID}.pro`,
   RATES_URL,
 } = process.env;
@@ -56,7 +58,12 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false, supportedLocales: { ios: LANGUAGES } }],
     'expo-iap',
   ],
-  extra: { proProductId: PRO_PRODUCT_ID, ratesUrl: RATES_URL },
+  extra: {
+    proProductId: PRO_PRODUCT_ID,
+    ratesUrl: RATES_URL,
+    feedbackAddress: FEEDBACK_ADDRESS,
+    appStoreId: APP_STORE_ID,
+  },
 };
 
 export default config;

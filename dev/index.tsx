@@ -4,11 +4,17 @@ import { openApp } from '../src/core/app';
 import { Root } from '../src/shell/Root';
 import { openBrowserDevice } from './browser/device';
 import { PhoneFrame } from './browser/PhoneFrame';
+import { StorePanel } from './browser/StorePanel';
+import { FullscreenHouseAd, houseAds } from './stand-ins/HouseAds';
+import { rememberedStore } from './stand-ins/store-plays';
 
-const app = openBrowserDevice().then(openApp);
+const store = rememberedStore(localStorage);
+const app = openBrowserDevice().then((device) => openApp({ ...device, store, adSlot: houseAds }));
+const askStore = () => void app.then(({ entitlement }) => entitlement.refresh());
 
 registerRootComponent(() => (
-  <PhoneFrame>
+  <PhoneFrame beside={<StorePanel store={store} onReturn={askStore} />}>
     <Root app={app} />
+    <FullscreenHouseAd />
   </PhoneFrame>
 ));

@@ -1,3 +1,5 @@
 import { buildEngine } from './engine-bundle';
+import { buildLicences } from './licences';
 
+buildLicences();
 void buildEngine();

@@ -10,6 +10,7 @@ import { createFrameLink } from './frame-link';
 import { watchBrowserOnline } from './online';
 import { browserPickers } from './pickers';
 import { browserSharing } from './sharing';
+import { browserSupport } from './support';
 
 /** The real database and engine on a browser's files, with stand-ins for what only a phone has. */
 export async function openBrowserDevice(): Promise<Device> {
@@ -24,6 +25,7 @@ export async function openBrowserDevice(): Promise<Device> {
     cropper: browserCropper,
     sharing: browserSharing,
     store: createStandInStore(),
+    support: browserSupport,
     rateSource: standInRateSource,
     online: watchBrowserOnline(),
   };

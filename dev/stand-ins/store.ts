@@ -1,39 +1,51 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Store } from '../../src/core/device/store';
 
 export interface StoreAccount {
   reachable: boolean;
   owned: boolean;
+  /** Whether this phone has heard of the purchase. Until it has, only Restore finds it. */
+  synced: boolean;
   /** How the next purchase ends. */
   outcome: Awaited<ReturnType<Store['buy']>>;
 }
 
 export interface StandInStore extends Store {
   /** Change it to play a refund, an outage, or a purchase that is cancelled or left pending. */
-  account: StoreAccount;
+  account: StoreApi<StoreAccount>;
   /** Completes a pending purchase. */
   approve(): void;
 }
 
+const NEW_ACCOUNT: StoreAccount = { reachable: true, owned: false, synced: true, outcome: 'purchased' };
+const PAID = { owned: true, synced: true };
+
 /** A store that charges nothing. */
 export function createStandInStore(start: Partial<StoreAccount> = {}): StandInStore {
-  const account: StoreAccount = { reachable: true, owned: false, outcome: 'purchased', ...start };
+  const account = createStore(() => ({ ...NEW_ACCOUNT, ...start }));
   const listeners: (() => void)[] = [];
-  const reach = <T>(answer: () => T) =>
-    account.reachable ? Promise.resolve(answer()) : Promise.reject(new Error('The store cannot be reached.'));
+  const reach = <T>(answer: (current: StoreAccount) => T) =>
+    account.getState().reachable
+      ? Promise.resolve(answer(account.getState()))
+      : Promise.reject(new Error('The store cannot be reached.'));
 
   return {
     account,
     price: () => reach(() => '$9.99'),
     buy: () =>
-      reach(() => {
-        account.owned ||= account.outcome === 'purchased';
-        return account.outcome;
+      reach(({ outcome }) => {
+        if (outcome === 'purchased') account.setState(PAID);
+        return outcome;
       }),
-    ownsPro: () => reach(() => account.owned),
-    restore: () => reach(() => account.owned),
+    ownsPro: () => reach(({ owned, synced }) => owned && synced),
+    restore: () =>
+      reach(({ owned }) => {
+        account.setState({ synced: true });
+        return owned;
+      }),
     onPurchase: (listener) => listeners.push(listener),
     approve() {
-      account.owned = true;
+      account.setState(PAID);
       listeners.forEach((listener) => listener());
     },
   };

@@ -4,6 +4,7 @@ import { openRates } from './currency/rates';
 import type { Device } from './device';
 import { whenIdle } from './jobs/runner';
 import { openWorkshop } from './jobs/workshop';
+import { createAds } from './plan/ads';
 import { openEntitlement } from './plan/entitlement';
 import { openRecipes } from './recipes/recipes';
 import { openSettings } from './settings/settings';
@@ -25,12 +26,14 @@ export async function openApp(device: Device) {
     now,
     whenIdle: () => whenIdle(workshop.runner),
   });
-  const bench = createBench({ ...workshop, capabilities, settings });
+  const ads = createAds({ slot: device.adSlot, db, runner: workshop.runner, now, isPro });
+  // Only this Bench's batches bring an ad, and never those of a share sheet's.
+  const bench = createBench({ ...workshop, capabilities, settings, onStarted: ads.afterBatch });
   const recipes = await openRecipes(db, now, isPro);
   const rates = await openRates(db, device);
   const units = await openUnitMode({ db, bench, history: workshop.history, rates });
 
-  return { ...workshop, device, settings, entitlement, capabilities, bench, recipes, rates, units };
+  return { ...workshop, device, settings, entitlement, ads, capabilities, bench, recipes, rates, units };
 }
 
 export type App = Awaited<ReturnType<typeof openApp>>;

@@ -3,7 +3,12 @@ import * as v from 'valibot';
 
 const ConfigSchema = v.object({
   name: v.string(),
-  extra: v.object({ proProductId: v.string(), ratesUrl: v.optional(v.string()) }),
+  extra: v.object({
+    proProductId: v.string(),
+    ratesUrl: v.optional(v.string()),
+    feedbackAddress: v.string(),
+    appStoreId: v.optional(v.string()),
+  }),
 });
 
 /** What app.config.ts gave this build. */

@@ -17,6 +17,7 @@ import { removeExpiredPicks } from './picked-files';
 import { phonePickers } from './pickers';
 import { phoneSharing } from './sharing';
 import { createPhoneStore } from './store';
+import { phoneSupport } from './support';
 
 export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
   removeExpiredPicks();
@@ -33,6 +34,7 @@ export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
     cropper: phoneCropper,
     sharing: phoneSharing,
     store: createPhoneStore(iap, config.extra.proProductId),
+    support: phoneSupport,
     rateSource: createServerSource(config.extra.ratesUrl),
     online: watchPhoneOnline(),
   };

@@ -27,6 +27,11 @@ async function keep(handed: LocalFile): Promise<LocalFile> {
 /** Takes what the system hands over into the app's cache, since it lends each file only for a short time. */
 export const keepPicked = (handed: LocalFile[]): Promise<LocalFile[]> => pLimit(1).map(handed, keep);
 
+export const pickedCopies = (): string[] =>
+  pickedFolder()
+    .list()
+    .map(({ uri }) => uri);
+
 export function removeExpiredPicks(): void {
   for (const entry of pickedFolder().list()) if (isExpired(entry.name, Date.now())) entry.delete();
 }

@@ -3,7 +3,8 @@ import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { Pickers } from '../core/device/pickers';
-import { keepPicked } from './picked-files';
+import { keepPicked, pickedCopies } from './picked-files';
+import { promised } from './promised';
 
 /** With exactly these the picker copies bytes. With any other it re-encodes, or has the system do so. */
 const ORIGINALS: ImagePicker.ImagePickerOptions = {
@@ -21,6 +22,7 @@ async function mayReadPhotos() {
 }
 
 export const phonePickers: Pickers = {
+  copies: promised(pickedCopies),
   async pickFiles() {
     // The library would copy on the main thread, which freezes the app on a large video.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });

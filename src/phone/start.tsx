@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
 import { openApp } from '../core/app';
 import type { Device } from '../core/device';
 import { Root } from '../shell/Root';
@@ -6,8 +7,8 @@ import { openPhoneDevice } from './device';
 import { createEngineView } from './engine-view';
 import { EngineWebView } from './EngineWebView';
 
-/** Opens the app on the phone's own parts, and on those that the entry hands in. */
-export function startPhoneApp(handedIn: Partial<Device> = {}): void {
+/** Opens the app on the phone's own parts, and on those that the entry hands in, with any view that they need. */
+export function startPhoneApp(handedIn: Partial<Device> = {}, overlay?: ReactNode): void {
   const engineView = createEngineView();
   const app = openPhoneDevice(engineView).then((device) => openApp({ ...device, ...handedIn }));
 
@@ -15,6 +16,7 @@ export function startPhoneApp(handedIn: Partial<Device> = {}): void {
     <>
       <EngineWebView view={engineView} />
       <Root app={app} />
+      {overlay}
     </>
   ));
 }

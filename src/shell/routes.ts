@@ -15,6 +15,10 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `saved` says that History has this input already. */
   Tool: { input: ToolInput; saved?: true };
+  Settings: undefined;
+  Capabilities: undefined;
+  Licences: undefined;
+  Language: undefined;
   JobProgress: undefined;
   Result: { item: JobItem };
   Recipe: { mode: 'new' | 'edit' | 'rename'; start: Preset & { id?: string; name?: string } };

@@ -6,6 +6,7 @@ import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { buildEngine } from '../../scripts/engine-bundle';
+import { buildLicences } from '../../scripts/licences';
 import { probeOnce } from './probe';
 
 const ROOT = resolve(__dirname, '../..');
@@ -37,6 +38,7 @@ export function serveFolder(root: string): Promise<{ url: string; close: () => v
 
 /** Bundles the test entry with Metro, if it has changed, and serves it. */
 export async function serveApp() {
+  buildLicences();
   await buildEngine();
   const findings = probeOnce();
   if (isStale()) {

@@ -1,7 +1,9 @@
+import { houseAds } from '../../dev/stand-ins/HouseAds';
 import { createStandInStore, type StoreAccount } from '../../dev/stand-ins/store';
 import type { RateTable } from '../../src/core/currency/rate-table';
 import type { Device } from '../../src/core/device';
 import { openDatabase } from '../../src/core/storage/database';
+import { failingProbes } from './failing-probes';
 
 /** What a test hands in. The page keeps it as `window.testSetting`, where a test can change it later. */
 export interface TestSetting {
@@ -11,6 +13,9 @@ export interface TestSetting {
   /** What the rate source answers. To go offline, use the browser context's `setOffline`. */
   rates?: RateTable | 'unreachable';
   photosDenied?: boolean;
+  ads?: boolean;
+  /** Probe checks that this phone fails, such as "image.write.avif". */
+  failing?: string[];
   /** Leaves the probe to the app. Otherwise it starts with what the probe found when the tests began. */
   firstLaunch?: boolean;
 }
@@ -26,6 +31,8 @@ export async function withSetting(device: Device, setting: TestSetting): Promise
     ...device,
     now: () => (setting.now ? new Date(setting.now) : new Date()),
     store: createStandInStore(setting.store),
+    adSlot: setting.ads ? houseAds : undefined,
+    engineLink: failingProbes(device.engineLink, () => setting.failing ?? []),
     rateSource: {
       async fetchTable() {
         if (setting.rates === 'unreachable') throw new Error('The rate server cannot be reached.');

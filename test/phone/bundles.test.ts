@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buildEngine } from '../../scripts/engine-bundle';
+import { buildLicences, gatherLicences } from '../../scripts/licences';
 import { scratchFolder } from '../support/phone';
 import { run } from './expo';
 
@@ -15,6 +16,7 @@ const read = (path: string) => readFileSync(join(exported, path));
 const digest = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
 
 beforeAll(async () => {
+  buildLicences();
   const flags = ['--source-maps', '--output-dir', exported, ...(HAS_HERMES ? [] : ['--no-bytecode'])];
   await run('expo', ['export', '-p', 'ios', '-p', 'android', ...flags]);
 });
@@ -33,6 +35,13 @@ describe.each(['ios', 'android'])('the bundle for %s', (platform) => {
     expect(carried.map(({ path }) => digest(read(path))).sort()).toEqual(
       files.map((name) => digest(readFileSync(join(folder, name)))).sort(),
     );
+  });
+
+  test('holds no package that the licence page leaves out', () => {
+    const { sources } = JSON.parse(read(`${contents().bundle}.map`));
+    const bundled = sources.flatMap((source) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []);
+    const credited = gatherLicences().credits.map(({ name }) => name);
+    expect([...new Set(bundled)].filter((name) => !credited.includes(name))).toEqual([]);
   });
 
   test("holds the phone's adapters, and no code of the engine, dev/ or test/", () => {

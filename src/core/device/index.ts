@@ -1,5 +1,6 @@
 import type { EngineLink } from '../link/protocol';
 import type { Observable } from '../observable';
+import type { AdSlot } from './ads';
 import type { Contents } from './contents';
 import type { Cropper } from './cropper';
 import type { Compressor } from './compressor';
@@ -9,6 +10,7 @@ import type { Pickers } from './pickers';
 import type { RateSource } from './rates';
 import type { Sharing } from './sharing';
 import type { Store } from './store';
+import type { Support } from './support';
 
 /** What running a job needs. */
 export interface JobDevice {
@@ -29,6 +31,9 @@ export interface Device extends JobDevice {
   cropper: Cropper;
   sharing: Sharing;
   store: Store;
+  /** Without one, the app shows no ads. */
+  adSlot?: AdSlot;
+  support: Support;
   rateSource: RateSource;
   /** Whether the phone has a connection. */
   online: Observable<boolean>;

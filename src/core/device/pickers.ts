@@ -5,4 +5,6 @@ export interface Pickers {
   pickFiles(): Promise<LocalFile[]>;
   /** Asks for the photo library's permission if it needs one. */
   pickPhotos(): Promise<LocalFile[] | 'denied'>;
+  /** The addresses of the copies that picking has made, where it makes any. They expire by themselves. */
+  copies?(): Promise<string[]>;
 }

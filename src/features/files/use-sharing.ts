@@ -8,7 +8,8 @@ export const suitsPhotos = ({ mime }: OutputFile): boolean => /^(image|video)\//
 /** Hands results to the system. They are the user's to move or delete, so each is looked for first. */
 export function useSharing() {
   const { t } = useTranslation();
-  const { files, sharing } = useApp().device;
+  const { device, ads } = useApp();
+  const { files, sharing } = device;
   const { attempt, dialog, toast } = useOverlays();
 
   const withPresent = (send: (present: OutputFile[]) => Promise<void>) => (outputs: OutputFile[]) =>
@@ -27,7 +28,7 @@ export function useSharing() {
     });
 
   return {
-    share: withPresent(sharing.share),
+    share: withPresent((present) => sharing.share(present).finally(ads.hold())),
     openInFiles: withPresent(async ([first]) => first && sharing.openInFiles(first)),
     saveToPhotos: withPresent(async (present) => {
       if ((await sharing.saveToPhotos(present)) === 'saved') toast(t('files.savedToPhotos'));

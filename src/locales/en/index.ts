@@ -17,6 +17,7 @@ import { pdf, pdfProblems } from './pdf';
 import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
 import { recipes } from './recipes';
+import { capabilities, licences, settings } from './settings';
 import { textProblems } from './text';
 import { tools } from './tools';
 import { toolProblems, typedTools } from './typed-tools';
@@ -27,6 +28,7 @@ import { video, videoProblems } from './video';
 export const en = {
   audio,
   bench,
+  capabilities,
   common,
   currencyNames,
   data,
@@ -35,6 +37,7 @@ export const en = {
   history,
   image,
   jobs,
+  licences,
   limits,
   options,
   paste,
@@ -56,6 +59,7 @@ export const en = {
   },
   reorder,
   recipes,
+  settings,
   shell,
   tools,
   typedTools,

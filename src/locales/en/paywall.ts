@@ -13,6 +13,7 @@ export const paywall = {
     recipes: { title: 'Unlimited recipes', detail: 'With a widget for your home screen' },
     ads: { title: 'No ads', detail: 'Not a banner, not a pop-up' },
   },
+  advertisement: 'Advertisement',
   buy: 'Buy Pro',
   buyFor: 'Buy Pro for {{price}}',
   restore: 'Restore purchase',

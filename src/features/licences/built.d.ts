@@ -1,0 +1,3 @@
+declare module '*/build/licences' {
+  export const licences: import('../../core/settings/licences').Licences;
+}
