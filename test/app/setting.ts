@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { houseAds } from '../../dev/stand-ins/HouseAds';
 import { createStandInStore, type StoreAccount } from '../../dev/stand-ins/store';
 import type { RateTable } from '../../src/core/currency/rate-table';
@@ -13,6 +14,8 @@ export interface TestSetting {
   /** What the rate source answers. To go offline, use the browser context's `setOffline`. */
   rates?: RateTable | 'unreachable';
   photosDenied?: boolean;
+  /** Starts with no connection, which `setOffline` cannot, since a browser downloads the app itself. */
+  offline?: boolean;
   ads?: boolean;
   /** Probe checks that this phone fails, such as "image.write.avif". */
   failing?: string[];
@@ -31,6 +34,7 @@ export async function withSetting(device: Device, setting: TestSetting): Promise
     ...device,
     now: () => (setting.now ? new Date(setting.now) : new Date()),
     store: createStandInStore(setting.store),
+    online: setting.offline ? createStore(() => false) : device.online,
     adSlot: setting.ads ? houseAds : undefined,
     engineLink: failingProbes(device.engineLink, () => setting.failing ?? []),
     rateSource: {

@@ -25,6 +25,20 @@ export function driveApp(page: Page, url = process.env.APP_URL) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
       await chooser.setFiles(files);
     },
+    /** Converts what is on the Bench, and waits for that many items to be done. */
+    async convert(items: number) {
+      await button('Convert').click();
+      await expect(page.getByText(`${items} of ${items} done`)).toBeVisible();
+    },
+    /** Sends the app to the background and brings it back. */
+    async leaveAndReturn() {
+      for (const state of ['hidden', 'visible']) {
+        await page.evaluate((value) => {
+          Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+          document.dispatchEvent(new Event('visibilitychange'));
+        }, state);
+      }
+    },
     /** Presses a button that hands a result out, and gives the file. */
     async download(opener = button('Share').first()) {
       const [download] = await Promise.all([page.waitForEvent('download'), opener.click()]);
