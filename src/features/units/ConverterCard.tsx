@@ -50,6 +50,7 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
             <Input
               {...props}
               ref={input}
+              value={entry.value}
               aria-label={t('units.value')}
               inputMode={entry.from === 'sizeLetter' ? 'text' : 'decimal'}
               placeholder={isSized(entry.category) ? t('units.size') : SAMPLE_VALUE}
