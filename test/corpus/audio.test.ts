@@ -1,11 +1,14 @@
 import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { audioTargets } from '../../src/core/formats/audio';
+import { expectAsGoodAsSerial } from '../audio/seams';
 import { testPhone } from '../support/phone';
 import { corpusFiles, judge } from './corpus';
 
-const { convert } = testPhone();
+const { convert, folder } = testPhone();
 
 const LOSSLESS = /^(pcm_[su]|flac|alac)/;
 const TAGS = ['title', 'artist', 'album', 'genre'];
@@ -69,3 +72,25 @@ describe.each(corpusFiles('audio'))('$name', ({ path }) => {
     expect(after.covers).toBe(warned(/cover picture/) ? 1 : before.covers);
   });
 });
+
+test.runIf(corpusFiles('audio').length > 0).each([
+  { target: 'mp3', bitrateKbps: 192 },
+  { target: 'aac', bitrateKbps: 192 },
+  { target: 'opus', bitrateKbps: 128 },
+])(
+  'all the recordings in a row become $target with each seam within 1 dB of one encoder',
+  async (setting) => {
+    const { target, bitrateKbps } = setting;
+    const inputs = corpusFiles('audio').flatMap(({ path }) => ['-i', path]);
+    const graph = `concat=n=${inputs.length / 2}:v=0:a=1,aformat=r=48000:cl=stereo`;
+    const medley = join(folder, `medley-${target}.wav`);
+    await judge('ffmpeg', ...inputs, '-filter_complex', graph, '-vn', '-map_metadata', '-1', medley);
+
+    const { outputs } = await convert(medley, target, { bitrateKbps });
+    await expectAsGoodAsSerial(readFileSync(outputs[0]), readFileSync(medley), {
+      ...setting,
+      sampleRateHz: 48000,
+      channels: 2,
+    });
+  },
+);

@@ -117,8 +117,8 @@ export function passesThrough(
   return sameCodec && sameRate && !bitrateKbps && !trimStart && !trimEnd;
 }
 
-export const offeredRates = (target: AudioTarget): number[] =>
-  OFFERED_RATES_HZ.filter((hz) => ratesOf(target, {})?.includes(hz) ?? true);
+export const offeredRates = (target: AudioTarget, options: Options): number[] =>
+  OFFERED_RATES_HZ.filter((hz) => ratesOf(target, options)?.includes(hz) ?? true);
 
 export const offeredBitrates = (target: AudioTarget, signal: Signal): number[] =>
   OFFERED_KBPS.filter((kbps) => bitrateFor(target, signal, kbps) === kbps);

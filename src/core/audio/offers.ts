@@ -40,7 +40,7 @@ export function offersFor(target: AudioTarget, inputs: Input[], options: Options
     (keepsBitrate ? tracks : encodingsWith({ bitrateKbps: undefined })).map(({ bitrateKbps }) => bitrateKbps),
   );
 
-  const rates = offeredRates(target);
+  const rates = offeredRates(target, options);
   const unsetRates = encodingsWith({ sampleRateHz: undefined }).map(({ sampleRateHz }) => sampleRateHz);
   const keepsRate = tracks.every(({ sampleRateHz }, i) => sampleRateHz === unsetRates[i]);
   return {

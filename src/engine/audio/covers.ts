@@ -2,12 +2,15 @@ import { base64 } from '@scure/base';
 import type { Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
 import { isCover, type ProbedStream } from '../ffmpeg/probed';
+import { jpegWithoutLocation } from '../image/containers/jpeg-copy';
+import { fileInMemory } from '../image/containers/picture-file';
+import { pngWithoutLocation } from '../image/containers/png';
 import { ascii, big, type Bytes, joined, toUtf8 } from '../io/bytes';
 import type { Recording } from './sound';
 
 export interface Cover {
   bytes: Bytes;
-  mime: string;
+  format: 'jpeg' | 'png';
   /** What it shows, by FFmpeg's name for an ID3 picture type. */
   kind: string;
   title: string;
@@ -15,7 +18,7 @@ export interface Cover {
 }
 
 /** The two kinds of picture that every target, and every player, takes. */
-const MIMES: Record<string, string | undefined> = { mjpeg: 'image/jpeg', png: 'image/png' };
+const PICTURE_CODECS = ['mjpeg', 'png'];
 const FRONT = { name: 'Cover (front)', id3Type: 3 };
 
 const kindOf = ({ tags }: ProbedStream) => tags?.comment ?? FRONT.name;
@@ -27,8 +30,9 @@ export function coversOf(
   task: Task,
 ): Promise<Cover[]> {
   const isFront = (stream: ProbedStream) => Number(kindOf(stream) === FRONT.name);
-  const mimeOf = ({ codec_name = '' }: ProbedStream) => MIMES[codec_name] ?? '';
-  const streams = probed.streams.filter((stream) => isCover(stream) && mimeOf(stream) && stream.width);
+  const streams = probed.streams
+    .filter(isCover)
+    .filter(({ codec_name = '', width }) => PICTURE_CODECS.includes(codec_name) && width);
 
   async function read(stream: ProbedStream): Promise<Cover> {
     const args = [
@@ -45,7 +49,8 @@ export function coversOf(
       'output',
     ];
     const bytes = await ffmpegBytes(task, { args, inputs: { input: source } });
-    return { bytes, mime: mimeOf(stream), kind: kindOf(stream), title: stream.tags?.title ?? '', stream };
+    const format = stream.codec_name === 'png' ? 'png' : 'jpeg';
+    return { bytes, format, kind: kindOf(stream), title: stream.tags?.title ?? '', stream };
   }
   return Promise.all(
     streams
@@ -55,19 +60,28 @@ export function coversOf(
   );
 }
 
+/** A cover can be someone's own photo. One too damaged to be rid of its location is left out. */
+export async function withoutLocation(cover: Cover): Promise<Cover[]> {
+  const file = fileInMemory(cover.bytes);
+  const parts = await (cover.format === 'png' ? pngWithoutLocation : jpegWithoutLocation)(file).catch(
+    () => undefined,
+  );
+  return parts ? [{ ...cover, bytes: joined(parts) }] : [];
+}
+
 const COLOR_BITS = 24;
 
 /** Ogg holds a picture in a tag, as a FLAC picture block (RFC 9639, section 8.8). FFmpeg reads it but writes none. */
 export function pictureTag({
   bytes,
-  mime,
+  format,
   title,
   stream: { width = 0, height = 0 },
 }: Cover): [string, string] {
   const counted = (field: Bytes) => [big(4, field.length), field];
   const block = joined([
     big(4, FRONT.id3Type),
-    ...counted(ascii(mime)),
+    ...counted(ascii(`image/${format}`)),
     ...counted(toUtf8(title)),
     big(4, width, height, COLOR_BITS, 0),
     ...counted(bytes),

@@ -47,6 +47,6 @@ function complains({ stream: { codec_name = '' } }: Sound, { log }: Run): boolea
 export async function damageOf(passage: Passage, run: Run, outputHz: number): Promise<Damage | undefined> {
   const { sound, end } = passage;
   if (end === undefined && (await endsAbruptly(sound, run))) return 'cut-short';
-  if (run.finished && fallsShort(passage, run.samples / outputHz, outputHz)) return 'cut-short';
-  return complains(sound, run) ? 'damaged' : undefined;
+  if (complains(sound, run)) return 'damaged';
+  return run.finished && fallsShort(passage, run.samples / outputHz, outputHz) ? 'cut-short' : undefined;
 }

@@ -7,7 +7,7 @@ import { keptRange } from '../../core/trim/range';
 import type { ConvertTask } from '../domain';
 import { CODECS } from './codecs';
 import type { Passage } from './passage';
-import type { Depth, Sound } from './sound';
+import { bitsOf, type Depth, type Sound } from './sound';
 import { speakerFilters } from './speakers';
 
 /** How one sound becomes one output. */
@@ -24,8 +24,6 @@ type Warn = ConvertTask['warn'];
 
 /** Their headers count bytes in 32 bits, and AIFF's with a sign. */
 const LARGEST_BYTES: Partial<Record<AudioTarget, number>> = { wav: 4 * GB, aiff: 2 * GB };
-
-const bitsOf = (depth: Depth) => Number(depth.slice(1));
 
 function encodingOf(sound: Sound, target: AudioTarget, options: Options, warn: Warn): Encoding {
   const format = audioTargets[target].label;

@@ -1,19 +1,17 @@
 import { encodingFor } from '../../core/audio/encoding';
 import type { Preview, PreviewRequest } from '../../core/engine/contract';
+import { HEAD_BYTES } from '../../core/formats/signature';
 import type { Task } from '../domain';
-import { assertFinished, ffprobe } from '../ffmpeg';
-import type { Parts } from '../io/bytes';
+import { ffprobe } from '../ffmpeg';
+import { imageEngine } from '../image';
 import { toDataUrl } from '../io/data-url';
-import type { ReadableSource } from '../io/reader';
+import { blobSource, type ReadableSource } from '../io/reader';
 import { CODECS } from './codecs';
 import { coversOf } from './covers';
 import type { Passage } from './passage';
 import { openRecording } from './sound';
 import { MIX_TO_STEREO } from './speakers';
-import { audioWorker } from './worker';
-import { imageEngine } from '../image';
-import { blobSource } from '../io/reader';
-import { HEAD_BYTES } from '../../core/formats/signature';
+import { audioWorker, decodedBytes } from './worker';
 
 /** LAME's quickest setting, and no header that would need going back for. */
 const QUICK_MP3 = ['-compression_level', '9', '-write_xing', '0', '-f', 'mp3'];
@@ -21,28 +19,17 @@ const QUICK_MP3 = ['-compression_level', '9', '-write_xing', '0', '-f', 'mp3'];
 /** As MP3, which every phone's player takes, whatever the recording's own format. */
 async function excerptOf(passage: Passage, task: Task): Promise<string> {
   const { sound } = passage;
-  const encoding = encodingFor('mp3', sound, {});
-  const parts: Parts = [];
-  const command = {
-    filters: sound.channels > encoding.channels ? [MIX_TO_STEREO] : [],
-    args: ['-map', '[sound]', ...CODECS.mp3.encoder({ ...sound, ...encoding }), ...QUICK_MP3, 'output'],
-    inputs: {},
-    outputs: { output: task.pipe((bytes) => void parts.push(bytes)) },
-  };
-  assertFinished(await task.withWorker(audioWorker, (worker) => worker.decode(passage, command)));
-  return toDataUrl(new Blob(parts, { type: 'audio/mpeg' }));
+  const encoding = { ...sound, ...encodingFor('mp3', sound, {}) };
+  const filters = sound.channels > encoding.channels ? [MIX_TO_STEREO] : [];
+  const mp3 = await decodedBytes(task, { passage, filters }, [...CODECS.mp3.encoder(encoding), ...QUICK_MP3]);
+  return toDataUrl(new Blob([mp3], { type: 'audio/mpeg' }));
 }
 
 async function coverPreview(source: ReadableSource, request: PreviewRequest, task: Task): Promise<Preview> {
   const [cover] = await coversOf({ source, probed: await ffprobe(task, source) }, 1, task);
   if (!cover) return {};
-  const { bytes, mime } = cover;
-  const format = mime === 'image/png' ? 'png' : 'jpeg';
-  const picture = {
-    source: blobSource(new Blob([bytes])),
-    head: bytes.subarray(0, HEAD_BYTES),
-    format,
-  } as const;
+  const { bytes, format } = cover;
+  const picture = { source: blobSource(new Blob([bytes])), head: bytes.subarray(0, HEAD_BYTES), format };
   return (await imageEngine.preview?.(picture, request, task)) ?? {};
 }
 

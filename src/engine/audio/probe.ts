@@ -1,7 +1,7 @@
+import { encodingFor } from '../../core/audio/encoding';
 import type { AudioFormat, AudioTarget } from '../../core/formats/audio';
 import type { Task } from '../domain';
-import { assertFinished, ffmpegBytes } from '../ffmpeg';
-import { joined, type Parts } from '../io/bytes';
+import { ffmpegBytes } from '../ffmpeg';
 import { blobSource } from '../io/reader';
 import { loadFile } from '../io/shipped';
 import { CODECS, rawArgs } from './codecs';
@@ -15,8 +15,7 @@ import opus from './samples/tone.opus?file';
 import wav from './samples/tone.wav?file';
 import alac from './samples/tone-lossless.m4a?file';
 import { openRecording } from './sound';
-import { audioWorker } from './worker';
-import { encodingFor } from '../../core/audio/encoding';
+import { decodedBytes } from './worker';
 
 /** Each is the same tone. */
 const SAMPLES: Partial<Record<string, string>> = {
@@ -37,16 +36,12 @@ const HEARD = { from: 800, samples: 800 };
 /** Decodes a file, and throws unless it sounds the tone. */
 async function assertTone(file: Blob, task: Task): Promise<void> {
   const [sound] = (await openRecording(blobSource(file), '', task)).sounds;
-  const parts: Parts = [];
-  const command = {
-    filters: [],
-    args: ['-map', '[sound]', ...rawArgs('s16', TONE), 'output'],
-    inputs: {},
-    outputs: { output: task.pipe((bytes) => void parts.push(bytes)) },
-  };
-  assertFinished(await task.withWorker(audioWorker, (worker) => worker.decode({ sound, start: 0 }, command)));
-
-  const samples = new Int16Array(joined(parts).buffer).subarray(HEARD.from, HEARD.from + HEARD.samples);
+  const { buffer } = await decodedBytes(
+    task,
+    { passage: { sound, start: 0 }, filters: [] },
+    rawArgs('s16', TONE),
+  );
+  const samples = new Int16Array(buffer).subarray(HEARD.from, HEARD.from + HEARD.samples);
   const cycles = samples.filter((sample, at) => sample >= 0 && (samples[at - 1] ?? 0) < 0).length;
   const expected = (TONE.hz * HEARD.samples) / TONE.sampleRateHz;
   if (Math.abs(cycles - expected) > 1) throw new Error(`The tone had ${cycles} cycles, not ${expected}.`);

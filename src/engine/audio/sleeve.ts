@@ -1,5 +1,6 @@
+import type { Signal } from '../../core/audio/encoding';
 import { type AudioTarget, audioTargets } from '../../core/formats/audio';
-import type { Options } from '../../core/formats/options';
+import { type Options, removesLocation } from '../../core/formats/options';
 import type { ConvertTask, Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
 import { isCover, type Probed } from '../ffmpeg/probed';
@@ -7,11 +8,10 @@ import type { Command } from '../ffmpeg/run';
 import type { Bytes } from '../io/bytes';
 import { blobSource } from '../io/reader';
 import { rawArgs } from './codecs';
-import { type Cover, coversOf, pictureTag } from './covers';
+import { type Cover, coversOf, pictureTag, withoutLocation } from './covers';
 import type { Plan } from './plan';
 import type { Recording } from './sound';
 import { tagsFor } from './tags';
-import type { Signal } from '../../core/audio/encoding';
 
 interface Chapter {
   startMs: number;
@@ -60,7 +60,10 @@ export async function sleeveFor(
 
   // FFmpeg writes one tag of a name, so Ogg gets one picture.
   const isOgg = OGG_TARGETS.includes(target);
-  const covers = await coversOf(recording, isOgg ? 1 : Infinity, task);
+  const pictures = await coversOf(recording, isOgg ? 1 : Infinity, task);
+  const covers = removesLocation(options)
+    ? (await Promise.all(pictures.map(withoutLocation))).flat()
+    : pictures;
   const count = probed.streams.filter(isCover).length - covers.length;
   if (count > 0) task.warn('covers-dropped', { format, count });
   return isOgg

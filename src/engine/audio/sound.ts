@@ -10,6 +10,8 @@ import { soundCodecName } from './codec-names';
 /** How a sample is stored, in FFmpeg's words. */
 export type Depth = 's16' | 's24' | 's32' | 'f32' | 'f64';
 
+export const bitsOf = (depth: Depth): number => Number(depth.slice(1));
+
 /** One track that can be decoded. It can be passed to a worker. */
 export interface Sound extends Signal {
   source: ReadableSource;

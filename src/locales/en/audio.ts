@@ -36,7 +36,7 @@ export const audioProblems = {
   'sound-cut-short':
     'This {{format}} file is cut short, so the result has only {{length}} of sound. If you can, copy or download it again.',
   'sound-damaged':
-    'Parts of this {{format}} file are damaged, so the result may skip or click. If you can, copy or download it again.',
+    'Parts of this {{format}} file are damaged or missing, so the result may skip or end early. If you can, copy or download it again.',
   'sound-track-skipped': 'A {{codec}} sound track was left out, because this phone cannot decode it.',
   'sound-only': 'This file also holds a video, which was left out.',
   'bitrate-adjusted':

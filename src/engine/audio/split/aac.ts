@@ -18,9 +18,10 @@ const BYTES_A_KILOBIT = 125;
 const HIGH_FIRST_GUESS = ['-global_quality', '1000'];
 
 /** Times the packets as the encoder would have: the first is its delay, and the last ends with the sound. */
-function timing(samples: number): string {
+function timing(samples: number, sampleRateHz: number): string[] {
   const start = `(N-1)*${FRAME_SAMPLES}`;
-  return `setts=ts=round(${start}/SR/TB):duration=round(min(${FRAME_SAMPLES}\\,${samples}-${start})/SR/TB)`;
+  const duration = `min(${FRAME_SAMPLES}\\,${samples}-${start})`;
+  return ['-time_base:a', `1/${sampleRateHz}`, '-bsf:a', `setts=ts=${start}:duration=${duration}`];
 }
 
 export const aacSplicer: Splicer = {
@@ -38,7 +39,13 @@ export const aacSplicer: Splicer = {
       add: (packets) => void held.push(new Blob([joined(packets)])),
       async finish(samples) {
         const { args, inputs } = withSleeve(sleeve, '0:a');
-        const copy = ['-c:a', 'copy', '-bsf:a', timing(samples), ...CODECS.aac.muxer(plan), 'output'];
+        const copy = [
+          '-c:a',
+          'copy',
+          ...timing(samples, plan.sampleRateHz),
+          ...CODECS.aac.muxer(plan),
+          'output',
+        ];
         const run = await ffmpeg(task, {
           args: ['-f', 'aac', '-i', 'input', ...args, ...copy],
           inputs: { ...inputs, input: blobSource(new Blob(held)) },
