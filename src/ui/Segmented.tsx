@@ -4,7 +4,14 @@ import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>) {
+/** `uneven` sizes each segment by its label, for labels that would not fit in equal shares. */
+export function Segmented<T>({
+  label,
+  choices,
+  value,
+  onChange,
+  uneven,
+}: ChoiceProps<T> & { uneven?: boolean }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -17,7 +24,7 @@ export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>
             aria-checked={selected}
             disabled={choice.disabled}
             onPress={() => onChange(choice.value)}
-            style={styles.segment}
+            style={uneven ? styles.uneven : styles.segment}
           >
             <View style={[styles.face, selected && styles.selected]}>
               <Text variant="label" color={selected ? 'text' : 'muted'} centered>
@@ -36,6 +43,7 @@ const INSET = 3;
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.line },
   segment: { flex: 1, padding: INSET },
+  uneven: { flexGrow: 1, flexShrink: 1, padding: INSET },
   face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.md - INSET },
   selected: { backgroundColor: colors.card },
 }));

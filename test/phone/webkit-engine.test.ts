@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import exifr from 'exifr';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -24,3 +25,17 @@ test.each(['jpeg', 'png', 'webp'])(
     expect(meanError).toBeLessThan(4);
   },
 );
+
+test('in WebKit a text becomes a PDF, then a scan that is compressed, and is recognised again', async () => {
+  const text = 'The last ferry leaves the harbour at seven in the evening.\n';
+  const steps = [
+    ['pdf'],
+    ['jpeg', { dpi: 300 }],
+    ['pdf'],
+    ['pdf', { compressPreset: 'high' }],
+    ['txt'],
+  ] as const;
+  let path = webkit.write('notice.txt', text);
+  for (const [target, options] of steps) [path] = (await webkit.convert(path, target, options)).outputs;
+  expect(readFileSync(path, 'utf8')).toBe(text);
+});

@@ -6,6 +6,9 @@ import { nameSyntax } from '../pdf/write/syntax';
 /** PDF measures glyphs in thousandths of the type size. */
 export const UNITS_AN_EM = 1000;
 const SYMBOLIC = 4;
+/** The glyph, and the code, of a character that the font lacks. */
+const EMPTY_BOX = 0;
+const MOST_CODES = 0xffff;
 const MAPPINGS_A_BLOCK = 100;
 
 const hex = (code: number) => code.toString(16).padStart(4, '0');
@@ -30,6 +33,7 @@ export class Typeface {
 
   /** In hexadecimal. */
   codeOf(glyph: Glyph, text: string): string {
+    if (glyph.id === EMPTY_BOX && this.used.length > MOST_CODES / 2) return hex(EMPTY_BOX);
     const key = `${glyph.id} ${text}`;
     const code =
       this.codes.get(key) ??

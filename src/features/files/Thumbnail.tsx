@@ -17,7 +17,16 @@ export function Thumbnail({ input, size }: { input: Input; size: number }) {
     <Image
       aria-hidden
       source={{ uri }}
-      style={{ width: size, height: size, borderRadius: radius.md, backgroundColor: line }}
+      // A white page, cropped, would vanish on a white card.
+      resizeMode={input.info.domain === 'pdf' ? 'contain' : 'cover'}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.md,
+        backgroundColor: line,
+        borderColor: line,
+        borderWidth: 1,
+      }}
     />
   );
 }

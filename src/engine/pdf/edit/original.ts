@@ -1,13 +1,16 @@
 import { signatureOffset } from '../../../core/formats/pdf';
-import { ascii, type Bytes, joined } from '../../io/bytes';
+import { MiB } from '../../../core/limits';
+import { ascii, type Bytes, joined, textAt } from '../../io/bytes';
 import { damagedPdf } from '../failures';
 import { type ParsedPdf, parsePdf } from '../objects/parse';
 import { descend, kidsOf } from '../objects/trees';
-import type { Dict } from '../objects/values';
+import { type Dict, indirect } from '../objects/values';
 
 const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 /** An index that leads nowhere, which sends the parser looking through the file for its objects. */
 const LOST_INDEX = ascii('\nstartxref\n0\n%%EOF');
+/** How far from one of the file's ends its trailer may lie. */
+const TRAILER_REACH = MiB;
 
 /** An input, read whole. */
 export interface Original extends ParsedPdf {
@@ -28,7 +31,9 @@ export async function readOriginal(file: Bytes): Promise<Original> {
 
 /** A search finds objects but not the key to encrypted ones. */
 async function tryRepairing(bytes: Bytes): Promise<Original | undefined> {
-  const isEncrypted = new TextDecoder('latin1').decode(bytes).includes('/Encrypt');
+  const isEncrypted = [bytes.subarray(0, TRAILER_REACH), bytes.subarray(-TRAILER_REACH)].some((end) =>
+    textAt(end).includes('/Encrypt'),
+  );
   return isEncrypted ? undefined : tryReading(joined([bytes, LOST_INDEX]));
 }
 
@@ -36,14 +41,21 @@ async function tryReading(bytes: Bytes): Promise<Original | undefined> {
   const parsed = await parsePdf(bytes).catch(() => undefined);
   const catalog = parsed?.trailer.dict('Root');
   if (!parsed || parsed.hasHoles || !catalog) return undefined;
-  const pageTree = descend(catalog.dicts('Pages'), heirsOf);
+  const pageTree = pageTreeOf(catalog);
   const pages = pageTree.filter((node) => !node.has('Kids') && node.get('Type') !== 'Pages');
   return pages.length > 0 ? { ...parsed, catalog, pageTree, pages } : undefined;
 }
 
-function heirsOf(node: Dict): Dict[] {
-  const heirs = kidsOf(node);
-  for (const heir of heirs)
-    for (const key of INHERITED) heir.assign({ [key]: heir.get(key) ?? node.get(key) });
-  return heirs;
+function pageTreeOf(catalog: Dict): Dict[] {
+  const listed = new Set<Dict>();
+  // A page that is listed twice is two pages, which may turn differently or go to different parts.
+  const distinct = (kid: Dict) =>
+    listed.has(kid) && !kid.has('Kids') ? indirect(kid.copy()) : (listed.add(kid), kid);
+  return descend(catalog.dicts('Pages'), (node) => {
+    const heirs = kidsOf(node).map(distinct);
+    for (const heir of heirs)
+      for (const key of INHERITED) heir.assign({ [key]: heir.get(key) ?? node.get(key) });
+    if (heirs.length > 0) node.set('Kids', heirs);
+    return heirs;
+  });
 }

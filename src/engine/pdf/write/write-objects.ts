@@ -76,7 +76,9 @@ class ObjectWriter {
   /** Files from one program repeat its fonts, profiles and logos. Each is written once. */
   private numberOfTwin(stream: Dict): number | undefined {
     const { data } = stream;
-    if (!data || stream.has('Resources') || this.comparing.has(stream)) return undefined;
+    // A form may be a field's appearance, which a reader rewrites when the field is filled in.
+    const isDrawing = stream.has('Resources') || stream.get('Subtype') === 'Form';
+    if (!data || isDrawing || this.comparing.has(stream)) return undefined;
     this.comparing.add(stream);
     const key = `${this.entries(stream)} ${data.length} ${data.subarray(-8).join()}`;
     const alike = this.streams.get(key) ?? [];
