@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 import {
+  CHUNK_SEPARATOR,
   type EngineLink,
   type LinkListener,
   type PageMessage,
@@ -87,8 +88,10 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
   }
 
   function onText(text: string) {
-    const { success, output: message } = v.safeParse(EnvelopeSchema, text);
+    const end = text.indexOf(CHUNK_SEPARATOR);
+    const { success, output: message } = v.safeParse(EnvelopeSchema, end < 0 ? text : text.slice(0, end));
     if (!success) return;
+    if (end >= 0) message.chunk = text.slice(end + CHUNK_SEPARATOR.length);
     if (v.is(PartMessageSchema, message)) inOrder(serve, message).catch(replacePage);
     else listener.onMessage(message as PageMessage);
   }

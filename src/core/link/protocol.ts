@@ -56,6 +56,9 @@ export type PartMessage =
   | { type: 'part'; part: string; uri: string; offset: number; length: number }
   | { type: 'release'; path: string };
 
+/** On a phone a `write`'s base64 follows its JSON after this, so that neither side has to scan it as JSON. */
+export const CHUNK_SEPARATOR = '\n';
+
 export const HEARTBEAT_MS = 2000;
 
 /** Where the phone link's files lie, relative to the engine page. */

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { MiB } from '../../core/limits';
 import { PHONE_PATHS } from '../../core/link/protocol';
+import { collectingEvery } from './garbage';
 import { pause, pauseSync } from './pause';
 import { page } from './services';
 import { loadBytes, loadBytesSync } from './xhr';
@@ -77,17 +78,9 @@ function partRange({ call, uri, pageUrl }: HostedFile, range: Range): PendingRan
   };
 }
 
-const COLLECT_EVERY_BYTES = 32 * MiB;
-const BALLAST_BYTES = 128 * MiB;
-let uncollected = 0;
+const countGarbage = collectingEvery(32 * MiB);
 
-/**
- * Chromium does not collect the buffers of synchronous reads in a worker that never yields. A large allocation,
- * which is never touched and so costs no memory, makes it.
- */
 function afterSyncRead(bytes: Uint8Array): Uint8Array {
-  uncollected += bytes.length;
-  if (uncollected >= COLLECT_EVERY_BYTES)
-    uncollected = new ArrayBuffer(BALLAST_BYTES).byteLength - BALLAST_BYTES;
+  countGarbage(bytes.length);
   return bytes;
 }

@@ -7,16 +7,19 @@ import { loadBytesSync } from './xhr';
 const CHUNK_BYTES = 512 * KiB;
 /** A writer runs at most two windows ahead of its sink. */
 const WINDOW_BYTES = 4 * MiB;
-const POLL_MS = 2;
+/** A poll is work for the process that carries the output, so polls thin out while a wait lasts. */
+const POLL_MS = { first: 2, longest: 16 };
 
 /** The end of a window. A blocked worker cannot see a promise settle, but it can see an address being revoked. */
 interface Mark {
   taken: Promise<void>;
-  gate: string;
+  gate: string | undefined;
 }
 
 function passSync(marks: Iterable<Mark>) {
-  for (const { gate } of marks) while (loadBytesSync(gate)) pauseSync(POLL_MS);
+  for (const { gate } of marks)
+    for (let ms = POLL_MS.first; gate && loadBytesSync(gate); ms = Math.min(2 * ms, POLL_MS.longest))
+      pauseSync(ms);
 }
 
 /** Writes to a sink from any thread, in flat memory. It copies what it is given, so the caller may reuse it. */
@@ -27,6 +30,8 @@ export class Writer {
   private chunkStart = 0;
   private filled = 0;
   private sinceMark = 0;
+  /** Making an address stalls its thread on another process, so only a writer that blocks has gates. */
+  private blocks = false;
   private readonly marks: Mark[] = [];
   private last: Promise<void> | undefined;
 
@@ -38,11 +43,13 @@ export class Writer {
 
   /** Blocks while the sink is behind. Workers only. */
   writeSync(bytes: Uint8Array): void {
+    this.blocks = true;
     passSync(this.take(bytes));
   }
 
   /** The same, but the sink gets the bytes in one piece and uncopied, and the caller loses their buffer. */
   handOverSync(bytes: Uint8Array<ArrayBuffer>): void {
+    this.blocks = true;
     this.send();
     const { position } = this;
     this.position += bytes.length;
@@ -83,9 +90,10 @@ export class Writer {
 
   private post(bytes: Uint8Array<ArrayBuffer>, position: number) {
     this.sinceMark += bytes.length;
-    const gate = this.sinceMark >= WINDOW_BYTES ? URL.createObjectURL(new Blob(['closed'])) : undefined;
+    const endsWindow = this.sinceMark >= WINDOW_BYTES;
+    const gate = endsWindow && this.blocks ? URL.createObjectURL(new Blob(['closed'])) : undefined;
     this.last = page.write(this.sink, position, transfer(bytes, [bytes.buffer]), gate);
-    if (!gate) return;
+    if (!endsWindow) return;
     this.marks.push({ taken: this.last, gate });
     this.sinceMark = 0;
   }

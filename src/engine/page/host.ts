@@ -1,6 +1,6 @@
 import type { Chunk } from '../../core/device/files';
 import type { HostMessage, PageMessage, PartMessage } from '../../core/link/protocol';
-import { PHONE_PATHS } from '../../core/link/protocol';
+import { CHUNK_SEPARATOR, PHONE_PATHS } from '../../core/link/protocol';
 import { toDataUrl } from '../io/data-url';
 import { loadBytes } from '../io/xhr';
 
@@ -44,7 +44,7 @@ function frameHost({ receive }: HostListener): Host {
 const LOOK_MS = { busy: 50, idle: 1000 };
 
 function phoneHost({ receive, isBusy }: HostListener): Host {
-  const post: Host['post'] = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+  const post: Host['post'] = (message) => window.ReactNativeWebView.postMessage(toText(message));
   let sequence = 0;
   let reading = Promise.resolve();
   let nextLook: ReturnType<typeof setTimeout> | undefined;
@@ -61,6 +61,12 @@ function phoneHost({ receive, isBusy }: HostListener): Host {
   window.readInbox = () => void (reading = reading.then(readInbox));
   window.readInbox();
   return { post, toChunk: toBase64 };
+}
+
+function toText(message: PageMessage | PartMessage): string {
+  if (message.type !== 'write') return JSON.stringify(message);
+  const { chunk, ...rest } = message;
+  return JSON.stringify(rest) + CHUNK_SEPARATOR + String(chunk);
 }
 
 async function toBase64(bytes: Uint8Array<ArrayBuffer> & { toBase64?: () => string }): Promise<string> {

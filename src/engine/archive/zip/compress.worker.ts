@@ -1,8 +1,9 @@
 import { transfer } from 'comlink';
 import { buf as crc32 } from 'crc-32';
-import { KiB } from '../../../core/limits';
+import { KiB, MiB } from '../../../core/limits';
 import { type Bytes, joined, lengthOf, little, type Parts } from '../../io/bytes';
 import { deflate, deflatePiece } from '../../io/deflate';
+import { collectingEvery } from '../../io/garbage';
 import { serveWorker } from '../../workers/serve';
 import { openParcel } from '../parcel';
 import type { Piece } from './batcher';
@@ -46,8 +47,11 @@ async function compress(
     : { parts: storedBlocks(bytes, isLast), isDeflated: true };
 }
 
+const countGarbage = collectingEvery(4 * MiB);
+
 const api = {
   async compressBatch(parcel: Bytes): Promise<CompressedBatch> {
+    countGarbage(parcel.length);
     const { label, data } = openParcel<Piece[]>(parcel);
     const pieces = [];
     const output = [];
