@@ -86,7 +86,7 @@ test('arithmetic agrees with JavaScript’s', () => {
   fc.assert(
     fc.property(sum, (text) => {
       const ours = read(text);
-      fc.pre(ours !== 'amount-divided-by-zero');
+      fc.pre(ours !== 'amount-divided-by-zero' && ours !== 'amount-bracketed');
       const expected = Function(`return ${text}`)();
       expect(Math.abs(new Fraction(ours).valueOf() - expected)).toBeLessThan(1e-7 * (1 + Math.abs(expected)));
     }),

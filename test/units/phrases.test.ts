@@ -12,15 +12,15 @@ import { paste } from '../../src/locales/en/paste';
 
 const english = dialectFor('en');
 
-function expectAnswers(locale: string, answers: Record<string, string | RegExp>) {
-  for (const { text, value, unit, error } of runTextCommand(Object.keys(answers), locale)) {
+async function expectAnswers(locale: string, answers: Record<string, string | RegExp>) {
+  for (const { text, value, unit, error } of await runTextCommand(Object.keys(answers), locale)) {
     const expected = answers[text];
     if (typeof expected === 'string') expect.soft(error ?? `${value} ${unit}`, text).toBe(expected);
     else expect.soft(error, text).toMatch(expected);
   }
 }
 
-test('a height is the same however it is written', () => {
+test('a height is the same however it is written', async () => {
   const heights = [
     '5 ft 11 in',
     `5'11"`,
@@ -38,11 +38,11 @@ test('a height is the same however it is written', () => {
     '5 ft 10 in + 2/2 in',
     `11'10"/2`,
   ];
-  expectAnswers('en', Object.fromEntries(heights.map((height) => [`${height} to cm`, '180.34 cm'])));
+  await expectAnswers('en', Object.fromEntries(heights.map((height) => [`${height} to cm`, '180.34 cm'])));
 });
 
-test('phrases give exact answers', () => {
-  expectAnswers('en', {
+test('phrases give exact answers', async () => {
+  await expectAnswers('en', {
     '100 °C to °F': '212 °F',
     '-40 degrees Fahrenheit in celsius': '-40 °C',
     '356F': '180 °C',
@@ -88,20 +88,20 @@ test('phrases give exact answers', () => {
   });
 });
 
-test('the locale settles separators, and what a pint or a dollar is', () => {
-  expectAnswers('en', {
+test('the locale settles separators, and what a pint or a dollar is', async () => {
+  await expectAnswers('en', {
     '1,5 km to m': '1500 m',
     '1,500 km to m': '1500000 m',
     '1 pint to ml': '473.176473 mL',
   });
-  expectAnswers('de', { '1,500 km to m': '1500 m', '1.500 km to m': '1500000 m' });
-  expectAnswers('fr', { '1.500 km to m': /two ways/ });
-  expectAnswers('en-GB', { '1 pint to ml': '568.26125 mL', '1 gallon (US) to l': '3.785411784 L' });
-  expectAnswers('en-AU', { '$5 to AUD': '5 AUD' });
+  await expectAnswers('de', { '1,500 km to m': '1500 m', '1.500 km to m': '1500000 m' });
+  await expectAnswers('fr', { '1.500 km to m': /two ways/ });
+  await expectAnswers('en-GB', { '1 pint to ml': '568.26125 mL', '1 gallon (US) to l': '3.785411784 L' });
+  await expectAnswers('en-AU', { '$5 to AUD': '5 AUD' });
 });
 
-test('a phrase without an answer says why', () => {
-  expectAnswers('en', {
+test('a phrase without an answer says why', async () => {
+  await expectAnswers('en', {
     '-300 °C to K': /below absolute zero/,
     '0 mpg to l/100km': /more than zero/,
     '0 km/h to min/km': /more than zero/,
@@ -151,7 +151,7 @@ test.each([
   expect(value).toMatchObject({ value: expect.stringMatching(/^26[.,]2$/), from: 'mile', to: 'kilometre' });
 });
 
-test('any text gets an answer or a message', () => {
+test('any text gets an answer or a message', async () => {
   const pieces = [
     '5',
     '0',
@@ -181,13 +181,13 @@ test('any text gets an answer or a message', () => {
     'constructor',
   ];
   const texts = fc.oneof(fc.string({ unit: 'grapheme' }), fc.string({ unit: fc.constantFrom(...pieces) }));
-  for (const { text, value, error } of runTextCommand(fc.sample(texts, 400), 'en')) {
+  for (const { text, value, error } of await runTextCommand(fc.sample(texts, 400), 'en')) {
     expect((value === null) !== (error === null), text).toBe(true);
   }
 });
 
 test('Paste opens its own examples and a bare number, and leaves prose alone', () => {
-  for (const example of Object.values(paste.examples))
+  for (const example of [...Object.values(paste.examples), '100C', '1,500 km', '10 cm', '$5', `5'11"`])
     expect(recognise(example, english)?.kind).toBe('phrase');
   expect(recognise(' 26.2\n', english)).toEqual({ kind: 'number', value: '26.2' });
   expect(recognise('See you at the station', english)).toBeNull();
