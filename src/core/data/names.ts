@@ -26,3 +26,14 @@ export function nameSpeller(spell: (name: string) => string): (names: string[]) 
     return spelled;
   };
 }
+
+/** Gives records with the same names one array of them, as a table's rows have. `settle` runs once for it. */
+export function nameSharer(settle = (names: string[]) => names) {
+  const latestAtLevel: { given: string[]; settled: string[] }[] = [];
+  return (given: string[], level: number): string[] => {
+    let latest = latestAtLevel[level];
+    if (latest?.given.length !== given.length || latest.given.some((name, index) => name !== given[index]))
+      latest = latestAtLevel[level] = { given, settled: settle(given) };
+    return latest.settled;
+  };
+}

@@ -1,7 +1,7 @@
 // The package's main file hides its `require` calls from Metro, so a phone would not find its parts.
 import { type JSONVisitor, printParseErrorCode, visit } from 'jsonc-parser/lib/esm/main.js';
 import { LIMITS } from '../limits';
-import { distinctNames } from './names';
+import { distinctNames, nameSharer } from './names';
 import type { Report } from './report';
 import { Mapping, Numeral, type Value } from './value';
 
@@ -11,6 +11,7 @@ const BAD_TEXT = ['InvalidUnicode', 'InvalidEscapeCharacter', 'InvalidCharacter'
 /** Each top-level value: one, or many in JSON Lines. Comments and a comma after a last item are let pass. */
 export function readJson(report: Report): Value[] {
   const { text } = report;
+  const shared = nameSharer((names) => distinctNames(names, report));
   const documents = new Mapping();
   const outer: Mapping[] = [];
   /** What is being filled. For a list, it has no names. */
@@ -40,7 +41,7 @@ export function readJson(report: Report): Value[] {
     onObjectBegin: begin,
     onArrayBegin: begin,
     onObjectProperty: (name) => open.names.push(name),
-    onObjectEnd: () => end(new Mapping(distinctNames(open.names, report), open.values)),
+    onObjectEnd: () => end(new Mapping(shared(open.names, outer.length), open.values)),
     onArrayEnd: () => end(open.values),
     onLiteralValue(value: null | boolean | string | number, offset, length) {
       const at = start + offset;

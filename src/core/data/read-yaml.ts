@@ -9,6 +9,7 @@ import {
   type SequenceEvent,
 } from 'js-yaml';
 import { LIMITS, MB } from '../limits';
+import { nameSharer } from './names';
 import type { Report } from './report';
 import { isList, Mapping, type Value } from './value';
 import { compactJson } from './write-json';
@@ -35,6 +36,7 @@ class Builder {
   private at = 0;
   private size = 0;
   private deepest = 0;
+  private readonly shared = nameSharer();
   private readonly anchors = new Map<string, Anchored>();
 
   constructor(
@@ -125,7 +127,7 @@ class Builder {
         throw this.report.failure('yaml-duplicate', { name }, at);
       entries.set(name, value);
     }
-    return new Mapping([...entries.keys()], [...entries.values()]);
+    return new Mapping(this.shared([...entries.keys()], level), [...entries.values()]);
   }
 
   /** Keys are text in JSON and CSV, so 007 and true stay as they were written. */

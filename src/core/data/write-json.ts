@@ -1,7 +1,17 @@
 import { nameSpeller } from './names';
 import { type Emit, isEmpty, isScalar, Mapping, Numeral, type Scalar, type Value } from './value';
 
-const scalarJson = (value: Scalar) => (value instanceof Numeral ? value.text : JSON.stringify(value));
+/** Quotes, backslashes, controls and halves of characters. */
+const MAY_NEED_ESCAPES = /[^ !#-[\]-\ud7ff\ue000-\uffff]/;
+
+/** Most text needs no escapes, and finding that out costs far less than a call to `JSON.stringify`. */
+export const textJson = (text: string): string =>
+  MAY_NEED_ESCAPES.test(text) ? JSON.stringify(text) : `"${text}"`;
+
+function scalarJson(value: Scalar): string {
+  if (typeof value === 'string') return textJson(value);
+  return value instanceof Numeral ? value.text : String(value);
+}
 
 /** Each item has its own line down to `indentedLevels`. Deeper ones follow each other with no spaces. */
 export function writeJson(root: Value, emit: Emit, indentedLevels: number): void {

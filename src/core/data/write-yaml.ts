@@ -1,5 +1,6 @@
 import { nameSpeller } from './names';
 import { type Emit, isEmpty, isScalar, Mapping, Numeral, type Scalar, type Value } from './value';
+import { textJson } from './write-json';
 
 /** It starts with a letter, so no reader takes it for a number, a date or syntax. */
 const PLAIN = /^[\p{L}_/][\p{L}\p{M}\p{N}\p{P}\p{S} ]*$/u;
@@ -18,7 +19,7 @@ const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16
 const lineOf = (text: string) =>
   text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !MISREAD.test(text)
     ? text
-    : JSON.stringify(text).replace(UNPRINTABLE, escaped);
+    : textJson(text).replace(UNPRINTABLE, escaped);
 
 function textOf(text: string, indent: string): string {
   const isBlock =
