@@ -66,6 +66,8 @@ test('Paste opens the right tool, and History reopens it as it was', async ({ ap
   await back();
 
   await page.getByRole('tab', { name: 'History' }).click();
+  await expect(app.button(/^1000\.1/)).toBeVisible();
+  await look(page, 'tool-history');
   await app.button(/^1000\.1 → 3E8\.1\(9\)/).click();
   await expect(value('Base 3')).toContainText('110 1001.(0022)');
 });
@@ -94,6 +96,9 @@ test('data converts as typed text, as long pasted text and as a file on the Benc
   await app.button('Convert').click();
   await expect(page.getByText(/would run as a formula/)).toBeVisible();
   expect(String((await app.download()).bytes)).toBe("id,note\r\n12345678901234567890,'=1+1\r\n");
+  await page.getByText('orders.csv').first().click();
+  await expect(page.getByText('id,note')).toBeVisible();
+  await look(page, 'data-result');
 });
 
 test('Base64 and hashes take text and files', async ({ app, page }) => {

@@ -33,6 +33,7 @@ describe('a table as people save it', () => {
     ['a title padded by a spreadsheet', `Prices;;\n;;\n${semicolons}`, 'csv-title'],
     ['titles with commas', `Prices, May\nOslo, Norway\n${semicolons}`, 'csv-title'],
     ['group names', `Product,,Money,\n${clean.replace('price', 'price,tax')}`, 'csv-title', 'csv-short-row'],
+    ['a title that its comma splits', `Prices, May\n${clean}`, 'csv-title'],
     ['export details', `Exported,2024-05-02\nBy,Ann\nRows,2\n\n${clean}`, 'csv-title'],
   ])('reads the same with %s', (_, csv, ...codes) => expect(read(csv)).toEqual({ rows, codes }));
 });
@@ -59,6 +60,15 @@ test.each([
   ['a,b\n1\n2,3', [{ a: '1' }, { a: '2', b: '3' }], ['csv-short-row']],
   ['note\nhello\na;b\nbye', [{ note: 'hello' }, { note: 'a;b' }, { note: 'bye' }], []],
   ['a,b\n x ,5" nail', [{ a: ' x ', b: '5" nail' }], []],
+  ['Stock, May\n\na,b\nx,1', [{ a: 'x', b: '1' }], ['csv-title']],
+  [
+    'a,b\n\nx,\ny,1',
+    [
+      { a: 'x', b: '' },
+      { a: 'y', b: '1' },
+    ],
+    [],
+  ],
   ['a,b\n', [], ['csv-no-rows']],
 ])('loses no cell of %j', (csv, rows, codes) => expect(read(csv)).toEqual({ rows, codes }));
 

@@ -61,13 +61,17 @@ function isHeaderUnderTitle(row: SampleRow, index: number, sample: SampleRow[]):
   return isSetApart ? figures < names.length : figures === 0 && (widest === 1 || widest * 2 < row.span);
 }
 
-/** Whether a row is the header, under one that only names groups of columns, as merged cells leave it. */
-function isHeaderUnderGroups({ cells, span }: SampleRow, index: number, sample: SampleRow[]): boolean {
-  const filled = (row: string[]) => row.filter(Boolean).length;
-  const hasFigure = (row: string[]) => row.some((cell) => FIGURE.test(cell));
-  const below = sample.slice(index + 1);
-  if (index !== 1 || below.length === 0 || filled(cells) < span || hasFigure(cells)) return false;
-  return 2 * filled(sample[0]?.cells ?? []) <= span && below.every((row) => hasFigure(row.cells));
+/**
+ * Whether the second row is the header though the first has several cells: a title with a comma in it, or the names
+ * of groups of columns. Only figures in every row below, and none in this one, show that.
+ */
+function isHeaderSecond([first, second, ...below]: SampleRow[]): boolean {
+  const filled = ({ cells }: SampleRow) => cells.filter(Boolean).length;
+  const hasFigure = ({ cells }: SampleRow) => cells.some((cell) => FIGURE.test(cell));
+  if (!first || !second || filled(second) < second.span || hasFigure(second)) return false;
+  const isTitle = second.afterGap || (first.span < second.span && first.cells[1]?.startsWith(' '));
+  const fits = (row: SampleRow) => hasFigure(row) && !row.afterGap && row.span <= second.span;
+  return (isTitle === true || 2 * filled(first) <= second.span) && below.length > 0 && below.every(fits);
 }
 
 /** Finds a table's separator and its header. */
@@ -80,7 +84,7 @@ export function layoutOf(text: string): Layout {
   const best = (declared ? [declared] : SEPARATORS).map(trial).reduce((a, b) => (b.fit > a.fit ? b : a));
   const { separator, sample } = (declared ?? best.fit > 0) ? best : trial(',');
 
-  const headerAt = Math.max(0, sample.findIndex(isHeaderUnderTitle), sample.findIndex(isHeaderUnderGroups));
+  const headerAt = Math.max(sample.findIndex(isHeaderUnderTitle), isHeaderSecond(sample) ? 1 : 0);
   const table = sample.slice(headerAt);
   const start = table[0]?.start ?? declaration.length;
   const [, ...laterNames] = text.slice(start, table[1]?.start).trimEnd().split(separator);

@@ -29,8 +29,8 @@ const encoded =
     await flow((bytes) => take(utf8(coder.encode(bytes))));
   };
 
-const asDataUrl = (flow: Flow, { mime }: FileKind) =>
-  encoded(flow, base64, `data:${mime}${mime === TEXT.mime ? ';charset=utf-8' : ''};base64,`);
+const asDataUrl = (flow: Flow, kind: FileKind) =>
+  encoded(flow, base64, `data:${kind.mime}${kind === TEXT ? ';charset=utf-8' : ''};base64,`);
 
 /** Decodes either alphabet, without padding. As in browsers, spare bits in a last group need not be zero. */
 function bytesOf(digits: string): Bytes {
