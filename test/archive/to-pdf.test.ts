@@ -91,6 +91,17 @@ describe('a comic', () => {
     expect(warnings).toEqual(['“9.jpg” is named as a picture but is not one, and was skipped.']);
   });
 
+  test('shows a page that is a hard link to another', async () => {
+    const [blank, story] = await Promise.all([jpeg(20), jpeg(30)]);
+    const items = [
+      { name: '3.jpg', data: blank },
+      { name: '2.jpg', data: story },
+      { name: '1.jpg', hardLink: '3.jpg' },
+    ];
+    const { path } = await pdfOf({ 'linked.cbt': tar(items) });
+    expect((await pagesIn(path)).map(({ bytes }) => bytes)).toEqual([blank, story, blank]);
+  });
+
   test('fails without pages or with a damaged one, and leaves nothing', async () => {
     const before = filesUnder(app.outputFolder);
     expect((await pdfOf({ 'words.cbz': zipSync({ 'a.txt': Buffer.from('a') }) })).error).toBe(

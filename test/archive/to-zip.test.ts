@@ -216,6 +216,16 @@ describe('refusals', () => {
     expect(await errorOf({ [`flawed.${kind}`]: flawed })).toMatch(/^This \w+ file is damaged/);
   });
 
+  test('a gzip whose second member is damaged is not taken for its first alone', async () => {
+    const members = Buffer.concat([gzipSync('one'), gzipSync('two').fill(7, 0, 1)]);
+    expect(await errorOf({ 'members.gz': members })).toMatch(/^This GZ file is damaged/);
+  });
+
+  test('a cut that is found while batches are still on their way', async () => {
+    const long = tar([{ name: 'a', data: Buffer.alloc(30e6, prose(9000)) }]).subarray(0, 29e6);
+    expect(await errorOf({ 'long.tar': long })).toMatch(/^This TAR file is cut short/);
+  });
+
   test('a tar that is cut between two entries', async () => {
     expect(await errorOf({ 'cut.tar': tar([{ name: 'a' }, { name: 'b' }]).subarray(0, 512) })).toMatch(
       /is cut short/,

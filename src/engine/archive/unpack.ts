@@ -19,12 +19,9 @@ const LARGE_BYTES = 50 * MB;
 export async function* parcelsOf(kind: Unpacker, inputs: Volumes, task: ConvertTask): AsyncGenerator<Bytes> {
   const { readable, writable } = new TransformStream<Bytes, Bytes>();
   const [reader, writer] = [readable.getReader(), writable.getWriter()];
-  void unpack(
-    kind,
-    inputs,
-    task,
-    task.pipe((parcel) => writer.write(parcel)),
-  ).then(
+  // A write fails only once unpacking has, which the reader reports.
+  const sink = task.pipe((parcel) => writer.write(parcel).catch(() => undefined));
+  void unpack(kind, inputs, task, sink).then(
     () => writer.close(),
     (error: unknown) => writer.abort(error),
   );

@@ -20,11 +20,16 @@ import type { Writer } from '../io/writer';
 import { serveWorker } from '../workers/serve';
 import { isComicInfo, isLeftover, isNamedAsPage } from './page-names';
 
-/** The label of a file's parcel. */
-export interface ComicFile {
+export interface ComicPicture {
   name: string;
-  format: ImageFormat | 'comic-info';
+  format: ImageFormat;
 }
+
+/** The label of a file's parcel. */
+export type ComicFile =
+  | ComicPicture
+  | { name: string; format: 'comic-info' }
+  | { name: string; format: 'hard-link'; target: string };
 
 const SNIFFED_BYTES = 8 * KiB;
 const LARGEST = { picture: GB / 2, comicInfo: MB };
@@ -37,7 +42,7 @@ function ifPicture(
   take: (parcel: Bytes) => void,
   skip?: () => void,
 ): Content | undefined {
-  if (kind !== 'file' || isLeftover(name)) return undefined;
+  if (kind === 'folder' || isLeftover(name)) return undefined;
   return sniff(SNIFFED_BYTES, (bytes) => {
     const head = { bytes, extension: extensionOf(name) };
     const format = Object.keys(image.inputs).find((id) => image.inputs[id]?.matches(head));
@@ -58,7 +63,9 @@ async function sendFiles(archive: Archive, writer: Writer, onProgress: Progress)
   const send = (parcel: Bytes) => writer.handOverSync(parcel);
   const skipped: string[] = [];
   await archive.walk((entry) => {
-    const { name, size = 0 } = entry;
+    const { name, kind, size = 0, target } = entry;
+    if (kind === 'hard-link' && !isLeftover(name))
+      return void send(wrapParcel({ name, format: kind, target }, []));
     if (!isComicInfo(name) || size > LARGEST.comicInfo)
       return ifPicture(entry, send, () => skipped.push(name));
     return gather((parts) => send(wrapParcel({ name, format: 'comic-info' }, parts)));

@@ -17,7 +17,7 @@ import type { About } from '../picture-pdf/writer';
 import { mapAhead } from '../workers/ahead';
 import { workerOf } from '../workers/pool';
 import { readComicInfo } from './comic-info';
-import type { ComicApi, ComicFile } from './comic.worker';
+import type { ComicApi, ComicFile, ComicPicture } from './comic.worker';
 import script from './comic.worker.ts?worker';
 
 const unpacker = workerOf<ComicApi>(script);
@@ -25,7 +25,7 @@ const USUAL_CONTAINERS: Record<ComicFormat, Container> = { cbz: 'zip', cbr: 'rar
 
 const named = ({ format }: EngineInput) => naming(formatLabel({ domain: 'comic', format }));
 
-function pictureOf(name: string, format: ImageFormat, data: Bytes): EngineInput<ImageFormat> {
+function pictureOf({ name, format }: ComicPicture, data: Bytes): EngineInput<ImageFormat> {
   return { format, head: data, source: { name, size: data.length, from: data } };
 }
 
@@ -38,21 +38,20 @@ async function toPdf(
   const pdf = createPicturePdf(options, task);
   let about: About | undefined;
 
-  async function add(parcel: Bytes) {
-    const {
-      label: { name, format },
-      data,
-    } = openParcel<ComicFile>(parcel);
+  async function add(parcel: Bytes): Promise<{ name: string; pages?: number[]; target?: string }> {
+    const { label, data } = openParcel<ComicFile>(parcel);
+    if (label.format === 'comic-info') about ??= readComicInfo(data);
+    if (label.format === 'comic-info' || label.format === 'hard-link') return label;
     // The resolutions in a comic's pictures are accidents of scanning, which would make its pages jump in size.
-    if (format !== 'comic-info')
-      return { name, pages: await pdf.add(pictureOf(name, format, data), { dpi: undefined }) };
-    about ??= readComicInfo(data);
-    return { name, pages: [] };
+    return { ...label, pages: await pdf.add(pictureOf(label, data), { dpi: undefined }) };
   }
 
   const files = [];
   for await (const file of mapAhead(parcelsOf(unpacker, inputs, task), task.cores + 1, add)) files.push(file);
-  const pages = files.sort((a, b) => byNaturalOrder(a.name, b.name)).flatMap((file) => file.pages);
+  const pagesByName = new Map(files.map((file) => [file.name, file.pages]));
+  const pages = files
+    .sort((a, b) => byNaturalOrder(a.name, b.name))
+    .flatMap((file) => file.pages ?? pagesByName.get(file.target ?? '') ?? []);
   if (pages.length === 0) throw new Failure('no-pages');
   return { ...(await pdf.finish(pages, about)), ...stemOfSet(inputs) };
 }
@@ -70,8 +69,8 @@ export const comicEngine: DomainEngine<ComicFormat, 'pdf'> = {
     if (request.kind !== 'picture' || volumeOf(input)) return {};
     const parcel = await task.withWorker(unpacker, (worker) => worker.findCover(packedOf([input])));
     if (!parcel) return {};
-    const { label, data } = openParcel<ComicFile & { format: ImageFormat }>(parcel);
-    return imageEngine.preview?.(pictureOf(label.name, label.format, data), request, task) ?? {};
+    const { label, data } = openParcel<ComicPicture>(parcel);
+    return imageEngine.preview?.(pictureOf(label, data), request, task) ?? {};
   },
 
   convert: async ({ inputs, options }, task) => [await toPdf(inputs, task, options).catch(named(inputs[0]))],

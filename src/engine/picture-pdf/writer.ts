@@ -23,6 +23,10 @@ export interface About {
 
 const numbers = (values: number[]) => values.map((value) => Number(value.toFixed(3))).join(' ');
 
+function requirePageCount(count: number) {
+  if (count > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+}
+
 function textString(text: string): string {
   return `<FEFF${text
     .split('')
@@ -44,7 +48,8 @@ export class PicturePdfWriter {
   private readonly tree: number;
   private readonly inTurn = pLimit(1);
   private profile: { icc: Bytes; number: number } | undefined;
-  private pageCount = 0;
+  /** Each page's entries, which are written at the end, once for each time that it is shown. */
+  private readonly pages: string[] = [];
 
   constructor(
     sink: Sink,
@@ -54,23 +59,26 @@ export class PicturePdfWriter {
     this.tree = this.file.reserve();
   }
 
-  /** Resolves to the page's object number. */
+  /** Resolves to a number for the page, by which `finish` knows it. */
   addPage(picture: DocumentPage): Promise<number> {
-    if (++this.pageCount > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
     const { page, matrix } = layOut(picture, this.pageSize);
     return this.inTurn(async () => {
       const image = await this.image(picture);
       const contents = await this.stream('', ascii(`${numbers(matrix)} cm/Picture Do`));
-      return this.object(
+      const count = this.pages.push(
         `/Type/Page/Parent ${this.tree} 0 R/MediaBox[0 0 ${numbers([page.width, page.height])}]` +
           `/Resources<</XObject<</Picture ${image} 0 R>>>>/Contents ${contents} 0 R`,
       );
+      requirePageCount(count);
+      return count - 1;
     });
   }
 
   async finish(pages: number[], { readsRightToLeft, ...texts }: About = {}): Promise<void> {
-    const kids = pages.map((page) => `${page} 0 R`).join(' ');
-    await this.file.object(this.tree, `<</Type/Pages/Count ${pages.length}/Kids[${kids}]>>`);
+    requirePageCount(pages.length);
+    const kids = [];
+    for (const page of pages) kids.push(`${await this.object(this.pages[page] ?? '')} 0 R`);
+    await this.file.object(this.tree, `<</Type/Pages/Count ${pages.length}/Kids[${kids.join(' ')}]>>`);
     const direction = readsRightToLeft ? '/ViewerPreferences<</Direction/R2L>>' : '';
     const root = await this.object(`/Type/Catalog/Pages ${this.tree} 0 R${direction}`);
     const info = await this.object(

@@ -1,13 +1,16 @@
 import { isTarHeader, TAR_BLOCK_BYTES } from '../../../core/archive/tar-checksum';
 import { extensionOf } from '../../../core/formats/file-name';
+import { type ReadableSource, Reader } from '../../io/reader';
 import { type Archive, type Packed, sniff } from '../entry';
 import { createTally } from '../tally';
 import { listArchive } from './listing';
 import { failureOf, runSevenZip } from './seven-zip';
 import { readTar } from './tar';
 
-/** Said only once the checksums have passed. Tape blocks and some servers pad a file. */
-const PADDED = 'ERROR: There are some data after the end of the payload data';
+/** Said only once the checksums of what came before have passed. */
+const MORE_DATA = 'ERROR: There are some data after the end of the payload data';
+/** No stream ends in this many zeros of its own. */
+const PADDING_BYTES = 10;
 
 /** GZ, BZ2 or XZ: one stream, which is either a tar or a file of its own. */
 export async function openCompressed(packed: Packed): Promise<Archive> {
@@ -34,10 +37,16 @@ export async function openCompressed(packed: Packed): Promise<Archive> {
           content.write(bytes);
         },
       });
-      if (complaints && !complaints[0]?.startsWith(PADDED)) throw failureOf(complaints);
+      if (complaints && !(complaints[0]?.startsWith(MORE_DATA) && isPadded(packed.volumes[0])))
+        throw failureOf(complaints);
       content.end();
     },
   };
+}
+
+/** Tools that write in blocks pad a file with zeros. Anything else there may be a further stream that is damaged. */
+function isPadded(source: ReadableSource): boolean {
+  return new Reader(source).readSync(source.size - PADDING_BYTES, PADDING_BYTES).every((byte) => byte === 0);
 }
 
 /** As gunzip names it, unless that leaves no extension and the file remembers its own name. */

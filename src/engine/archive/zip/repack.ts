@@ -5,7 +5,7 @@ import { type Archive, type Content, type Entry, gather, type Progress } from '.
 import { decodeName, encodeName } from '../names';
 import { createTally } from '../tally';
 import type { Batcher } from './batcher';
-import { linkCheck, pathInside } from './paths';
+import { escapes, linkCheck, pathInside } from './paths';
 import { Places } from './places';
 import type { ZipItem } from './records';
 
@@ -16,11 +16,13 @@ const LARGEST_HELD_BYTES = 32 * MiB;
 /** A file in the ZIP, and the entry that its bytes come from. */
 interface Placed {
   item: ZipItem;
-  name: string;
   source: { index: number; size: number | undefined };
   /** False while it waits to be copied. */
   isWritten: boolean;
 }
+
+/** The same for two names of one file, such as "./a" and "a", but not for "../a", which only ends up there. */
+const keyOf = (name: string) => (escapes(name) ? name : pathInside(name));
 
 /** Decides what becomes of each entry of an archive, and passes the result on to be compressed. */
 export class Repacker {
@@ -55,7 +57,7 @@ export class Repacker {
     const path = this.places.pathOf(entry.name);
     if (entry.kind === 'file')
       return this.batcher.open(this.placeFile(entry, path, { index, size: entry.size }), entry.size);
-    if (entry.kind === 'link') return this.placeLink(entry, path);
+    if (entry.kind === 'link') return this.placeLink(entry);
     if (entry.kind === 'hard-link') this.placeHardLink(entry, path);
     else if (entry.kind === 'device') this.places.note('devices-left-out', entry.name);
     else if (this.places.claimFolder(path)) this.batcher.add(itemOf(entry, 'folder', path));
@@ -64,14 +66,11 @@ export class Repacker {
 
   private placeFile(entry: Entry, path: string, source: Placed['source']): ZipItem {
     this.count({ bytes: source.size });
-    const earlier = this.files.get(path);
+    const key = keyOf(entry.name);
+    const earlier = this.files.get(key);
     // A tar that was added to holds a name twice, and the later is the current one.
-    const item = itemOf(
-      entry,
-      'file',
-      earlier?.name === entry.name ? this.moveAside(earlier) : this.places.claim(path),
-    );
-    this.files.set(path, { item, name: entry.name, source, isWritten: entry.kind === 'file' });
+    const item = itemOf(entry, 'file', earlier ? this.moveAside(earlier) : this.places.claim(path));
+    this.files.set(key, { item, source, isWritten: entry.kind === 'file' });
     return item;
   }
 
@@ -83,18 +82,19 @@ export class Repacker {
     return path;
   }
 
-  private placeLink(entry: Entry, path: string): Content | undefined {
-    if (entry.target !== undefined) return void this.links.set(path, entry);
+  private placeLink(entry: Entry): Content | undefined {
+    const key = keyOf(entry.name);
+    if (entry.target !== undefined) return void this.links.set(key, entry);
     if ((entry.size ?? 0) > LONGEST_TARGET_BYTES) throw new Failure('damaged');
-    return gather((target) => this.links.set(path, { ...entry, target: decodeName(joined(target)) }));
+    return gather((target) => this.links.set(key, { ...entry, target: decodeName(joined(target)) }));
   }
 
   private placeHardLink(entry: Entry, path: string) {
-    const target = pathInside(entry.target ?? '');
+    const [key, target] = [keyOf(entry.name), keyOf(entry.target ?? '')];
     const [file, link] = [this.files.get(target), this.links.get(target)];
-    if (target === path) return;
+    if (target === key) return;
     if (file) this.planCopy(file.source, this.placeFile(entry, path, file.source));
-    else if (link) this.links.set(path, link);
+    else if (link) this.links.set(key, { ...link, name: entry.name });
     else this.places.note('links-left-out', entry.name);
   }
 
@@ -113,7 +113,11 @@ export class Repacker {
   }
 
   private writeLinks() {
-    const links = [...this.links].map(([path, entry]) => ({ path, entry, target: entry.target ?? '' }));
+    const links = [...this.links.values()].map((entry) => ({
+      path: pathInside(entry.name),
+      entry,
+      target: entry.target ?? '',
+    }));
     const keep = (candidates: typeof links) => {
       const leadsInside = linkCheck(candidates.map(({ path }) => path));
       return candidates.filter(({ path, entry, target }) => {
