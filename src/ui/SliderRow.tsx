@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { IconButton } from './Button';
 import { Flow, useIsRightToLeft } from './Flow';
 import { MinusIcon, PlusIcon } from './icons';
@@ -8,6 +8,9 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { space, TOUCH_TARGET, useColors } from './theme';
+
+/** In a browser, `inverted` turns round only how a touch is read, and leaves the drawing to the layout. */
+const TRACK_DIRECTION = Platform.OS === 'web' ? undefined : 'ltr';
 
 interface Props {
   label: string;
@@ -38,7 +41,7 @@ export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, 
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Flow direction="ltr" style={styles.track}>
+        <Flow direction={TRACK_DIRECTION} style={styles.track}>
           <Slider
             aria-label={label}
             aria-valuemin={min}

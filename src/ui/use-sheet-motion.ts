@@ -7,10 +7,13 @@ const DRAG_SLOP = 6;
 const CLOSING_DISTANCE = 96;
 /** In points a millisecond. */
 const CLOSING_SPEED = 0.8;
+/** A sheet that is still there by then has asked a question instead of closing. */
+const CLOSED_BY_MS = 600;
 
-function settle(offset: Animated.Value) {
+function settle(offset: Animated.Value, delay = 0) {
   Animated.timing(offset, {
     toValue: 0,
+    delay,
     duration: RISE_MS,
     easing: Easing.out(Easing.cubic),
     useNativeDriver: Platform.OS !== 'web',
@@ -27,8 +30,11 @@ export function useSheetMotion(onClose: () => void) {
       PanResponder.create({
         onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_SLOP,
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
-        onPanResponderRelease: (_, { dy, vy }) =>
-          dy > CLOSING_DISTANCE || vy > CLOSING_SPEED ? onClose() : settle(offset),
+        onPanResponderRelease: (_, { dy, vy }) => {
+          const closing = dy > CLOSING_DISTANCE || vy > CLOSING_SPEED;
+          if (closing) onClose();
+          settle(offset, closing ? CLOSED_BY_MS : 0);
+        },
         onPanResponderTerminate: () => settle(offset),
       }),
     [offset, onClose],

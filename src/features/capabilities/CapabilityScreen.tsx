@@ -42,7 +42,7 @@ export function CapabilityScreen() {
       <Card tabIndex={0}>
         <Row
           icon={GaugeIcon}
-          title={t('capabilities.summary', { available, total })}
+          title={measuring ? t('capabilities.measuring') : t('capabilities.summary', { available, total })}
           subtitle={measuring ? t('capabilities.underWay') : when}
         />
       </Card>

@@ -4,6 +4,7 @@ import type { OutputFile } from '../../core/device/files';
 import type { JobItem } from '../../core/jobs/job';
 import { problemOf } from '../../core/problems';
 import { EmptyState } from '../../ui/EmptyState';
+import { LeftToRight } from '../../ui/Flow';
 import { FileIcon } from '../../ui/icons';
 import { Spinner } from '../../ui/Spinner';
 import { Stack } from '../../ui/Stack';
@@ -28,9 +29,9 @@ export function OutputPreview({ item, output }: { item: JobItem; output: OutputF
     if (inspected.isLoading || preview.isLoading) return <Spinner />;
     if (preview.data?.text) {
       return (
-        <Text variant="code" style={styles.text}>
-          {preview.data.text}
-        </Text>
+        <LeftToRight style={styles.text}>
+          <Text variant="code">{preview.data.text}</Text>
+        </LeftToRight>
       );
     }
     if (uri) {

@@ -39,3 +39,18 @@ export function LimitLines({ groups }: { groups: Group[] }) {
     </Text>
   );
 }
+
+const ALLOWANCES: Allowance[] = ['image-batch', 'audio', 'video', 'archive'];
+
+/** How a free user stands against every limit. */
+export function AllLimitLines() {
+  const { t } = useTranslation();
+  const lines = useStanding((standing) =>
+    ALLOWANCES.map((each) => describeLimit(t, each, standing)).join('\n'),
+  );
+  return (
+    <Text variant="caption" color="muted">
+      {lines}
+    </Text>
+  );
+}

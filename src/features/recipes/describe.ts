@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Preset } from '../../core/bench/draft';
 import { targetOf } from '../../core/formats/catalogue';
 import { type Options, removesLocation } from '../../core/formats/options';
+import { CROP_SHAPES } from '../../core/image/presets';
 import { KB } from '../../core/limits';
 import { writeTime } from '../../core/trim/time';
 import { joinFacts } from '../../locales/formats';
@@ -11,6 +12,7 @@ const when = <T>(value: T | undefined, describe: (value: T) => string) =>
   value ? describe(value) : undefined;
 
 function sizeFacts(t: TFunction, { width, height, ...options }: Options) {
+  const shape = CROP_SHAPES.find(([across, down]) => across / down === options.cropAspect);
   return [
     when(options.targetKB, (size) => t('recipes.facts.under', { bytes: size * KB })),
     when(options.compressPreset, (preset) => t(`recipes.facts.${preset}`)),
@@ -18,6 +20,7 @@ function sizeFacts(t: TFunction, { width, height, ...options }: Options) {
     width && !height ? t('recipes.facts.width', { width }) : undefined,
     height && !width ? t('recipes.facts.height', { height }) : undefined,
     when(options.scalePercent, (percent) => t('recipes.facts.scale', { share: percent / 100 })),
+    when(shape, ([across, down]) => t('image.cropShape', { width: across, height: down })),
     when(options.quality, (quality) => t('recipes.facts.quality', { quality })),
     when(options.rotate, (degrees) => t('recipes.facts.turned', { degrees })),
   ];

@@ -1,16 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { FREE } from '../../core/plan/free-limits';
 import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';
 import { Badge } from '../../ui/Badge';
-import { Card } from '../../ui/Card';
+import { Card, CardBlock } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { CircleCheckIcon, ReceiptTextIcon, SparklesIcon } from '../../ui/icons';
+import { InlineNotice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Spinner } from '../../ui/Spinner';
+import { AllLimitLines } from '../paywall/LimitLines';
 
 export function PlanCard() {
   const { t } = useTranslation();
@@ -26,18 +27,13 @@ export function PlanCard() {
         : dialog({ title: t('settings.notRestored'), message: t('paywall.nothingToRestore') }),
     onError: () => dialog({ title: t('paywall.storeUnavailable') }),
   });
-  const standing = {
-    purchased: t('paywall.thanks'),
-    pending: t('paywall.pending'),
-    none: t('settings.freeLimits', { images: FREE.imagesPerBatch, daily: FREE.conversionsPerDay }),
-  };
 
   return (
     <Card>
       <Row
         icon={SparklesIcon}
         title={t(pro ? 'paywall.owned' : 'settings.free')}
-        subtitle={standing[status]}
+        subtitle={pro && t('paywall.thanks')}
         trailing={
           pro ? (
             <Icon glyph={CircleCheckIcon} color="accent" size={24} />
@@ -47,6 +43,12 @@ export function PlanCard() {
         }
         onPress={() => routes.navigate('Paywall')}
       />
+      {!pro && (
+        <CardBlock>
+          <AllLimitLines />
+          {status === 'pending' && <InlineNotice message={t('paywall.pending')} />}
+        </CardBlock>
+      )}
       <Row
         icon={ReceiptTextIcon}
         title={t('paywall.restore')}

@@ -1,8 +1,6 @@
 export const settings = {
   title: 'Settings',
   free: 'Free plan',
-  freeLimits:
-    '{{images, number}} images at a time, and {{daily, number}} audio, video and archive conversions each a day',
   restoreHint: 'If you bought Pro on another phone, or before reinstalling',
   restored: 'Pro is restored',
   notRestored: 'Nothing to restore',
@@ -19,7 +17,7 @@ export const settings = {
       clear: 'Delete converted files',
       question: 'Delete all converted files?',
       consequence:
-        'This empties the app’s folder ({{used}}) and cannot be undone. What you saved or shared elsewhere stays.',
+        'This removes them from the app’s folder ({{used}}), and cannot be undone. What you saved or shared elsewhere stays.',
     },
     copies: {
       title: 'Copies of picked files',

@@ -9,6 +9,7 @@ import { useApp } from '../../../shell/app-context';
 import { IconButton } from '../../../ui/Button';
 import { Card, CardBlock } from '../../../ui/Card';
 import { CopyButton } from '../../../ui/CopyButton';
+import { LeftToRight } from '../../../ui/Flow';
 import { CircleCheckIcon, DownloadIcon } from '../../../ui/icons';
 import { InlineNotice } from '../../../ui/Notice';
 import { useOverlays } from '../../../ui/Overlays';
@@ -93,9 +94,11 @@ export function ResultCard({ label, source, work: { value: result, busy } }: Pro
         )}
         {text !== null && (
           <CardBlock role="group" aria-label={t('typedTools.result')}>
-            <Text variant="code" selectable={text.length <= LONGEST_SHOWN}>
-              {startOf(text, LONGEST_SHOWN).trimEnd()}
-            </Text>
+            <LeftToRight>
+              <Text variant="code" selectable={text.length <= LONGEST_SHOWN}>
+                {startOf(text, LONGEST_SHOWN).trimEnd()}
+              </Text>
+            </LeftToRight>
           </CardBlock>
         )}
       </Card>
