@@ -21,7 +21,7 @@ export interface Vocabulary {
   find(text: string): Match | null;
 }
 
-export const LONGEST_TERM = 60;
+const LONGEST_TERM = 60;
 
 /** Milli or mega: a guess at these would be wrong a billion times over. */
 const NEEDS_ITS_CAPITALS = /^(?:M[mgs]|m(?:Pa|Wh|Hz|eV|w|j|n))$/;
@@ -29,7 +29,7 @@ const NEEDS_ITS_CAPITALS = /^(?:M[mgs]|m(?:Pa|Wh|Hz|eV|w|j|n))$/;
 const splitsWord = (text: string, position: number) =>
   LETTER.test(text[position - 1] ?? '') && LETTER.test(text[position] ?? '');
 
-export const canStartTerm = (text: string, start: number): boolean =>
+const canStartTerm = (text: string, start: number): boolean =>
   !splitsWord(text, start) && !/[\s\d.,_()*+-]/.test(text[start] ?? ' ');
 
 /** A key drops signs and brackets, which at a term's end belong to the arithmetic around it. */
