@@ -4,6 +4,7 @@ import type { DomainSpec, FileHead, InputFormat, Target } from './types';
 
 export type VideoProblem =
   | 'cannot-compress'
+  | 'cannot-encode-size'
   | 'frame-outside'
   | 'too-many-frames'
   | 'gif-too-long'

@@ -93,14 +93,15 @@ export function bytesOf({ seconds, picture, sounds }: Encoding): number {
   return Math.round(CONTAINER.bytes + kbps * BYTES_A_KILOBIT * seconds);
 }
 
-function planSounds(tracks: Track[], options: Options, roomKbps: number): SoundEncoding[] {
+function planSounds(tracks: Track[], options: Options, roomKbps: number, trimmed: boolean): SoundEncoding[] {
   const { channelKbps } = options.compressPreset ? PRESETS[options.compressPreset] : FAITHFUL;
   const share = (roomKbps * SOUND_SHARE_OF_LIMIT) / total(tracks.map(({ channels = 2 }) => channels));
   return tracks.map(({ codec, bitrateKbps, channels = 2, sampleRateHz = Infinity }) => {
     const most = Math.min(channelKbps, (sampleRateHz * MOST_BITS_A_SOUND_SAMPLE) / 1000);
     const kbps = Math.round(channels * clamp(share, LEAST_KBPS.channel, most));
     const small = (bitrateKbps ?? Infinity) <= kbps * SOUND_WORTH_ENCODING;
-    const kept = codec === 'AAC' && (small || !compresses(options));
+    // A copy could be cut only between packets.
+    const kept = codec === 'AAC' && !trimmed && (small || !compresses(options));
     return { kept, kbps: kept ? (bitrateKbps ?? kbps) : kbps };
   });
 }
@@ -144,11 +145,14 @@ function planPicture(footage: Footage, options: Options, roomKbps: number, squee
 
 /** `squeeze`, below 1, asks for less after an encoder has overshot. */
 export function planEncoding(footage: Footage, options: Options, squeeze = 1): Encoding {
-  const { start, end } = keptRange(options, footage.info.durationSec ?? 0);
+  const { durationSec = 0 } = footage.info;
+  const { start, end } = keptRange(options, durationSec);
   const seconds = end - start;
   const roomBytes = byteLimitOf(footage, options) * SHARE_OF_LIMIT - CONTAINER.bytes;
   const roomKbps = roomBytes / BYTES_A_KILOBIT / seconds - CONTAINER.kbps;
-  const sounds = options.mute ? [] : planSounds(tracksOf(footage, 'audio'), options, roomKbps);
+  const sounds = options.mute
+    ? []
+    : planSounds(tracksOf(footage, 'audio'), options, roomKbps, seconds < durationSec);
   const pictureRoom = roomKbps - total(sounds.map(({ kbps }) => kbps));
   return { seconds, sounds, picture: planPicture(footage, options, pictureRoom, squeeze) };
 }

@@ -1,8 +1,8 @@
 import { proxy } from 'comlink';
 import type { Expectation } from '../../core/engine/contract';
-import type { Options } from '../../core/formats/options';
+import { type Options, removesLocation } from '../../core/formats/options';
 import type { MovieTarget } from '../../core/formats/video';
-import { Failure } from '../../core/problems';
+import { Failure, problemOf } from '../../core/problems';
 import { keptRange } from '../../core/trim/range';
 import { type Attempt, bestAttempt, type Way } from '../../core/video/attempts';
 import { planEncoding } from '../../core/video/encoding';
@@ -28,10 +28,10 @@ const EIGHT_BIT = ['yuv420p', 'yuvj420p'];
 const isKnown = ({ stream }: MovieTrack) => stream.codec_name !== undefined;
 
 /** Whether phones play the picture as it is, in this container. */
-function playsAsItIs({ format, picture: { stream } }: Movie, target: MovieTarget): boolean {
+function playsAsItIs({ format, picture: { stream, interlaced } }: Movie, target: MovieTarget): boolean {
   const { codec_name, pix_fmt = '', has_b_frames } = stream;
   // AVI does not store when frames are shown, only their order.
-  if (format === 'avi' && has_b_frames) return false;
+  if (interlaced || (format === 'avi' && has_b_frames)) return false;
   if (codec_name === 'h264') return EIGHT_BIT.includes(pix_fmt);
   return codec_name === 'hevc' && target !== '3gp' && [...EIGHT_BIT, 'yuv420p10le'].includes(pix_fmt);
 }
@@ -48,9 +48,10 @@ function jobFor({ movie, original, target, options }: MovieOrder, way: Way): Omi
     span: { start: movie.span.start + start, end: movie.span.end - (movie.info.durationSec - end) },
     picture: way.copy ? 'copy' : picture,
     sounds: movie.sounds.flatMap((sound, i) =>
-      sounds[i] && isKnown(sound) ? { ...sound, ...sounds[i] } : [],
+      sounds[i] && isKnown(sound) && sound.end > movie.span.start ? { ...sound, ...sounds[i] } : [],
     ),
     tags: tagsToKeep(original, options),
+    keepsLocation: !removesLocation(options),
     mostBytes: way.mostBytes,
   };
 }
@@ -81,7 +82,11 @@ export async function convertMovie(order: MovieOrder, task: ConvertTask): Promis
     const job = { ...jobFor(order, way), output: task.createOutput() };
     const written = await withVideoWorker(movie, task, (worker, open) =>
       worker.write(movie, open, job, proxy(way.onProgress)),
-    );
+    ).catch((error: unknown) => {
+      // The muxer refuses packets with disordered times, which can still be decoded.
+      if (!way.copy || task.signal.aborted || problemOf(error).code !== 'unexpected') throw error;
+      return undefined;
+    });
     return written && { ...written, job };
   }
 

@@ -14,6 +14,7 @@ import { timeTracks } from './track-times';
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 /** The tracks in which GoPro and Street View cameras record where they are. */
 const LOCATION_TRACKS = ['gpmd', 'camm'];
+const INTERLACED = /^[tb]{2}$/;
 const USUAL_FRAME_RATE = 30;
 /** A higher rate is the container's clock, reported for want of a frame rate. */
 const HIGHEST_FRAME_RATE = 480;
@@ -55,6 +56,7 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
   if (!(width && height && span.end > span.start)) throw new Failure('damaged', { format: label });
 
   const codec = pictureCodecName(stream, head);
+  const interlaced = INTERLACED.test(stream.field_order ?? '');
   const hdr = HDR_TRANSFERS.includes(stream.color_transfer ?? '');
   const dolbyVisionProfile = stream.side_data_list?.find(({ dv_profile }) => dv_profile)?.dv_profile;
   const bitrateKbps = Number(stream.bit_rate) / 1000 || undefined;
@@ -68,6 +70,7 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
       width,
       height,
       turned,
+      interlaced,
       hdr,
       dolbyVisionProfile,
       framesPerSecond,

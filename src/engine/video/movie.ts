@@ -20,6 +20,7 @@ export interface MovieTrack {
 export interface Picture extends MovieTrack, Size {
   /** Whether it is stored on its side. */
   turned: boolean;
+  interlaced: boolean;
   hdr: boolean;
   dolbyVisionProfile?: number;
   framesPerSecond: number;

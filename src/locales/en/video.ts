@@ -29,6 +29,8 @@ export const video = {
 export const videoProblems = {
   'cannot-compress':
     'This phone cannot make this video smaller than it is. To convert it anyway, turn Compress off.',
+  'cannot-encode-size':
+    'This phone cannot encode video at {{width}} × {{height}}. Choose a Compress preset or another size.',
   'frame-outside':
     'This video is only {{seconds, number(maximumFractionDigits: 1)}} s long. Choose an earlier frame.',
   'too-many-frames':

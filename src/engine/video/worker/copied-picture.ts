@@ -8,7 +8,7 @@ import { isIso } from '../../../core/formats/video';
 import type { Span } from '../movie';
 import { INSTANT } from './frames';
 import type { Lane } from './lane';
-import { nalCheckFor } from './nal-units';
+import { nalUnitsFor } from './nal-units';
 import type { Packets, Reading } from './reading';
 
 /** How far apart H.264 and HEVC let the orders of storing and showing frames be. */
@@ -55,20 +55,27 @@ function packetsOf(reading: Reading, span: Span): Promise<Packets | undefined> |
 }
 
 /** The picture's own packets, or nothing when a copy cannot show exactly the span. */
-export async function copiedPicture(reading: Reading, span: Span): Promise<Lane | undefined> {
+export async function copiedPicture(
+  reading: Reading,
+  span: Span,
+  keepsLocation: boolean,
+): Promise<Lane | undefined> {
   const { track, packets = [] } = (await packetsOf(reading, span)) ?? {};
   if (!track?.isVideoTrack()) return undefined;
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
-  if (!codec || !decoderConfig) return undefined;
+  const nalUnits = decoderConfig && nalUnitsFor(decoderConfig);
+  if (!codec || !nalUnits) return undefined;
   const turn = { rotation: await track.getRotation(), flip: await track.getFlip() };
   const source = new EncodedVideoPacketSource(codec);
-  const isWhole = nalCheckFor(decoderConfig);
+  const { split, withoutPrivateMessages } = nalUnits;
 
   async function* steps(meta: EncodedVideoChunkMetadata) {
     for await (const packet of packets) {
-      reading.damaged ||= !isWhole(packet.data);
+      const units = split(packet.data);
+      reading.damaged ||= !units;
+      const data = keepsLocation ? undefined : withoutPrivateMessages(units ?? []);
       const timestamp = packet.timestamp - span.start;
-      await source.add(packet.clone({ timestamp }), meta);
+      await source.add(packet.clone({ timestamp, data }), meta);
       yield timestamp;
     }
     source.close();

@@ -2,21 +2,24 @@ import { type VideoSample, VideoSampleSink } from 'mediabunny';
 import { Failure } from '../../../core/problems';
 import type { Size } from '../../../core/video/picture-size';
 import type { Movie, Span } from '../movie';
+import { withUsualColours } from './colours';
 import type { Reading } from './reading';
-import { isInterlaced, wasmFrames } from './wasm-frames';
+import { wasmFrames } from './wasm-frames';
 
 /** Times this close are the same: Matroska and FLV count in milliseconds. */
 export const INSTANT = 0.0006;
+const FIRST_FRAME_WITHIN_SECONDS = 0.2;
 /** Xvid pads its end with frames that show nothing. */
 const MOST_HELD_FRAMES = 3;
 
 /** The platform's decoder first. FFmpeg takes over where there is none, or from where it gives up. */
 async function* decode(reading: Reading, { start, end }: Span, size: Size): AsyncGenerator<VideoSample> {
-  const track = isInterlaced(reading.movie.picture.stream) ? undefined : reading.directPicture;
+  const { interlaced, stream } = reading.movie.picture;
+  const track = interlaced ? undefined : reading.directPicture;
   let reached: number | undefined;
   try {
     if (track && (await track.canDecode())) {
-      for await (const frame of new VideoSampleSink(track).samples(start, end)) {
+      for await (const frame of new VideoSampleSink(withUsualColours(track, stream)).samples(start, end)) {
         reached = frame.timestamp;
         yield frame;
       }
@@ -44,16 +47,16 @@ export async function* framesDuring(
   size: Size,
   leastGap = INSTANT,
 ): AsyncGenerator<VideoSample> {
+  const end = span.end - INSTANT;
+  // A picture often starts a little after its sound. Its first frame stands for the time before.
+  const pastFirstFrame = Number(reading.movie.picture.stream.start_time ?? 0) + FIRST_FRAME_WITHIN_SECONDS;
+  const decoded = { start: span.start + INSTANT, end: Math.max(end, pastFirstFrame) };
   let shown: VideoSample | undefined;
   try {
-    for await (const next of decode(
-      reading,
-      { start: span.start + INSTANT, end: span.end - INSTANT },
-      size,
-    )) {
+    for await (const next of decode(reading, decoded, size)) {
       if (!shown || next.timestamp <= span.start + INSTANT) {
         next.setTimestamp(span.start);
-      } else if (next.timestamp - shown.timestamp >= leastGap) {
+      } else if (next.timestamp < end && next.timestamp - shown.timestamp >= leastGap) {
         shown.setDuration(next.timestamp - shown.timestamp);
         yield shown;
       } else {

@@ -1,24 +1,51 @@
-/** Where H.264's and HEVC's configuration records give the size of a unit's length, less one, in two bits. */
-const LENGTH_SIZE_AT = { avc: 4, hevc: 21 };
+// A packet of H.264 or HEVC is a row of units, each after its length.
+import { type Bytes, joined, type Parts, textAt } from '../../io/bytes';
 
-/**
- * A copy decodes nothing, so this is how it notices damage: a packet is a row of units, each after its length, and
- * bytes that were overwritten do not add up.
- */
-export function nalCheckFor({ codec, description }: VideoDecoderConfig): (packet: Uint8Array) => boolean {
-  if (!(description instanceof Uint8Array)) return () => true;
-  const lengthBytes =
-    ((description[LENGTH_SIZE_AT[codec.startsWith('avc') ? 'avc' : 'hevc']] ?? 0) & 0b11) + 1;
+interface Syntax {
+  /** Where the configuration record gives the size of a length, less one, in two bits. */
+  lengthSizeAt: number;
+  headerBytes: number;
+  /** Whether a unit that starts with this byte is a message (SEI) rather than a part of the picture. */
+  isMessage(header: number): boolean;
+}
 
-  return (packet) => {
-    let [at, units] = [0, 0];
-    while (at + lengthBytes <= packet.length) {
-      const length = packet.subarray(at, at + lengthBytes).reduce((value, byte) => value * 256 + byte, 0);
-      // Some cameras pad a packet with zeros.
-      if (length === 0) return units > 0;
-      at += lengthBytes + length;
-      units += 1;
-    }
-    return at <= packet.length;
+const H264: Syntax = { lengthSizeAt: 4, headerBytes: 1, isMessage: (header) => (header & 0x1f) === 6 };
+const HEVC: Syntax = {
+  lengthSizeAt: 21,
+  headerBytes: 2,
+  isMessage: (header) => [39, 40].includes(header >> 1),
+};
+
+/** The type of a message that only its maker understands. Camcorders and dashcams write their position in these. */
+const PRIVATE_MESSAGE = 5;
+/** Decoders read x264's and x265's messages to make up for the faults of old versions. */
+const ENCODER_BANNER = /x26[45] (- core|\(build)/;
+
+export function nalUnitsFor({ codec, description }: VideoDecoderConfig) {
+  const { lengthSizeAt, headerBytes, isMessage } = codec.startsWith('avc') ? H264 : HEVC;
+  if (!(description instanceof Uint8Array)) return undefined;
+  const lengthBytes = ((description[lengthSizeAt] ?? 0) & 0b11) + 1;
+
+  const isPrivate = (unit: Bytes) =>
+    isMessage(unit[lengthBytes] ?? 0) &&
+    unit[lengthBytes + headerBytes] === PRIVATE_MESSAGE &&
+    !ENCODER_BANNER.test(textAt(unit));
+
+  return {
+    /** Nothing when the lengths do not add up, which is how a copy notices bytes that were overwritten. */
+    split(packet: Uint8Array): Parts | undefined {
+      const units: Parts = [];
+      let at = 0;
+      while (at + lengthBytes <= packet.length) {
+        const length = packet.subarray(at, at + lengthBytes).reduce((value, byte) => value * 256 + byte, 0);
+        // Some cameras pad a packet with zeros.
+        if (length === 0) break;
+        units.push(packet.subarray(at, (at += lengthBytes + length)) as Bytes);
+      }
+      return units.length > 0 && at <= packet.length ? units : undefined;
+    },
+    /** Nothing when there is none to remove. */
+    withoutPrivateMessages: (units: Parts): Bytes | undefined =>
+      units.some(isPrivate) ? joined(units.filter((unit) => !isPrivate(unit))) : undefined,
   };
 }

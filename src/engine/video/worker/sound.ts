@@ -2,6 +2,7 @@ import { EncodedAudioPacketSource, EncodedPacketSink } from 'mediabunny';
 import { isIso } from '../../../core/formats/video';
 import { Failure } from '../../../core/problems';
 import type { SoundEncoding } from '../../../core/video/encoding';
+import { CODECS } from '../../audio/codecs';
 import type { MovieTrack, Span } from '../movie';
 import type { Lane } from './lane';
 import type { Packets, Reading } from './reading';
@@ -19,21 +20,21 @@ const FILL_GAPS = 'aresample=async=1:min_hard_comp=0.019:first_pts=0';
 const LANGUAGE = /^[a-z]{3}$/;
 
 function encoded(reading: Reading, sound: SoundJob, { start, end }: Span): Promise<Packets> {
-  const [from, to, length] = [start, end, Math.max(0, Math.min(end, sound.end) - start) || end - start].map(
-    (time) => time.toFixed(6),
-  );
-  const filters = `atrim=${from}:${to},asetpts=PTS-${from}/TB,${FILL_GAPS},apad=whole_dur=${length},${PLAYABLE}`;
+  // A track that is over before the span starts is still kept, as silence.
+  const length = (sound.end > start ? Math.min(end, sound.end) : end) - start;
+  const [from, to, padded] = [start, end, length].map((time) => time.toFixed(6));
+  const filters = `atrim=${from}:${to},asetpts=PTS-${from}/TB,${FILL_GAPS},apad=whole_dur=${padded},${PLAYABLE}`;
+  const { channels = 2, sample_rate } = sound.stream;
+  const signal = { channels, sampleRateHz: Number(sample_rate), depth: 'f32' } as const;
   return reading.feed(sound, {
     from: start - RUN_UP_SECONDS,
-    args: ['-af', filters, '-c:a', 'aac', '-b:a', `${Math.round(sound.kbps)}k`],
+    args: ['-af', filters, ...CODECS.aac.encoder({ ...signal, bitrateKbps: sound.kbps })],
   });
 }
 
 function copied(reading: Reading, sound: SoundJob, span: Span): Packets | Promise<Packets> | undefined {
   const { movie, directSounds } = reading;
-  // A copy could be cut only between packets.
-  const trimmed = span.start > movie.span.start || span.end < movie.span.end;
-  if (trimmed || !sound.kept || !PLAYABLE_PROFILE.test(sound.stream.profile ?? '')) return undefined;
+  if (!sound.kept || !PLAYABLE_PROFILE.test(sound.stream.profile ?? '')) return undefined;
   // The other containers round times to milliseconds, and FFmpeg restores them to the sample.
   if (!isIso(movie.format)) return reading.feed(sound, { from: span.start, args: ['-c', 'copy'] });
   const track = directSounds[movie.sounds.findIndex(({ stream }) => stream.index === sound.stream.index)];

@@ -1,24 +1,12 @@
 import { VideoSample } from 'mediabunny';
 import { evenSize, pixelsOf, type Size } from '../../../core/video/picture-size';
-import type { ProbedStream } from '../../ffmpeg/probed';
 import { type Picture, type Span, storedSize } from '../movie';
+import { hdrColours, matrixOf, standardColours } from './colours';
 import type { Reading } from './reading';
 
-/** TypeScript's names for colour spaces lack the HDR ones. */
-const colours = (primaries: string, transfer: string, matrix: string) =>
-  ({ primaries, transfer, matrix, fullRange: false }) as VideoColorSpaceInit;
-
-const SMALLEST_HD_HEIGHT = 720;
 const MOST_BYTES_A_PIXEL = 3;
 const TONE_MAP =
   'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
-
-export const isInterlaced = ({ field_order = '' }: ProbedStream): boolean => /^[tb]{2}$/.test(field_order);
-
-/** Players take an untagged video to be BT.709 when it is HD, and BT.601 when it is smaller. */
-function matrixOf({ color_space, height = 0 }: ProbedStream) {
-  return (color_space ? color_space === 'bt709' : height >= SMALLEST_HD_HEIGHT) ? 'bt709' : 'smpte170m';
-}
 
 function platformTakesTenBits(): boolean {
   try {
@@ -34,7 +22,7 @@ function platformTakesTenBits(): boolean {
 function rawFormOf({ stream, hdr }: Picture, { width, height }: Size) {
   const scale = `scale=${width}:${height}:out_range=tv`;
   if (hdr && platformTakesTenBits()) {
-    const colorSpace = colours('bt2020', stream.color_transfer === 'smpte2084' ? 'pq' : 'hlg', 'bt2020-ncl');
+    const colorSpace = hdrColours(stream);
     return { format: 'I420P10', colorSpace, filters: `${scale},format=yuv420p10le` } as const;
   }
   const matrix = hdr ? 'bt709' : matrixOf(stream);
@@ -43,7 +31,7 @@ function rawFormOf({ stream, hdr }: Picture, { width, height }: Size) {
     : `${scale}:in_color_matrix=${matrix}:out_color_matrix=${matrix}`;
   return {
     format: 'I420',
-    colorSpace: colours('bt709', 'bt709', matrix),
+    colorSpace: standardColours(matrix),
     filters: `${filters},format=yuv420p`,
   } as const;
 }
@@ -59,7 +47,7 @@ export async function* wasmFrames(
   const { filters, ...form } = rawFormOf(picture, size);
   // FFmpeg rounds both times to the track's clock, which in an AVI ticks once a frame.
   const slack = 1 / picture.framesPerSecond;
-  const chain = `trim=end=${(span.end + slack).toFixed(6)},${isInterlaced(picture.stream) ? 'yadif,' : ''}${filters}`;
+  const chain = `trim=end=${(span.end + slack).toFixed(6)},${picture.interlaced ? 'yadif,' : ''}${filters}`;
   const { track, packets } = await reading.feed(picture, {
     from: span.start - slack,
     args: ['-vf', chain, '-c:v', 'rawvideo', '-fps_mode', 'vfr', '-enc_time_base', '-1'],
@@ -69,5 +57,5 @@ export async function* wasmFrames(
   const turn = track.isVideoTrack() && { rotation: await track.getRotation(), flip: await track.getFlip() };
   const frame = { ...form, ...turn, codedWidth: size.width, codedHeight: size.height };
   for await (const { data, timestamp, duration } of packets)
-    if (timestamp < span.end) yield new VideoSample(data, { ...frame, timestamp, duration });
+    yield new VideoSample(data, { ...frame, timestamp, duration });
 }

@@ -26,6 +26,7 @@ export interface MovieJob {
   picture: PictureEncoding | 'copy';
   sounds: SoundJob[];
   tags: MetadataTags;
+  keepsLocation: boolean;
   output: Sink;
   /** The work stops as soon as it has written more. */
   mostBytes: number;
@@ -55,7 +56,7 @@ export async function writeMovie(
   onProgress: (fraction: number) => unknown,
 ): Promise<Attempt | undefined> {
   const { span } = job;
-  const copy = job.picture === 'copy' ? await copiedPicture(reading, span) : undefined;
+  const copy = job.picture === 'copy' ? await copiedPicture(reading, span, job.keepsLocation) : undefined;
   const picture = job.picture === 'copy' ? copy : encodedPicture(reading, span, job.picture);
   if (!picture) return undefined;
   const lanes = await Promise.all([
