@@ -18,6 +18,7 @@ type CommonProblem =
   | 'bad-output'
   | 'interrupted'
   | 'engine-stopped'
+  | 'needs-app'
   | 'unexpected';
 
 export type ProblemCode = CommonProblem | DomainProblem | UnitProblem | ToolProblem;

@@ -18,6 +18,7 @@ import { picturePdf, reorder } from './picture-pdf';
 import { problems } from './problems';
 import { recipes } from './recipes';
 import { capabilities, licences, settings } from './settings';
+import { links, share, shareProblems, system, widget } from './system';
 import { textProblems } from './text';
 import { tools } from './tools';
 import { toolProblems, typedTools } from './typed-tools';
@@ -39,6 +40,7 @@ export const en = {
   jobs,
   licences,
   limits,
+  links,
   options,
   paste,
   paywall,
@@ -56,11 +58,14 @@ export const en = {
     ...toolProblems,
     ...textProblems,
     ...unitProblems,
+    ...shareProblems,
   },
   reorder,
   recipes,
   settings,
+  share,
   shell,
+  system,
   tools,
   typedTools,
   thingNames,
@@ -68,4 +73,5 @@ export const en = {
   unitNames,
   units,
   video,
+  widget,
 } as const;
