@@ -26,10 +26,12 @@ export function Comparison({ size, before, after, labels }: Props) {
   const styles = useStyles();
   const [share, setShare] = useState(MIDDLE);
   const moveTo = (next: number) => setShare(Math.min(1, Math.max(0, next)));
+  const follow = ({ x }: { x: number }) => moveTo(x / size.width);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SIDEWAYS_POINTS, SIDEWAYS_POINTS])
-    .onUpdate(({ x }) => moveTo(x / size.width));
+    .onUpdate(follow)
+    .onEnd(follow);
   // Transforms, unlike edges, stay as they are in a right-to-left layout.
   const shifted = (widths: number) => ({ transform: [{ translateX: widths * size.width }] });
 
