@@ -22,10 +22,10 @@ export async function encodeJpeg(
   return joined(writeJpeg(parseJpeg(bytes), metadata));
 }
 
-export function encodePng(picture: Pixels | OffscreenCanvas, metadata: Metadata = {}): Bytes {
+export async function encodePng(picture: Pixels | OffscreenCanvas, metadata: Metadata = {}): Promise<Bytes> {
   const { width, height } = picture;
   const pixels = isPixels(picture) ? picture : drawnPixels(picture, { x: 0, y: 0, width, height });
   const layout = layoutOf(pixels, transparencyOf(pixels) === 'none', { palette: true, grey: !metadata.icc });
-  const rows = zlibStream([deflatePngBand(pixels, 0, layout)]);
+  const rows = zlibStream([await deflatePngBand(pixels, 0, layout)]);
   return joined(writePng(pixels, layout, metadata, pngChunk('IDAT', ...rows)));
 }

@@ -17,11 +17,9 @@ import { moved, moving, type Picture, type Pixels, release } from './pixels/pixe
 
 let heic: OpenHeic;
 
-function usingUp<T>(picture: Picture, use: (pixels: Pixels) => T): T {
+function usingUp<T>(picture: Picture, use: (pixels: Pixels) => Promise<T>): Promise<T> {
   const pixels = intoPixels(picture);
-  const result = use(pixels);
-  release(pixels);
-  return result;
+  return use(pixels).finally(() => release(pixels));
 }
 
 /** One kind of worker does every step, so that a warm one suits whatever comes next. Each codec loads on first use. */
@@ -57,12 +55,12 @@ const api = {
   expose: (band: LinearBand, white: number) => moved(exposed(band, white)),
   editBand: async (band: Picture, edit: BandEdit) => moved(await editBand(band, edit)),
 
-  pngBand(band: Picture, firstRow: number, layout: RowLayout) {
-    const deflated = usingUp(band, (pixels) => deflatePngBand(pixels, firstRow, layout));
+  async pngBand(band: Picture, firstRow: number, layout: RowLayout) {
+    const deflated = await usingUp(band, (pixels) => deflatePngBand(pixels, firstRow, layout));
     return transfer(deflated, [deflated.data.buffer]);
   },
-  tiffStrip(band: Picture, layout: RowLayout) {
-    const strip = usingUp(band, (pixels) => deflateTiffStrip(pixels, layout));
+  async tiffStrip(band: Picture, layout: RowLayout) {
+    const strip = await usingUp(band, (pixels) => deflateTiffStrip(pixels, layout));
     return transfer(strip, [strip.buffer]);
   },
 };

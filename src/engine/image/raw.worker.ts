@@ -10,6 +10,7 @@ import { histogramsOf, type LinearBand } from './pixels/exposure';
 
 /** Interpolation looks at neighbouring rows. A band starts on a multiple of this, which every colour filter repeats in. */
 const MARGIN_ROWS = 24;
+const WIDEST_SENSOR = 0xffff;
 const LINEAR: Settings = {
   useCameraWb: true,
   noAutoBright: true,
@@ -69,9 +70,9 @@ const api = {
   developWhole: (bytes: Bytes, halfSize: boolean) =>
     withRaw(bytes, { ...LINEAR, halfSize }, (raw) => develop(raw, 0, Infinity)),
 
-  developBand(bytes: Bytes, { y, width, height }: Rect) {
+  developBand(bytes: Bytes, { y, height }: Rect) {
     const top = Math.max(0, (Math.floor(y / MARGIN_ROWS) - 1) * MARGIN_ROWS);
-    const cropbox: Settings['cropbox'] = [0, top, width, y - top + height + MARGIN_ROWS];
+    const cropbox: Settings['cropbox'] = [0, top, WIDEST_SENSOR, y - top + height + MARGIN_ROWS];
     return withRaw(bytes, { ...LINEAR, cropbox }, (raw) => develop(raw, y - top, height));
   },
 };

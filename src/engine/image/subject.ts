@@ -5,7 +5,7 @@ import { areaOf, type Size } from '../../core/image/geometry';
 import { LIMITS } from '../../core/limits';
 import { Failure } from '../../core/problems';
 import type { EngineInput, Task } from '../domain';
-import { joined } from '../io/bytes';
+import { type Bytes, joined } from '../io/bytes';
 import type { Description, Page } from './containers/description';
 import { describeGif } from './containers/gif';
 import { describeHeif } from './containers/heif';
@@ -49,11 +49,14 @@ const describeRaw: Describer = async (file, task) => {
 };
 
 const describeTiffFamily: Describer = async (file, task) => {
-  const format = await tiffKindOf(file);
-  return { ...(await (format === 'tiff' ? describeTiff(file) : describeRaw(file, task))), format };
+  const { format, stated } = await tiffKindOf(file);
+  return {
+    ...(stated ?? (await (format === 'tiff' ? describeTiff(file) : describeRaw(file, task)))),
+    format,
+  };
 };
 
-async function describeByDecoder(bytes: Uint8Array<ArrayBuffer>, format: ImageFormat, task: Task) {
+async function describeByDecoder(bytes: Bytes, format: ImageFormat, task: Task) {
   const frames = await withPictureWorker(task, (worker) => worker.describeFrames(bytes, format));
   if (!frames[0]) throw new Failure('damaged');
   const { plays, exifOrientation, ...first } = frames[0];

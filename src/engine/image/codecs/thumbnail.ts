@@ -29,5 +29,5 @@ export async function thumbnailOf(
 async function fileOf(pixels: Pixels, icc?: Bytes): Promise<Blob> {
   return transparencyOf(pixels) === 'none'
     ? new Blob([await encodeJpeg(pixels, QUALITY, { icc })], { type: 'image/jpeg' })
-    : new Blob([encodePng(pixels, { icc })], { type: 'image/png' });
+    : new Blob([await encodePng(pixels, { icc })], { type: 'image/png' });
 }

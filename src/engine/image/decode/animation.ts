@@ -11,6 +11,9 @@ import { withPictureWorker } from '../workers';
 import { bareFile } from './bare';
 import { type Decoded, uprightPixels } from './decoded';
 
+/** Some GIFs have frames that run past their screen, but none by this many times its area. */
+const MOST_OVERHANG = 4;
+
 export interface Frame extends Decoded {
   delayMs: number;
 }
@@ -18,17 +21,15 @@ export interface Frame extends Decoded {
 /** Each frame as it is seen. Up to `ahead` are decoded at once. */
 export async function* decodeFrames(
   subject: Subject,
-  { frames }: Animation,
+  { frames, frameCount }: Animation,
   task: Task,
   ahead: number,
 ): AsyncGenerator<Frame> {
   const { format, orientation } = subject;
   if (!frames) {
     const bytes = await bareFile(subject);
-    const all = await withPictureWorker(task, (worker) => worker.decodeFrames(bytes, format), {
-      width: Infinity,
-      height: 1,
-    });
+    const held = { width: subject.width, height: subject.height * frameCount };
+    const all = await withPictureWorker(task, (worker) => worker.decodeFrames(bytes, format), held);
     for (const { picture, ...frame } of all)
       yield {
         ...uprightPixels(picture, subject),
@@ -39,7 +40,7 @@ export async function* decodeFrames(
   }
 
   async function decodeStored(frame: StoredFrame) {
-    if (areaOf(frame.rect) > 4 * areaOf(subject)) throw new Failure('damaged');
+    if (areaOf(frame.rect) > MOST_OVERHANG * areaOf(subject)) throw new Failure('damaged');
     const file = { bytes: joined(frame.still), format, hasAlpha: true };
     return { frame, patch: (await withPictureWorker(task, (worker) => worker.decodeFile(file))).picture };
   }

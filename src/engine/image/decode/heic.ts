@@ -6,6 +6,10 @@ import type { Subject } from '../subject';
 import { withPictureWorker } from '../workers';
 import type { DecodeRequest } from './decoded';
 
+/** With fewer, a worker that took two at once could leave another without any. */
+const FEW_TILES_A_CORE = 4;
+const SHAPE_TOLERANCE = 0.02;
+
 /** Upright. Phones code a photo as a grid of tiles, which the cores share. */
 export async function decodeHeic(subject: Subject, task: Task, { progress }: DecodeRequest): Promise<Pixels> {
   const { tile, orientation } = subject;
@@ -34,7 +38,7 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
         }
       };
       // With a second tile asked for, a worker never waits for the page.
-      await Promise.all(count > 4 * task.cores ? [takeTiles(), takeTiles()] : [takeTiles()]);
+      await Promise.all(count > FEW_TILES_A_CORE * task.cores ? [takeTiles(), takeTiles()] : [takeTiles()]);
       await worker.closeHeic();
     });
   await Promise.all(Array.from({ length: Math.min(task.cores, count) }, decodeTiles));
@@ -52,7 +56,7 @@ export async function decodeHeicThumbnail(
     .sort((a, b) => a.width - b.width);
   const pixels = thumbnail && (await decodeItem(await subject.file.whole(), thumbnail, task));
   const { width, height } = orientedSize(subject, subject.orientation);
-  return pixels && Math.abs((pixels.width * height) / (pixels.height * width) - 1) < 0.02
+  return pixels && Math.abs((pixels.width * height) / (pixels.height * width) - 1) < SHAPE_TOLERANCE
     ? pixels
     : undefined;
 }

@@ -39,7 +39,7 @@ export async function copyOf({ subject, target, options, task }: Commission): Pr
   const parts = await (removesLocation(options) ? WITHOUT_LOCATION[target] : asItIs)(subject.file);
   if (!parts || lengthOf(parts) > (options.targetKB ?? Infinity) * KB) return undefined;
   // Only decoding shows that the picture is sound.
-  release((await decodePage(subject, subject, task, { roughSide: Infinity })).picture);
+  release((await decodePage(subject, subject, task, { roughSide: 1 })).picture);
   if (removesLocation(options))
     for (const loss of subject.losses ?? []) if (loss !== 'other-pictures-dropped') task.warn(loss);
   return parts;

@@ -34,20 +34,19 @@ export function histogramsOf(values: Uint16Array, channels: number): Uint32Array
 
 /** The sensor level to show as white. It is never above where a band clips, so that no seam shows. */
 export function whiteOf(bands: LinearBand[]): number {
-  const whites = (bands[0]?.histograms ?? []).map((_, channel) => {
-    const bins = bands
-      .flatMap(({ histograms, fullScale }) =>
-        Array.from(histograms[channel] ?? [], (count, bin) => ({
-          count,
-          level: ((bin + 1) / BINS) * fullScale,
-        })),
-      )
-      .filter(({ count }) => count > 0)
-      .sort((a, b) => b.level - a.level);
-    let left = CLIPPED_SHARE * bins.reduce((sum, { count }) => sum + count, 0);
-    return bins.find(({ count }) => (left -= count) < 0)?.level ?? 0;
+  const ceiling = Math.min(...bands.map(({ fullScale }) => fullScale));
+  const topBins = (bands[0]?.histograms ?? []).map((_, channel) => {
+    const counts = new Uint32Array(BINS);
+    for (const { histograms, fullScale } of bands) {
+      histograms[channel]?.forEach((count, own) => {
+        const bin = Math.min(BINS - 1, Math.floor((own * fullScale) / ceiling));
+        counts[bin] = (counts[bin] ?? 0) + count;
+      });
+    }
+    let left = CLIPPED_SHARE * counts.reduce((sum, count) => sum + count);
+    return counts.findLastIndex((count) => (left -= count) < 0);
   });
-  return Math.min(Math.max(...whites), ...bands.map(({ fullScale }) => fullScale));
+  return ((Math.max(...topBins) + 1) / BINS) * ceiling;
 }
 
 export function exposed(band: LinearBand, white: number): Pixels {

@@ -13,7 +13,7 @@ const LOBES = 3;
 /** The sum of a filter's weights: the most that keeps colour times alpha times weight inside 32 bits. */
 const ONE = 1 << 14;
 
-/** For each pixel of the result, `taps` weights and the first source pixel that they apply to. */
+/** For each pixel of the result, an even number of weights and the first source pixel that they apply to. */
 interface Filters {
   taps: number;
   firsts: Int32Array;
@@ -29,9 +29,13 @@ function lanczos(x: number): number {
 function windowOf(from: number, to: number, index: number) {
   const stretch = Math.max(1, from / to);
   const centre = ((index + 0.5) * from) / to - 0.5;
-  const taps = Math.min(from, Math.ceil(2 * LOBES * stretch));
+  const taps = 2 * Math.ceil(Math.min(from / 2, LOBES * stretch));
   const first = Math.max(0, Math.min(from - taps, Math.floor(centre - LOBES * stretch) + 1));
-  return { first, taps, weightAt: (tap: number) => lanczos((first + tap - centre) / stretch) };
+  return {
+    first,
+    taps,
+    weightAt: (tap: number) => (first + tap < from ? lanczos((first + tap - centre) / stretch) : 0),
+  };
 }
 
 function filtersOf(from: number, to: number, start: number, count: number): Filters {
@@ -54,7 +58,12 @@ function filtersOf(from: number, to: number, start: number, count: number): Filt
 export function sourceOf({ from, to, band }: Resizing): Rect {
   const top = windowOf(from.height, to.height, band.y);
   const bottom = windowOf(from.height, to.height, band.y + band.height - 1);
-  return { x: 0, y: top.first, width: from.width, height: bottom.first + bottom.taps - top.first };
+  return {
+    x: 0,
+    y: top.first,
+    width: from.width,
+    height: Math.min(from.height, bottom.first + bottom.taps) - top.first,
+  };
 }
 
 /** A Lanczos filter over the pixels of `sourceOf`, which it uses up. Colours count by their alpha, so edges get no fringe. */
@@ -64,60 +73,52 @@ export function resized(source: Pixels, resizing: Resizing): Pixels {
   const { taps, firsts, weights } = filtersOf(from.height, to.height, band.y, band.height);
   const top = sourceOf(resizing).y;
   const result = blankPixels(band);
-  const sums = new Int32Array(4 * from.width);
+  const [read, written, row] = [wordsOf(source), wordsOf(result), new Int32Array(from.width)];
+  const columns = row.map((_, x) => x);
 
   firsts.forEach((first, y) => {
-    blendRows(
-      wordsOf(source).subarray((first - top) * from.width),
-      weights.subarray(y * taps, (y + 1) * taps),
-      sums,
-    );
-    blendColumns(sums, across, new Uint8ClampedArray(result.data.buffer, 4 * y * to.width, 4 * to.width));
+    const down = { taps, firsts: columns, weights: weights.subarray(y * taps, (y + 1) * taps) };
+    filter(read.subarray((first - top) * from.width), from.width, down, row);
+    filter(row, 1, across, written.subarray(y * to.width));
   });
   release(source);
   return result;
 }
 
-function blendRows(rows: Int32Array, weights: Int32Array, sums: Int32Array) {
-  const width = sums.length >> 2;
-  for (let x = 0; x < width; x += 1) {
-    let red = 0,
-      green = 0,
-      blue = 0,
-      alpha = 0;
-    for (let tap = 0, at = x; tap < weights.length; tap += 1, at += width) {
-      const pixel = rows[at] ?? 0;
-      const weight = Math.imul(weights[tap] ?? 0, pixel >>> 24);
-      red = (red + Math.imul(weight, pixel & 0xff)) | 0;
-      green = (green + Math.imul(weight, (pixel >> 8) & 0xff)) | 0;
-      blue = (blue + Math.imul(weight, (pixel >> 16) & 0xff)) | 0;
-      alpha = (alpha + weight) | 0;
-    }
-    sums[4 * x] = red;
-    sums[4 * x + 1] = green;
-    sums[4 * x + 2] = blue;
-    sums[4 * x + 3] = alpha;
-  }
-}
+const level = (value: number) => (value < 0 ? 0 : value > 255 ? 255 : (value + 0.5) | 0);
 
-function blendColumns(sums: Int32Array, { taps, firsts, weights }: Filters, row: Uint8ClampedArray) {
-  for (let x = 0, tap = 0; x < firsts.length; x += 1) {
+/**
+ * Blends pixels that lie `step` apart. Where there is one set of weights, it serves every pixel. A resize spends its
+ * time here, so it takes two taps a turn, and `| 0` spares each sum a check for overflow.
+ */
+function filter(read: Int32Array, step: number, { taps, firsts, weights }: Filters, written: Int32Array) {
+  const [count, advance] = [firsts.length, weights.length > taps ? taps : 0];
+  for (let x = 0; x < count; x += 1) {
     let red = 0,
       green = 0,
       blue = 0,
       alpha = 0;
-    for (let at = 4 * (firsts[x] ?? 0), end = tap + taps; tap < end; tap += 1, at += 4) {
-      const weight = (weights[tap] ?? 0) * (1 / ONE);
-      red += weight * (sums[at] ?? 0);
-      green += weight * (sums[at + 1] ?? 0);
-      blue += weight * (sums[at + 2] ?? 0);
-      alpha += weight * (sums[at + 3] ?? 0);
+    for (
+      let at = firsts[x] ?? 0, tap = (x * advance) | 0, end = (tap + taps) | 0;
+      tap < end;
+      tap = (tap + 2) | 0
+    ) {
+      const one = read[at] ?? 0;
+      at = (at + step) | 0;
+      const other = read[at] ?? 0;
+      at = (at + step) | 0;
+      const a = Math.imul(weights[tap] ?? 0, one >>> 24);
+      const b = Math.imul(weights[(tap + 1) | 0] ?? 0, other >>> 24);
+      red = (red + Math.imul(a, one & 0xff) + Math.imul(b, other & 0xff)) | 0;
+      green = (green + Math.imul(a, (one >> 8) & 0xff) + Math.imul(b, (other >> 8) & 0xff)) | 0;
+      blue = (blue + Math.imul(a, (one >> 16) & 0xff) + Math.imul(b, (other >> 16) & 0xff)) | 0;
+      alpha = (alpha + a + b) | 0;
     }
-    if (alpha < ONE / 2) continue;
-    const share = 1 / alpha;
-    row[4 * x] = red * share;
-    row[4 * x + 1] = green * share;
-    row[4 * x + 2] = blue * share;
-    row[4 * x + 3] = alpha * (1 / ONE);
+    const share = alpha < ONE / 2 ? 0 : 1 / alpha;
+    written[x] =
+      level(red * share) |
+      (level(green * share) << 8) |
+      (level(blue * share) << 16) |
+      (level(alpha * (1 / ONE)) << 24);
   }
 }
