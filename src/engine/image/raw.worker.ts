@@ -39,7 +39,8 @@ function develop(raw: LibRaw, skippedRows: number, rows: number): LinearBand {
   const image = raw.imageData();
   if (!(image?.data instanceof Uint16Array)) throw new Error('LibRaw gave no picture.');
   const { width, colors: channels } = image;
-  const height = Math.min(rows, image.height - skippedRows);
+  const wasStretched = image.height > skippedRows + rows + MARGIN_ROWS;
+  const height = Math.min(wasStretched ? Infinity : rows, image.height - skippedRows);
   const values = new Uint16Array(
     image.data.buffer as ArrayBuffer,
     2 * skippedRows * width * channels,

@@ -19,7 +19,7 @@ import { encodeStill } from './still';
 /** Below this a smaller picture looks better than a coarser one. */
 const LOWEST_QUALITY_BEFORE_SHRINKING = 40;
 /** Bytes fall more slowly than area does, and aiming short saves another round. */
-const SHRINKING = { power: 0.6, margin: 0.97 };
+const SHRINKING_MARGIN = 0.92;
 
 /** One output file. */
 export interface Rendition {
@@ -35,7 +35,7 @@ export async function render(commission: Commission, page: Page): Promise<Rendit
   let shrink = 1;
   let result = await attempt(commission, page, shrink);
   while (lengthOf(result.parts) > limit && options.allowSmallerDimensions && areaOf(result.size) > 1) {
-    shrink *= SHRINKING.margin * (limit / lengthOf(result.parts)) ** SHRINKING.power;
+    shrink *= SHRINKING_MARGIN * Math.sqrt(limit / lengthOf(result.parts));
     result = await attempt(commission, page, shrink);
   }
   if (shrink < 1) task.warn('picture-made-smaller', { ...result.size });
