@@ -39,3 +39,12 @@ test('in WebKit a text becomes a PDF, then a scan that is compressed, and is rec
   for (const [target, options] of steps) [path] = (await webkit.convert(path, target, options)).outputs;
   expect(readFileSync(path, 'utf8')).toBe(text);
 });
+
+test('in WebKit a table comes back from YAML as it was, and Latin-1 is refused', async () => {
+  const yaml = await webkit.convert(webkit.write('towns.csv', '\ufeffzip;town\r\n01067;Zürich\r\n'), 'yaml');
+  const { outputs } = await webkit.convert(yaml.outputs[0], 'json');
+  expect(JSON.parse(readFileSync(outputs[0], 'utf8'))).toEqual([{ zip: '01067', town: 'Zürich' }]);
+
+  const latin = webkit.write('latin.csv', Buffer.from('town\nZürich', 'latin1'));
+  expect((await webkit.convert(latin, 'json')).error).toContain('not encoded as UTF-8');
+});

@@ -15,7 +15,7 @@ interface SampleRow {
   span: number;
 }
 
-export interface Layout extends Dialect {
+interface Layout extends Dialect {
   /** Where the header begins. */
   start: number;
   /** The first row above the header, if there is one. */

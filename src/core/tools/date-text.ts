@@ -1,7 +1,7 @@
 import { Failure } from '../problems';
 
 /** A date and time as written. */
-export interface WrittenDate {
+interface WrittenDate {
   /** Its whole seconds as if they were in UTC, in milliseconds since 1970. */
   clock: number;
   /** The digits after the seconds' point. */

@@ -36,7 +36,7 @@ export async function hashOf(
   });
 }
 
-export interface Checksum {
+interface Checksum {
   algorithm: HashAlgorithm;
   hash: string;
 }

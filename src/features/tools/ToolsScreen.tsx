@@ -7,8 +7,8 @@ export function ToolsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('tools.title')}>
-      <PdfTools />
       <ToolList />
+      <PdfTools />
     </Screen>
   );
 }
