@@ -1,6 +1,4 @@
-import { transfer } from 'comlink';
 import { type Command, type OnTime, type Run, run } from '../ffmpeg/run';
-import { type Bytes, joined } from '../io/bytes';
 import type { Drain, Feed } from '../io/mounts';
 import type { ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
@@ -55,20 +53,7 @@ async function peaks(passage: Passage, bars: number): Promise<number[]> {
   return loudest.map((peak) => peak / FULL_SCALE);
 }
 
-/** Encodes raw samples, which `args` read as "input". The packets come back end to end, with their lengths. */
-async function encodePackets(samples: Bytes, args: string[]) {
-  const packets: Bytes[] = [];
-  const result = await run({
-    // With this, each write is one packet.
-    args: [...args, '-flush_packets', '1', 'output'],
-    inputs: { input: { name: '', size: samples.length, from: samples } },
-    outputs: { output: (packet) => packets.push(packet.slice()) },
-  });
-  const coded = joined(packets);
-  return transfer({ ...result, coded, lengths: packets.map(({ length }) => length) }, [coded.buffer]);
-}
-
-const api = { decode, peaks, encodePackets };
+const api = { decode, peaks };
 
 export type AudioApi = typeof api;
 serveWorker(api);

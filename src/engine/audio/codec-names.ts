@@ -25,8 +25,10 @@ const NAMES: Record<string, string | undefined> = {
 const idOf = ({ codec_name, codec_tag_string = '' }: ProbedStream) =>
   codec_name?.split('_')[0] ?? codec_tag_string;
 
-export const soundCodecName = (stream: ProbedStream): string =>
-  NAMES[idOf(stream)] ?? stream.codec_long_name ?? idOf(stream);
+export function soundCodecName(stream: ProbedStream): string {
+  if (stream.profile?.startsWith('HE-AAC')) return 'HE-AAC';
+  return NAMES[idOf(stream)] ?? stream.codec_long_name ?? idOf(stream);
+}
 
 const NAMED_BY_CONTAINER: AudioFormat[] = ['wav', 'aiff'];
 const NAMED_BY_CODEC: AudioFormat[] = ['mp3', 'aac', 'flac', 'opus', 'vorbis', 'alac', 'amr'];

@@ -46,7 +46,7 @@ export interface Core extends Program {
   setLogger(logger: (line: { type: 'stdout' | 'stderr'; message: string }) => void): void;
   /** `time` is how much has been written, in microseconds. */
   setProgress(handler: (progress: { time: number | bigint }) => void): void;
-  FS: Program['FS'] & { stat(path: string): { size: number } };
+  FS: Program['FS'] & { stat(path: string): { size: number }; unlink(path: string): void };
 }
 
 interface Internals {
@@ -63,11 +63,17 @@ const STACK_ALIGNMENT = 16;
 
 let loaded: Promise<[WebAssembly.Module, unknown]> | undefined;
 
-/** An instance is good for one run: FFmpeg's globals carry a run's state, and its failure, into the next. */
+/** FFmpeg's globals carry a run's options, and its failure, into the next. So an instance serves one command. */
 export async function createCore(): Promise<Core> {
   const [module] = await (loaded ??= Promise.all([loadWasm(wasm), loadScript(glue)]));
   const core = await createFFmpegCore({ instantiateWasm: instantiating(module) });
   const top = core._malloc(STACK_BYTES) + STACK_BYTES;
-  core.asm.Ea(top - (top % STACK_ALIGNMENT));
-  return core;
+  // A run ends by aborting, which does not unwind the stack. Off its alignment, numbers are printed wrong.
+  const onLargeStack =
+    <T>(main: (...args: string[]) => T) =>
+    (...args: string[]) => {
+      core.asm.Ea(top - (top % STACK_ALIGNMENT));
+      return main(...args);
+    };
+  return Object.assign(core, { exec: onLargeStack(core.exec), ffprobe: onLargeStack(core.ffprobe) });
 }

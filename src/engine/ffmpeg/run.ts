@@ -3,7 +3,7 @@ import { type Drain, type Feed, mountInput, mountOutput } from '../io/mounts';
 import type { Bytes } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
-import { createCore } from './build';
+import { type Core, createCore } from './build';
 import { Log, LOG_ARGS, type LogLine } from './log';
 import type { Probed } from './probed';
 
@@ -33,20 +33,26 @@ export type OnTime = (seconds: number) => unknown;
 const PROGRESS_ARGS = ['-stats_period', '0.2'];
 const MICROSECONDS = 1e6;
 
-async function start(inputs: Record<string, ReadableSource | Feed>) {
-  const core = await createCore();
+function prepare(core: Core, inputs: Record<string, ReadableSource | Feed>) {
   const log = new Log();
   const printed: string[] = [];
   core.setLogger(({ type, message }) => (type === 'stdout' ? printed.push(message) : log.add(message)));
   for (const [name, input] of Object.entries(inputs)) mountInput(core, name, input);
-  return { core, log, printed };
+  return { log, printed };
 }
 
-export async function run(
-  { args, inputs, outputs = {} }: Command<ReadableSource | Feed, Sink | Drain>,
+type LocalCommand = Command<ReadableSource | Feed, Sink | Drain>;
+
+export const run = async (command: LocalCommand, onTime?: OnTime): Promise<Run> =>
+  runIn(await createCore(), command, onTime);
+
+/** For one command that is repeated many times, where spent instances would pile up before they are collected. */
+export async function runIn(
+  core: Core,
+  { args, inputs, outputs = {} }: LocalCommand,
   onTime?: OnTime,
 ): Promise<Run> {
-  const { core, log } = await start(inputs);
+  const { log } = prepare(core, inputs);
   const flushes = Object.entries(outputs).map(([name, output]) => mountOutput(core, name, output));
   let seconds = 0;
   core.setProgress(({ time }) => {
@@ -56,6 +62,7 @@ export async function run(
   const status = core.exec(...LOG_ARGS, ...PROGRESS_ARGS, ...args);
   await Promise.all(flushes.map((flush) => flush()));
   const bytes = Object.keys(outputs).reduce((sum, name) => sum + core.FS.stat(name).size, 0);
+  for (const name of Object.keys({ ...inputs, ...outputs })) core.FS.unlink(name);
   return { finished: status === 0, log: log.lines, seconds, samples: log.samples, bytes };
 }
 
@@ -80,7 +87,8 @@ const PROBE_ARGS = [
 
 /** `args` add to the format and the streams, as `-count_packets` or `-show_entries packet=pts_time` do. */
 export async function probe(source: ReadableSource, args: string[] = []): Promise<Probed> {
-  const { core, log, printed } = await start({ input: source });
+  const core = await createCore();
+  const { log, printed } = prepare(core, { input: source });
   core.ffprobe(...LOG_ARGS, ...PROBE_ARGS, ...args, 'input');
   return { streams: [], ...(JSON.parse(printed.join('\n')) as Partial<Probed>), log: log.lines };
 }

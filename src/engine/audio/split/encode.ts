@@ -1,19 +1,23 @@
 // One decoder feeds overlapping parts to an encoder a core, and their packets are joined in order.
 import { transfer } from 'comlink';
 import type { AudioTarget } from '../../../core/formats/audio';
+import { MiB } from '../../../core/limits';
 import type { ConvertTask } from '../../domain';
-import { assertFinished } from '../../ffmpeg';
 import type { Bytes } from '../../io/bytes';
+import { collectingEvery } from '../../io/garbage';
+import { workerOf } from '../../workers/pool';
 import { CODECS, rawArgs } from '../codecs';
 import type { Written } from '../encode';
 import type { Plan } from '../plan';
 import type { Sleeve } from '../sleeve';
 import { bitsOf, type Depth } from '../sound';
-import { audioWorker, decodeTo } from '../worker';
+import { decodeTo } from '../worker';
 import { aacSplicer } from './aac';
 import { Joiner } from './joiner';
 import { mp3Splicer } from './mp3';
 import { opusSplicer } from './opus';
+import type { PartApi } from './part.worker';
+import script from './part.worker.ts?worker';
 import { PartCutter } from './parts';
 import type { Muxer, Splicer } from './splicer';
 
@@ -25,6 +29,8 @@ const SPLICERS: Partial<Record<AudioTarget, Splicer>> = {
 
 /** Below this, the overlaps cost what the cores save. */
 const SHORTEST_SEC = 8;
+
+const countGarbage = collectingEvery(8 * MiB);
 
 /** In which samples reach the encoders. Half the bytes, where that loses nothing. */
 const rawDepthOf = ({ filters, passage }: Plan): Depth =>
@@ -38,10 +44,9 @@ async function encodePart(
 ): Promise<Bytes[]> {
   const input = [...rawArgs(rawDepthOf(plan), plan), '-i', 'input', '-map', '0'];
   const args = [...input, ...CODECS[plan.target].encoder(plan), ...packetArgs];
-  const { coded, lengths, ...run } = await task.withWorker(audioWorker, (worker) =>
-    worker.encodePackets(transfer(samples, [samples.buffer]), args),
+  const { coded, lengths } = await task.withWorker(workerOf<PartApi>(script), (worker) =>
+    worker.encode(transfer(samples, [samples.buffer]), args),
   );
-  assertFinished(run);
   let at = 0;
   return lengths.map((length) => coded.subarray(at, (at += length)));
 }
@@ -65,6 +70,7 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
   }
 
   const run = await decodeTo(task, plan, rawArgs(depth, plan), async (bytes) => {
+    countGarbage(bytes.length);
     for (const samples of cutter.add(bytes)) {
       // Holds the decoder back while every core has a part and another is waiting.
       if ((await written.at(-task.cores - 1)) === false) return;
