@@ -3,6 +3,8 @@ import exifr from 'exifr';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openWebKitView } from '../../dev/convert/webkit-view';
+import { expectAsGoodAsSerial } from '../audio/seams';
+import { wavOf } from '../audio/sounds';
 import { testPhone } from '../support/phone';
 
 const webkit = testPhone(() => ({ openView: openWebKitView }));
@@ -47,4 +49,12 @@ test('in WebKit a table comes back from YAML as it was, and Latin-1 is refused',
 
   const latin = webkit.write('latin.csv', Buffer.from('town\nZürich', 'latin1'));
   expect((await webkit.convert(latin, 'json')).error).toContain('not encoded as UTF-8');
+});
+
+test('in WebKit a recording is encoded on every core, as well as on one', async () => {
+  const setting = { target: 'mp3', sampleRateHz: 44100, channels: 2, bitrateKbps: 192 };
+  const wav = wavOf({ seconds: 30 });
+  const { outputs, error } = await webkit.convert(webkit.write('tune.wav', wav), 'mp3');
+  expect(error).toBeNull();
+  await expectAsGoodAsSerial(readFileSync(outputs[0]), wav, setting);
 });
