@@ -14,5 +14,7 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
   // Each file operation is slow in a browser, and a write-ahead log needs far fewer than a journal. Without shared
   // memory SQLite opens one only under an exclusive lock, which must therefore be set first.
   await database.execAsync('pragma locking_mode = exclusive; pragma journal_mode = wal');
+  // In KiB. With the default of 2,000, a long History is read from the file again for each query.
+  await database.execAsync('pragma cache_size = -64000');
   return database;
 }

@@ -3,7 +3,6 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { HistoryEntry } from '../../core/history/entry';
-import { useApp } from '../../shell/app-context';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Flow, useIsRightToLeft } from '../../ui/Flow';
@@ -13,6 +12,7 @@ import { useOverlays } from '../../ui/Overlays';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Swiping } from '../../ui/Touchable';
 import { EntryRow } from './EntryRow';
+import { useRemoveEntry } from './use-history';
 
 /** Far enough that a slip while scrolling deletes nothing. */
 const DELETING_DISTANCE = 120;
@@ -21,14 +21,14 @@ export function DeletableEntry({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rightToLeft = useIsRightToLeft();
-  const { history } = useApp();
+  const removeEntry = useRemoveEntry();
   const { attempt } = useOverlays();
   const [swiping, setSwiping] = useRecyclingState(false, [entry.id]);
   const swipeable = useRef<SwipeableMethods>(null);
   // The list hands a deleted entry's row, still swiped open, to another entry.
   useLayoutEffect(() => swipeable.current?.reset(), [entry.id]);
 
-  const remove = () => attempt(() => history.remove(entry.id));
+  const remove = () => attempt(() => removeEntry(entry.id));
   const underneath = () => (
     <Flow style={styles.underneath}>
       <Icon glyph={TrashIcon} color="danger" size={22} />

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { HistoryEntry } from '../../core/history/entry';
 import type { HistoryFilter } from '../../core/history/history';
@@ -20,4 +20,17 @@ export function useHistory(filter: HistoryFilter, limit: number) {
   const { refetch } = query;
   useEffect(() => history.revision.subscribe(() => void refetch()), [history, refetch]);
   return query;
+}
+
+/** Deletes an entry and takes it off the lists, without waiting for all their pages to be read again. */
+export function useRemoveEntry() {
+  const { history } = useApp();
+  const queries = useQueryClient();
+  return async (id: string) => {
+    await history.remove(id);
+    queries.setQueriesData<InfiniteData<HistoryEntry[]>>(
+      { queryKey: ['history'] },
+      (list) => list && { ...list, pages: list.pages.map((page) => page.filter((entry) => entry.id !== id)) },
+    );
+  };
 }
