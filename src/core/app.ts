@@ -8,12 +8,13 @@ import { createAds } from './plan/ads';
 import { openEntitlement } from './plan/entitlement';
 import { openRecipes } from './recipes/recipes';
 import { openSettings } from './settings/settings';
+import { openExchange } from './share/exchange';
 import { openDatabase } from './storage/database';
 import { openUnitMode } from './units/unit-mode';
 
 /** Opens everything that the screens use. An entry calls it once a process. */
 export async function openApp(device: Device) {
-  const { build, now } = device;
+  const { build, now, files, sharedFolder: folder } = device;
   const db = await openDatabase(device.database);
   const settings = await openSettings(db);
   const entitlement = await openEntitlement(db, device.store, now);
@@ -32,8 +33,22 @@ export async function openApp(device: Device) {
   const recipes = await openRecipes(db, now, isPro);
   const rates = await openRates(db, device);
   const units = await openUnitMode({ db, bench, history: workshop.history, rates });
+  const followed = [settings, entitlement, recipes, capabilities].map(({ state }) => state);
+  const exchange = folder && (await openExchange({ ...workshop, db, files, folder, now, followed }));
 
-  return { ...workshop, device, settings, entitlement, ads, capabilities, bench, recipes, rates, units };
+  return {
+    ...workshop,
+    device,
+    settings,
+    entitlement,
+    ads,
+    capabilities,
+    bench,
+    recipes,
+    rates,
+    units,
+    exchange,
+  };
 }
 
 export type App = Awaited<ReturnType<typeof openApp>>;

@@ -2,8 +2,9 @@ import { File, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 import pLimit from 'p-limit';
 import type { LocalFile } from '../core/device/files';
+import { isExpired } from '../core/expiry';
 import { cacheFolder, discard } from './file-access';
-import { copyName, isExpired, isWorthCopying } from './picked-rules';
+import { copyName, isWorthCopying } from './picked-rules';
 
 const pickedFolder = () => cacheFolder('picked');
 

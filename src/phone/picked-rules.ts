@@ -1,16 +1,10 @@
 import { extensionOf } from '../core/formats/file-name';
 import { LIMITS } from '../core/limits';
 
-/** Long enough to retry an interrupted job the next day, or to open it again from History. */
-const KEPT_MS = 2 * 24 * 60 * 60_000;
-
 /** A copy's name starts with the time of the pick, since a moved file keeps the original's dates. */
 export function copyName(original: string, pickedAt: number, unique: string): string {
   return `${pickedAt}-${unique}.${extensionOf(original) || 'bin'}`;
 }
-
-export const isExpired = (name: string, now: number): boolean =>
-  !(Math.abs(now - parseInt(name, 10)) < KEPT_MS);
 
 /**
  * Whether to copy an Android document. A copy can be read at any offset, which a cloud's document cannot, and outlives

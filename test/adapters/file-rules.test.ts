@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { isExpired } from '../../src/core/expiry';
 import { safeName } from '../../src/core/formats/file-name';
 import { GB } from '../../src/core/limits';
 import { isSameFile, pathOf, uriOf } from '../../src/phone/file-uri';
-import { copyName, isExpired, isWorthCopying } from '../../src/phone/picked-rules';
+import { copyName, isWorthCopying } from '../../src/phone/picked-rules';
 import { shareRequest } from '../../src/phone/share-request';
 import { writeChunk } from '../../src/phone/write-chunk';
 

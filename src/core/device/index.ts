@@ -11,6 +11,7 @@ import type { RateSource } from './rates';
 import type { Sharing } from './sharing';
 import type { Store } from './store';
 import type { Support } from './support';
+import type { Background, HomeScreen, Links, Outbox, SharedFolder } from './system';
 
 /** What running a job needs. */
 export interface JobDevice {
@@ -20,6 +21,8 @@ export interface JobDevice {
   engineLink: EngineLink;
   /** Only a phone has one. */
   compressor?: Compressor;
+  /** Only iOS's share extension has one. */
+  outbox?: Outbox;
 }
 
 /** Everything outside the app. The phone entry builds it from native modules, the dev entry for a browser. */
@@ -37,4 +40,8 @@ export interface Device extends JobDevice {
   rateSource: RateSource;
   /** Whether the phone has a connection. */
   online: Observable<boolean>;
+  links?: Links;
+  homeScreen?: HomeScreen;
+  background?: Background;
+  sharedFolder?: SharedFolder;
 }

@@ -4,5 +4,6 @@ import type { OutputFile } from './files';
 export interface Sharing {
   share(files: OutputFile[]): Promise<void>;
   saveToPhotos(files: OutputFile[]): Promise<'saved' | 'denied'>;
-  openInFiles(file: OutputFile): Promise<void>;
+  /** A share extension lacks it: its results are not yet in the app folder. */
+  openInFiles?(file: OutputFile): Promise<void>;
 }

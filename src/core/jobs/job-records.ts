@@ -87,10 +87,12 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
     find,
     update: (item: JobItem) => update(item),
 
+    /** Leaves a job or an item that is there already as it is. */
     insert: ({ items, options, ...job }: Job) =>
       db.transaction().execute(async (within) => {
         await within
           .insertInto('jobs')
+          .orIgnore()
           .values({ ...job, owner, options: JSON.stringify(options) })
           .execute();
         const rows = items.map((item, position) => ({
@@ -100,7 +102,7 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
           position,
           inputs: JSON.stringify(item.inputs),
         }));
-        for (const row of rows) await within.insertInto('jobItems').values(row).execute();
+        for (const row of rows) await within.insertInto('jobItems').orIgnore().values(row).execute();
       }),
 
     /** The item, the day's count and the History entry change together, and only once. */

@@ -33,6 +33,8 @@ export interface Job {
 export const isActive = ({ state }: { state: JobState }): boolean =>
   state === 'queued' || state === 'running';
 
+export const isBusy = (jobs: Job[]): boolean => jobs.some(({ items }) => items.some(isActive));
+
 export const totalBytes = (files: { size: number }[]): number =>
   files.reduce((sum, { size }) => sum + size, 0);
 

@@ -23,8 +23,8 @@ export interface Runner {
   cancel(itemIds: string[]): void;
   /** Fails every unfinished item with "Interrupted": the system is about to suspend the app. */
   interrupt(): void;
-  /** Takes the jobs that have ended off the list. */
-  dismissEnded(): void;
+  /** Takes the jobs that have ended off the list: all of them, or those among the given ones. */
+  dismissEnded(among?: string[]): void;
 }
 
 interface Dependencies {
@@ -170,8 +170,8 @@ export function createRunner(dependencies: Dependencies, recovered: Job[]): Runn
     cancel: (itemIds) => itemIds.forEach((id) => send(id, 'cancel')),
     interrupt: () => allItems().forEach(({ id }) => send(id, 'interrupt')),
 
-    dismissEnded() {
-      const ended = jobs.getState().filter(hasEnded);
+    dismissEnded(among) {
+      const ended = jobs.getState().filter((job) => hasEnded(job) && (among?.includes(job.id) ?? true));
       for (const { id } of ended.flatMap(({ items }) => items)) actors.delete(id);
       setJobs((all) => all.filter((job) => !ended.includes(job)));
     },

@@ -1,4 +1,5 @@
 import type { Files, OutputFile } from '../device/files';
+import type { Outbox } from '../device/system';
 import type { Converted } from '../engine/contract';
 import { rethrowWithCause } from '../engine/file-failure';
 import { targetOf } from '../formats/catalogue';
@@ -11,7 +12,12 @@ import type { FreeName, NameLender } from './output-names';
  * Moves an item's outputs into the app folder and records it as done. The names are stored before the first move,
  * so that launch recovery can take back the files of an item whose app was killed halfway.
  */
-export function createItemSaver(files: Files, records: JobRecords, withFreeNames: NameLender) {
+export function createItemSaver(
+  files: Files,
+  records: JobRecords,
+  withFreeNames: NameLender,
+  outbox?: Outbox,
+) {
   async function save(
     job: Job,
     item: JobItem,
@@ -33,13 +39,9 @@ export function createItemSaver(files: Files, records: JobRecords, withFreeNames
         await files.publish(from, to);
         leftovers.push(to.uri);
       }
-      await records.complete(job, {
-        ...item,
-        state: 'done',
-        outputs,
-        warnings: converted.warnings,
-        error: null,
-      });
+      const done: JobItem = { ...item, state: 'done', outputs, warnings: converted.warnings, error: null };
+      await outbox?.post(job, done);
+      await records.complete(job, done);
       return outputs;
     } catch (error) {
       return await rethrowWithCause(error, files, []).finally(() =>

@@ -23,7 +23,7 @@ interface Setting {
 
 /** The whole path of a job, from the limits to History. The app and the `convert` command both run it. */
 export async function openWorkshop(
-  { files, engineLink, now, compressor }: JobDevice,
+  { files, engineLink, now, compressor, outbox }: JobDevice,
   { db, owner, isPro }: Setting,
 ) {
   const engine = createEngine(engineLink, files);
@@ -33,7 +33,7 @@ export async function openWorkshop(
     records.forgetAllBut(runner.jobs.getState().map(({ id }) => id)),
   );
   const withFreeNames = createNameLender(files);
-  const saveItem = createItemSaver(files, records, withFreeNames);
+  const saveItem = createItemSaver(files, records, withFreeNames, outbox);
   const convert = convertItem.bind(null, { engine, files });
 
   const runner = createRunner(

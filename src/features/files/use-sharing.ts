@@ -29,7 +29,7 @@ export function useSharing() {
 
   return {
     share: withPresent((present) => sharing.share(present).finally(ads.hold())),
-    openInFiles: withPresent(async ([first]) => first && sharing.openInFiles(first)),
+    openInFiles: sharing.openInFiles && withPresent(async ([first]) => first && sharing.openInFiles?.(first)),
     saveToPhotos: withPresent(async (present) => {
       if ((await sharing.saveToPhotos(present)) === 'saved') toast(t('files.savedToPhotos'));
       else dialog({ title: t('files.photosDenied'), message: t('files.photosDeniedAdvice') });

@@ -22,7 +22,9 @@ export function OutputActions({ outputs, children }: PropsWithChildren<{ outputs
           onPress={() => saveToPhotos(outputs)}
         />
       )}
-      <TileButton icon={FolderIcon} label={t('files.openInFiles')} onPress={() => openInFiles(outputs)} />
+      {openInFiles && (
+        <TileButton icon={FolderIcon} label={t('files.openInFiles')} onPress={() => openInFiles(outputs)} />
+      )}
       {children}
     </CardBlock>
   );
