@@ -2,6 +2,7 @@ import { page } from '../../build/engine/assets';
 import type { Device } from '../../src/core/device';
 import { standInRateSource } from '../stand-ins/rates';
 import { createStandInStore } from '../stand-ins/store';
+import { standInHomeScreen, standInLinks } from '../stand-ins/system';
 import { createBlobContents } from './contents';
 import { browserCropper } from './cropper';
 import { openBrowserDatabase } from './database';
@@ -28,5 +29,7 @@ export async function openBrowserDevice(): Promise<Device> {
     support: browserSupport,
     rateSource: standInRateSource,
     online: watchBrowserOnline(),
+    links: standInLinks,
+    homeScreen: standInHomeScreen,
   };
 }

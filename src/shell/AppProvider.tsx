@@ -7,15 +7,21 @@ import { useStore } from 'zustand';
 import type { App } from '../core/app';
 import { problemOf } from '../core/problems';
 import { describeProblem } from '../locales/i18n';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { CircleAlertIcon } from '../ui/icons';
 import { Overlays } from '../ui/Overlays';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { AppContext } from './app-context';
 import { LanguageProvider } from './LanguageProvider';
 
-type Props = PropsWithChildren<{ app: Promise<App> }>;
+type Props = PropsWithChildren<{
+  app: Promise<App>;
+  /** Given by a root that lies over another app, which then shows through. It returns to that app. */
+  onLeave?: () => void;
+}>;
 
 /** Everything is read from the phone itself, so nothing waits for a network or is worth a second try. */
 const LOCAL = { networkMode: 'always', retry: false } as const;
@@ -25,7 +31,7 @@ export function AppProvider(props: Props) {
   const { background } = useColors();
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: LOCAL, mutations: LOCAL } }));
   return (
-    <SafeAreaProvider style={{ backgroundColor: background }}>
+    <SafeAreaProvider style={{ backgroundColor: props.onLeave ? 'transparent' : background }}>
       <QueryClientProvider client={queries}>
         <Opening {...props} />
       </QueryClientProvider>
@@ -33,12 +39,12 @@ export function AppProvider(props: Props) {
   );
 }
 
-function Opening({ app, children }: Props) {
+function Opening({ app, onLeave, children }: Props) {
   const { data, error } = useQuery({ queryKey: ['app'], queryFn: () => app, staleTime: 'static' });
   if (error) {
     return (
       <LanguageProvider chosen={null}>
-        <Failed error={error} />
+        <Failed error={error} onLeave={onLeave} />
       </LanguageProvider>
     );
   }
@@ -56,15 +62,19 @@ function Opened({ app, children }: PropsWithChildren<{ app: App }>) {
   );
 }
 
-function Failed({ error }: { error: unknown }) {
+function Failed({ error, onLeave }: { error: unknown; onLeave?: () => void }) {
   const { t } = useTranslation();
+  const { background } = useColors();
   return (
-    <EmptyState
-      icon={CircleAlertIcon}
-      title={t('shell.failed')}
-      message={describeProblem(t, problemOf(error))}
-    >
-      <Text centered>{t('shell.failedAdvice')}</Text>
-    </EmptyState>
+    <Stack fill style={{ backgroundColor: background }}>
+      <EmptyState
+        icon={CircleAlertIcon}
+        title={t('shell.failed')}
+        message={describeProblem(t, problemOf(error))}
+      >
+        <Text centered>{t('shell.failedAdvice')}</Text>
+        {onLeave && <Button label={t('common.close')} onPress={onLeave} />}
+      </EmptyState>
+    </Stack>
   );
 }

@@ -14,6 +14,7 @@ import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { type Glyph, Icon } from '../ui/Icon';
 import { ArrowLeftRightIcon, BookmarkIcon, HistoryIcon, WrenchIcon } from '../ui/icons';
 import { space, useColors } from '../ui/theme';
+import { Arrivals } from './Arrivals';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -44,11 +45,22 @@ export function Tabs() {
     tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
   };
   return (
-    <Tab.Navigator screenOptions={options} tabBar={tabBar}>
-      <Tab.Screen name="Bench" component={BenchScreen} options={tab(t('bench.title'), ArrowLeftRightIcon)} />
-      <Tab.Screen name="Tools" component={ToolsScreen} options={tab(t('tools.title'), WrenchIcon)} />
-      <Tab.Screen name="History" component={HistoryScreen} options={tab(t('history.title'), HistoryIcon)} />
-      <Tab.Screen name="Recipes" component={RecipesScreen} options={tab(t('recipes.title'), BookmarkIcon)} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={options} tabBar={tabBar}>
+        <Tab.Screen
+          name="Bench"
+          component={BenchScreen}
+          options={tab(t('bench.title'), ArrowLeftRightIcon)}
+        />
+        <Tab.Screen name="Tools" component={ToolsScreen} options={tab(t('tools.title'), WrenchIcon)} />
+        <Tab.Screen name="History" component={HistoryScreen} options={tab(t('history.title'), HistoryIcon)} />
+        <Tab.Screen
+          name="Recipes"
+          component={RecipesScreen}
+          options={tab(t('recipes.title'), BookmarkIcon)}
+        />
+      </Tab.Navigator>
+      <Arrivals />
+    </>
   );
 }

@@ -1,16 +1,11 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useApp } from './app-context';
-
-function watchAppState(changed: () => void) {
-  const subscription = AppState.addEventListener('change', changed);
-  return () => subscription.remove();
-}
+import { useInFront } from './use-in-front';
 
 /** What the app does behind its screens. Each step can fail only in storing what it found, and runs again later. */
 export function Upkeep() {
   const { capabilities, entitlement, usage, ads } = useApp();
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const inFront = useInFront();
 
   useEffect(() => void capabilities.measure().catch(() => undefined), [capabilities]);
 

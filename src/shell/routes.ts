@@ -23,6 +23,8 @@ export type Routes = {
   Result: { item: JobItem };
   Recipe: { mode: 'new' | 'edit' | 'rename'; start: Preset & { id?: string; name?: string } };
   Paywall: undefined;
+  /** Only in the share extension. */
+  HandedOver: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

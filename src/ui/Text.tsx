@@ -1,6 +1,6 @@
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useIsRightToLeft } from './Flow';
-import { type Color, typography, useColors } from './theme';
+import { type Color, KNOWS_TEXT_SIZE, typography, useColors } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -13,6 +13,8 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...res
   const aligned = useIsRightToLeft() ? styles.fromRight : styles.fromLeft;
   return (
     <NativeText
+      // With a ramp, UIKit does the scaling.
+      dynamicTypeRamp={KNOWS_TEXT_SIZE ? undefined : 'body'}
       {...rest}
       style={[
         styles.text,

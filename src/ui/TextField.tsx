@@ -5,7 +5,7 @@ import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
+import { KNOWS_TEXT_SIZE, radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -16,6 +16,7 @@ export function Input({ style, ...rest }: InputProps) {
   const oneLine = useIsRightToLeft() && styles.fromRight;
   return (
     <TextInput
+      allowFontScaling={KNOWS_TEXT_SIZE}
       autoCapitalize="none"
       autoCorrect={false}
       placeholderTextColor={colors.muted}

@@ -1,42 +1,7 @@
-import { Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { AppState, Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { type Colors, dark, light } from './palette';
 
-const light = {
-  background: '#F5F6F4',
-  card: '#FFFFFF',
-  line: '#E1E5E2',
-  /** The edge of a control that has no label of its own inside it: 3:1 on a card. */
-  outline: '#858F8B',
-  text: '#16201D',
-  muted: '#5A6662',
-  accent: '#0B6E5C',
-  onAccent: '#FFFFFF',
-  softAccent: '#E2F1EC',
-  danger: '#B3261E',
-  softDanger: '#FBEAE8',
-  warning: '#805200',
-  softWarning: '#FCF1DA',
-  scrim: 'rgba(8, 12, 11, 0.48)',
-};
-
-export type Colors = typeof light;
 export type Color = keyof Colors;
-
-const dark: Colors = {
-  background: '#0F1413',
-  card: '#1A211F',
-  line: '#2A3330',
-  outline: '#6B7873',
-  text: '#ECF1EF',
-  muted: '#9BA8A3',
-  accent: '#5FD4B8',
-  onAccent: '#06231C',
-  softAccent: '#17332C',
-  danger: '#FF9C92',
-  softDanger: '#3A1D1A',
-  warning: '#F0C36B',
-  softWarning: '#33290F',
-  scrim: 'rgba(0, 0, 0, 0.64)',
-};
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, sheet: 24, full: 999 } as const;
@@ -64,6 +29,9 @@ export const typography = {
     writingDirection: 'ltr',
   },
 } as const satisfies Record<string, TextStyle>;
+
+/** In an iOS extension React Native takes the user's text size to be 0, and would scale all text by that. */
+export const KNOWS_TEXT_SIZE = AppState.currentState !== 'extension';
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 

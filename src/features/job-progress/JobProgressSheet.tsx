@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 import type { OutputFile } from '../../core/device/files';
-import { isActive, type JobItem, progressOf } from '../../core/jobs/job';
+import { isBusy, type JobItem, progressOf } from '../../core/jobs/job';
 import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';
 import { Button } from '../../ui/Button';
@@ -20,15 +20,19 @@ const ITEMS_IN_VIEW = 3;
 const renderItem: ListRenderItem<JobItem> = ({ item }) => <ItemCard item={item} />;
 
 export function JobProgressSheet() {
+  return <JobProgress onClose={useRoutes().goBack} />;
+}
+
+/** Its children join the footer once every item has ended. */
+export function JobProgress({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
   const { t } = useTranslation();
   const { runner } = useApp();
-  const { goBack } = useRoutes();
   const { items, active, title, summary } = useJobs();
 
   // Leaving with everything ended means that the user is done. Otherwise the bar above the tabs takes over.
   useEffect(
     () => () => {
-      if (!runner.jobs.getState().some((job) => job.items.some(isActive))) runner.dismissEnded();
+      if (!isBusy(runner.jobs.getState())) runner.dismissEnded();
     },
     [runner],
   );
@@ -43,12 +47,13 @@ export function JobProgressSheet() {
   ) : (
     <>
       {items.length > 1 && <BatchActions outputs={items.flatMap(({ outputs }) => outputs)} />}
-      <Button label={t('common.done')} onPress={goBack} />
+      {children}
+      <Button label={t('common.done')} onPress={onClose} />
     </>
   );
 
   return (
-    <Sheet title={title} subtitle={summary} footer={footer} scrolls={false} onClose={goBack}>
+    <Sheet title={title} subtitle={summary} footer={footer} scrolls={false} onClose={onClose}>
       {active && items.length > ITEMS_IN_VIEW && <ProgressBar label={title} value={progressOf(items)} />}
       {/* Unlike a FlashList, it can be as short as its content, and the sheet with it. */}
       <FlatList

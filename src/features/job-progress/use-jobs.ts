@@ -26,14 +26,11 @@ function describeTimeLeft(t: TFunction, seconds: number): string {
     : t('jobs.minutesLeft', { count: Math.round(stepped / 60) });
 }
 
-/** The items of every job on the runner's list, the newest job first, and how they stand in words. */
-export function useJobs() {
-  const { t } = useTranslation();
-  const { runner, device } = useApp();
-  const jobs = useStore(runner.jobs);
+/** The jobs' items, the newest job first, and how they stand in words. */
+export function describeJobs(t: TFunction, jobs: Job[], now: Date) {
   const items = [...jobs].reverse().flatMap((job) => job.items);
   const count = (wanted: JobState) => items.filter(({ state }) => state === wanted).length;
-  const seconds = secondsLeft(items, device.now().getTime());
+  const seconds = secondsLeft(items, now.getTime());
   return {
     items,
     active: items.some(isActive),
@@ -44,4 +41,10 @@ export function useJobs() {
       seconds !== null && describeTimeLeft(t, seconds),
     ]),
   };
+}
+
+export function useJobs() {
+  const { t } = useTranslation();
+  const { runner, device } = useApp();
+  return describeJobs(t, useStore(runner.jobs), device.now());
 }

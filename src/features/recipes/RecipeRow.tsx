@@ -1,27 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Recipe } from '../../core/recipes/recipe';
-import { useApp } from '../../shell/app-context';
-import { useOpenTab } from '../../shell/routes';
 import { Icon } from '../../ui/Icon';
 import { PlayIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
-import { usePick } from '../bench/use-pick';
 import { iconOf } from '../files/domain-icons';
 import { describeRecipe } from './describe';
-import { useRunRecipe } from './use-run-recipe';
+import { usePickForRecipe } from './use-pick-for-recipe';
 
-const IN_PHOTOS: string[] = ['image', 'video'];
+interface Props {
+  recipe: Recipe;
+  actions?: ReactNode;
+}
 
 /** A tap picks files and runs the recipe on them. */
-export function RecipeRow({ recipe, actions }: { recipe: Recipe; actions?: ReactNode }) {
+export function RecipeRow(props: Props) {
   const { t } = useTranslation();
-  const run = useRunRecipe(useApp().bench);
-  const openTab = useOpenTab();
-  const pick = usePick((files) => {
-    openTab('Bench');
-    return run(recipe, files);
-  });
+  const pickFor = usePickForRecipe();
+  return <RecipeLine {...props} hint={t('recipes.runHint')} onPress={() => pickFor(props.recipe)} />;
+}
+
+export function RecipeLine({
+  recipe,
+  actions,
+  hint,
+  onPress,
+}: Props & { hint: string; onPress: () => void }) {
+  const { t } = useTranslation();
   return (
     <Row
       icon={iconOf(recipe.domain)}
@@ -29,8 +34,8 @@ export function RecipeRow({ recipe, actions }: { recipe: Recipe; actions?: React
       subtitle={describeRecipe(t, recipe)}
       trailing={<Icon glyph={PlayIcon} color="accent" />}
       actions={actions}
-      accessibilityHint={t('recipes.runHint')}
-      onPress={IN_PHOTOS.includes(recipe.domain) ? () => pick.either(recipe.name) : pick.files.onPress}
+      accessibilityHint={hint}
+      onPress={onPress}
     />
   );
 }

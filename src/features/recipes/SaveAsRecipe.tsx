@@ -21,5 +21,7 @@ export function SaveAsRecipe({ itemId }: { itemId: string }) {
     else if (job) routes.navigate('Recipe', { mode: 'new', start: reusable(job) });
   }
 
+  // The share extension has no editor, since it only reads the app's recipes.
+  if (!routes.getState().routeNames.includes('Recipe')) return null;
   return <TileButton icon={BookmarkPlusIcon} label={t('recipes.saveAs')} onPress={open} />;
 }
