@@ -121,6 +121,9 @@ describe.each(readable)('$name', ({ name, path }) => {
   test('to text', async () => {
     const pages = readFileSync((await app.convert(path, 'txt')).outputs[0], 'utf8').split('\f');
     expect(pages).toHaveLength((await structureOf(path)).pages);
+    if (name.startsWith('arabic'))
+      for (const text of pages)
+        expect(text.match(/[a-z]+|[^a-z\s]+/g).sort()).toEqual(['habibi', 'حَبيبي', 'حَبيبي']);
     const recognised = new Map<number, string>();
     for (const [at, text] of pages.entries()) {
       const embedded = (await popplerText(path, '-raw', '-f', `${at + 1}`, '-l', `${at + 1}`)).trim();
@@ -132,8 +135,9 @@ describe.each(readable)('$name', ({ name, path }) => {
           await judge('env', 'OMP_THREAD_LIMIT=1', 'tesseract', await rendered(path, upright, 200), '-'),
         );
       const expected = wordsOf(embedded || recognised.get(upright));
-      // A chart's few labels are read differently by any two runs.
-      if (embedded || expected.length > 30)
+      for (const word of wordsOf(embedded)) expect(text).toContain(word);
+      // The few words of a chart or a form have no one order.
+      if (expected.length > 30)
         expect(shareInOrder(expected, wordsOf(text)), `page ${at + 1}`).toBeGreaterThan(0.9);
     }
   });

@@ -1,7 +1,9 @@
 import type { PdfTarget } from '../../core/formats/pdf';
 import { scaled } from '../../core/image/geometry';
+import { MiB } from '../../core/limits';
 import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
+import { readAll } from '../io/reader';
 import { showsLocation } from './location';
 import { withDocument } from './pdfium/lease';
 import { probeRead, probeWrite } from './probe';
@@ -9,8 +11,12 @@ import { pagesToImages } from './to-images';
 import { editPdf } from './to-pdf';
 import { pagesToText } from './to-text';
 
+/** One trip for all of such a file is quicker than one for each place at which PDFium looks. */
+const HELD_WHOLE_BYTES = 4 * MiB;
+
 export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
-  async inspect({ source }, task) {
+  async inspect({ source: file }, task) {
+    const source = file.size > HELD_WHOLE_BYTES ? file : { ...file, from: await readAll(file) };
     const [pages, hasLocation] = await Promise.all([
       withDocument(task, source, (_, count) => count),
       showsLocation(source),

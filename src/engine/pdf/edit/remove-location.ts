@@ -6,7 +6,7 @@ import { namesLocation, xmpHasLocation } from '../../image/metadata/xmp';
 import { ascii, type Bytes, fromUtf8, joined, textAt, toUtf8 } from '../../io/bytes';
 import { jpegHasLocation } from '../location';
 import { pictureFilterOf, unpacked } from '../objects/filters';
-import { type Dict, withData } from '../objects/values';
+import { withData } from '../objects/values';
 import type { Original } from './original';
 
 /** Workers have no XML parser, so the page lends them this. Nothing comes back for a packet that is not well formed. */

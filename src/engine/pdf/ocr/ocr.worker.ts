@@ -1,6 +1,7 @@
 import { franc } from 'franc-min';
 import { SCAN_LANGUAGES, type ScanLanguage } from '../../../core/formats/options';
 import { wholeOf } from '../../../core/image/geometry';
+import { release } from '../../image/pixels/pixels';
 import { serveWorker } from '../../workers/serve';
 import type { Reading } from './reading';
 import { samplerOf, turned } from './sample';
@@ -42,7 +43,10 @@ function languageOf({ text }: Reading): ScanLanguage {
   return SCAN_LANGUAGES.find((language) => language === likeliest) ?? 'eng';
 }
 
-const api = { readPage };
+const api = {
+  readPage: (scan: Scan, language: ScanLanguage | undefined) =>
+    readPage(scan, language).finally(() => release(scan)),
+};
 
 export type OcrApi = typeof api;
 serveWorker(api);

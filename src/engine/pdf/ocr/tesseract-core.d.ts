@@ -15,7 +15,10 @@ declare module 'tesseract.js-core/*-lstm.js' {
 
   export interface TesseractCore {
     TessBaseAPI: new () => TessBaseApi;
-    FS: { writeFile(path: string, data: Uint8Array): void; unlink(path: string): void };
+    FS: {
+      writeFile(path: string, data: Uint8Array, options?: { canOwn: boolean }): void;
+      unlink(path: string): void;
+    };
   }
 
   export default function create(setting: object): Promise<TesseractCore>;

@@ -11,7 +11,7 @@ import createPlain, {
 } from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 import plainWasm from 'tesseract.js-core/tesseract-core-simd-lstm.wasm?file';
 import type { ScanLanguage } from '../../../core/formats/options';
-import type { Pixels } from '../../image/pixels/pixels';
+import { type Pixels, release } from '../../image/pixels/pixels';
 import { ascii } from '../../io/bytes';
 import { instantiating, loadFileBytes, loadWasm } from '../../io/shipped';
 import { type Reading, readingOf } from './reading';
@@ -45,6 +45,7 @@ export interface Scan extends Pixels {
   dpi: number;
 }
 
+/** Uses the scan up. */
 export async function recognise(
   scan: Scan,
   language: ScanLanguage,
@@ -52,7 +53,8 @@ export async function recognise(
 ): Promise<Reading> {
   const tesseract = await (core ??= startCore());
   const reader = readers.get(language) ?? (await startReader(tesseract, language));
-  tesseract.FS.writeFile('/input', asGreyMap(scan));
+  tesseract.FS.writeFile('/input', asGreyMap(scan), { canOwn: true });
+  release(scan);
   if (reader.SetImageFile(AS_STORED, 0) !== 0)
     throw new Error('The page could not be handed to recognition.');
   reader.SetSourceResolution(scan.dpi);

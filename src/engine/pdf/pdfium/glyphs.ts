@@ -31,13 +31,23 @@ export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
     const all = Array.from({ length: lib.FPDFText_CountChars(textPage) }, (_, index) => index);
     const drawn = all.filter((index) => !lib.FPDFText_IsGenerated(textPage, index));
     const unknown = new Set(drawn.filter((index) => lib.FPDFText_HasUnicodeMapError(textPage, index)));
-    // Of an unknown character PDFium gives the font's own code, which can be right only if it is ASCII.
-    const glyphs = drawn
-      .map((index) => glyphAt(lib, textPage, index))
-      .filter(({ text }, at) => (unknown.has(drawn[at] ?? 0) ? /[ -~]/.test(text) : text));
+    const glyphs = drawn.flatMap((index) => {
+      const glyph = glyphAt(lib, textPage, index);
+      return glyph.text && !isJunk(glyph.text, index, unknown) ? [glyph] : [];
+    });
     lib.FPDFText_ClosePage(textPage);
     return unknown.size > drawn.length / 2 ? [] : glyphs;
   });
+}
+
+/**
+ * Of an unknown character PDFium gives the font's own code, which can be right only if it is ASCII. In right-to-left
+ * text it forgets that one is unknown where that code is a symbol's.
+ */
+function isJunk(text: string, index: number, unknown: Set<number>): boolean {
+  if (unknown.size === 0 || /[ -~]/.test(text)) return false;
+  const suspects = /\p{S}/u.test(text) ? [-2, -1, 0, 1, 2] : [0];
+  return suspects.some((offset) => unknown.has(index + offset));
 }
 
 function glyphAt(lib: Pdfium, textPage: number, index: number): Glyph {
