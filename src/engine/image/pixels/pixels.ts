@@ -39,9 +39,12 @@ export const moved = <T extends Picture>(picture: T): T => moving(picture, pictu
 
 /** Frees a picture now. The collector would let several pile up first. */
 export function release(picture: Picture): void {
-  // `transfer` came with iOS 17.4.
-  if (isPixels(picture)) (picture.data.buffer as { transfer?: (length: number) => unknown }).transfer?.(0);
-  else picture.close();
+  if (!isPixels(picture)) return picture.close();
+  // Memory that is sent nowhere is freed at once. `ArrayBuffer.transfer` leaves it until its DOM wrapper is collected.
+  const { port1, port2 } = new MessageChannel();
+  port2.close();
+  port1.postMessage(null, [picture.data.buffer]);
+  port1.close();
 }
 
 /** Copies a part of `source` to a place in `target`, leaving out what would fall outside it. */
