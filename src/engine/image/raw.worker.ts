@@ -71,10 +71,13 @@ const api = {
   developWhole: (bytes: Bytes, halfSize: boolean) =>
     withRaw(bytes, { ...LINEAR, halfSize }, (raw) => develop(raw, 0, Infinity)),
 
-  developBand(bytes: Bytes, { y, height }: Rect) {
+  /** LibRaw takes a band's brightest value for the level at which the sensor saturates, unless told to keep the stated one. */
+  developBand(bytes: Bytes, { y, height }: Rect, keepsStatedScale: boolean) {
     const top = Math.max(0, (Math.floor(y / MARGIN_ROWS) - 1) * MARGIN_ROWS);
     const cropbox: Settings['cropbox'] = [0, top, WIDEST_SENSOR, y - top + height + MARGIN_ROWS];
-    return withRaw(bytes, { ...LINEAR, cropbox }, (raw) => develop(raw, y - top, height));
+    return withRaw(bytes, { ...LINEAR, cropbox, ...(keepsStatedScale && { adjustMaximumThr: 0 }) }, (raw) =>
+      develop(raw, y - top, height),
+    );
   },
 };
 

@@ -1,12 +1,12 @@
 import { transfer } from 'comlink';
 import pLimit from 'p-limit';
-import { areaOf, sameSize } from '../../../core/image/geometry';
+import { areaOf, type Rect, sameSize } from '../../../core/image/geometry';
 import { MB } from '../../../core/limits';
 import type { Task } from '../../domain';
 import { joined } from '../../io/bytes';
 import { bareJpeg } from '../containers/jpeg';
 import { fileInMemory } from '../containers/picture-file';
-import { type LinearBand, whiteOf } from '../pixels/exposure';
+import { clipsBelow, type LinearBand, whiteOf } from '../pixels/exposure';
 import { bandsOf, blankPixels, paste, release } from '../pixels/pixels';
 import type { Subject } from '../subject';
 import { withPictureWorker, withRawWorker } from '../workers';
@@ -74,13 +74,19 @@ async function develop(
   const { bandPixels, workers } = shareOut(subject, task.cores);
   const rects = bandsOf(subject, bandPixels);
   let done = 0;
-  const bands = await pLimit(workers).map(rects, async (rect) => {
-    const band = await withRawWorker(task, (worker) => worker.developBand(bytes, rect), subject);
+  const limit = pLimit(workers);
+  const developBand = (rect: Rect, keepsStatedScale = false) =>
+    withRawWorker(task, (worker) => worker.developBand(bytes, rect, keepsStatedScale), subject);
+  const parts = await limit.map(rects, async (rect) => {
+    const band = await developBand(rect);
     progress?.(++done / rects.length);
-    return sameSize(band, rect) ? band : undefined;
+    return { rect, band };
   });
   // A few old sensors have slanted or oblong pixels, which LibRaw resamples, so their bands do not join.
-  return bands.every((band) => !!band) ? bands : whole();
+  if (!parts.every(({ rect, band }) => sameSize(rect, band))) return whole();
+
+  const white = whiteOf(parts.map(({ band }) => band));
+  return limit.map(parts, ({ rect, band }) => (clipsBelow(band, white) ? developBand(rect, true) : band));
 }
 
 async function embeddedPicture(

@@ -18,6 +18,8 @@ const BINS = LEVELS >> BIN_SHIFT;
 /** dcraw's and LibRaw's normal exposure: the brightest hundredth is white, under the curve of BT.709. */
 const CLIPPED_SHARE = 0.01;
 const curve = (light: number) => (light < 0.018 ? 4.5 * light : 1.099 * light ** 0.45 - 0.099);
+/** How far below white, and in how many sampled pixels, clipping starts to show. */
+const SEAM = { level: 0.98, samples: 1000 };
 /** An odd step takes in every position of the colour filter. */
 const SAMPLE_EVERY = 7;
 
@@ -32,14 +34,14 @@ export function histogramsOf(values: Uint16Array, channels: number): Uint32Array
   });
 }
 
-/** The sensor level to show as white. It is never above where a band clips, so that no seam shows. */
+/** The sensor level to show as white. */
 export function whiteOf(bands: LinearBand[]): number {
-  const ceiling = Math.min(...bands.map(({ fullScale }) => fullScale));
+  const ceiling = Math.max(...bands.map(({ fullScale }) => fullScale));
   const topBins = (bands[0]?.histograms ?? []).map((_, channel) => {
     const counts = new Uint32Array(BINS);
     for (const { histograms, fullScale } of bands) {
       histograms[channel]?.forEach((count, own) => {
-        const bin = Math.min(BINS - 1, Math.floor((own * fullScale) / ceiling));
+        const bin = Math.floor((own * fullScale) / ceiling);
         counts[bin] = (counts[bin] ?? 0) + count;
       });
     }
@@ -47,6 +49,13 @@ export function whiteOf(bands: LinearBand[]): number {
     return counts.findLastIndex((count) => (left -= count) < 0);
   });
   return ((Math.max(...topBins) + 1) / BINS) * ceiling;
+}
+
+/** Whether a band's own scale cut off colours that the whole picture has room for, which would show as a seam. */
+export function clipsBelow({ histograms, fullScale }: LinearBand, white: number): boolean {
+  return (
+    fullScale < SEAM.level * white && histograms.some((counts) => (counts[BINS - 1] ?? 0) > SEAM.samples)
+  );
 }
 
 export function exposed(band: LinearBand, white: number): Pixels {
