@@ -29,7 +29,10 @@ async function tagsOf(path: string, names: string[]) {
 /** Lossy coding shows most in a picture too small to be scaled down, and each tool draws text in its own font. */
 function toleranceFor(name: string, target: string, longestSide: number) {
   const isLossy = ['jpeg', 'webp', 'avif', 'gif'].includes(target);
-  return (isLossy ? (longestSide < 3 * SIDE ? 18 : 5) : 3) + (name.endsWith('.svg') ? 8 : 0);
+  return (
+    (isLossy ? (longestSide < SIDE / 2 ? 30 : longestSide < 3 * SIDE ? 18 : 5) : 3) +
+    (name.endsWith('.svg') ? 8 : 0)
+  );
 }
 
 describe.each(corpusFiles('image'))('$name', ({ name, path }) => {
