@@ -140,6 +140,7 @@ export const GNU_NAMES = {
     slug: 'slug',
     tola: '3|8 troyounce',
     jin: 'catty',
+    metricPound: 'pfund',
     momme: 'momme',
   },
   'kg/m^3': {

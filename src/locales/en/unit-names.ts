@@ -140,6 +140,7 @@ export const unitNames: Record<MeasureId, string> = {
   slug: 'Slugs',
   tola: 'Tolas',
   jin: 'Jin (China)|jin',
+  metricPound: 'Metric pounds (500 g)|metric pounds',
   momme: 'Momme (Japan)|momme',
 
   kilogramPerCubicMetre: 'Kilograms per cubic metre',

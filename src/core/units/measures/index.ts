@@ -13,7 +13,7 @@ export const MEASURED = {
   mass: { ...EVERYDAY_MASS, ...OTHER_MASS },
   temperature: TEMPERATURE,
   volume: { ...EVERYDAY_VOLUME, ...TRADE_VOLUME },
-  cooking: { ...EVERYDAY_MASS, ...EVERYDAY_VOLUME, ...KITCHEN_VOLUME },
+  cooking: { ...EVERYDAY_MASS, ...EVERYDAY_VOLUME, ...KITCHEN_VOLUME, metricPound: OTHER_MASS.metricPound },
   area: AREA,
   speed: SPEED,
   time: TIME,

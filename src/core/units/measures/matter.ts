@@ -32,6 +32,7 @@ export const OTHER_MASS = {
   slug: unit('', SLUG),
   tola: unit('', GRAIN.mul(180)),
   jin: unit('', 0.5),
+  metricPound: unit('', 0.5),
   momme: unit('', 3.75e-3),
 };
 

@@ -27,6 +27,10 @@ export interface Dialect extends SmallWords {
   sizeCategories(): Vocabulary;
 }
 
+/** Marks a name as its language's own symbol, which beats the international one: "=gr" is a gram, not a grain. */
+const LOCAL_SYMBOL = /^=/;
+const unmarked = (name: string) => name.replace(LOCAL_SYMBOL, '');
+
 function spellingsOf(id: string): string[] {
   const symbol = symbolOf(id);
   return MEASURES.get(id)?.spellings ?? (symbol ? [symbol, ...(CURRENCY_SIGNS[id] ?? [])] : []);
@@ -40,14 +44,20 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
   const listed = (pick: (wording: Wording) => string | undefined) => [
     ...new Set(wordings.flatMap((wording) => pick(wording)?.split('|') ?? [])),
   ];
-  const namesOf = (id: string) => listed(({ names }) => names[id]);
+  const writtenFor = (id: string) => listed(({ names }) => names[id]);
+  const namesOf = (id: string) => writtenFor(id).map(unmarked);
+  const localSymbolsOf = (id: string) =>
+    writtenFor(id)
+      .filter((name) => LOCAL_SYMBOL.test(name))
+      .map(unmarked);
   const built = new Map<string, Vocabulary>();
 
   function build(ids: string[]) {
     const regional = regionalTerms(region).filter(([, id]) => ids.includes(id));
     // A unit's own symbol goes before another's abbreviation, so "cal" and "mb/s" are not Cal and Mb/s.
     const own = termsFor(ids, (id) => spellingsOf(id).slice(0, 1));
-    return createVocabulary([...regional, ...own, ...termsFor(ids, spellingsOf)], termsFor(ids, namesOf));
+    const symbols = [...regional, ...termsFor(ids, localSymbolsOf), ...own, ...termsFor(ids, spellingsOf)];
+    return createVocabulary(symbols, termsFor(ids, namesOf));
   }
 
   function vocabulary(key: string, ids: string[]) {

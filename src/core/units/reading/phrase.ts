@@ -60,6 +60,17 @@ function readRecipeLine(text: string, dialect: Dialect) {
   return id === undefined ? undefined : readCounted(rest, ['cooking'], dialect, id);
 }
 
+/** Degrees that name no scale are in the other one: "180 degrees to Fahrenheit". */
+function readBareDegrees(text: string, dialect: Dialect): UnitEntry | undefined {
+  const [given = '', target = ''] = dialect.cuts(text)[0] ?? [];
+  const to = dialect.units('temperature').idOf(target);
+  if (to !== 'celsius' && to !== 'fahrenheit') return undefined;
+  const amount = amountIn('angle', given, dialect);
+  if (amount?.named?.id !== 'degree') return undefined;
+  const value = fieldValue(given, amount, 'angle', dialect);
+  return { category: 'temperature', value, from: likelyTarget('temperature', to), to };
+}
+
 function whyUnread(text: string, dialect: Dialect): Failure {
   const isUnit = (name: string) => COUNTED.some((category) => dialect.units(category).idOf(name));
   const [given = text, target] = dialect.cuts(text).find(([, after]) => after) ?? [];
@@ -81,7 +92,10 @@ export function readPhrase(typed: string, dialect: Dialect): Outcome<UnitEntry> 
 
     const text = dialect.trim(start);
     const entry =
-      readRecipeLine(text, dialect) ?? readCounted(text, COUNTED, dialect) ?? readSizePhrase(text, dialect);
+      readRecipeLine(text, dialect) ??
+      readCounted(text, COUNTED, dialect) ??
+      readBareDegrees(text, dialect) ??
+      readSizePhrase(text, dialect);
     if (!entry) throw whyUnread(text, dialect);
     return entry;
   });

@@ -17,15 +17,21 @@ const IMPERIAL = {
 };
 
 const dollar = (code: string) => ({ $: code, dollar: code });
+const peso = (code: string) => ({ $: code, peso: code });
 
 const BY_REGION: Partial<Record<string, Record<string, string>>> = {
+  AR: peso('ARS'),
   AU: { ...IMPERIAL, ...dollar('AUD') },
   CA: dollar('CAD'),
+  CL: peso('CLP'),
   CN: { '¥': 'CNY' },
+  CO: peso('COP'),
+  DO: peso('DOP'),
   GB: IMPERIAL,
   IE: IMPERIAL,
-  MX: { $: 'MXN', peso: 'MXN' },
+  MX: peso('MXN'),
   NZ: { ...IMPERIAL, ...dollar('NZD') },
+  UY: peso('UYU'),
 };
 
 /** What a bare "pint" or "$" means in a region, where that is not what it means in the United States. */
