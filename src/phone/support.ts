@@ -18,7 +18,7 @@ export const phoneSupport: Support = {
   system: `${Platform.OS} ${Platform.Version}`,
   feedbackAddress,
   // iOS's composer needs an account in Apple's Mail. A link reaches any other mail app.
-  compose: async (mail) =>
+  compose: async (mail): Promise<unknown> =>
     (await MailComposer.isAvailableAsync())
       ? MailComposer.composeAsync({ ...mail, recipients: [feedbackAddress] })
       : Linking.openURL(mailtoLink(feedbackAddress, mail)),
