@@ -6,9 +6,10 @@ import { pixelsOf, type Size } from '../../core/video/picture-size';
 import { GIF_DEFAULTS, planGif } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
-import type { Bytes, Parts } from '../io/bytes';
+import { type Bytes, joined, type Parts } from '../io/bytes';
 import { blobSource } from '../io/reader';
 import { Writer } from '../io/writer';
+import { portableFrames, TRAILER } from './gif-blocks';
 import { memoryFor } from './lease';
 import type { Movie } from './movie';
 import { takeStills } from './stills';
@@ -19,10 +20,6 @@ const MEMORY_A_RUN = 32 * MiB + 3 * RUN.bytes;
 const BYTES_A_PIXEL = 4;
 const DITHERED = 'split[all][each];[all]palettegen[palette];[each][palette]paletteuse=diff_mode=rectangle';
 
-/** The signature and the screen's description. */
-const HEADER_BYTES = 13;
-const TRAILER = Uint8Array.of(0x3b);
-const LOOP = { forEver: '0', unstated: '-1' };
 /** Browsers show a frame with a shorter delay, in hundredths of a second, for a tenth. */
 const LEAST_DELAY = 2;
 
@@ -40,12 +37,11 @@ async function encodeRun({ frames, first, size, framesPerSecond }: Run, task: Ta
   const lastDelay = hundredths(first + frames.length) - hundredths(first) - hundredths(frames.length - 1);
   const args = [
     `-f rawvideo -pixel_format rgba -video_size ${size.width}x${size.height} -framerate ${framesPerSecond} -i input`,
-    `-filter_complex ${DITHERED} -global_palette 0 -final_delay ${Math.max(LEAST_DELAY, lastDelay)}`,
-    `-loop ${first === 0 ? LOOP.forEver : LOOP.unstated} -f gif output`,
+    `-filter_complex ${DITHERED} -final_delay ${Math.max(LEAST_DELAY, lastDelay)} -f gif output`,
   ].flatMap((words) => words.split(' '));
 
   const gif = await ffmpegBytes(task, { args, inputs: { input: blobSource(new Blob(frames)) } });
-  return gif.subarray(first === 0 ? 0 : HEADER_BYTES, -TRAILER.length);
+  return first === 0 ? gif.subarray(0, -TRAILER.length) : joined(portableFrames(gif));
 }
 
 export async function convertToGif(movie: Movie, options: Options, task: ConvertTask): Promise<Produced[]> {
