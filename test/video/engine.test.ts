@@ -171,6 +171,18 @@ describe('tools', () => {
     expect(await colourRuns(output)).toBe('6 red, 12 green, 12 blue, 12 yellow');
   });
 
+  test('every frame of a GIF of many colours is close to the video, across its runs', async () => {
+    const moving = await made(
+      'moving.mp4',
+      '-f lavfi -i gradients=96x64:r=5:d=5:speed=0.02:seed=1:n=3 -pix_fmt yuv420p -f mp4',
+    );
+    const { output } = await convert(moving, 'gif', { framesPerSecond: 5 });
+    const shown = await sharp(output, { animated: true }).flatten().raw().toBuffer();
+    const meant = await ffmpeg('-i input -pix_fmt rgb24 -f rawvideo output', moving);
+    expect(shown).toHaveLength(meant.length);
+    expect(shown.filter((value, at) => Math.abs(value - meant[at]) > 32)).toHaveLength(0);
+  });
+
   test('a picture that starts after its sound still has a first frame', async () => {
     const late = await made('late.mp4', '-itsoffset 0.5 -i input -i input -map 0:v -map 1:a -c copy -f mp4');
     expect((await convert(late, 'frames')).picture).toMatchObject({ codec_name: 'mjpeg', width: 160 });

@@ -48,7 +48,8 @@ const LARGEST = { width: 4096, height: 4096, shortSide: 2304 };
 const SHARE_OF_SOURCE = { compressed: 0.7, faithful: 1.5, fromNewerCodec: 2.5 };
 const NEWER_CODECS = ['HEVC', 'VP9', 'AV1'];
 
-const LEAST_KBPS = { picture: 8, channel: 12 };
+/** Some encoders cannot fit even a tiny key frame into a low bitrate, so one is used only to compress. */
+const LEAST_KBPS = { faithful: 250, picture: 8, channel: 12 };
 const SOUND_SHARE_OF_LIMIT = 0.15;
 const MOST_BITS_A_SOUND_SAMPLE = 4;
 /** Encoding sound again costs quality, so it has to save at least this much. */
@@ -133,7 +134,8 @@ function planPicture(footage: Footage, options: Options, roomKbps: number, squee
   const sizeAt = (most: number) =>
     evenSize(resized ? fitInside(playable, options) : withShortSide(playable, Math.min(most, shortSide)));
   const best = { ...sizeAt(Infinity), framesPerSecond: rateWithin(source.framesPerSecond, mostFrames) };
-  const kbps = Math.min(grade * demandOf(best, best.framesPerSecond), roomKbps) * squeeze;
+  const wanted = Math.max(grade * demandOf(best, best.framesPerSecond), preset ? 0 : LEAST_KBPS.faithful);
+  const kbps = Math.min(wanted, roomKbps) * squeeze;
 
   // Simple footage, such as a screen recording, shows by its own bitrate that it needs less than most.
   const leastGrade = Math.min(LEAST_GRADE, compressed);

@@ -34,7 +34,7 @@ export const COMPONENTS = {
   bsf: ['aac_adtstoasc', 'setts'],
   filter: [
     'aformat', 'apad', 'aresample', 'asetpts', 'atrim', 'channelmap', 'format', 'palettegen', 'paletteuse',
-    'scale', 'split', 'tonemap', 'trim', 'yadif', 'zscale',
+    'scale', 'split', 'trim', 'yadif',
   ],
 } as const;
 

@@ -2,8 +2,8 @@ import type { PictureTarget, VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import type { Conversion, ConvertTask, Produced } from '../domain';
 import { convertMovie } from './convert-movie';
-import { openMovie } from './describe';
 import { convertToGif } from './gif';
+import { openMovie } from './open';
 import { convertToFrames } from './stills';
 
 /** The other profiles are ordinary HDR underneath. This one comes out green and purple without Dolby's decoder. */

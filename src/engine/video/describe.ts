@@ -95,9 +95,3 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
   };
   return { label, probed, movie };
 }
-
-export async function openMovie(input: EngineInput<VideoFormat>, task: Task): Promise<Movie> {
-  const { movie, label } = await describe(input, task);
-  if (!movie) throw new Failure('damaged', { format: label });
-  return movie;
-}

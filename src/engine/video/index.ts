@@ -6,7 +6,8 @@ import { convertSound } from '../audio/convert';
 import { inspectSound } from '../audio/inspect';
 import type { DomainEngine } from '../domain';
 import { convertPicture } from './convert';
-import { describe, openMovie } from './describe';
+import { describe } from './describe';
+import { openMovie } from './open';
 import { probeRead, probeWrite } from './probe';
 import { previewMovie } from './stills';
 

@@ -37,6 +37,8 @@ export interface Movie {
   span: Span;
   picture: Picture;
   sounds: MovieTrack[];
+  /** It is HDR, and this platform would draw it without mapping it. */
+  drawnWashedOut?: boolean;
 }
 
 /** The size at which a picture is stored, from the size at which it is displayed. */

@@ -3,10 +3,9 @@ import type { PictureTarget, VideoCodec, VideoFormat } from '../../core/formats/
 import { KiB } from '../../core/limits';
 import type { EngineInput, Task } from '../domain';
 import { drawnPixels } from '../image/pixels/canvas';
-import { blobSource } from '../io/reader';
 import { loadFile } from '../io/shipped';
 import { convertPicture } from './convert';
-import { openMovie } from './describe';
+import { inputOf, openMovie } from './open';
 import av1 from './samples/av1.mp4?file';
 import flv1 from './samples/flv1.flv?file';
 import h263 from './samples/h263.3gp?file';
@@ -16,7 +15,7 @@ import mjpeg from './samples/mjpeg.avi?file';
 import mpeg4 from './samples/mpeg4.mp4?file';
 import vp8 from './samples/vp8.webm?file';
 import vp9 from './samples/vp9.mkv?file';
-import { takeStills } from './stills';
+import { glanceAt } from './stills';
 
 const SAMPLES: Record<VideoCodec, { file: string; format: VideoFormat }> = {
   h264: { file: h264, format: 'mp4' },
@@ -30,17 +29,10 @@ const SAMPLES: Record<VideoCodec, { file: string; format: VideoFormat }> = {
   mpeg4: { file: mpeg4, format: 'mp4' },
 };
 
-const SIZE = { width: 16, height: 12 };
 const FIRST_AND_LAST_PIXEL = [0xe0, 0x20, 0x20, 0xff, 0x20, 0x20, 0xe0, 0xff];
 const BYTES_A_PIXEL = 4;
 const COLOUR_TOLERANCE = 40;
 const MOST_OUTPUT_BYTES = 256 * KiB;
-
-const inputOf = (blob: Blob, format: VideoFormat): EngineInput<VideoFormat> => ({
-  source: blobSource(blob),
-  format,
-  head: new Uint8Array(),
-});
 
 /** The sample of a codec, or the first one in a container. */
 async function sampleOf(id: string): Promise<EngineInput<VideoFormat>> {
@@ -58,12 +50,7 @@ function assertSampleColours(rgba: Uint8Array | Uint8ClampedArray) {
 }
 
 const assertPlays = async (input: EngineInput<VideoFormat>, task: Task) =>
-  takeStills(
-    await openMovie(input, task),
-    { times: [0.25], size: SIZE, form: 'rgba' },
-    task,
-    assertSampleColours,
-  );
+  assertSampleColours(await glanceAt(await openMovie(input, task), task));
 
 export const probeRead = async (id: string, task: Task): Promise<void> =>
   assertPlays(await sampleOf(id), task);

@@ -14,6 +14,7 @@ import type { OnStill } from './worker/video.worker';
 
 /** Many videos fade in from black. */
 const COVER_SECONDS = 0.5;
+const GLANCE: StillsJob = { times: [0.25], size: { width: 16, height: 12 }, form: 'rgba' };
 
 /** Hands over each picture in turn. A conversion also hears of progress and of damage. */
 export async function takeStills(
@@ -33,6 +34,13 @@ export async function takeStills(
   const [start = 0, end = 0] = [job.times[0], job.times.at(-1)].map((time = 0) => movie.span.start + time);
   if (task.warn && (damaged || (await hasHoles(movie, { start, end }, task))))
     task.warn('video-partly-damaged');
+}
+
+/** A few RGBA pixels of an early frame, to judge its colours by. */
+export async function glanceAt(movie: Movie, task: Task): Promise<Uint8Array> {
+  let pixels = new Uint8Array();
+  await takeStills(movie, GLANCE, task, (rgba) => void (pixels = rgba));
+  return pixels;
 }
 
 export async function convertToFrames(

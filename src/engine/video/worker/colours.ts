@@ -17,8 +17,10 @@ export const standardColours = (matrix: VideoMatrixCoefficients, fullRange = fal
   fullRange,
 });
 
-export function hdrColours({ color_transfer }: ProbedStream): VideoColorSpaceInit {
-  const transfer = color_transfer === 'smpte2084' ? 'pq' : 'hlg';
+export const isPq = ({ color_transfer }: ProbedStream): boolean => color_transfer === 'smpte2084';
+
+export function hdrColours(stream: ProbedStream): VideoColorSpaceInit {
+  const transfer = isPq(stream) ? 'pq' : 'hlg';
   // TypeScript's names for colour spaces lack these.
   return { primaries: 'bt2020', transfer, matrix: 'bt2020-ncl', fullRange: false } as object;
 }

@@ -4,6 +4,7 @@ import type { Size } from '../../../core/video/picture-size';
 import type { Movie, Span } from '../movie';
 import { withUsualColours } from './colours';
 import type { Reading } from './reading';
+import { toneMapped } from './tone-map';
 import { wasmFrames } from './wasm-frames';
 
 /** Times this close are the same: Matroska and FLV count in milliseconds. */
@@ -14,12 +15,13 @@ const MOST_HELD_FRAMES = 3;
 
 /** The platform's decoder first. FFmpeg takes over where there is none, or from where it gives up. */
 async function* decode(reading: Reading, { start, end }: Span, size: Size): AsyncGenerator<VideoSample> {
-  const { interlaced, stream } = reading.movie.picture;
-  const track = interlaced ? undefined : reading.directPicture;
+  const { picture, drawnWashedOut } = reading.movie;
+  const track = picture.interlaced ? undefined : reading.directPicture;
   let reached: number | undefined;
   try {
     if (track && (await track.canDecode())) {
-      for await (const frame of new VideoSampleSink(withUsualColours(track, stream)).samples(start, end)) {
+      const frames = new VideoSampleSink(withUsualColours(track, picture.stream)).samples(start, end);
+      for await (const frame of drawnWashedOut ? toneMapped(frames, picture, size) : frames) {
         reached = frame.timestamp;
         yield frame;
       }

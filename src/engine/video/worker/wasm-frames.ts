@@ -3,10 +3,9 @@ import { evenSize, pixelsOf, type Size } from '../../../core/video/picture-size'
 import { type Picture, type Span, storedSize } from '../movie';
 import { hdrColours, matrixOf, standardColours } from './colours';
 import type { Reading } from './reading';
+import { toneMapped } from './tone-map';
 
 const MOST_BYTES_A_PIXEL = 3;
-const TONE_MAP =
-  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv';
 
 function platformTakesTenBits(): boolean {
   try {
@@ -18,33 +17,23 @@ function platformTakesTenBits(): boolean {
   }
 }
 
-/** The platform maps HDR many times faster than FFmpeg does, so it gets all ten bits if it takes them. */
-function rawFormOf({ stream, hdr }: Picture, { width, height }: Size) {
+function rawFormOf({ stream, hdr }: Picture, { width, height }: Size, tenBits: boolean) {
   const scale = `scale=${width}:${height}:out_range=tv`;
-  if (hdr && platformTakesTenBits()) {
-    const colorSpace = hdrColours(stream);
-    return { format: 'I420P10', colorSpace, filters: `${scale},format=yuv420p10le` } as const;
-  }
-  const matrix = hdr ? 'bt709' : matrixOf(stream);
-  const filters = hdr
-    ? `${scale},${TONE_MAP}`
-    : `${scale}:in_color_matrix=${matrix}:out_color_matrix=${matrix}`;
-  return {
-    format: 'I420',
-    colorSpace: standardColours(matrix),
-    filters: `${filters},format=yuv420p`,
-  } as const;
+  if (tenBits)
+    return {
+      format: 'I420P10',
+      colorSpace: hdrColours(stream),
+      filters: `${scale},format=yuv420p10le`,
+    } as const;
+  const matrix = matrixOf(stream);
+  const filters = `${scale}:in_color_matrix=${hdr ? 'bt2020' : matrix}:out_color_matrix=${matrix},format=yuv420p`;
+  return { format: 'I420', colorSpace: standardColours(matrix), filters } as const;
 }
 
-/** Decodes with FFmpeg, from the key frame before the span. It scales too, so that fewer bytes cross threads. */
-export async function* wasmFrames(
-  reading: Reading,
-  span: Span,
-  displayed: Size,
-): AsyncGenerator<VideoSample> {
+async function* rawFrames(reading: Reading, span: Span, displayed: Size, tenBits: boolean) {
   const { picture } = reading.movie;
   const size = evenSize(storedSize(picture, displayed));
-  const { filters, ...form } = rawFormOf(picture, size);
+  const { filters, ...form } = rawFormOf(picture, size, tenBits);
   // FFmpeg rounds both times to the track's clock, which in an AVI ticks once a frame.
   const slack = 1 / picture.framesPerSecond;
   const chain = `trim=end=${(span.end + slack).toFixed(6)},${picture.interlaced ? 'yadif,' : ''}${filters}`;
@@ -58,4 +47,12 @@ export async function* wasmFrames(
   const frame = { ...form, ...turn, codedWidth: size.width, codedHeight: size.height };
   for await (const { data, timestamp, duration } of packets)
     yield new VideoSample(data, { ...frame, timestamp, duration });
+}
+
+/** Decodes with FFmpeg, from the key frame before the span. It scales too, so that fewer bytes cross threads. */
+export function wasmFrames(reading: Reading, span: Span, size: Size): AsyncGenerator<VideoSample> {
+  const { picture, drawnWashedOut } = reading.movie;
+  const platformMaps = picture.hdr && !drawnWashedOut && platformTakesTenBits();
+  const frames = rawFrames(reading, span, size, platformMaps);
+  return picture.hdr && !platformMaps ? toneMapped(frames, picture, size) : frames;
 }
