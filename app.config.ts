@@ -1,8 +1,14 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { system } from './src/locales/en/system';
+import { LANGUAGES } from './src/locales/languages';
+import { dark, light } from './src/ui/palette';
 
 /** The publisher's own identifiers. Expo also reads them from `.env.local`. */
 const {
   APP_ID = 'com.example.offlineconverter',
+  APP_GROUP = `group.${APP_ID}`,
   APP_SCHEME = 'offlineconverter',
   APP_STORE_ID,
   APPLE_TEAM_ID,
@@ -21,10 +27,22 @@ const UNUSED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt', 'ja', 'zh-Hans', 'ar'];
+/** Apple's codes for why the app and its libraries use these interfaces. */
+const API_REASONS = {
+  // To see that a result will fit.
+  DiskSpace: ['E174.1'],
+  // Of the app's own files, and of those that the user picks.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // To measure elapsed time.
+  SystemBootTime: ['35F9.1'],
+  // The app's own.
+  UserDefaults: ['CA92.1'],
+};
 
-const photosPermission = 'To convert the photos and videos that you pick. They stay on this phone.';
-const savePhotosPermission = 'To add converted photos and videos to your library.';
+const LOCALES = Object.values(LANGUAGES).map(({ locale }) => locale);
+
+const { photosPermission, savePhotosPermission } = system;
+const art = (name: string) => `./native/art/${name}.png`;
 
 const config: ExpoConfig = {
   name: 'Offline Converter',
@@ -32,19 +50,39 @@ const config: ExpoConfig = {
   scheme: APP_SCHEME,
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
+  icon: art('icon'),
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
+    icon: { light: art('icon'), dark: art('icon-dark') },
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: { AppGroup: APP_GROUP, AppScheme: APP_SCHEME },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: art('icon-android'),
+      monochromeImage: art('icon-android'),
+      backgroundColor: light.accent,
+    },
+    permissions: ['FOREGROUND_SERVICE_DATA_SYNC', 'POST_NOTIFICATIONS', 'WAKE_LOCK'],
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // Listed first, so that it sees what all the others have done.
+    './native/plugins/index.ts',
     // From Android 11, the app folder and the gallery need no storage permission.
     ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 30 } }],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
@@ -55,10 +93,20 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     // The app sets its own direction (src/ui/Flow.tsx). The list puts iOS's pickers and sheets in these languages.
-    ['expo-localization', { supportsRTL: false, supportedLocales: { ios: LANGUAGES } }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: { ios: LOCALES } }],
     'expo-iap',
+    [
+      'expo-splash-screen',
+      {
+        image: art('splash'),
+        imageWidth: 112,
+        backgroundColor: light.background,
+        dark: { image: art('splash-dark'), backgroundColor: dark.background },
+      },
+    ],
   ],
   extra: {
+    appGroup: APP_GROUP,
     proProductId: PRO_PRODUCT_ID,
     ratesUrl: RATES_URL,
     feedbackAddress: FEEDBACK_ADDRESS,

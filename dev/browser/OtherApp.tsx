@@ -8,20 +8,26 @@ import { loadHandover } from '../../src/core/share/handover';
 import { ShareRoot } from '../../src/shell/ShareRoot';
 import { system } from '../stand-ins/system';
 
-function hostFor(app: Promise<App>, files: LocalFile[]): ShareHost {
-  const handOver: ShareHost['handOver'] = async (handover) => loadHandover((await app).bench, handover);
-  return {
+function withoutFiles(app: App): App {
+  const sharing = { ...app.device.sharing, openInFiles: undefined };
+  return { ...app, device: { ...app.device, sharing } };
+}
+
+function openShare(app: Promise<App>, files: LocalFile[]) {
+  const host: ShareHost = {
     files: () => Promise.resolve(files),
     close: () => system.setState({ shared: null }),
-    handOver: system.getState().asExtension ? handOver : undefined,
   };
+  if (!system.getState().asExtension) return { app, host };
+  host.handOver = async (handover) => loadHandover((await app).bench, handover);
+  return { app: app.then(withoutFiles), host };
 }
 
 function Share({ app, files }: { app: Promise<App>; files: LocalFile[] }) {
-  const [host] = useState(() => hostFor(app, files));
+  const [share] = useState(() => openShare(app, files));
   return (
     <View style={styles.otherApp}>
-      <ShareRoot app={app} host={host} />
+      <ShareRoot {...share} />
     </View>
   );
 }

@@ -1,17 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useStore } from 'zustand';
 import { ENGINE_URIS } from './engine-folder';
+import type { EngineHosts } from './engine-hosts';
 import type { PhoneEngineView } from './engine-view';
 import { isSameFile } from './file-uri';
 
 /** The hidden WebView. It is one point large and not `display: 'none'`, which would keep it from being mounted. */
-export function EngineWebView({ view }: { view: PhoneEngineView }) {
+export function EngineWebView({ view, hosts }: { view: PhoneEngineView; hosts: EngineHosts }) {
   const page = useStore(view.page);
-  // Android can destroy the activity, and the page with it, while the app's JavaScript lives on.
-  useEffect(() => () => view.page.getState()?.onTerminated(), [view]);
-  if (!page) return null;
+  const root = useId();
+  const hosting = useStore(hosts.current) === root;
+  useEffect(() => hosts.offer(root), [hosts, root]);
+  if (!page || !hosting) return null;
 
   const { key, attach, onText, onTerminated } = page;
   return (

@@ -18,6 +18,7 @@ interface AppFolder extends Pick<Files, 'publish'> {
 
 const { fs } = BlobUtil;
 const DRAFT_PREFIX = '.draft-';
+const FLAG_ACTIVITY_NEW_TASK = 0x1000_0000;
 
 export const namesIn = async (path: string) => ((await fs.isDir(path)) ? fs.ls(path) : []);
 
@@ -65,6 +66,8 @@ function androidFolder(): AppFolder {
       startActivityAsync('android.intent.action.VIEW', {
         data: `content://com.android.externalstorage.documents/document/${documentId}`,
         type: 'vnd.android.document/directory',
+        // Otherwise the library waits for the file browser to close, and refuses to open it again until then.
+        flags: FLAG_ACTIVITY_NEW_TASK,
       }),
   };
 }

@@ -3,7 +3,9 @@ import * as v from 'valibot';
 
 const ConfigSchema = v.object({
   name: v.string(),
+  scheme: v.string(),
   extra: v.object({
+    appGroup: v.string(),
     proProductId: v.string(),
     ratesUrl: v.optional(v.string()),
     feedbackAddress: v.string(),

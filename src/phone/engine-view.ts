@@ -15,6 +15,8 @@ interface PageLife extends EngineViewEvents {
 /** The link's side of the hidden WebView, which lives outside React. `EngineWebView` draws its `page`. */
 export interface PhoneEngineView extends EngineView {
   page: Observable<PageLife | null>;
+  /** Tells the link that the page is gone, whereupon it loads another. */
+  endPage(): void;
 }
 
 export function createEngineView(): PhoneEngineView {
@@ -48,6 +50,7 @@ export function createEngineView(): PhoneEngineView {
       };
       show(life);
     },
+    endPage: () => page.getState()?.onTerminated(),
     nudge: () => webView?.injectJavaScript('window.readInbox?.(); true'),
   };
 }

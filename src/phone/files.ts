@@ -8,7 +8,7 @@ import { pathOf, uriOf } from './file-uri';
 import { promised } from './promised';
 import { type Writable, writeChunk } from './write-chunk';
 
-const temporaryFolder = () => cacheFolder('converting');
+export const temporaryFolder = () => cacheFolder('converting');
 
 function createTemporary(): TemporaryFile {
   const file = new File(temporaryFolder(), nanoid());

@@ -5,11 +5,25 @@ import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import type { App } from '../core/app';
 import { keepJobsRunning } from '../core/background/keep-running';
-import { homeContent } from '../core/widget/home-content';
+import { writeLink } from '../core/links/link';
+import { type HomeContent, homeContent } from '../core/widget/home-content';
 import { describeJobs } from '../features/job-progress/use-jobs';
 import { describeRecipe } from '../features/recipes/describe';
 import { localeFor } from '../locales/choice';
 import { openI18n } from '../locales/i18n';
+
+const isRightToLeft = (language: i18n) => language.dir(language.language) === 'rtl';
+
+export async function widgetBeforeFirstLaunch(scheme: string): Promise<HomeContent['widget']> {
+  const language = await openI18n(localeFor(null, getLocales()));
+  return {
+    title: language.t('system.widgetName'),
+    message: language.t('system.widgetUnopened'),
+    rightToLeft: isRightToLeft(language),
+    link: writeLink({ to: 'recipes' }, scheme),
+    rows: [],
+  };
+}
 
 function contentOf({ recipes, entitlement }: App, language: i18n, scheme: string) {
   const { t } = language;
@@ -17,7 +31,7 @@ function contentOf({ recipes, entitlement }: App, language: i18n, scheme: string
     recipes: recipes.state.getState(),
     pro: entitlement.state.getState().pro,
     scheme,
-    rightToLeft: language.dir(language.language) === 'rtl',
+    rightToLeft: isRightToLeft(language),
     describe: (recipe) => describeRecipe(t, recipe),
     words: {
       title: t('system.widgetName'),

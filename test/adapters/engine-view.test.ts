@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { createEngineHosts } from '../../src/phone/engine-hosts';
 import { createEngineView } from '../../src/phone/engine-view';
 
 function loadPage(view) {
@@ -36,4 +37,25 @@ test('a WebView that dies is reported once, taken down and left alone', () => {
   expect(events.onTerminated).toHaveBeenCalledOnce();
   expect(view.page.getState()).toBeNull();
   expect(webView.injectJavaScript).not.toHaveBeenCalled();
+});
+
+test('the page moves to a new root only between jobs, and ends with the root that holds it', () => {
+  const page = { isBusy: vi.fn(), end: vi.fn() };
+  const { current, offer } = createEngineHosts(page);
+  const seen = () => [current.getState(), page.end.mock.calls.length];
+
+  const closeMain = offer('main');
+  expect(seen()).toEqual(['main', 0]);
+  const closeShare = offer('share');
+  expect(seen()).toEqual(['share', 1]);
+
+  page.isBusy.mockReturnValue(true);
+  offer('second share')();
+  expect(seen()).toEqual(['share', 1]);
+  closeShare();
+  expect(seen()).toEqual(['main', 2]);
+  closeMain();
+  expect(seen()).toEqual([undefined, 3]);
+  offer('main again');
+  expect(seen()).toEqual(['main again', 3]);
 });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buildEngine } from '../../scripts/engine-bundle';
 import { buildLicences, gatherLicences } from '../../scripts/licences';
-import { scratchFolder } from '../support/phone';
+import { filesUnder, scratchFolder } from '../support/phone';
 import { run } from './expo';
 
 /** Hermes's compiler for Linux exists only for x86-64. */
@@ -49,5 +49,44 @@ describe.each(['ios', 'android'])('the bundle for %s', (platform) => {
     const ours = sources.filter((source) => !source.includes('node_modules'));
     expect(ours).toContain('/src/phone/store.ts');
     expect(ours.filter((source) => /^\/(dev|test|scripts|src\/engine)\//.test(source))).toEqual([]);
+  });
+});
+
+describe("the share extension's bundle", () => {
+  const folder = scratchFolder();
+  const bundle = join(folder, 'share.jsbundle');
+  const sources = () => JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources.join('\n');
+
+  // The command that Xcode's step runs.
+  beforeAll(async () => {
+    const outputs = [
+      '--bundle-output',
+      bundle,
+      '--sourcemap-output',
+      `${bundle}.map`,
+      '--assets-dest',
+      folder,
+    ];
+    const flags = ['--platform', 'ios', '--dev', 'false', ...(HAS_HERMES ? ['--bytecode'] : [])];
+    await run('expo', ['export:embed', '--entry-file', 'index.share.ts', ...flags, ...outputs]);
+  });
+
+  test.runIf(HAS_HERMES)('compiles to Hermes bytecode', () => {
+    expect(readFileSync(bundle).toString('hex', 0, 8)).toBe(HERMES_MAGIC);
+  });
+
+  test("holds the compact Bench, and none of the app's other screens or of the libraries that need an app", () => {
+    expect(sources()).toContain('src/features/share/CompactBench.tsx');
+    const screens =
+      /src\/features\/(capabilities|history|licences|links|paste|pdf-tools|settings|tools|units)\/.*|build\/licences/g;
+    const libraries =
+      /expo-(iap|image-picker|document-picker)|react-native-(share|compressor|image-crop-picker|android-widget)|bottom-tabs/g;
+    expect(sources().match(screens)).toBeNull();
+    expect(sources().match(libraries)).toBeNull();
+  });
+
+  test("names the engine's files as the app's bundle does, so that they ship once", async () => {
+    const { files } = await buildEngine();
+    expect(filesUnder(join(folder, 'assets/build/engine'))).toEqual([...files].sort());
   });
 });

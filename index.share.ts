@@ -1,0 +1,3 @@
+import { startShareExtension } from './src/phone/start-extension';
+
+startShareExtension();
