@@ -12,7 +12,7 @@ import { createTally } from '../../src/engine/archive/tally';
 import { joinCrcs } from '../../src/engine/archive/zip/crc';
 import { linkCheck, pathInside } from '../../src/engine/archive/zip/paths';
 import { ZipWriter } from '../../src/engine/archive/zip/zip-writer';
-import { tar, tarHeader } from './make';
+import { tar } from './make';
 
 function untar(bytes: Uint8Array, step = bytes.length, freeBytes = Infinity) {
   const found = [];

@@ -8,7 +8,7 @@ import { readRarHead } from './read/rar-headers';
 type Volumes = Conversion['inputs'];
 
 /** What has no signature was recognised by its name, as a later volume of a 7z. */
-export function containerOf({ head }: EngineInput): Container {
+function containerOf({ head }: EngineInput): Container {
   const ids = Object.keys(containers) as Container[];
   return ids.find((id) => containers[id].matches({ bytes: head, extension: '' })) ?? '7z';
 }

@@ -18,13 +18,18 @@ const compressor = workerOf<CompressApi>(compressScript);
 
 /** Batches differ in how long they take, so each core has some waiting. */
 const BATCHES_A_CORE = 3;
+/** A busy worker's heap grows and never shrinks, so now and then one is replaced. */
+const BATCHES_A_REPLACEMENT = 24;
 
 /** One worker unpacks, the others compress its batches side by side, and the page writes them in order. */
 export async function toZip(inputs: Conversion['inputs'], task: ConvertTask): Promise<Produced> {
   const output = task.createOutput();
   const zip = new ZipWriter(new Writer(output));
+  let batches = 0;
   const compress = (parcel: Bytes) =>
-    task.withWorker(compressor, (worker) => worker.compressBatch(transfer(parcel, [parcel.buffer])));
+    task.withWorker(compressor, (worker) => worker.compressBatch(transfer(parcel, [parcel.buffer])), {
+      once: ++batches % BATCHES_A_REPLACEMENT === 0,
+    });
 
   const parcels = parcelsOf(unpacker, inputs, task);
   for await (const batch of mapAhead(parcels, task.cores * BATCHES_A_CORE, compress)) await zip.add(batch);

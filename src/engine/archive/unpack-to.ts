@@ -6,7 +6,7 @@ import type { Archive, Packed, Progress } from './entry';
 import { openArchive } from './read/open';
 
 /** What a worker that unpacks asks of the page. */
-export interface Supervisor {
+interface Supervisor {
   /** Resolves when there is room for this much. */
   reserve(bytes: number): Promise<void>;
   progress(fraction: number): unknown;

@@ -4,6 +4,7 @@ import { MB } from '../../core/limits';
 import { Failure, problemOf } from '../../core/problems';
 import type { Conversion, ConvertTask } from '../domain';
 import type { Bytes } from '../io/bytes';
+import { collectingEvery } from '../io/garbage';
 import type { Sink } from '../io/services';
 import type { WorkerKind } from '../workers/pool';
 import { packedOf, volumeOf } from './picked';
@@ -15,6 +16,8 @@ type Volumes = Conversion['inputs'];
 /** From this size on, the decoder's memory is worth giving back at once. */
 const LARGE_BYTES = 50 * MB;
 
+const countGarbage = collectingEvery(32 * MB);
+
 /** Unpacks in a worker, which is held back while its parcels are not taken. */
 export async function* parcelsOf(kind: Unpacker, inputs: Volumes, task: ConvertTask): AsyncGenerator<Bytes> {
   const { readable, writable } = new TransformStream<Bytes, Bytes>();
@@ -25,7 +28,10 @@ export async function* parcelsOf(kind: Unpacker, inputs: Volumes, task: ConvertT
     () => writer.close(),
     (error: unknown) => writer.abort(error),
   );
-  for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
+  for (let next = await reader.read(); !next.done; next = await reader.read()) {
+    countGarbage(next.value.length);
+    yield next.value;
+  }
 }
 
 async function unpack(kind: Unpacker, inputs: Volumes, task: ConvertTask, sink: Sink): Promise<void> {

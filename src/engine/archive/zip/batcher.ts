@@ -1,5 +1,6 @@
 import { MiB } from '../../../core/limits';
 import { lengthOf, type Parts } from '../../io/bytes';
+import { collectingEvery } from '../../io/garbage';
 import type { Writer } from '../../io/writer';
 import type { Content } from '../entry';
 import { wrapParcel } from '../parcel';
@@ -7,6 +8,8 @@ import type { ZipItem } from './records';
 
 const BATCH_BYTES = MiB;
 const MOST_PIECES = 256;
+
+const countGarbage = collectingEvery(16 * MiB);
 
 /** An item's bytes, or some of them. */
 export interface Piece {
@@ -55,6 +58,7 @@ export class Batcher {
   send(): void {
     if (this.pieces.length === 0) return;
     this.writer.handOverSync(wrapParcel(this.pieces, [this.bytes.subarray(0, this.filled)]));
+    countGarbage(this.filled);
     this.pieces = [];
     this.filled = 0;
   }
