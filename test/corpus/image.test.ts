@@ -26,7 +26,10 @@ async function tagsOf(path: string, names: string[]) {
   return tags;
 }
 
-/** Lossy coding shows most in a picture too small to be scaled down, and each tool draws text in its own font. */
+/**
+ * Lossy coding shows most in a picture too small to be scaled down. The smallest is also in linear light, where
+ * laying it on white gives paler colours than libvips's. Each tool draws text in its own font.
+ */
 function toleranceFor(name: string, target: string, longestSide: number) {
   const isLossy = ['jpeg', 'webp', 'avif', 'gif'].includes(target);
   return (

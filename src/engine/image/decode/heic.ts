@@ -1,4 +1,4 @@
-import { clipped, orientedRect, orientedSize, type Size } from '../../../core/image/geometry';
+import { areaOf, clipped, orientedRect, orientedSize, type Size } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
 import { blankPixels, paste, type Pixels } from '../pixels/pixels';
@@ -8,6 +8,8 @@ import type { DecodeRequest } from './decoded';
 
 /** With fewer, a worker that took two at once could leave another without any. */
 const FEW_TILES_A_CORE = 4;
+/** Past this the workers end with their tiles, to make room for the encoder's copy of the picture. */
+const LARGE_PIXELS = 30_000_000;
 const SHAPE_TOLERANCE = 0.02;
 
 /** Upright. Phones code a photo as a grid of tiles, which the cores share. */
@@ -22,25 +24,29 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
   let taken = 0;
 
   const decodeTiles = () =>
-    withPictureWorker(task, async (worker) => {
-      if (taken === count) return;
-      await worker.openHeic(bytes);
-      const takeTiles = async () => {
-        while (taken < count) {
-          const [column, row] = [taken % columns, Math.floor(taken++ / columns)];
-          const rect = clipped({ x: column * tile.width, y: row * tile.height, ...tile }, subject);
-          paste(
-            await worker.heicTile(column, row, rect, orientation),
-            picture,
-            orientedRect(rect, subject, orientation),
-          );
-          progress?.(taken / count);
-        }
-      };
-      // With a second tile asked for, a worker never waits for the page.
-      await Promise.all(count > FEW_TILES_A_CORE * task.cores ? [takeTiles(), takeTiles()] : [takeTiles()]);
-      await worker.closeHeic();
-    });
+    withPictureWorker(
+      task,
+      async (worker) => {
+        if (taken === count) return;
+        await worker.openHeic(bytes);
+        const takeTiles = async () => {
+          while (taken < count) {
+            const [column, row] = [taken % columns, Math.floor(taken++ / columns)];
+            const rect = clipped({ x: column * tile.width, y: row * tile.height, ...tile }, subject);
+            paste(
+              await worker.heicTile(column, row, rect, orientation),
+              picture,
+              orientedRect(rect, subject, orientation),
+            );
+            progress?.(taken / count);
+          }
+        };
+        // With a second tile asked for, a worker never waits for the page.
+        await Promise.all(count > FEW_TILES_A_CORE * task.cores ? [takeTiles(), takeTiles()] : [takeTiles()]);
+        await worker.closeHeic();
+      },
+      areaOf(subject) > LARGE_PIXELS ? subject : undefined,
+    );
   await Promise.all(Array.from({ length: Math.min(task.cores, count) }, decodeTiles));
   return picture;
 }
