@@ -26,6 +26,8 @@ export interface Task {
   signal: AbortSignal;
   /** How many workers can run at once. */
   cores: number;
+  /** The most bytes that `reserve` can grant. */
+  memory: number;
   /**
    * Waits for room in the memory budget, or refuses what can never fit. Call it with the peak, before the work.
    * Resolves to a function that gives the room back early.

@@ -35,6 +35,7 @@ export function createTask({ call, lane, controller, onActivity }: TaskSetting):
   return {
     signal,
     cores,
+    memory: memory.total,
     pipe: (consumer) =>
       openSink((bytes, position) => {
         onActivity();

@@ -1,20 +1,19 @@
 import type { Options } from '../../core/formats/options';
 import { DEFAULT_DPI } from '../../core/formats/pdf';
 import { areaOf, scaled } from '../../core/image/geometry';
-import { LIMITS, MB } from '../../core/limits';
+import { LIMITS } from '../../core/limits';
 import { chosenPages, suffixOf } from '../../core/pdf/page-ranges';
 import { POINTS_AN_INCH } from '../../core/pdf/paper';
 import { Failure } from '../../core/problems';
 import type { ConvertTask, Produced } from '../domain';
 import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
+import { reserveLanes } from './lanes';
 import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
 import type { PictureSetting } from './pdfium/pdfium.worker';
 
 /** PDFium's bitmap, and the encoder's two copies of it. */
 const BYTES_A_PIXEL = 12;
-/** Very large pages are drawn fewer at a time, to stay within this. */
-const ALL_LANES_BYTES = 700 * MB;
 
 export async function pagesToImages(
   file: ReadableSource,
@@ -32,10 +31,7 @@ export async function pagesToImages(
   if (pixels > LIMITS.pictureMegapixels * 1e6)
     throw new Failure('picture-too-large', { limit: LIMITS.pictureMegapixels });
 
-  const laneBytes = VIEWER_BYTES + pixels * BYTES_A_PIXEL;
-  const lanes = Math.min(task.cores, pictures.length, Math.floor(ALL_LANES_BYTES / laneBytes) || 1);
-  await task.reserve(lanes * laneBytes);
-
+  const lanes = await reserveLanes(task, pictures.length, VIEWER_BYTES + pixels * BYTES_A_PIXEL);
   let done = 0;
   return acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
     const output = task.createOutput();

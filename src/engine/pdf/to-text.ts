@@ -6,6 +6,7 @@ import type { ConvertTask, Produced } from '../domain';
 import { toUtf8 } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
+import { reserveLanes } from './lanes';
 import { readScan, RECOGNISER_BYTES } from './ocr/read-scan';
 import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
 
@@ -15,8 +16,6 @@ const PAGE_BREAK = '\n\f\n';
 const PAGES_A_LANE = 8;
 /** What recognising a page takes, against reading its text. */
 const RECOGNITION_COST = 200;
-/** More would not fit in the memory of a small phone. */
-const MOST_RECOGNISERS = 4;
 
 export async function pagesToText(
   file: ReadableSource,
@@ -36,8 +35,7 @@ export async function pagesToText(
 
   const scans = pages.filter(({ text }) => !text);
   if (scans.length > 0) {
-    const atOnce = Math.min(task.cores, scans.length, MOST_RECOGNISERS);
-    await task.reserve(atOnce * (VIEWER_BYTES + RECOGNISER_BYTES));
+    const atOnce = await reserveLanes(task, scans.length, VIEWER_BYTES + RECOGNISER_BYTES);
     await pLimit(atOnce).map(scans, async (page) => {
       Object.assign(page, await readScan(source, page.number, options.scanLanguage, task));
       task.progress((done += RECOGNITION_COST) / work);

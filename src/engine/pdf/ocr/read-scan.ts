@@ -17,7 +17,7 @@ const DPI = 240;
 const MOST_PIXELS = 11_000_000;
 
 /** Tesseract with a model or two, and a page's pixels. */
-export const RECOGNISER_BYTES = 150 * MB;
+export const RECOGNISER_BYTES = 120 * MB;
 
 export async function readScan(
   source: ReadableSource,
