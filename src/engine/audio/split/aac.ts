@@ -8,7 +8,7 @@ import { changeOverWhereAlike, type Splicer } from './splicer';
 
 const FRAME_SAMPLES = 1024;
 /** The packets wait in memory until FFmpeg puts them into an M4A. */
-const MOST_BYTES = 100 * MB;
+const MOST_BYTES = 45 * MB;
 const BYTES_A_KILOBIT = 125;
 
 /**

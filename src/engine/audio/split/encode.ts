@@ -30,6 +30,13 @@ const SPLICERS: Partial<Record<AudioTarget, Splicer>> = {
 /** Below this, the overlaps cost what the cores save. */
 const SHORTEST_SEC = 8;
 
+/** Each encoder adds tens of megabytes, and the peaks get higher the longer that they run. */
+const LONG_RECORDING = { seconds: 30 * 60, partsAtOnce: 2 };
+
+/** A part for every core, and another waiting. */
+const partsAtOnce = ({ seconds }: Plan, cores: number) =>
+  seconds > LONG_RECORDING.seconds ? LONG_RECORDING.partsAtOnce : cores + 1;
+
 const countGarbage = collectingEvery(8 * MiB);
 
 /** In which samples reach the encoders. Half the bytes, where that loses nothing. */
@@ -72,8 +79,8 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
   const run = await decodeTo(task, plan, rawArgs(depth, plan), async (bytes) => {
     countGarbage(bytes.length);
     for (const samples of cutter.add(bytes)) {
-      // Holds the decoder back while every core has a part and another is waiting.
-      if ((await written.at(-task.cores - 1)) === false) return;
+      // Waiting here holds the decoder back.
+      if ((await written.at(-partsAtOnce(plan, task.cores))) === false) return;
       const writing = write(samples, written.length, false);
       // Its failure is met by the part after it.
       writing.catch(() => undefined);
