@@ -16,7 +16,7 @@ export type ImageProblem =
   | 'animation-dropped'
   | 'colours-converted'
   | 'hdr-picture-mapped'
-  | 'depth-reduced'
+  | 'colour-depth-reduced'
   | 'photo-details-dropped'
   | 'photo-details-trimmed'
   | 'layers-flattened'

@@ -47,7 +47,7 @@ export const imageProblems = {
   'animation-dropped': 'Only the first frame was kept. Choose GIF or WebP to keep the animation.',
   'colours-converted': 'The colour profile could not be kept, so the colours were converted to sRGB.',
   'hdr-picture-mapped': 'This HDR picture was converted to standard brightness.',
-  'depth-reduced': 'Colour depth was reduced from {{bits}} to 8 bits a channel.',
+  'colour-depth-reduced': 'Colour depth was reduced from {{bits}} to 8 bits a channel.',
   'photo-details-dropped': '{{format}} cannot hold the capture date, camera data or captions.',
   'photo-details-trimmed': 'Some captions, keywords or editing notes did not fit and were left out.',
   'layers-flattened': 'The layers were merged into one picture.',

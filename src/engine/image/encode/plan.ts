@@ -65,7 +65,7 @@ export function planColours(
 
   const { bitDepth: bits = 8 } = page;
   if (hdr) task.warn('hdr-picture-mapped');
-  else if (bits > 8 && ['png', 'tiff', 'avif'].includes(target)) task.warn('depth-reduced', { bits });
+  else if (bits > 8 && ['png', 'tiff', 'avif'].includes(target)) task.warn('colour-depth-reduced', { bits });
   if (recolouring.fromProfile || page.model === 'cmyk') task.warn('colours-converted');
   if (recolouring.flattenTo)
     task.warn(
