@@ -1,0 +1,27 @@
+export const files = {
+  count_one: '{{count, number}} Datei',
+  count_other: '{{count, number}} Dateien',
+  pages_one: '{{count, number}} Seite',
+  pages_other: '{{count, number}} Seiten',
+  entries_one: '{{count, number}} Objekt enthalten',
+  entries_other: '{{count, number}} Objekte enthalten',
+  andMore_one: '{{name}} und {{count, number}} weitere',
+  andMore_other: '{{name}} und {{count, number}} weitere',
+  size: '{{bytes, bytes}}',
+  dimensions: '{{width}} × {{height}}',
+  sizeChange: '{{before, bytes}} → {{after, bytes}}',
+  smaller: '{{saving, number(style: percent)}} kleiner',
+  share: 'Teilen',
+  openInFiles: 'In „Dateien“ öffnen',
+  saveToPhotos: 'In „Fotos“ speichern',
+  savedToPhotos: 'In „Fotos“ gespeichert',
+  photosDenied: 'Nicht in „Fotos“ gespeichert',
+  photosDeniedAdvice:
+    'Erlaube dieser App in den Einstellungen deines Handys, Fotos hinzuzufügen, oder nutze „Teilen“.',
+  gone_one: 'Diese Datei ist nicht mehr da',
+  gone_other: '{{count, number}} Dateien sind nicht mehr da',
+  goneAdvice_one: '{{name}} wurde verschoben oder gelöscht. Konvertiere das Original noch einmal.',
+  goneAdvice_other:
+    '{{name}} und weitere wurden verschoben oder gelöscht. Konvertiere die Originale noch einmal.',
+  continueWithRest: 'Mit dem Rest fortfahren',
+} as const;

@@ -1,0 +1,9 @@
+export const options = {
+  any: 'Beliebig',
+  fitUnder: 'Max. Dateigröße',
+  fitUnderHint: 'Findet die beste Qualität, die passt',
+  rotate: 'Drehen',
+  rotateLeft: 'Nach links drehen',
+  rotateRight: 'Nach rechts drehen',
+  rotation: { by0: 'Unverändert', by90: '90° nach rechts', by180: 'Auf dem Kopf', by270: '90° nach links' },
+} as const;

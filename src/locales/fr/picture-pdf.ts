@@ -1,0 +1,17 @@
+export const picturePdf = {
+  pageSize: 'Format de page',
+  fit: 'Ajusté',
+  a4: 'A4',
+  letter: 'Lettre US',
+  fitHint: 'Chaque page prend le format de son image.',
+  paperHint: 'Chaque image est centrée sur une page orientée en conséquence. Rien n’est coupé.',
+  order: 'Ordre des pages',
+} as const;
+
+export const reorder = {
+  hint: 'Maintenez et faites glisser, ou touchez et utilisez les flèches.',
+  place: '{{name}}, {{place, number}} sur {{total, number}}',
+  earlier: 'Placer avant',
+  later: 'Placer après',
+  sortByName: 'Trier par nom',
+} as const;

@@ -1,0 +1,132 @@
+export const typedTools = {
+  section: 'Nombres et données',
+  pasteInto: 'Coller dans {{label}}',
+  clear: 'Effacer {{label}}',
+  characters_one: '{{count, number}} caractère',
+  characters_many: '{{count, number}} de caractères',
+  characters_other: '{{count, number}} caractères',
+  result: 'Résultat',
+  over: 'Plus de {{bytes, bytes}}',
+  tooLongToCopy: 'C’est trop long à copier. Enregistrez-le dans un fichier.',
+  notText: 'Ce n’est pas du texte UTF-8. Enregistrez-le dans un fichier pour l’ouvrir.',
+  save: 'Enregistrer le fichier',
+  saved: 'Enregistré · {{bytes, bytes}}',
+  fileName: 'Converti',
+  unsaved: 'Impossible de l’enregistrer dans l’historique.',
+  reopenHint: 'L’ouvre dans son outil',
+  notKept: 'Ce texte n’a pas été conservé',
+  notKeptAdvice: 'L’historique garde les textes jusqu’à {{limit, number}} caractères. Collez-le à nouveau.',
+
+  bases: {
+    title: 'Bases numériques',
+    summary: 'Binaire, hexa, toute base de 2 à 36',
+    field: 'Nombre',
+    from: 'Écrit en',
+    to: 'Autre base',
+    names: { base2: 'Binaire', base8: 'Octal', base10: 'Décimal', base16: 'Hexadécimal' },
+    other: 'Base {{base}}',
+    repeats: 'Les chiffres entre parenthèses se répètent à l’infini.',
+    cut: 'Une fraction terminée par … n’a pas de forme exacte dans cette base. Elle est tronquée après {{places}} chiffres.',
+  },
+  colour: {
+    title: 'Codes couleur',
+    summary: 'HEX, RGB, HSL et plus',
+    field: 'Code ou nom',
+    swatch: 'Un échantillon de la couleur, proche de {{name}}',
+    name: 'Nom CSS',
+    nearestName: 'Nom CSS le plus proche',
+  },
+  timestamp: {
+    title: 'Horodatages',
+    summary: 'Du temps Unix à la date, et inversement',
+    field: 'Temps Unix ou date',
+    unit: 'Unité',
+    units: {
+      seconds: 'Secondes',
+      milliseconds: 'Millisecondes',
+      microseconds: 'Microsecondes',
+      nanoseconds: 'Nanosecondes',
+    },
+    now: 'Utiliser l’heure actuelle',
+    local: 'Heure locale',
+    moment:
+      '{{moment, datetime(weekday: short; day: numeric; month: short; year: numeric; hour: numeric; minute: 2-digit; second: 2-digit)}}',
+    iso: 'ISO 8601, UTC',
+    localIso: 'ISO 8601, local',
+    seconds: 'Secondes Unix',
+    milliseconds: 'Millisecondes Unix',
+  },
+  roman: {
+    title: 'Chiffres romains',
+    summary: 'De 1 à 3999, dans les deux sens',
+    field: 'Chiffres arabes ou romains',
+    numeral: 'Chiffres romains',
+    number: 'Nombre',
+  },
+  data: {
+    title: 'CSV, JSON, YAML',
+    summary: 'De l’un à l’autre, valeurs intactes',
+    field: 'Données',
+    placeholder: 'Saisissez ou collez du CSV, JSON ou YAML',
+    from: 'De',
+    to: 'En',
+  },
+  base64: {
+    title: 'Base64',
+    summary: 'Encoder ou décoder textes et fichiers',
+    direction: 'Sens',
+    encode: {
+      name: 'Encoder',
+      field: 'Texte',
+      placeholder: 'Saisissez ou collez un texte',
+      result: 'Base64',
+    },
+    decode: {
+      name: 'Décoder',
+      field: 'Base64',
+      placeholder: 'Collez du Base64 ou une URL data',
+      result: 'Décodé',
+    },
+    style: 'Variante',
+    styles: { standard: 'Standard', urlSafe: 'Pour URL', dataUrl: 'URL data' },
+  },
+  hash: {
+    title: 'Empreintes',
+    summary: 'MD5, SHA-1 et SHA-256',
+    field: 'Texte',
+    placeholder: 'Saisissez ou collez un texte',
+    expected: 'Empreinte attendue',
+    expectedPlaceholder: 'Collez pour comparer',
+    matches: 'L’empreinte {{algorithm}} correspond.',
+    differs: 'L’empreinte {{algorithm}} ne correspond pas. Le contenu est différent.',
+  },
+} as const;
+
+export const toolProblems = {
+  'base-digit':
+    '« {{digit}} » n’est pas un chiffre en base {{base}}. Corrigez-le ou choisissez la base de ce nombre.',
+  'base-invalid': 'Saisissez des chiffres avec un point au plus, comme 101.01.',
+  'colour-invalid': 'Ce n’est pas une couleur. Écrivez par exemple #ff8800, rgb(255, 136, 0) ou teal.',
+  'colour-outside':
+    'Cette couleur sort de l’espace sRGB. Les codes ci-dessous sont ceux de la couleur sRGB la plus proche.',
+  'time-invalid':
+    'Saisissez un temps Unix ou une date comme 2024-05-02 14:30. Indiquez le fuseau sous la forme UTC ou +02:00.',
+  'time-no-such-date': 'Cette date ou cette heure n’existe pas. Vérifiez le jour, le mois et l’heure.',
+  'time-ambiguous':
+    'Dans « {{text}} », chacun des deux nombres peut être le mois. Commencez par l’année, comme 2024-05-02.',
+  'time-range': 'Cette date sort des années 1 à 9999.',
+  'time-too-fine': 'La précision s’arrête à la nanoseconde. Retirez les dernières décimales.',
+  'time-skipped': 'Ici, cette heure a été sautée au changement d’heure. Ajoutez son fuseau, comme +01:00.',
+  'time-repeated':
+    'Ici, cette heure a eu lieu deux fois au changement d’heure. Voici la première. Ajoutez un fuseau pour l’autre.',
+  'roman-range': 'Les chiffres romains notent les entiers de 1 à {{limit}}.',
+  'roman-letter': '« {{letter}} » n’est pas un chiffre romain. Seuls I, V, X, L, C, D et M le sont.',
+  'roman-malformed':
+    '{{numeral}} est mal formé. Allez du plus grand au plus petit, sans employer une lettre plus de trois fois, et ne soustrayez qu’avec IV, IX, XL, XC, CD et CM.',
+  'base64-character':
+    '« {{character}} » n’existe pas en Base64. Vérifiez ce qui a été copié ou choisissez Encoder.',
+  'base64-cut-short': 'Ce Base64 est incomplet. Recopiez-le en entier.',
+  'base64-padding': 'Le Base64 compte au plus deux « = », tout à la fin. Décodez un morceau à la fois.',
+  'checksum-invalid':
+    'Ce n’est pas une empreinte MD5, SHA-1 ou SHA-256. Elles comptent 32, 40 ou 64 chiffres hexadécimaux.',
+} as const;

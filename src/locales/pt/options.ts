@@ -1,0 +1,14 @@
+export const options = {
+  any: 'Livre',
+  fitUnder: 'Tamanho máximo',
+  fitUnderHint: 'Encontra a melhor qualidade que cabe',
+  rotate: 'Girar',
+  rotateLeft: 'Girar à esquerda',
+  rotateRight: 'Girar à direita',
+  rotation: {
+    by0: 'Sem girar',
+    by90: '90° à direita',
+    by180: 'De cabeça para baixo',
+    by270: '90° à esquerda',
+  },
+} as const;
