@@ -19,7 +19,7 @@ export const unitNames: Record<MeasureId, string> = {
   hand: 'Mains',
   fathom: 'Brasses anglaises',
   rod: 'Perches anglaises',
-  chain: 'Chaînes',
+  chain: 'Chaînes|!ch',
   furlong: 'Furlongs',
   league: 'Lieues anglaises',
   surveyFoot: 'Pieds d’arpentage US',
@@ -117,7 +117,7 @@ export const unitNames: Record<MeasureId, string> = {
 
   kilogram: 'Kilogrammes|kilos',
   gram: 'Grammes|=gr',
-  pound: 'Livres',
+  pound: 'Livres (454 g)|livres',
   ounce: 'Onces',
 
   stone: 'Stones',
@@ -193,7 +193,7 @@ export const unitNames: Record<MeasureId, string> = {
   fortnight: 'Quinzaines (14 jours)',
   commonYear: 'Années de 365 jours',
   julianYear: 'Années juliennes',
-  decade: 'Décennies',
+  decade: 'Décennies|!decades',
   century: 'Siècles',
 
   degree: 'Degrés',
@@ -291,7 +291,7 @@ export const unitNames: Record<MeasureId, string> = {
   kilowatt: 'Kilowatts',
   watt: 'Watts',
   horsepower: 'Horsepower (mécaniques)',
-  metricHorsepower: 'Chevaux-vapeur|chevaux|cheval|=ch',
+  metricHorsepower: 'Chevaux-vapeur|chevaux|cheval|ch',
   electricHorsepower: 'Horsepower (électriques)',
   btuPerHour: 'BTU par heure',
   tonOfRefrigeration: 'Tonnes de réfrigération',

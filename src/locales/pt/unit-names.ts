@@ -15,7 +15,7 @@ export const unitNames: Record<MeasureId, string> = {
   nanometre: 'Nanômetros',
   picometre: 'Picômetros',
   angstrom: 'Ångströms',
-  thou: 'Milésimos de polegada',
+  thou: 'Milésimos de polegada|!mil',
   hand: 'Mãos',
   fathom: 'Braças inglesas',
   rod: 'Rods',
@@ -203,7 +203,7 @@ export const unitNames: Record<MeasureId, string> = {
   arcminute: 'Minutos de arco|minutos',
   arcsecond: 'Segundos de arco|segundos',
   milliradian: 'Milirradianos',
-  natoMil: 'Milésimos (OTAN)',
+  natoMil: 'Milésimos (OTAN)|!mils',
 
   hertz: 'Hertz',
   kilohertz: 'Quilohertz',

@@ -29,6 +29,8 @@ export interface Dialect extends SmallWords {
 
 /** Marks a name as its language's own symbol, which beats the international one: "=gr" is a gram, not a grain. */
 const LOCAL_SYMBOL = /^=/;
+/** Marks a symbol or English name that the language must not read: a French "décade" is ten days. */
+const FALSE_FRIEND = '!';
 const unmarked = (name: string) => name.replace(LOCAL_SYMBOL, '');
 
 function spellingsOf(id: string): string[] {
@@ -45,7 +47,12 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
     ...new Set(wordings.flatMap((wording) => pick(wording)?.split('|') ?? [])),
   ];
   const writtenFor = (id: string) => listed(({ names }) => names[id]);
-  const namesOf = (id: string) => writtenFor(id).map(unmarked);
+  const readable = (id: string, terms: string[]) =>
+    terms.filter(
+      (term) => !term.startsWith(FALSE_FRIEND) && !writtenFor(id).includes(FALSE_FRIEND + term.toLowerCase()),
+    );
+  const namesOf = (id: string) => readable(id, writtenFor(id)).map(unmarked);
+  const symbolsOf = (id: string) => readable(id, spellingsOf(id));
   const localSymbolsOf = (id: string) =>
     writtenFor(id)
       .filter((name) => LOCAL_SYMBOL.test(name))
@@ -55,8 +62,8 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
   function build(ids: string[]) {
     const regional = regionalTerms(region).filter(([, id]) => ids.includes(id));
     // A unit's own symbol goes before another's abbreviation, so "cal" and "mb/s" are not Cal and Mb/s.
-    const own = termsFor(ids, (id) => spellingsOf(id).slice(0, 1));
-    const symbols = [...regional, ...termsFor(ids, localSymbolsOf), ...own, ...termsFor(ids, spellingsOf)];
+    const own = termsFor(ids, (id) => symbolsOf(id).slice(0, 1));
+    const symbols = [...regional, ...termsFor(ids, localSymbolsOf), ...own, ...termsFor(ids, symbolsOf)];
     return createVocabulary(symbols, termsFor(ids, namesOf));
   }
 
@@ -74,7 +81,7 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
     ),
     notation,
     nameOf: (id) => namesOf(id)[0] ?? id,
-    termsOf: (id) => [...spellingsOf(id), ...namesOf(id)],
+    termsOf: (id) => [...symbolsOf(id), ...namesOf(id)],
     units: (category) => vocabulary(category, unitsOf({ category })),
     variants: (category) => vocabulary(`${category} variants`, variantsOf(category)),
     sizeCategories: () => vocabulary('sizes', Object.keys(CHARTS)),
