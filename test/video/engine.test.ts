@@ -24,6 +24,7 @@ describe('containers', () => {
     ['clip.mp4', 'mov', 'qt  '],
     ['clip.flv', '3gp', '3gp6'],
     ['streamed.webm', 'mp4', 'isom'],
+    ['av1.webm', 'mp4', 'isom'],
     ['wide-pixels.avi', '3gp', '3gp6'],
   ])(
     '%s becomes H.264 and AAC in %s, with every frame, in shape and in sync',

@@ -1,8 +1,7 @@
 // What FFmpeg's log says about a file.
 import type { LogLine } from '../ffmpeg/log';
 
-/** This build's AV1 decoder is only a front for hardware. */
-const NO_DECODER = /^Decoder .*not found|hardware accelerated AV1/;
+const NO_DECODER = /^Decoder .*not found/;
 const CUT_MID_PACKET = /ended prematurely|Packet corrupt/;
 const DAMAGE = /corrupt|^Error while decoding/;
 const DEMUXER = /^(matroska|mov,|avi|flv$)/;

@@ -1,4 +1,5 @@
 import { VideoSample } from 'mediabunny';
+import { Failure } from '../../../core/problems';
 import { evenSize, pixelsOf, type Size } from '../../../core/video/picture-size';
 import { type Picture, type Span, storedSize } from '../movie';
 import { hdrColours, matrixOf, standardColours } from './colours';
@@ -52,6 +53,8 @@ async function* rawFrames(reading: Reading, span: Span, displayed: Size, tenBits
 /** Decodes with FFmpeg, from the key frame before the span. It scales too, so that fewer bytes cross threads. */
 export function wasmFrames(reading: Reading, span: Span, size: Size): AsyncGenerator<VideoSample> {
   const { picture, drawnWashedOut } = reading.movie;
+  // This build's AV1 decoder is only a front for hardware.
+  if (picture.stream.codec_name === 'av1') throw new Failure('no-decoder', { codec: picture.codec });
   const platformMaps = picture.hdr && !drawnWashedOut && platformTakesTenBits();
   const frames = rawFrames(reading, span, size, platformMaps);
   return picture.hdr && !platformMaps ? toneMapped(frames, picture, size) : frames;
