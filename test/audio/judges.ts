@@ -1,21 +1,11 @@
 // Ways to write and read sound without the engine.
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { OggOpusDecoder } from 'ogg-opus-decoder';
-
-const require = createRequire(__filename);
-let compiled: WebAssembly.Module;
+import { plainCore } from '../support/ffmpeg-core';
 
 /** FFmpeg's plain command line, with none of the engine around it. It gives the file named "out". */
 export async function plainFfmpeg(command: string | string[], files: Record<string, Uint8Array | string>) {
-  Object.assign(globalThis, { self: { location: { href: '' } } });
-  compiled ??= new WebAssembly.Module(readFileSync(require.resolve('@ffmpeg/core/wasm')));
-  const core = await require('@ffmpeg/core')({
-    instantiateWasm: (imports, done) => WebAssembly.instantiate(compiled, imports).then(done),
-  });
-  const STACK_BYTES = 4 << 20;
-  core.asm.Ea((core._malloc(STACK_BYTES) + STACK_BYTES) & ~15);
+  const core = await plainCore();
   const log = [];
   core.setLogger(({ message }) => log.push(message));
   for (const [name, content] of Object.entries(files)) core.FS.writeFile(name, content);

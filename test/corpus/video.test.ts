@@ -43,9 +43,14 @@ function aspectOf({ width, height, sample_aspect_ratio = '1:1', side_data_list =
 }
 
 /** The PSNR of the first seconds, frame against frame at the same time. A wrong turn or a shift scores under 25. */
-async function likeness(output: string, input: string, from = 0) {
-  const small =
-    'scale=96:96:flags=area,format=rgb24,settb=AVTB,setpts=PTS-500,fps=10:start_time=0.1:round=up';
+async function likeness(output: string, input: string, { picture, trim }) {
+  const from = trim?.trimStart;
+  // Unlike players, FFmpeg takes untagged HD to be BT.601.
+  const matrix = !picture.color_space && picture.width >= 1280 ? 'bt709' : 'auto';
+  // It also starts a fragmented MP4 with B-frames late. A GIF has no start of its own to go by.
+  const start = output.endsWith('.gif') ? 0 : 'STARTPTS';
+  const tenASecond = `settb=AVTB,setpts=PTS-${start}-500,fps=10:start_time=0.1:round=up`;
+  const small = `scale=96:96:flags=area:in_color_matrix=${matrix},format=rgb24,${tenASecond}`;
   const graph = `[0:v:0]${small}[a];[1:v:0]${small}[b];[a][b]psnr=shortest=1`;
   const log = await judge(
     'sh',
@@ -100,7 +105,7 @@ describe.concurrent.each(corpusFiles('video'))('$name', ({ path }) => {
 
     const flattened = before.hdr && after.picture.codec_name === 'h264';
     expect(after.picture.color_transfer === 'arib-std-b67').toBe(before.hdr && !flattened);
-    if (!flattened) expect(await likeness(output, path, before.trim?.trimStart)).toBeGreaterThan(30);
+    if (!flattened) expect(await likeness(output, path, before)).toBeGreaterThan(30);
     expect(after.format.tags.creation_time?.slice(0, 10)).toBe(
       before.format.tags?.creation_time?.slice(0, 10),
     );
@@ -131,7 +136,7 @@ describe.concurrent.each(corpusFiles('video'))('$name', ({ path }) => {
       1,
       1.7,
     );
-    if (!before.hdr) expect(await likeness(gif, path, before.trim?.trimStart)).toBeGreaterThan(25);
+    if (!before.hdr) expect(await likeness(gif, path, before)).toBeGreaterThan(25);
 
     const { outputs } = await convert(path, 'frames', { ...before.trim, frameEvery: 3 });
     expect(outputs).toHaveLength(Math.ceil(seconds / 3));

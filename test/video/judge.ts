@@ -1,20 +1,13 @@
 // FFmpeg, run in Node, judges what mediabunny and WebCodecs wrote in the browser. It also makes inputs.
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-
-const load = createRequire(__filename);
-const compiled = WebAssembly.compile(readFileSync(load.resolve('@ffmpeg/core/wasm')));
+import { plainCore } from '../support/ffmpeg-core';
 
 /** A file's path, or its bytes. */
 type Media = string | Buffer;
 const bytesOf = (media: Media) => (typeof media === 'string' ? readFileSync(media) : media);
 
 async function run(program: 'exec' | 'ffprobe', line: string, input?: Media) {
-  const module = await compiled;
-  globalThis.self ??= { location: { href: '' } };
-  const core = await load('@ffmpeg/core')({
-    instantiateWasm: (imports, done) => WebAssembly.instantiate(module, imports).then(done),
-  });
+  const core = await plainCore();
   const printed = { stdout: '', stderr: '' };
   core.setLogger(({ type, message }) => (printed[type] += message === 'Aborted()' ? '' : message));
   if (input) core.FS.writeFile('input', bytesOf(input));

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const load = createRequire(__filename);
+const STACK_BYTES = 4 << 20;
+let compiled: WebAssembly.Module;
+
+/** FFmpeg in Node, with none of the engine around it. An instance is good for one run. */
+export async function plainCore() {
+  Object.assign(globalThis, { self: { location: { href: '' } } });
+  compiled ??= new WebAssembly.Module(readFileSync(load.resolve('@ffmpeg/core/wasm')));
+  const core = await load('@ffmpeg/core')({
+    instantiateWasm: (imports, done) => WebAssembly.instantiate(compiled, imports).then(done),
+  });
+  core.asm.Ea((core._malloc(STACK_BYTES) + STACK_BYTES) & ~15);
+  return core;
+}
