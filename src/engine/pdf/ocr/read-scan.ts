@@ -11,13 +11,13 @@ import type { OcrApi } from './ocr.worker';
 import script from './ocr.worker.ts?worker';
 import type { Reading } from './reading';
 
-/** Tesseract scales each line to one height, so more only slows its search for lines. */
-const DPI = 240;
-/** Twice an A4 page's. A page that claims to be far larger is a scan whose pixels were taken for points. */
+/** Less is a little quicker, and makes more mistakes. */
+const DPI = 300;
+/** A little over an A4 page's. A page that claims to be far larger is a scan whose pixels were taken for points. */
 const MOST_PIXELS = 11_000_000;
 
 /** Tesseract with a model or two, and a page's pixels. */
-export const RECOGNISER_BYTES = 120 * MB;
+export const RECOGNISER_BYTES = 180 * MB;
 
 export async function readScan(
   source: ReadableSource,
