@@ -6,7 +6,7 @@ import { workerOf } from '../../workers/pool';
 import type { PdfiumApi } from './pdfium.worker';
 import script from './pdfium.worker.ts?worker';
 
-export type Viewer = Remote<PdfiumApi>;
+type Viewer = Remote<PdfiumApi>;
 
 /** Lends a worker that has the document open. */
 export function withDocument<T>(
