@@ -43,8 +43,9 @@ function aspectOf({ width, height, sample_aspect_ratio = '1:1', side_data_list =
 }
 
 /** The PSNR of the first seconds, frame against frame at the same time. A wrong turn or a shift scores under 25. */
-async function likeness(output: string, input: string, { picture, trim }) {
-  const from = trim?.trimStart;
+async function likeness(output: string, input: string, { format, picture, trim }) {
+  // FFmpeg would delay the picture by the sound's run-up before zero.
+  const from = trim ? `-ss ${trim.trimStart}` : `-itsoffset ${Math.min(0, format.start_time)}`;
   // Unlike players, FFmpeg takes untagged HD to be BT.601.
   const matrix = !picture.color_space && picture.width >= 1280 ? 'bt709' : 'auto';
   // It also starts a fragmented MP4 with B-frames late. A GIF has no start of its own to go by.
@@ -55,7 +56,7 @@ async function likeness(output: string, input: string, { picture, trim }) {
   const log = await judge(
     'sh',
     '-c',
-    `ffmpeg -t 4 -i "$0" ${from ? `-ss ${from}` : ''} -t 4 -i "$1" -lavfi "${graph}" -an -f null - 2>&1`,
+    `ffmpeg -t 4 -i "$0" ${from} -t 4 -i "$1" -lavfi "${graph}" -an -f null - 2>&1`,
     output,
     input,
   );

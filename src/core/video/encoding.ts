@@ -32,7 +32,7 @@ export interface Encoding {
 }
 
 /** A `grade` is a picture quality, as the kbps that it takes at 720p and 30 frames a second. */
-export const PRESETS = {
+const PRESETS = {
   small: { shortSide: 480, mostFrames: 30, grade: 1300, channelKbps: 32 },
   medium: { shortSide: 720, mostFrames: 30, grade: 2000, channelKbps: 48 },
   high: { shortSide: 1080, mostFrames: 60, grade: 2800, channelKbps: 64 },
