@@ -7,7 +7,7 @@ export interface SizeGoal {
   highest: number;
 }
 
-export interface Encoder<Result> {
+interface Encoder<Result> {
   encode(quality: number): Promise<Result>;
   bytesOf(result: Result): number;
   /** A cheap guess at the bytes. The search corrects it by each pass, so only its trend need be right. */

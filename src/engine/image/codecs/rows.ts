@@ -11,7 +11,7 @@ export interface RowLayout {
   palette?: number[];
 }
 
-export interface DeflatedBand {
+interface DeflatedBand {
   data: Bytes;
   /** The Adler-32 checksum and the length of what went in. */
   checksum: number;

@@ -15,7 +15,7 @@ export const MARKER = {
   app0: 0xe0,
   comment: 0xfe,
 };
-export const LONGEST_PAYLOAD = 0xffff - 2;
+const LONGEST_PAYLOAD = 0xffff - 2;
 
 /** Application segments: the marker of each, and the name that starts it. */
 const APPLICATIONS = {
