@@ -7,6 +7,7 @@ import type { Category } from '../categories';
 import { measureOf, MEASURES, MINOR_UNITS } from '../measures';
 import { isWeight } from '../scales';
 import type { Dialect } from './dialect';
+import { plainHanAmount } from './han-amount';
 import type { Match, Vocabulary } from './vocabulary';
 
 export interface Amount {
@@ -25,7 +26,7 @@ const COLONS: Partial<Record<string, number>> = {
 };
 
 /** "40 m2" and "40 ft2" are areas, never a length and a bit. "5ft2" may be a height. */
-const UNRAISED_POWER = /( ft|(?<![a-z])m)([23])(?![\w.,"]|\/\d)/gi;
+const UNRAISED_POWER = /( ft|(?<![a-z])m|(?<=\d ?)\u0645|(?<=\d\d ?)米)([23])(?![\w.,"]|\/\d)/gi;
 
 /** On a drawing, 5'-11" is five feet and eleven inches. */
 const FEET_DASH = /('|ft(?=-)) ?- ?(?=(?:1[01]|\d)(?!\d)[\d ./,-]{0,12}(?:"|in\b|$))/gi;
@@ -49,10 +50,11 @@ function withSignLast(text: string, currencies: Vocabulary): string {
 
 /** Reads a value that may name units of its category: "1 3/4", "5 ft 11 in". `unit` is that of a bare number. */
 export function readAmount(typed: string, category: Category, dialect: Dialect, unit?: string): Amount {
-  const plain = dialect
+  const written = dialect
     .withoutAnd(normalise(typed, dialect.notation.decimal))
     .replace(UNRAISED_POWER, '$1^$2')
     .replace(FEET_DASH, '$1 ');
+  const plain = plainHanAmount(written);
   const text = category === 'currency' ? withSignLast(plain, dialect.units(category)) : plain;
   let named: Match | undefined;
 

@@ -6,6 +6,7 @@ import { CATEGORIES, type Category, isSized, type UnitEntry } from '../categorie
 import { attempt, type Outcome } from '../problems';
 import { type Amount, readAmount } from './amount';
 import type { Dialect } from './dialect';
+import { plainHanAmount } from './han-amount';
 import { extract, type Layout, layoutsOf } from './layouts';
 import { likelyTarget } from './likely-target';
 import { readSizePhrase } from './size-phrase';
@@ -19,6 +20,9 @@ const COUNTED: Category[] = [
 /** Apart from its digits, no phrase is longer. */
 const LONGEST_WORDING = 200;
 
+/** "Kam" cannot be a filler, which goes from both ends: anywhere but at the start it is also "km". */
+const ARABIC_HOW_MANY = /^\u0643\u0645 /;
+
 /** Text that is no amount of this category may be one of the next. A fault in the number itself ends the search. */
 function amountIn(category: Category, text: string, dialect: Dialect): Amount | undefined {
   const { value, problem } = attempt(() => readAmount(text, category, dialect));
@@ -30,7 +34,7 @@ function amountIn(category: Category, text: string, dialect: Dialect): Amount | 
 
 /** The field gets "26.2" of "26.2 miles", and all of "5 ft 11 in". */
 function fieldValue(given: string, { amount }: Amount, category: Category, dialect: Dialect): string {
-  const { rest } = extract(given, dialect.units(category), dialect);
+  const { rest } = extract(plainHanAmount(given), dialect.units(category), dialect);
   return attempt(() => evaluate(rest, dialect.notation)).value?.equals(amount) ? rest : given;
 }
 
@@ -90,7 +94,7 @@ export function readPhrase(typed: string, dialect: Dialect): Outcome<UnitEntry> 
     if (start.replace(/[\d., ]/g, '').length > LONGEST_WORDING) throw new Failure('unknown-phrase');
     if (typed.length > LONGEST_AMOUNT) throw tooLong();
 
-    const text = dialect.trim(start);
+    const text = dialect.trim(start.replace(ARABIC_HOW_MANY, ''));
     const entry =
       readRecipeLine(text, dialect) ??
       readCounted(text, COUNTED, dialect) ??

@@ -35,7 +35,7 @@ export function createSmallWords(joiners: string[], fillers: string[], ands: str
   const joiner = new RegExp(anyOf([...joiners, ...ARROWS]), 'gi');
   const filler = `(?: ?(?:${anyOf([...fillers, ...PUNCTUATION])})){1,4}`;
   const ends = new RegExp(`^${filler}|${filler}$`, 'gi');
-  const and = new RegExp(` (?:${anyOf(ands)}) (?=\\d+/)|(?<=\\D) (?:${anyOf(ands)}) (?=\\d)`, 'gi');
+  const and = new RegExp(` (?:${anyOf(ands)}) (?=\\d+/)|(?<=\\D) (?:${anyOf(ands)}) ?(?=\\d)`, 'gi');
   const trim = (text: string) => text.trim().replace(ends, '').trim();
   return {
     trim,

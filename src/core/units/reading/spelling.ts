@@ -30,16 +30,20 @@ const SHORT_WORDS = new Map(
   }).flatMap(([short, words]) => words.split(' ').map((word) => [word, short] as const)),
 );
 
-/** Without capitals, accents or Arabic vowel marks. */
+/** Without capitals, accents, Arabic vowel marks or the dots of a ta marbuta. */
 export const simplify = (text: string): string =>
   normalise(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[\u064b-\u0655]|\^/g, '')
+    .replace(/\u0629/g, '\u0647')
     .replace(/(met|lit)er/g, '$1re');
 
+/** Arabic joins "the" and "in the" to a noun, and ends it in an alif after 11 to 99. */
+const ARABIC_AFFIX = /^\u0628?\u0627\u0644(?=..)|(?<=..)\u0627$/g;
+
 function shorten(word: string): string {
-  const singular = word.replace(/^(..+?)'?s$/, '$1');
+  const singular = word.replace(/^(..+?)'?s$/, '$1').replace(ARABIC_AFFIX, '');
   return SHORT_WORDS.get(singular) ?? singular;
 }
 
