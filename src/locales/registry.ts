@@ -9,4 +9,7 @@ export const TRANSLATIONS: { [Each in Language]?: () => Promise<Translation<Each
   es: () => import('./es').then(({ es }) => es),
   fr: () => import('./fr').then(({ fr }) => fr),
   pt: () => import('./pt').then(({ pt }) => pt),
+  ja: () => import('./ja').then(({ ja }) => ja),
+  zh: () => import('./zh').then(({ zh }) => zh),
+  ar: () => import('./ar').then(({ ar }) => ar),
 };

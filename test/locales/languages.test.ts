@@ -37,7 +37,7 @@ describe.each(OFFERED_LANGUAGES)('%s', async (language) => {
       const own = placeholders(text);
       const allowed = placeholders(english.get(key) + english.get(key.replace(PLURAL, '_other')));
       const needed = placeholders(english.get(key) ?? english.get(key.replace(PLURAL, '_other')));
-      if (EXACT_FORM.test(key)) needed.delete('count,number');
+      if (EXACT_FORM.test(key)) ['count', 'count,number'].forEach((name) => needed.delete(name));
       return [...own].some((name) => !allowed.has(name)) || [...needed].some((name) => !own.has(name));
     });
     expect(wrong).toEqual([]);

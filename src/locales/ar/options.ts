@@ -1,0 +1,14 @@
+export const options = {
+  any: 'بلا حد',
+  fitUnder: 'أقصى حجم',
+  fitUnderHint: 'يختار أفضل جودة ضمن الحجم',
+  rotate: 'تدوير',
+  rotateLeft: 'تدوير لليسار',
+  rotateRight: 'تدوير لليمين',
+  rotation: {
+    by0: 'دون تدوير',
+    by90: '90 درجة لليمين',
+    by180: 'رأسًا على عقب',
+    by270: '90 درجة لليسار',
+  },
+};

@@ -1,0 +1,20 @@
+export const files = {
+  count_other: '{{count, number}}個のファイル',
+  pages_other: '{{count, number}}ページ',
+  entries_other: '{{count, number}}項目',
+  andMore_other: '{{name}}、ほか{{count, number}}個',
+  size: '{{bytes, bytes}}',
+  dimensions: '{{width}} × {{height}}',
+  sizeChange: '{{before, bytes}} → {{after, bytes}}',
+  smaller: '{{saving, number(style: percent)}}削減',
+  share: '共有',
+  openInFiles: '“ファイル”で開く',
+  saveToPhotos: '“写真”に保存',
+  savedToPhotos: '“写真”に保存しました',
+  photosDenied: '“写真”に保存できませんでした',
+  photosDeniedAdvice: '端末の「設定」で写真の追加を許可するか、「共有」を使ってください。',
+  gone_other: '{{count, number}}個のファイルが見つかりません',
+  goneAdvice_other:
+    '移動または削除されたファイルがあります（{{name}}）。元のファイルをもう一度変換してください。',
+  continueWithRest: '残りで続ける',
+};

@@ -1,0 +1,57 @@
+export const image = {
+  size: 'サイズ',
+  sizes: {
+    original: 'オリジナル',
+    large: '大（{{side}} px）',
+    medium: '中（{{side}} px）',
+    small: '小（{{side}} px）',
+    percent: '割合で指定',
+    pixels: 'ピクセルで指定',
+  },
+  scale: '倍率',
+  width: '最大の幅',
+  height: '最大の高さ',
+  pixels: 'px',
+  crop: '切り抜き',
+  cropNone: '画像全体',
+  cropFree: '自由',
+  cropShape: '{{width}}:{{height}}',
+  framed: '切り抜く範囲',
+  result_other: '{{count, number}}枚に適用します。1枚目は{{width}} × {{height}}になります',
+  quality: '画質',
+  qualityHint: '低いほどファイルが小さくなります',
+  qualityUnchanged: '変更なし',
+  losslessFitHint: 'この形式は縦横のサイズでのみ小さくできます',
+  allowSmaller: '縮小を許可',
+  allowSmallerHint: '必ず容量内に収まります',
+  before: '変換前',
+  after: '変換後',
+  divider: '変換前と変換後の境界線',
+};
+
+export const imageProblems = {
+  'picture-too-large': 'この画像は上限の{{limit, number}}メガピクセルを超えています。',
+  'frames-too-large': 'フレームまたはページの合計が上限の{{limit, number}}メガピクセルを超えています。',
+  'side-too-long':
+    '{{format}}は1辺{{limit, number}}ピクセルまでです。サイズを変更するか、PNGを選択してください。',
+  'crop-outside': '切り抜く範囲が画像（{{width}} × {{height}}ピクセル）の外にあります。',
+  'raw-unsupported': 'センサーデータが途中で切れているか、破損しているか、未対応のカメラのものです。',
+  'dng-jpeg-xl':
+    'このDNGはJPEG XLで圧縮されているため現像できません。カメラのRAW設定で「JPEGロスレス」を選択してください。',
+  'picture-over-size':
+    '最小でも{{size, bytes}}になり、指定の{{limit, bytes}}を超えます。縮小を許可するか、容量を大きくしてください。',
+  'picture-made-smaller': '容量に収めるため、{{width}} × {{height}}ピクセルに縮小しました。',
+  'transparency-flattened': '{{format}}は透明に対応していないため、透明な部分は白になりました。',
+  'soft-edges-flattened': '{{format}}は半透明に対応していないため、ぼかした縁は硬くなりました。',
+  'animation-dropped':
+    '最初のフレームだけを残しました。アニメーションを残すにはGIFかWebPを選択してください。',
+  'colours-converted': 'カラープロファイルを保持できないため、色をsRGBに変換しました。',
+  'hdr-picture-mapped': 'HDR画像を標準の明るさに変換しました。',
+  'colour-depth-reduced': '色深度を各チャンネル{{bits}}ビットから8ビットに減らしました。',
+  'photo-details-dropped': '{{format}}には撮影日、カメラ情報、キャプションを保存できません。',
+  'photo-details-trimmed': '収まらなかった一部のキャプション、キーワード、編集メモを除外しました。',
+  'layers-flattened': 'レイヤーを1枚の画像に統合しました。',
+  'motion-dropped': 'モーションフォトの動画部分を除外しました。',
+  'other-pictures-dropped': 'このファイルには複数の画像があります。メインの画像だけを変換しました。',
+  'linked-pictures-skipped': 'このSVGがリンクしている画像は除外しました。残すには埋め込んでください。',
+};

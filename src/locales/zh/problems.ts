@@ -1,0 +1,18 @@
+export const problems = {
+  'empty-file': '此文件是空的。',
+  'unknown-format': '本应用无法转换此类文件。',
+  truncated: '此 {{format}} 文件不完整。请重新下载或复制。',
+  damaged: '此 {{format}} 文件已损坏，无法读取。',
+  'source-missing': '{{name}} 已被移动、修改或删除。请重新选择。',
+  'file-too-large': '此文件超出了 {{limit, bytes}} 的上限。',
+  'not-enough-memory': '需要约 {{needed, bytes}} 内存，而本机只能提供 {{limit, bytes}}。',
+  'not-enough-space': '存储空间不足',
+  'wrong-target': '此类文件无法转为 {{target}}。',
+  'cannot-read': '本机无法读取 {{format}}。',
+  'cannot-write': '本机无法生成 {{format}}。',
+  'no-webassembly': 'WebAssembly 已关闭。如已开启锁定模式，请在“设置”中将本应用排除。',
+  'bad-output': '结果未通过检查（{{flaw}}），因此未保留。原文件没有改动。',
+  interrupted: '已中断',
+  'engine-stopped': '转换已停止，可能是内存不足。请关闭其他应用后重试。',
+  unexpected: '出了点问题：{{detail}}',
+};

@@ -1,0 +1,77 @@
+export const settings = {
+  title: '设置',
+  free: '免费版',
+  restoreHint: '适用于在其他手机上或重装前购买过 Pro',
+  restored: '已恢复 Pro',
+  notRestored: '没有可恢复的购买',
+  general: '通用',
+  language: '语言',
+  phoneLanguage: '跟随系统',
+  capabilitiesHint: '本机能转换哪些内容',
+  currency: '货币',
+  storage: {
+    title: '存储空间',
+    none: '无',
+    results: {
+      title: '已转换的文件',
+      clear: '删除已转换的文件',
+      question: '删除所有已转换的文件？',
+      consequence: '将从应用的文件夹中删除这些文件（{{used}}），且无法撤销。已保存或分享到别处的不受影响。',
+    },
+    copies: {
+      title: '所选文件的副本',
+      clear: '删除副本',
+      question: '立即删除副本？',
+      consequence: '副本（{{used}}）用于从历史记录再次转换，两天后会自动删除。原文件不受影响。',
+    },
+    confirm: '删除',
+    historyHint: '已转换的文件仍会保留',
+  },
+  about: '关于',
+  rate: '为应用评分',
+  feedback: {
+    title: '发送反馈',
+    hint: '附带应用版本和支持情况，不含文件名',
+    subject: '关于 Offline Converter 的反馈',
+    noMail: '未找到邮件应用',
+    noMailAdvice: '请用其他方式发邮件至 {{address}}，并粘贴应用信息。',
+    copy: '复制应用信息',
+  },
+  version: '版本 {{version}}',
+  privacy: '无需账户，不做数据分析。文件、历史记录和方案只留在本机。',
+};
+
+export const capabilities = {
+  title: '支持情况',
+  summary: '本机支持 {{total, number}} 种转换中的 {{available, number}} 种',
+  measuredAt:
+    '检测于 {{moment, datetime(day: numeric; month: short; year: numeric; hour: numeric; minute: 2-digit)}}',
+  underWay: '正在用小样本测试各种格式…',
+  remeasure: '重新检测',
+  inputs: '源格式',
+  codecs: '支持的内部编码',
+  to: '转为 {{target}}',
+  pro: 'Pro',
+  available: '可用',
+  unavailable: '不可用',
+  measuring: '检测中',
+  typed: '单位和数字',
+  units: '单位和尺码',
+  tools: '数字和数据工具',
+  currency: '货币（使用上次下载的汇率）',
+};
+
+export const licences = {
+  title: '许可',
+  open: '开源许可',
+  ffmpeg: 'FFmpeg',
+  ffmpegBuild:
+    '本应用中的 FFmpeg 因构建时包含 x264 和 x265 而适用 GPL。它以独立文件原样提供，本应用只使用其中的 LGPL 组件。',
+  ffmpegRelease: '以闭源形式上架商店前，必须先换用包含这些组件的 LGPL 构建。',
+  components: '使用的组件',
+  data: '数据',
+  names: '货币名称和复数规则来自 Unicode CLDR。',
+  weights: '食材重量来自 GNU units，或已与 vanilla-cookbook 核对。尺码依据公开的对照表。',
+  software_other: '{{count, number}} 个软件包',
+  inside: '包含于 {{name}}',
+};
