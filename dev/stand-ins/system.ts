@@ -22,6 +22,8 @@ export const standInLinks: Links = {
   scheme: 'offlineconverter',
   subscribe(listener) {
     listeners.add(listener);
+    // A link after the page's own address, as in `/#offlineconverter://units`, plays one that launches the app.
+    if (location.hash) listener(location.hash.slice(1));
     return () => void listeners.delete(listener);
   },
 };

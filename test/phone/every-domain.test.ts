@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { parseBuffer } from 'music-metadata';
+import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { openChromiumView } from '../../dev/convert/chromium-view';
 import { openWebKitView } from '../../dev/convert/webkit-view';
 import { DOMAINS } from '../../src/core/formats/catalogue';
 import { runProbe } from '../app/probe';
-import { packed, pagesIn, unzip } from '../archive/judges';
+import { packed, unzip } from '../archive/judges';
 import { wavOf } from '../audio/sounds';
 import { testPhone } from '../support/phone';
 
@@ -14,7 +15,9 @@ const fixture = (path: string) => () => readFileSync(`test/fixtures/${path}`);
 const picture = (path: string) => sharp(path).metadata();
 const recording = async (path: string) =>
   (await parseBuffer(readFileSync(path), undefined, { duration: true })).format;
-const pageCount = async (path: string) => ({ pages: (await pagesIn(path)).length });
+const pageCount = async (path: string) => ({
+  pages: (await PDFDocument.load(readFileSync(path))).getPageCount(),
+});
 
 /** The input's name and bytes, the target and options, an independent reader, and what it should find. */
 const CASES = {
@@ -29,7 +32,7 @@ const CASES = {
   video: [
     'a.mp4',
     fixture('video/clip.mp4'),
-    ['mp4', { compressPreset: 'small', width: 128 }],
+    ['mp4', { width: 128 }],
     recording,
     { hasVideo: true, hasAudio: true, duration: expect.closeTo(4, 0) },
   ],

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { Page } from '@playwright/test';
 import exifr from 'exifr';
+import { de } from '../../src/locales/de';
 import { expect, fixture, test } from './app';
 import { look } from './look';
 
@@ -56,7 +57,15 @@ test('a share converts under the free limits, without location, and leaves the a
   expect(await exifr.gps((await app.download()).bytes)).toBeUndefined();
   await app.button('Done').click();
 
+  await page.evaluate(() => void (window.app.device.files.createTemporary = () => new Promise(() => {})));
+  await share(page, ['image/photo.heic']);
+  await app.button('Convert').click();
+  await expect(app.button('Cancel all')).toBeVisible();
+  await app.button('Close').click();
+  await app.button('Stop and close').click();
+
   await expect(app.button('Remove alpha.png')).toBeVisible();
+  expect(await page.evaluate(() => window.app.runner.jobs.getState())).toEqual([]);
   expect(await app.appFolder()).toEqual(['photo (2).jpg', 'photo (3).jpg', 'photo (4).jpg', 'photo.jpg']);
   expect(await page.evaluate(() => window.app.history.list({ filter: 'all', limit: 9 }))).toHaveLength(2);
 });
@@ -93,12 +102,12 @@ test('an extension offers only what it can do, and hands the rest to the app wit
   await expect(page.getByRole('radio', { name: 'MOV' })).toBeChecked();
 });
 
-test('the widget follows Pro and recipes, and its links and typed ones stay within the limits', async ({
+test('the widget follows Pro, recipes and language, and its links and typed ones stay within the limits', async ({
   app,
   page,
 }) => {
-  await app.open();
-  await expect(app.button('Pick file')).toBeVisible();
+  await app.open({}, '/#offlineconverter://recipes');
+  await expect(shown(page, 'No recipes yet')).toBeVisible();
   await openLink(page, 'offlineconverter://units?phrase=5+ft+11+in+to+cm');
   await expect(shown(page, '180.34').first()).toBeVisible();
 
@@ -131,4 +140,6 @@ test('the widget follows Pro and recipes, and its links and typed ones stay with
     .toMatchObject([{ title: 'Holiday', detail: 'Images → JPEG · keeps location' }]);
   await page.evaluate((id) => window.app.recipes.remove(id), recipes[0].id);
   await expect.poll(async () => (await home(page)).widget.message).toContain('No recipes yet');
+  await page.evaluate(() => window.app.settings.update({ language: 'de' }));
+  await expect.poll(async () => (await home(page)).widget.message).toBe(de.widget.empty);
 });
