@@ -13,6 +13,9 @@ const NOT_SHIPPED = [
   /^(commander|expo-modules-autolinking|glob|hermes-compiler|react-devtools-core|tinyglobby|ws|yargs)$/,
 ];
 
+/** Bundled, but not reached that way: the module loader in Expo's CLI, and an optional dependency of the sortable grid. */
+const ALSO_SHIPPED = ['@expo/cli', 'react-native-haptic-feedback'];
+
 /** The folders of the app's dependencies, the engine's among them, and of theirs in turn. */
 export function shippedPackages(root: string): string[] {
   const { packages } = JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8')) as {
@@ -32,5 +35,6 @@ export function shippedPackages(root: string): string[] {
       if (!NOT_SHIPPED.some((pattern) => pattern.test(name))) found.add(locate(name, folder));
     }
   }
+  for (const name of ALSO_SHIPPED) found.add(locate(name, 'node_modules/expo'));
   return [...found].slice(1).map((folder) => join(root, folder));
 }
