@@ -1,8 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { runInNewContext } from 'node:vm';
-import { transformSync } from 'esbuild';
 import type { Credit, Licences } from '../../src/core/settings/licences';
+import { COMPONENTS } from '../../src/engine/ffmpeg/components';
 import { COMPILED_IN } from './compiled-in';
 import { shippedPackages } from './shipped';
 
@@ -61,14 +60,6 @@ function creditFor(folder: string): Found {
   };
 }
 
-/** The engine's modules load only in a WebView, so this one is run without its imports. */
-function ffmpegComponents(): Licences['ffmpegComponents'] {
-  const { code } = transformSync(read('src/engine/ffmpeg/build.ts'), { loader: 'ts', format: 'cjs' });
-  const module = { exports: { COMPONENTS: {} } };
-  runInNewContext(code, { module, require: () => ({}) });
-  return module.exports.COMPONENTS;
-}
-
 /** Lines broken at 80 columns would break again on a phone, so each paragraph becomes one line. */
 const reflowed = (text: string) =>
   text
@@ -90,7 +81,7 @@ export function gatherLicences(): Licences {
       .sort((a, b) => a.name.localeCompare(b.name, 'en', { ignorePunctuation: true }))
       .map((one) => ({ ...one, texts: one.texts.map((text) => texts.indexOf(text)) })),
     texts: texts.map(reflowed),
-    ffmpegComponents: ffmpegComponents(),
+    ffmpegComponents: COMPONENTS,
   };
 }
 
