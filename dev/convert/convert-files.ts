@@ -9,7 +9,7 @@ import { createI18n, describeProblem } from '../../src/locales/i18n';
 import type { Phone } from './phone';
 
 /** One line of the command's output. */
-export interface ItemReport {
+interface ItemReport {
   source: string;
   state: JobState;
   outputs: string[];

@@ -5,7 +5,7 @@ export function seededNoise(seed = 1) {
 }
 
 /** Plucked notes over a held chord, with a drum and some hiss: enough to keep an encoder busy. */
-export function tune(rate: number) {
+function tune(rate: number) {
   const noise = seededNoise();
   return (at: number, channel: number) => {
     const time = at / rate;

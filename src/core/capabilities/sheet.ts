@@ -11,7 +11,7 @@ export interface Capability {
 }
 
 /** Each input converts to each target, where both are available. */
-export interface DomainCapabilities {
+interface DomainCapabilities {
   domain: Domain;
   inputs: Capability[];
   codecs: Capability[];

@@ -7,7 +7,7 @@ import type { IncomingOutputs } from './incoming-outputs';
 /** Counted in beats and not by the clock, so that time spent suspended is not taken for a hang. */
 const SILENT_BEATS_BEFORE_RESTART = 15;
 
-export interface CallContext {
+interface CallContext {
   signal?: AbortSignal;
   sourceUris?: string[];
   outputs?: IncomingOutputs;

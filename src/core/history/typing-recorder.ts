@@ -7,7 +7,7 @@ const PAUSE_MS = 1500;
 type Result = HistoryDetails | null;
 
 /** Takes the result after each change, or a function that works it out when it is to be saved. */
-export type TypingRecorder = (result: Result | (() => Result)) => void;
+type TypingRecorder = (result: Result | (() => Result)) => void;
 
 /** Saves a live result to History once typing has stopped, unless it is the newest entry already. */
 export function createTypingRecorder(history: History, onFailure: (error: unknown) => void): TypingRecorder {

@@ -3,7 +3,7 @@ import type { OutputFile } from '../device/files';
 import type { Converted } from '../engine/contract';
 import { type Problem, problemOf } from '../problems';
 
-export interface ItemWork {
+interface ItemWork {
   /** Makes and checks temporary files, and leaves none behind when it fails or is aborted. */
   convert(signal: AbortSignal): Promise<Converted>;
   /** Moves them into the app folder and records the item as done: all of that, or none. */

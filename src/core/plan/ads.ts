@@ -7,7 +7,7 @@ import { localDay } from './day';
 const TIMEOUT_MS = 5000;
 const SMALLEST_BATCH = 3;
 
-export interface Ads {
+interface Ads {
   /** `null` when there is none to show. It is asked for once a launch. */
   banner(): Promise<BannerView | null>;
   /** Waits for the job to end, and shows the day's full-screen ad if that is then due. It never rejects. */

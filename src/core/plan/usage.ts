@@ -18,7 +18,7 @@ export async function countConversion(db: Database, allowance: DailyAllowance, m
     .execute();
 }
 
-export interface Usage {
+interface Usage {
   state: Observable<{ date: string; counts: Counts }>;
   /** Today's completed items: none once the local day has changed. */
   today(): Counts;

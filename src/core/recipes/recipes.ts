@@ -8,7 +8,7 @@ import type { Database } from '../storage/database';
 import { type Recipe, type RecipeFields, RecipeSchema } from './recipe';
 
 /** Each change resolves to the free limit that refused it, if one did, and rejects fields that are not valid. */
-export interface Recipes {
+interface Recipes {
   /** In the user's order. */
   state: Observable<Recipe[]>;
   add(fields: RecipeFields): Promise<Refusal | null>;

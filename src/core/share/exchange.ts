@@ -19,7 +19,7 @@ import { writeSnapshot } from './snapshot';
 import { type Intake, SHARE_OWNER, takeIn } from './take-in';
 
 /** The app's side of the shared folder. */
-export interface Exchange {
+interface Exchange {
   /** Takes in what the extension has converted, and renews its snapshot. What fails stays for the next time. */
   sync(): Promise<void>;
   /** What the extension last left for the Bench. Each is given once. */

@@ -4,7 +4,7 @@ import type { Observable } from '../observable';
 import type { Database } from './database';
 
 /** One stored value, held in memory for the screens. */
-export interface StoredDocument<T> {
+interface StoredDocument<T> {
   state: Observable<T>;
   /** Shows at once, and resolves when it is stored. */
   update(change: Partial<T>): Promise<void>;

@@ -6,7 +6,7 @@ import { type Chart, CHARTS, type SizeCategory } from './sizes/charts';
 export type Category = keyof typeof MEASURED | SizeCategory | 'currency';
 
 /** A unit's id is that of a measure, a currency's code, or a size system. */
-export interface Pair {
+interface Pair {
   from: string;
   to: string;
   /** The ingredient in cooking, and the wearer for sizes. */

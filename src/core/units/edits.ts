@@ -5,7 +5,7 @@ import type { Conversion } from './conversion';
 import { plainAmount, plainValue } from './display';
 
 /** What is on screen: the entry, and its conversion unless the value is empty or wrong. */
-export interface Shown {
+interface Shown {
   entry: UnitEntry;
   conversion: Conversion | undefined;
 }

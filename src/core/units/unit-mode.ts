@@ -31,7 +31,7 @@ interface State {
   unsaved: boolean;
 }
 
-export interface UnitMode {
+interface UnitMode {
   state: Observable<State>;
   memory: Observable<v.InferOutput<typeof MemorySchema>>;
   show(shown: boolean): void;

@@ -24,7 +24,7 @@ export interface SoundEncoding {
   kept: boolean;
 }
 
-export interface Encoding {
+interface Encoding {
   seconds: number;
   picture: PictureEncoding;
   /** One for each sound track, in order. */

@@ -16,7 +16,7 @@ import { sleeveFor } from './sleeve';
 import { openRecording, type Recording } from './sound';
 import { encodeInParts } from './split/encode';
 
-export interface SoundOrder {
+interface SoundOrder {
   source: ReadableSource;
   /** The name of the source's format, for messages. */
   label: string;

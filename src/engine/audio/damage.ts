@@ -4,7 +4,7 @@ import { endsInsidePage } from './ogg';
 import type { Passage } from './passage';
 import { ESTIMATED_LENGTH, says, type Sound } from './sound';
 
-export type Damage = 'cut-short' | 'damaged';
+type Damage = 'cut-short' | 'damaged';
 
 const ENDS_INSIDE_PACKET = /Packet corrupt|partial file|prematurely/;
 const UNREADABLE_PART = /Error while decoding|CRC mismatch/;

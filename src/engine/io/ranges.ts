@@ -6,7 +6,7 @@ import { pause, pauseSync } from './pause';
 import { page } from './services';
 import { loadBytes, loadBytesSync } from './xhr';
 
-export interface Range {
+interface Range {
   offset: number;
   length: number;
 }

@@ -31,7 +31,7 @@ export async function showsLocation(source: ReadableSource): Promise<boolean> {
   );
 }
 
-export async function holdsLocation(bytes: Bytes): Promise<boolean> {
+async function holdsLocation(bytes: Bytes): Promise<boolean> {
   const text = textAt(bytes);
   for (const { 0: keyword, 1: isJpeg, index } of text.matchAll(CARRIER)) {
     const start = index + keyword.length;

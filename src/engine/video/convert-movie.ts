@@ -15,7 +15,7 @@ import type { Movie, MovieTrack } from './movie';
 import { tagsToKeep } from './tags';
 import type { MovieJob } from './worker/write-movie';
 
-export interface MovieOrder {
+interface MovieOrder {
   movie: Movie;
   /** The user's file, where `movie` is what the phone's compressor made of it. Tags and warnings follow this one. */
   original: Movie;

@@ -14,7 +14,7 @@ import { type Decoded, uprightPixels } from './decoded';
 /** Some GIFs have frames that run past their screen, but none by this many times its area. */
 const MOST_OVERHANG = 4;
 
-export interface Frame extends Decoded {
+interface Frame extends Decoded {
   delayMs: number;
 }
 

@@ -7,7 +7,7 @@ const SAFE_CANVAS_PIXELS = 4096 * 4096;
 const SAFE_CANVAS_SIDE = 16_384;
 const STRIP_PIXELS = 1_500_000;
 
-export type Context = OffscreenCanvasRenderingContext2D;
+type Context = OffscreenCanvasRenderingContext2D;
 
 /** A canvas in main memory. One on the graphics card would have to be read back. */
 export function newContext({ width, height }: Size, colorSpace: PredefinedColorSpace = 'srgb'): Context {

@@ -1,7 +1,7 @@
 import { type Dict, indirect } from '../objects/values';
 import type { Original } from './original';
 
-export interface Page {
+interface Page {
   dict: Dict;
   original: Original;
 }
