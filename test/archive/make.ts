@@ -74,15 +74,13 @@ function deal(items: Item[], dataOf: (item: Item) => Buffer, room: number) {
     for (let at = 0, goesOn = true; goesOn;) {
       const data = whole.subarray(at, at + left);
       goesOn = at + data.length < whole.length;
-      volumes
-        .at(-1)
-        .push({
-          item,
-          data,
-          size: whole.length,
-          crc: crc32(goesOn ? data : whole),
-          split: (at ? 1 : 0) + (goesOn ? 2 : 0),
-        });
+      volumes.at(-1).push({
+        item,
+        data,
+        size: whole.length,
+        crc: crc32(goesOn ? data : whole),
+        split: (at ? 1 : 0) + (goesOn ? 2 : 0),
+      });
       at += data.length;
       left = goesOn ? room : left - data.length;
       if (goesOn) volumes.push([]);

@@ -25,4 +25,4 @@ export const COMPONENTS = {
     'aformat', 'apad', 'aresample', 'asetpts', 'atrim', 'channelmap', 'format', 'palettegen', 'paletteuse',
     'scale', 'split', 'trim', 'yadif',
   ],
-} as const;
+};
