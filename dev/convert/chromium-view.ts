@@ -57,6 +57,6 @@ export const openChromiumView: OpenView = (pageUrl, scratch) => {
     pid,
     close,
     load: (viewEvents) => void load(viewEvents),
-    nudge: () => tell('Runtime.evaluate', { expression: 'window.readInbox()' }),
+    run: (expression) => tell('Runtime.evaluate', { expression }),
   };
 };

@@ -17,7 +17,7 @@ function withBridge(page: string, address: string): string {
   const bridge = `{
     const socket = new WebSocket('${address}');
     const opened = new Promise((resolve) => (socket.onopen = resolve));
-    socket.onmessage = () => window.readInbox();
+    socket.onmessage = ({ data }) => eval(data);
     window.ReactNativeWebView = { postMessage: (text) => opened.then(() => socket.send(text)) };
     // WebKitGTK crashes if a worker is the first to start GStreamer.
     new Audio().canPlayType('audio/mpeg');
@@ -63,7 +63,7 @@ export const openWebKitView: OpenView = (pageUrl) => {
     // Each load starts a browser of its own.
     pid: undefined,
     load: (events) => void inOrder(load, events),
-    nudge: () => socket?.send(''),
+    run: (script) => socket?.send(script),
     async close() {
       await inOrder(unload);
       server.close();

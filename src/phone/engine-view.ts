@@ -51,6 +51,6 @@ export function createEngineView(): PhoneEngineView {
       show(life);
     },
     endPage: () => page.getState()?.onTerminated(),
-    nudge: () => webView?.injectJavaScript('window.readInbox?.(); true'),
+    run: (script) => webView?.injectJavaScript(script),
   };
 }

@@ -18,7 +18,7 @@ test('a replaced WebView is never heard again, and its teardown leaves the new o
   old.life.onTerminated();
   old.life.attach(null);
   next.life.onText('ready');
-  view.nudge();
+  view.run('true');
 
   expect(next.life.key).not.toBe(old.life.key);
   expect(next.events.onText.mock.calls).toEqual([['ready']]);
@@ -32,7 +32,7 @@ test('a WebView that dies is reported once, taken down and left alone', () => {
   const { life, events, webView } = loadPage(view);
   life.onTerminated();
   life.onTerminated();
-  view.nudge();
+  view.run('true');
 
   expect(events.onTerminated).toHaveBeenCalledOnce();
   expect(view.page.getState()).toBeNull();

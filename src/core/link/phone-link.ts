@@ -33,8 +33,8 @@ export interface EngineViewEvents {
 export interface EngineView {
   /** Loads the folder's page in a new view. The view that it replaces is never heard again. */
   load(events: EngineViewEvents): void;
-  /** Runs `window.readInbox()` in the page. */
-  nudge(): void;
+  /** Runs a script in the page, unless the system holds it back. */
+  run(script: string): void;
 }
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -57,9 +57,9 @@ const PartMessageSchema: v.GenericSchema<PartMessage> = v.variant('type', [
 const EnvelopeSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ type: v.string() }));
 
 /**
- * The link to the engine in a WebView. Everything that goes in is a file, which the page reads by XHR: a posted
- * message is compiled as a script, which is slow and never freed, and Android holds scripts back while the app is
- * in the background. The nudge only saves the page the wait until its next look.
+ * The link to the engine in a WebView. Bytes go in as files, which the page reads by XHR, since whatever is posted to
+ * it is compiled as a script, which is slow and never freed. Messages are small, and go both ways at once: as a script,
+ * which is quicker, and as a file, because Android holds scripts back while the app is in the background.
  */
 export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineLink {
   const handedOver = new Set<string>();
@@ -117,9 +117,9 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
     },
     send(message) {
       inOrder(async () => {
-        await deliver(PHONE_PATHS.message(sent), (draft) => folder.writeText(draft, JSON.stringify(message)));
-        sent += 1;
-        view.nudge();
+        const json = JSON.stringify(message);
+        view.run(`window.deliver?.(${sent}, ${JSON.stringify(json)}); true`);
+        await deliver(PHONE_PATHS.message(sent++), (draft) => folder.writeText(draft, json));
       }).catch(replacePage);
     },
     restart: load,

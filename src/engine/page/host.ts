@@ -7,7 +7,8 @@ import { loadBytes } from '../io/xhr';
 declare global {
   interface Window {
     ReactNativeWebView: { postMessage(text: string): void };
-    readInbox(): void;
+    /** Takes the host's message of this number, if it is the next one. */
+    deliver(sequence: number, json: string): void;
   }
 }
 
@@ -40,26 +41,33 @@ function frameHost({ receive }: HostListener): Host {
   };
 }
 
-/** How often the page looks for messages by itself, for when the host's nudges are held back. */
+/** How often the page looks for messages by itself, for when the host's scripts are held back. */
 const LOOK_MS = { busy: 50, idle: 1000 };
 
 function phoneHost({ receive, isBusy }: HostListener): Host {
   const post: Host['post'] = (message) => window.ReactNativeWebView.postMessage(toText(message));
-  let sequence = 0;
-  let reading = Promise.resolve();
+  let next = 0;
   let nextLook: ReturnType<typeof setTimeout> | undefined;
 
-  async function readInbox() {
-    for (let bytes; (bytes = await loadBytes(PHONE_PATHS.message(sequence)));) {
-      post({ type: 'release', path: PHONE_PATHS.message(sequence++) });
-      receive(JSON.parse(new TextDecoder().decode(bytes)) as HostMessage);
-    }
+  function lookIn(ms: number) {
     clearTimeout(nextLook);
-    nextLook = setTimeout(() => window.readInbox(), isBusy() ? LOOK_MS.busy : LOOK_MS.idle);
+    nextLook = setTimeout(() => void look(), ms);
   }
 
-  window.readInbox = () => void (reading = reading.then(readInbox));
-  window.readInbox();
+  async function look() {
+    const sequence = next;
+    const bytes = await loadBytes(PHONE_PATHS.message(sequence));
+    if (bytes) window.deliver(sequence, new TextDecoder().decode(bytes));
+    lookIn(bytes ? 0 : LOOK_MS[isBusy() ? 'busy' : 'idle']);
+  }
+
+  window.deliver = (sequence, json) => {
+    if (sequence !== next) return;
+    post({ type: 'release', path: PHONE_PATHS.message(next++) });
+    receive(JSON.parse(json) as HostMessage);
+    lookIn(LOOK_MS.busy);
+  };
+  lookIn(LOOK_MS.busy);
   return { post, toChunk: toBase64 };
 }
 

@@ -1,12 +1,13 @@
+import pLimit from 'p-limit';
 import type { Inspection } from '../../core/engine/contract';
 import { type Domain, formatLabel, recognise, targetOf } from '../../core/formats/catalogue';
 import { extensionOf } from '../../core/formats/file-name';
 import { HEAD_BYTES } from '../../core/formats/signature';
-import { LIMITS } from '../../core/limits';
+import { KiB, LIMITS } from '../../core/limits';
 import type { Call, Calls, KnownSource, Method, Source } from '../../core/link/protocol';
 import { Failure, type Problem, problemOf } from '../../core/problems';
 import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
-import { Reader } from '../io/reader';
+import { readAll, Reader } from '../io/reader';
 import type { Sink } from '../io/services';
 
 export type Domains = Record<Domain, DomainEngine>;
@@ -24,10 +25,15 @@ type Answer<M extends Method> = (
   setting: CallSetting,
 ) => Promise<Calls[M]['result']>;
 
+/** All of such a file costs no more to fetch than its head, and then nobody has to fetch it again. */
+const HELD_WHOLE_BYTES = 512 * KiB;
+const OPENED_AT_ONCE = 8;
+
 async function open({ uri, name, size, blob }: Source, call: number): Promise<Omit<EngineInput, 'format'>> {
   if (size === 0) throw new Failure('empty-file');
   if (size > LIMITS.inputBytes) throw new Failure('file-too-large', { limit: LIMITS.inputBytes });
-  const source = { name, size, from: blob ?? { call, uri, pageUrl: location.href } };
+  const file = { name, size, from: blob ?? { call, uri, pageUrl: location.href } };
+  const source = size > HELD_WHOLE_BYTES ? file : { ...file, from: await readAll(file) };
   return { source, head: await new Reader(source).read(0, HEAD_BYTES) };
 }
 
@@ -47,7 +53,7 @@ const preview: Answer<'preview'> = async ({ source, request }, { call, domains, 
 
 const convert: Answer<'convert'> = async ({ domain, sources, target, options, freeBytes }, setting) => {
   const { call, domains, task, progress, outputsWithin } = setting;
-  const [first, ...rest] = await Promise.all(sources.map((source) => openKnown(source, call)));
+  const [first, ...rest] = await pLimit(OPENED_AT_ONCE).map(sources, (source) => openKnown(source, call));
   if (!first) throw new Error('A conversion needs a source.');
 
   const warnings = new Map<string, Problem>();
