@@ -38,6 +38,59 @@ describe('a table as people save it', () => {
   ])('reads the same with %s', (_, csv, ...codes) => expect(read(csv)).toEqual({ rows, codes }));
 });
 
+describe('what stands above the header', () => {
+  const DAYS = 'Date,Amount\n2026-01-02,5\n2026-01-03,7\n';
+  const ITEMS = 'Item,Amount\nTea,5\nJam,7\n';
+  const WIDE = 'id,item,size,price,stock\n1,Tea,S,5,9\n2,Jam,L,7,0\n';
+  const secondHeaderOn = (line: number) => ({ code: 'csv-second-header', values: { line } });
+
+  test.each([
+    ['Account,1234\nPeriod,2026\n\n', ITEMS],
+    ['Account,1234\nPeriod,2026\n', DAYS],
+    ['Account,1234\n', DAYS],
+    ['Statement\nAccount,1234\nHolder,Ann\nPeriod,2026\n,\n', ITEMS],
+    ['Bank:,Acme\nHolder:,Ann\n\n', ITEMS],
+    ['Bank,Acme\nAccount,1234\nHolder,Ann\n\n', WIDE],
+    ['Prices, May\nOslo, Norway\n\n', WIDE],
+  ])('%j is left out, with a warning', (details, table) => {
+    expect(read(details + table)).toEqual({ rows: read(table).rows, codes: ['csv-title'] });
+  });
+
+  test.each([
+    ['name,age\nAnn,30\nBob,n/a\nCy,25\n\n', 6],
+    ['name,city\nAnn,Oslo\n', 3],
+    ['region,2025,2026\nNorth,1,2\n\n', 4],
+    ['name,age\nAnn,30\n\nStock\n\n', 6],
+  ])('%j may be a table, so the wider one below is named and nothing is left out', (table, line) => {
+    expect(failureOf(() => read(table + WIDE))).toEqual(secondHeaderOn(line));
+    expect(failureOf(() => read((table + WIDE).replaceAll(',', ', ')))).toEqual(secondHeaderOn(line));
+  });
+
+  test.each([
+    [`Account,1234\nPeriod,2026\n${ITEMS}`, 3],
+    [`Bank,Acme\nAccount,1234\n${DAYS}`, 3],
+    [`Bank,Acme\nHolder,Ann\n\n${ITEMS}`, 4],
+    [`${ITEMS}${'Bun,1\n'.repeat(500)}\n${DAYS}`, 505],
+  ])('a row that may be a header is kept, and its line is named (%#)', (csv, line) => {
+    const { text, warnings } = convert(csv, 'csv', 'json');
+    expect(JSON.parse(text)).toEqual(Papa.parse(csv, { header: true, skipEmptyLines: true }).data);
+    expect(warnings).toEqual([secondHeaderOn(line)]);
+  });
+
+  test.each([
+    'Name,2026\nAnn,5\nBob,n/a\nCy,7',
+    'name,score\nAnn,5\nBob,absent\nCy,7',
+    'time,speed\ns,m/s\n1,2\n2,4',
+    'name,score\n\nAnn,5\n\nBob,absent\n\nCy,7',
+    'Name,2025,2026\nAnn,5,6\nBob,ill,ill\nCy,7,8',
+  ])('%j is one ordinary table', (csv) => {
+    expect(read(csv)).toEqual({
+      rows: Papa.parse(csv, { header: true, skipEmptyLines: true }).data,
+      codes: [],
+    });
+  });
+});
+
 test.each([
   ['a,a,a_2\n1,2,3', [{ a: '1', a_3: '2', a_2: '3' }], ['data-renamed']],
   [',b\n1,2', [{ column_1: '1', b: '2' }], ['csv-unnamed']],

@@ -9,6 +9,13 @@ export interface Dialect {
   padded?: boolean;
 }
 
+export interface Row {
+  /** Without the blank ones at its end. */
+  cells: string[];
+  start: number;
+  afterGap: boolean;
+}
+
 /**
  * Reads CSV row by row. papaparse takes one kind of line end for a whole file and splits a quoted cell that has a
  * space before it, and so misreads both without an error.
@@ -53,6 +60,11 @@ export class CsvRows {
     let span = cells.length;
     while (span > 1 && isBlank(span - 1)) span -= 1;
     return span;
+  }
+
+  /** The latest row, with where it stands. */
+  described(cells: string[]): Row {
+    return { cells: cells.slice(0, this.spanOf(cells)), start: this.start, afterGap: this.afterGap };
   }
 
   private row(): string[] {

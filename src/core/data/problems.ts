@@ -8,6 +8,7 @@ type ReadingProblem =
   | 'data-unclosed'
   | 'csv-after-quote'
   | 'csv-title'
+  | 'csv-second-header'
   | 'csv-spaces'
   | 'csv-unnamed'
   | 'csv-short-row'

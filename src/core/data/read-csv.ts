@@ -1,5 +1,6 @@
+import { looksLikeHeader } from './csv-header';
 import { layoutOf } from './csv-layout';
-import { CsvRows } from './csv-rows';
+import { CsvRows, type Row } from './csv-rows';
 import { distinctNames } from './names';
 import type { Report } from './report';
 import { isEmpty, JSON_NUMBER, type List, Mapping, Numeral, type Scalar } from './value';
@@ -33,6 +34,16 @@ function namesOf(header: string[], width: number, report: Report, at: number): s
   return distinctNames(names, report);
 }
 
+/** Returns the function that is shown each row, and warns of a further table after an empty row. */
+function headerWatch(rows: CsvRows, report: Report): (cells: string[]) => void {
+  let suspect: Row | undefined;
+  return (cells) => {
+    if (suspect && looksLikeHeader(suspect, rows.described(cells)))
+      report.warn('csv-second-header', {}, suspect.start);
+    suspect = rows.afterGap ? rows.described(cells) : undefined;
+  };
+}
+
 /** A table as a list of its rows. Every cell is text, unless `readNumbers` is set and it is plainly not. */
 export function readCsv(report: Report, readNumbers: boolean): List {
   const { text } = report;
@@ -40,6 +51,8 @@ export function readCsv(report: Report, readNumbers: boolean): List {
   const top = new CsvRows(text, layout, layout.start);
   const written = nextRow(top, report);
   if (!written) throw report.failure('data-empty');
+  if (layout.followsTable) throw report.failure('csv-second-header', {}, layout.start);
+  if (layout.rivalStart) report.warn('csv-second-header', {}, layout.rivalStart);
   if (layout.title !== undefined) report.warn('csv-title', { title: layout.title }, layout.start);
 
   const header = mapBare(top, written, (name) => name.trim());
@@ -58,7 +71,9 @@ export function readCsv(report: Report, readNumbers: boolean): List {
   const table: List = {
     *[Symbol.iterator]() {
       const rows = new CsvRows(text, layout, top.position);
+      const watch = headerWatch(rows, report);
       for (let cells = nextRow(rows, report); cells; cells = nextRow(rows, report)) {
+        watch(cells);
         const names = cells.length === columns.length ? columns : fitted(cells, rows);
         yield new Mapping(names, readNumbers ? mapBare(rows, cells, typed) : cells);
       }

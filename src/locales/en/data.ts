@@ -19,6 +19,8 @@ export const dataProblems = {
   'csv-after-quote':
     'Line {{line}}: a cell goes on after its closing quote. Write each quote inside a quoted cell twice ("").',
   'csv-title': 'The table starts on line {{line}}. What is above it, such as “{{title}}”, was left out.',
+  'csv-second-header':
+    'Line {{line}} looks like the header of another table. If it is, delete the lines above it, or convert each table by itself.',
   'csv-spaces': 'Spaces that only pad the columns were left out.',
   'csv-unnamed': 'Line {{line}}: column {{column}} has no name in the header, so it is called “{{name}}”.',
   'csv-short-row':

@@ -20,6 +20,8 @@ export const dataProblems = {
   'csv-after-quote':
     'Línea {{line}}: una celda continúa tras sus comillas de cierre. Dentro de una celda entrecomillada, duplica las comillas ("").',
   'csv-title': 'La tabla empieza en la línea {{line}}. Se omitió lo que hay encima, como “{{title}}”.',
+  'csv-second-header':
+    'La línea {{line}} parece el encabezado de otra tabla. Si lo es, borra las líneas de encima o convierte cada tabla por separado.',
   'csv-spaces': 'Se omitieron los espacios que solo alinean las columnas.',
   'csv-unnamed':
     'Línea {{line}}: la columna {{column}} no tiene nombre en el encabezado, así que se llama “{{name}}”.',

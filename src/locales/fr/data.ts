@@ -20,6 +20,8 @@ export const dataProblems = {
   'csv-after-quote':
     'Ligne {{line}} : une cellule continue après son guillemet fermant. Dans une cellule entre guillemets, doublez chaque guillemet ("").',
   'csv-title': 'Le tableau commence à la ligne {{line}}. Ce qui précède, comme « {{title}} », a été ignoré.',
+  'csv-second-header':
+    'La ligne {{line}} ressemble à l’en-tête d’un autre tableau. Si c’est le cas, supprimez les lignes au-dessus ou convertissez chaque tableau séparément.',
   'csv-spaces': 'Les espaces servant seulement à aligner les colonnes ont été retirés.',
   'csv-unnamed':
     'Ligne {{line}} : la colonne {{column}} n’a pas de nom dans l’en-tête et s’appelle donc « {{name}} ».',

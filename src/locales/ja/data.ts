@@ -17,6 +17,8 @@ export const dataProblems = {
   'csv-after-quote':
     '{{line}}行目：閉じ引用符の後にセルが続いています。セル内の引用符は2つ重ねてください（""）。',
   'csv-title': '表は{{line}}行目から始まります。その上の「{{title}}」などは除外しました。',
+  'csv-second-header':
+    '{{line}}行目は別の表の見出しのようです。その場合は、上の行を削除するか、表ごとに変換してください。',
   'csv-spaces': '列をそろえるためだけの空白を除外しました。',
   'csv-unnamed': '{{line}}行目：{{column}}列目は見出しに名前がないため、「{{name}}」としました。',
   'csv-short-row':

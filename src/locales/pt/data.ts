@@ -19,6 +19,8 @@ export const dataProblems = {
   'csv-after-quote':
     'Linha {{line}}: uma célula continua depois das aspas de fechamento. Dentro de uma célula entre aspas, duplique as aspas ("").',
   'csv-title': 'A tabela começa na linha {{line}}. O que vem acima, como “{{title}}”, ficou de fora.',
+  'csv-second-header':
+    'A linha {{line}} parece o cabeçalho de outra tabela. Se for, apague as linhas acima ou converta cada tabela separadamente.',
   'csv-spaces': 'Os espaços que só alinham as colunas foram removidos.',
   'csv-unnamed':
     'Linha {{line}}: a coluna {{column}} não tem nome no cabeçalho, por isso se chama “{{name}}”.',

@@ -14,6 +14,7 @@ export const dataProblems = {
   'data-renamed': '为避免丢失数据，重复的名称已加上编号：另一个“{{name}}”改为“{{renamed}}”。',
   'csv-after-quote': '第 {{line}} 行：单元格在结束引号后仍有内容。单元格内的引号需写两次（""）。',
   'csv-title': '表格从第 {{line}} 行开始，其上方的内容（如“{{title}}”）已略去。',
+  'csv-second-header': '第 {{line}} 行像是另一个表格的表头。如果是，请删除其上方的各行，或分别转换每个表格。',
   'csv-spaces': '已略去仅用于对齐各列的空格。',
   'csv-unnamed': '第 {{line}} 行：第 {{column}} 列在表头中没有名称，已命名为“{{name}}”。',
   'csv-short-row': '部分行的单元格少于表头，缺少最后几列，第一处在第 {{line}} 行。',
