@@ -1,4 +1,4 @@
-import type { DomainProblem } from './formats/catalogue';
+import type { DomainProblems } from './formats/catalogue';
 import type { ToolProblem } from './tools/problems';
 import type { UnitProblem } from './units/problems';
 
@@ -21,7 +21,15 @@ type CommonProblem =
   | 'needs-app'
   | 'unexpected';
 
-export type ProblemCode = CommonProblem | DomainProblem | UnitProblem | ToolProblem;
+/** A code that two groups declare would show one the other's words. It is left out, so no use of it compiles. */
+type DeclaredOnce<Groups extends string[], Earlier = never> = Groups extends [
+  infer First,
+  ...infer Later extends string[],
+]
+  ? Exclude<First, Earlier | Later[number]> | DeclaredOnce<Later, Earlier | First>
+  : never;
+
+export type ProblemCode = DeclaredOnce<[CommonProblem, ...DomainProblems, UnitProblem, ToolProblem]>;
 
 /** A failure or a warning. It is stored and crosses the engine link as it is; screens turn it into words. */
 export interface Problem {

@@ -17,15 +17,16 @@ export const catalogue = { image, audio, video, comic, archive, pdf, data, text 
 >;
 
 export type Domain = keyof typeof catalogue;
-export type DomainProblem =
-  | ImageProblem
-  | AudioProblem
-  | VideoProblem
-  | ComicProblem
-  | ArchiveProblem
-  | PdfProblem
-  | DataProblem
-  | TextProblem;
+export type DomainProblems = [
+  ImageProblem,
+  AudioProblem,
+  VideoProblem,
+  ComicProblem,
+  ArchiveProblem,
+  PdfProblem,
+  DataProblem,
+  TextProblem,
+];
 
 export const DOMAINS = Object.keys(catalogue) as Domain[];
 
