@@ -1,13 +1,6 @@
 import pLimit from 'p-limit';
-import * as v from 'valibot';
-import {
-  CHUNK_SEPARATOR,
-  type EngineLink,
-  type LinkListener,
-  type PageMessage,
-  type PartMessage,
-  PHONE_PATHS,
-} from './protocol';
+import { readMessage } from './read-message';
+import { type EngineLink, type LinkListener, type PartMessage, PHONE_PATHS } from './protocol';
 
 /** The one folder that the engine page may read. Paths are relative to it. */
 export interface EngineFolder {
@@ -36,25 +29,6 @@ export interface EngineView {
   /** Runs a script in the page, unless the system holds it back. */
   run(script: string): void;
 }
-
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-
-/** These make the host touch files, so they are checked: the page works on files from anywhere. */
-const PartMessageSchema: v.GenericSchema<PartMessage> = v.variant('type', [
-  v.object({
-    type: v.literal('part'),
-    part: v.pipe(v.string(), v.nanoid()),
-    uri: v.string(),
-    offset: count,
-    length: count,
-  }),
-  v.object({
-    type: v.literal('release'),
-    path: v.pipe(v.string(), v.regex(/^exchange\/[\w-]+\.(part|json)$/)),
-  }),
-]);
-
-const EnvelopeSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ type: v.string() }));
 
 /**
  * The link to the engine in a WebView. Bytes go in as files, which the page reads by XHR, since whatever is posted to
@@ -88,12 +62,12 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
   }
 
   function onText(text: string) {
-    const end = text.indexOf(CHUNK_SEPARATOR);
-    const { success, output: message } = v.safeParse(EnvelopeSchema, end < 0 ? text : text.slice(0, end));
-    if (!success) return;
-    if (end >= 0) message.chunk = text.slice(end + CHUNK_SEPARATOR.length);
-    if (v.is(PartMessageSchema, message)) inOrder(serve, message).catch(replacePage);
-    else listener.onMessage(message as PageMessage);
+    const message = readMessage(text);
+    // To pass over it could leave a call unanswered, or an output without a piece.
+    if (!message) replacePage();
+    else if (message.type === 'part' || message.type === 'release')
+      inOrder(serve, message).catch(replacePage);
+    else listener.onMessage(message);
   }
 
   function load() {
