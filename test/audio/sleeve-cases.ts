@@ -60,6 +60,17 @@ export function sleeveCases({ convert, write }) {
     },
   );
 
+  test('accents in the Latin-1 of ID3v1 and of a WAV’s list are kept', async () => {
+    const title = Buffer.from('Café!', 'latin1');
+    const wav = await plainFfmpeg('-i in -metadata title=Cafe! -f wav', { in: wavOf({}) });
+    title.copy(wav, wav.indexOf('Cafe!'));
+    const mp3 = await plainFfmpeg('-i in -id3v2_version 0 -f mp3', { in: wavOf({}) });
+    for (const file of [wav, Buffer.concat([mp3, Buffer.from('TAG'), title], mp3.length + 128)]) {
+      const { outputs } = await convert(write('old', file), 'flac');
+      expect((await parseFile(outputs[0])).common.title).toBe('Café!');
+    }
+  });
+
   test('the location stays when the user keeps it', async () => {
     const { outputs } = await convert(tagged, 'opus', { stripLocation: false });
     expect(readFileSync(outputs[0], 'latin1')).toContain(LOCATION);

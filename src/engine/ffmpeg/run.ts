@@ -1,6 +1,6 @@
 // Runs FFmpeg on the calling thread, and blocks it. Workers only.
 import { type Drain, type Feed, mountInput, mountOutput } from '../io/mounts';
-import type { Bytes } from '../io/bytes';
+import { type Bytes, fromUtf8, joined, type Parts, textAt } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
 import { type Core, createCore } from './build';
@@ -35,10 +35,9 @@ const MICROSECONDS = 1e6;
 
 function prepare(core: Core, inputs: Record<string, ReadableSource | Feed>) {
   const log = new Log();
-  const printed: string[] = [];
-  core.setLogger(({ type, message }) => (type === 'stdout' ? printed.push(message) : log.add(message)));
+  core.setLogger(({ message }) => log.add(message));
   for (const [name, input] of Object.entries(inputs)) mountInput(core, name, input);
-  return { log, printed };
+  return log;
 }
 
 type LocalCommand = Command<ReadableSource | Feed, Sink | Drain>;
@@ -52,7 +51,7 @@ export async function runIn(
   { args, inputs, outputs = {} }: LocalCommand,
   onTime?: OnTime,
 ): Promise<Run> {
-  const { log } = prepare(core, inputs);
+  const log = prepare(core, inputs);
   const flushes = Object.entries(outputs).map(([name, output]) => mountOutput(core, name, output));
   let seconds = 0;
   core.setProgress(({ time }) => {
@@ -78,7 +77,9 @@ export async function capture(command: Omit<Command, 'outputs'>): Promise<Run & 
 
 const PROBE_ARGS = [
   '-print_format',
-  'json=compact=1',
+  'json=string_validation=ignore',
+  '-o',
+  'output',
   '-show_error',
   '-show_format',
   '-show_streams',
@@ -88,7 +89,18 @@ const PROBE_ARGS = [
 /** `args` add to the format and the streams, as `-count_packets` or `-show_entries packet=pts_time` do. */
 export async function probe(source: ReadableSource, args: string[] = []): Promise<Probed> {
   const core = await createCore();
-  const { log, printed } = prepare(core, { input: source });
+  const log = prepare(core, { input: source });
+  const printed: Parts = [];
+  mountOutput(core, 'output', (bytes) => printed.push(bytes.slice()));
   core.ffprobe(...LOG_ARGS, ...PROBE_ARGS, ...args, 'input');
-  return { streams: [], ...(JSON.parse(printed.join('\n')) as Partial<Probed>), log: log.lines };
+  return { streams: [], ...(JSON.parse(textOf(joined(printed))) as Partial<Probed>), log: log.lines };
+}
+
+/** FFmpeg passes on the bytes of ID3v1 and RIFF tags, which are Latin-1 by their specifications. Each has a line. */
+function textOf(printed: Bytes): string {
+  const asLatin1 = textAt(printed).split('\n');
+  return fromUtf8(printed)
+    .split('\n')
+    .map((line, at) => (line.includes('\ufffd') ? asLatin1[at] : line))
+    .join('');
 }
