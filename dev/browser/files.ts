@@ -7,21 +7,18 @@ const OUTPUTS = 'outputs';
 const TEMPORARY = 'temporary';
 const PICKED = 'picked';
 
-/** TypeScript's DOM types lack these two standard methods. */
-type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterable<string> };
+/** TypeScript's DOM types lack this method. */
 type Movable = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
 const pickedNow = new Map<string, File>();
 
-async function folderNamed(name: string): Promise<Folder> {
-  return (await (
-    await navigator.storage.getDirectory()
-  ).getDirectoryHandle(name, { create: true })) as Folder;
+async function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 }
 
-async function locate(uri: string): Promise<[Folder, string]> {
+async function locate(uri: string): Promise<[FileSystemDirectoryHandle, string]> {
   const [folder = '', name = ''] = uri.split('/');
   return [await folderNamed(folder), name];
 }

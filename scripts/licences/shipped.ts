@@ -9,7 +9,7 @@ interface Locked {
 const NOT_SHIPPED = [
   /^@babel\/(?!runtime$)|^babel-|^@types\/|^metro(?!-runtime$)|hono/,
   /^@expo\/(cli|config.*|env|fingerprint|image-utils|json-file|local-build.*|metro|metro-config|plist|prebuild-config|s.*)$/,
-  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|^@bacons\/xcode$/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(commander|expo-modules-autolinking|glob|hermes-compiler|react-devtools-core|tinyglobby|ws|yargs)$/,
 ];
 

@@ -55,7 +55,7 @@ export async function openCapabilities({
       { measuredAt, problem: JSON.parse(problem ?? 'null') as Problem | null },
     ] as const;
   });
-  const state = createStore(() => ({ findings: Object.fromEntries(stored) as Findings, measuring: false }));
+  const state = createStore(() => ({ findings: Object.fromEntries(stored), measuring: false }));
   const started = new Map(stored.map(([id]) => [id, Promise.resolve()]));
 
   async function run(check: ProbeCheck) {

@@ -12,7 +12,7 @@ import type { Sink } from '../io/services';
 
 export type Domains = Record<Domain, DomainEngine>;
 
-export interface CallSetting {
+interface CallSetting {
   call: number;
   domains: Domains;
   task: Task;

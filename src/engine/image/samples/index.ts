@@ -18,7 +18,22 @@ import tiff from './sample.tiff?file';
 import webp from './sample.webp?file';
 
 /** Each is sample.svg, as make.sh writes it. One decoder reads DNG and the makers' own RAW formats. */
-const FILES: Record<ImageFormat, string> = { avif, bmp, dng, gif, heic, jpeg, jxl, png, psd, raw: dng, svg, tga, tiff, webp };
+const FILES: Record<ImageFormat, string> = {
+  avif,
+  bmp,
+  dng,
+  gif,
+  heic,
+  jpeg,
+  jxl,
+  png,
+  psd,
+  raw: dng,
+  svg,
+  tga,
+  tiff,
+  webp,
+};
 const SIZE = { width: 96, height: 64 };
 const QUARTERS = [
   { x: 24, y: 16, colour: [200, 80, 60] },
@@ -33,6 +48,9 @@ export const loadSample = (format: ImageFormat): Promise<Bytes> => loadFileBytes
 
 export function isSamplePicture(pixels: Pixels): boolean {
   const matches = ({ x, y, colour }: (typeof QUARTERS)[number]) =>
-    colour.every((level, channel) => Math.abs((pixels.data[4 * (y * SIZE.width + x) + channel] ?? 0) - level) <= TOLERANCE);
+    colour.every(
+      (level, channel) =>
+        Math.abs((pixels.data[4 * (y * SIZE.width + x) + channel] ?? 0) - level) <= TOLERANCE,
+    );
   return sameSize(pixels, SIZE) && QUARTERS.every(matches);
 }
