@@ -32,6 +32,7 @@ const CASES = {
   video: [
     'a.mp4',
     fixture('video/clip.mp4'),
+    // The height has to be rounded, to 76.
     ['mp4', { width: 128 }],
     recording,
     { hasVideo: true, hasAudio: true, duration: expect.closeTo(4, 0) },

@@ -32,7 +32,10 @@ function frameRateOf({ avg_frame_rate, r_frame_rate }: ProbedStream): number {
 
 function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = [] }: ProbedStream) {
   const turned = side_data_list.some(({ rotation = 0 }) => Math.round(rotation / 90) % 2 !== 0);
-  const square = { width: Math.round(width * (ratio(sample_aspect_ratio) ?? 1)), height };
+  const pixelShape = ratio(sample_aspect_ratio) ?? 1;
+  // WebKitGTK's encoder, like FFmpeg's, makes up for a side that was rounded to even with barely oblong pixels.
+  const fromRounding = Math.abs(pixelShape - 1) * Math.min(width, height) <= 2;
+  const square = { width: fromRounding ? width : Math.round(width * pixelShape), height };
   return { turned, ...storedSize({ turned }, square) };
 }
 
