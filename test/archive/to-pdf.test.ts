@@ -184,6 +184,22 @@ describe('images', () => {
     expect(warnings).toEqual([]);
   });
 
+  test('are compressed on pages of the same size, and never grow', async () => {
+    const files = {
+      'photo.jpg': quartered(3000, 2000)
+        .withMetadata({ orientation: 6, density: 300 })
+        .jpeg({ quality: 98 })
+        .toBuffer(),
+      'drawing.png': quartered().png({ palette: true, colours: 4 }).toBuffer(),
+    };
+    const [whole, small] = [await pdfOf(files), await pdfOf(files, { compressPreset: 'small' })];
+    const [before, after] = [await pagesIn(whole.path), await pagesIn(small.path)];
+    expect(after.map(({ size }) => size)).toEqual(before.map(({ size }) => size));
+    expect(await sharp(after[0].bytes).metadata()).toMatchObject({ width: 1000, height: 1500 });
+    expect(await quartersOf(small.path, 0)).toEqual(await quartersOf(whole.path, 0));
+    expect(after[1].bytes).toEqual(before[1].bytes);
+  });
+
   test('lose their location unless it is wanted', async () => {
     const photos = Object.fromEntries(
       ['photo.jpg', 'photo.heic'].map((name) => [name, readFileSync(`test/fixtures/image/${name}`)]),

@@ -5,7 +5,7 @@ export const PICTURE_PDF: Target = {
   label: 'PDF',
   extension: 'pdf',
   mime: 'application/pdf',
-  options: ['pageSize', 'stripLocation'],
+  options: ['compressPreset', 'pageSize', 'stripLocation'],
 };
 
 export const DEFAULT_PAGE_SIZE = 'fit';

@@ -4,6 +4,6 @@ import type { Preset } from '../bench/draft';
 export const SUGGESTIONS = [
   { id: 'form', domain: 'image', target: 'jpeg', options: { targetKB: 200, allowSmallerDimensions: true } },
   { id: 'chat', domain: 'video', target: 'mp4', options: { compressPreset: 'small' } },
-  { id: 'scan', domain: 'image', target: 'pdf', options: {} },
+  { id: 'scan', domain: 'image', target: 'pdf', options: { compressPreset: 'small' } },
   { id: 'voice', domain: 'audio', target: 'mp3', options: {} },
 ] as const satisfies (Preset & { id: string })[];

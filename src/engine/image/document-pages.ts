@@ -1,6 +1,8 @@
 // Any picture as pages for a document. Call it on the page's thread, not while holding a worker: it borrows its own.
 import type { ImageFormat } from '../../core/formats/image';
-import { type Orientation, type Size, UPRIGHT } from '../../core/image/geometry';
+import type { Options } from '../../core/formats/options';
+import { framingOf } from '../../core/image/framing';
+import { areaOf, type Orientation, orientedSize, type Size, UPRIGHT } from '../../core/image/geometry';
 import { defaultQuality } from '../../core/image/quality';
 import type { ConvertTask, EngineInput } from '../domain';
 import { type Bytes, joined } from '../io/bytes';
@@ -28,6 +30,19 @@ const RGB: RowLayout = { channels: 3, depth: 8 };
 /** A drawing gets three pixels for each of CSS's, which is fit to print. */
 const DRAWING = { scalePercent: 300, dpi: { x: 288, y: 288 } };
 
+interface Compression {
+  /** By area, so that a long receipt keeps its width. */
+  mostPixels: number;
+  quality: number;
+}
+
+/** On A4, about 125, 175 and 290 pixels an inch. */
+const PRESETS: Record<NonNullable<Options['compressPreset']>, Compression> = {
+  small: { mostPixels: 1_500_000, quality: 45 },
+  medium: { mostPixels: 3_000_000, quality: 60 },
+  high: { mostPixels: 8_000_000, quality: 75 },
+};
+
 /** A picture in a form that PDF takes as it is. */
 export interface DocumentPage extends Size, RowLayout {
   /** A JPEG file, where four channels are CMYK, or a zlib stream of rows with PNG's filters. */
@@ -39,11 +54,14 @@ export interface DocumentPage extends Size, RowLayout {
   orientation: Orientation;
   icc?: Bytes | undefined;
   dpi?: Resolution | undefined;
+  /** Its size before it was made smaller, which is what `dpi` measures. */
+  fullSize?: Size | undefined;
 }
 
 interface Reading {
   /** Only a JPEG that is taken as it is can carry one. */
   keepsLocation: boolean;
+  preset: Options['compressPreset'];
   /** Hears how much memory decoding will take, before the work. Nothing is reserved here. */
   needs: (bytes: number) => unknown;
   take: (page: DocumentPage) => unknown;
@@ -53,7 +71,7 @@ interface Reading {
 export function readDocumentPages(
   input: EngineInput<ImageFormat>,
   task: ConvertTask,
-  { keepsLocation, needs, take }: Reading,
+  { keepsLocation, preset, needs, take }: Reading,
 ): Promise<void> {
   return withSubject(input, task, async (subject) => {
     const { format, pages } = subject;
@@ -61,14 +79,23 @@ export function readDocumentPages(
     const commission = { subject, target: 'png', options, task } as const;
     warnOfLosses(commission, false);
     const stored = await storedPage(subject, keepsLocation);
-    if (stored) return void (await take(stored));
+    if (stored && !preset) return void (await take(stored));
 
     await needs(conversionMemory(subject, 'png', pages, task));
-    const encode = (page: Page) =>
-      encodePage(commission, { ...page, metadata: { icc: page.metadata.icc, dpi: page.metadata.dpi } });
+    async function encode({ metadata: { icc, dpi }, ...rest }: Page) {
+      const page = { ...rest, metadata: { icc, dpi } };
+      const made = await encodePage(commission, page, preset && PRESETS[preset]);
+      if (!preset || (!stored && isPhoto(subject))) return made;
+      // A screenshot, a fax or a coarse JPEG can be smaller as it is.
+      const whole = stored ?? (await encodePage(commission, page));
+      return bytesOf(made) < bytesOf(whole) ? made : whole;
+    }
     for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await take(page);
   });
 }
+
+const isPhoto = ({ format, isLossy }: Subject) => PHOTO_FORMATS.includes(format) || isLossy;
+const bytesOf = ({ data, alpha }: DocumentPage) => data.length + (alpha?.length ?? 0);
 
 /** The picture as it is coded, where PDF has that coding. */
 async function storedPage(subject: Subject, keepsLocation: boolean): Promise<DocumentPage | undefined> {
@@ -86,11 +113,23 @@ async function storedPage(subject: Subject, keepsLocation: boolean): Promise<Doc
   return rows && { ...common, coding: 'png-rows', ...rows };
 }
 
-async function encodePage(commission: Commission, page: Page): Promise<DocumentPage> {
-  const { subject, task } = commission;
-  const prepared = await preparePage(commission, page);
+async function encodePage(
+  commission: Commission,
+  page: Page,
+  compression?: Compression,
+): Promise<DocumentPage> {
+  const { subject, options, task } = commission;
+  const fullSize = framingOf(orientedSize(page, page.orientation), options).size;
+  const shrink = Math.min(1, Math.sqrt((compression?.mostPixels ?? Infinity) / areaOf(fullSize)));
+  const prepared = await preparePage(commission, page, shrink);
   const { icc, dpi = subject.format === 'svg' ? DRAWING.dpi : undefined } = prepared.metadata;
-  const common = { ...prepared.size, orientation: UPRIGHT, icc, dpi };
+  const common = {
+    ...prepared.size,
+    orientation: UPRIGHT,
+    icc,
+    dpi,
+    fullSize: shrink < 1 ? fullSize : undefined,
+  };
   const rowsOf = async (picture: Picture, layout: RowLayout) => joined(await pngRows(picture, layout, task));
 
   if (!prepared.isOpaque) {
@@ -98,8 +137,9 @@ async function encodePage(commission: Commission, page: Page): Promise<DocumentP
     const alpha = await rowsOf(alphaAsGrey(pixels), GREY);
     return { ...common, ...RGB, coding: 'png-rows', alpha, data: await rowsOf(pixels, RGB) };
   }
-  if (PHOTO_FORMATS.includes(subject.format) || subject.isLossy) {
-    const parts = await encodeStill({ ...prepared, metadata: {} }, 'jpeg', defaultQuality('jpeg'), task);
+  if (compression || isPhoto(subject)) {
+    const quality = compression?.quality ?? defaultQuality('jpeg');
+    const parts = await encodeStill({ ...prepared, metadata: {} }, 'jpeg', quality, task);
     return { ...common, ...RGB, coding: 'jpeg', data: joined(parts) };
   }
   const layout = layoutOf(prepared.picture, true, { palette: true, grey: !icc });

@@ -22,6 +22,7 @@ export function createPicturePdf(options: Options, task: ConvertTask) {
       try {
         await readDocumentPages(picture, pictureTask, {
           keepsLocation: !removesLocation(options),
+          preset: options.compressPreset,
           needs: async (bytes) => (giveBack = await task.reserve(bytes)),
           take: async (page) => pages.push(await writer.addPage({ ...page, ...overrides })),
         });

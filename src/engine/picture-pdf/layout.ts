@@ -8,7 +8,7 @@ const SIDE = { shortest: 3, longest: 14_400 };
 /** Less is a placeholder, such as 1, rather than a measure. */
 const LOWEST_REAL_DPI = 20;
 
-type Picture = Pick<DocumentPage, 'width' | 'height' | 'orientation' | 'dpi'>;
+type Picture = Pick<DocumentPage, 'width' | 'height' | 'orientation' | 'dpi' | 'fullSize'>;
 
 /** The page's size in points, and the matrix that draws the picture upright and centred on it. */
 export function layOut(
@@ -31,7 +31,8 @@ export function layOut(
 }
 
 /** Without a resolution, a pixel is a point. */
-function sizeInPoints({ width, height, dpi }: Picture): Size {
+function sizeInPoints({ dpi, fullSize, ...size }: Picture): Size {
+  const { width, height } = fullSize ?? size;
   if (!dpi || Math.min(dpi.x, dpi.y) < LOWEST_REAL_DPI) return { width, height };
   return { width: (width * POINTS_AN_INCH) / dpi.x, height: (height * POINTS_AN_INCH) / dpi.y };
 }
