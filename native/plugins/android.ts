@@ -87,6 +87,14 @@ const withComponents: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** The compressor's MP3 encoder allows backup in its own manifest, and Gradle refuses two that disagree. */
+const withOwnBackupRule: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    Manifest.ensureToolsAvailable(mod.modResults);
+    Manifest.getMainApplicationOrThrow(mod.modResults).$['tools:replace'] = 'android:allowBackup';
+    return mod;
+  });
+
 const stringsOf = (words: SystemWords) =>
   Object.entries({
     open_bench: words.openBench,
@@ -115,4 +123,9 @@ const withWords: ConfigPlugin = (config) =>
 
 // Changes apply last to first, so the widget's description, which its plugin marks as untranslatable, is replaced.
 export const withAndroid: ConfigPlugin = (config) =>
-  withPlugins(config, [withWords, withComponents, ['react-native-android-widget', WIDGETS]]);
+  withPlugins(config, [
+    withWords,
+    withComponents,
+    withOwnBackupRule,
+    ['react-native-android-widget', WIDGETS],
+  ]);

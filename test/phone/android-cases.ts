@@ -18,8 +18,11 @@ export function testAndroidProject({ folder, read }) {
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=30');
   });
 
-  test('stays out of cloud backup', async () => {
-    expect((await ownManifest()).application[0].$['android:allowBackup']).toBe('false');
+  test('stays out of cloud backup, whatever a library declares', async () => {
+    expect((await ownManifest()).application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'tools:replace': 'android:allowBackup',
+    });
   });
 
   test("with its libraries' manifests, asks only for the permissions that the app uses", async () => {
