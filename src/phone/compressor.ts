@@ -1,8 +1,13 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Video } from 'react-native-compressor';
 import type { Compressor } from '../core/device/compressor';
+import { compressInTurn } from './compress-in-turn';
 import sample from './compressor-sample.mp4';
+import { discard } from './file-access';
+
+/** On Android the library writes straight into the cache, under a UUID. */
+const RESULT_NAME = /^[\da-f-]{36}\.mp4$/;
 
 export const phoneCompressor: Compressor = {
   async sample() {
@@ -10,21 +15,10 @@ export const phoneCompressor: Compressor = {
     const { uri, name, size } = new File(asset.localUri ?? asset.uri);
     return { uri, name, size };
   },
-
-  async compress({ uri }, { longSide, kbps, mute }, { signal, onProgress }) {
-    if (signal.aborted) throw new Error('The compression was cancelled.');
-    return Video.compress(
-      uri,
-      {
-        compressionMethod: 'manual',
-        maxSize: longSide,
-        bitrate: Math.round(kbps * 1000),
-        stripAudio: mute,
-        // Without it, progress is reported for every frame.
-        progressDivider: 1,
-        getCancellationId: (id) => signal.addEventListener('abort', () => Video.cancelCompression(id)),
-      },
-      onProgress,
-    );
-  },
+  compress: compressInTurn(Video, (uri) => discard(new File(uri))),
 };
+
+/** The library leaves its file behind when it is cancelled or killed, and never says what it is called. */
+export function removeUnfinishedCompressions(): void {
+  for (const entry of Paths.cache.list()) if (RESULT_NAME.test(entry.name)) entry.delete();
+}

@@ -6,7 +6,7 @@ import type { Device } from '../core/device';
 import { createPhoneLink, type EngineView } from '../core/link/phone-link';
 import { phoneBackground } from './background';
 import { phoneBuild } from './build';
-import { phoneCompressor } from './compressor';
+import { phoneCompressor, removeUnfinishedCompressions } from './compressor';
 import { config } from './config';
 import { phoneContents } from './contents';
 import { phoneCropper } from './cropper';
@@ -33,6 +33,7 @@ function openIosParts(): Pick<Device, 'homeScreen' | 'sharedFolder'> {
 
 export async function openPhoneDevice(engineView: EngineView): Promise<Device> {
   removeExpiredPicks();
+  removeUnfinishedCompressions();
   const platformParts = Platform.OS === 'ios' ? openIosParts() : { homeScreen: androidHomeScreen };
   return {
     ...platformParts,
