@@ -96,9 +96,11 @@ export default defineConfig(
       ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'formatToParts'].map((property) => notOnHermes(property)),
+        ...['toSorted', 'formatToParts', 'throwIfAborted'].map((property) => notOnHermes(property)),
+        notOnHermes('reason', 'signal'),
+        { property: 'modifyEnd', message: 'Kysely compiles it with toSorted, which Hermes lacks.' },
         ...['Object', 'Map'].map((object) => notOnHermes('groupBy', object)),
-        ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((name) =>
+        ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((name) =>
           notOnHermes(name, 'Intl'),
         ),
         { object: 'I18nManager', property: 'isRTL', message: 'It is always false. Use useIsRightToLeft.' },
@@ -107,6 +109,18 @@ export default defineConfig(
           object: 'Alert',
           property: 'alert',
           message: 'It does nothing in a browser. Use the Dialog component.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: String.raw`Literal[regex.pattern=/\\P\{([A-Z]|LC)\}/]`,
+          message: String.raw`On Hermes, \P of a group of categories matches every character. Use \p.`,
+        },
+        {
+          selector:
+            "JSXOpeningElement[name.name='Modal']:not(:has(JSXAttribute[name.name='supportedOrientations']))",
+          message: 'Without supportedOrientations, iOS turns the screen upright.',
         },
       ],
     },

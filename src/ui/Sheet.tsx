@@ -67,6 +67,7 @@ export function ModalSheet(props: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={props.title}
       onRequestClose={props.onClose}
     >

@@ -43,7 +43,8 @@ export function SliderRow({ label, hint, value, valueLabel, min, max, step = 1, 
         />
         <Flow direction={TRACK_DIRECTION} style={styles.track}>
           <Slider
-            aria-label={label}
+            // On a phone the library hands its props straight to a native view, which knows no `aria-label`.
+            accessibilityLabel={label}
             aria-valuemin={min}
             aria-valuemax={max}
             aria-valuenow={value}

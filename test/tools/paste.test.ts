@@ -32,6 +32,7 @@ test.each([
   '1,000,000 miles',
   '26 miles to km',
   'internationalization',
+  'AAECAwQFBgcIDg8Q',
   'Dear Ann,\nsee you soon.',
 ])('%j is left for the units', (text) => {
   expect(toolInput(text)).toBeNull();

@@ -114,5 +114,5 @@ export function isBase64Text(text: string): boolean {
     .replace(/[\r\n]/g, '');
   if (!/^(?:[\w+/-]{16,}={0,2}|[\w+/-]{6,}={1,2})$/.test(start) || !/[a-z]/.test(start)) return false;
   const bytes = bytesOf(start.replaceAll('=', ''));
-  return !/[^\P{C}\s]|\ufffd/u.test(new TextDecoder().decode(bytes, { stream: true }));
+  return !/(?!\s)\p{C}|\ufffd/u.test(new TextDecoder().decode(bytes, { stream: true }));
 }
