@@ -1,7 +1,8 @@
 import { areaOf, clipped, orientedRect, orientedSize, type Size } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
-import { blankPixels, paste, type Pixels } from '../pixels/pixels';
+import { startMosaic } from '../pixels/mosaic';
+import type { Picture, Pixels } from '../pixels/pixels';
 import type { Subject } from '../subject';
 import { withPictureWorker } from '../workers';
 import type { DecodeRequest } from './decoded';
@@ -13,12 +14,16 @@ const LARGE_PIXELS = 30_000_000;
 const SHAPE_TOLERANCE = 0.02;
 
 /** Upright. Phones code a photo as a grid of tiles, which the cores share. */
-export async function decodeHeic(subject: Subject, task: Task, { progress }: DecodeRequest): Promise<Pixels> {
+export async function decodeHeic(
+  subject: Subject,
+  task: Task,
+  { progress }: DecodeRequest,
+): Promise<Picture> {
   const { tile, orientation } = subject;
   const bytes = await subject.file.whole();
   if (!tile) return decodeItem(bytes, subject, task);
 
-  const picture = blankPixels(orientedSize(subject, orientation));
+  const mosaic = startMosaic(orientedSize(subject, orientation), !subject.hasAlpha);
   const columns = Math.ceil(subject.width / tile.width);
   const count = columns * Math.ceil(subject.height / tile.height);
   let taken = 0;
@@ -33,9 +38,8 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
           while (taken < count) {
             const [column, row] = [taken % columns, Math.floor(taken++ / columns)];
             const rect = clipped({ x: column * tile.width, y: row * tile.height, ...tile }, subject);
-            paste(
+            mosaic.paste(
               await worker.heicTile(column, row, rect, orientation),
-              picture,
               orientedRect(rect, subject, orientation),
             );
             progress?.(taken / count);
@@ -48,7 +52,7 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
       areaOf(subject) > LARGE_PIXELS ? subject : undefined,
     );
   await Promise.all(Array.from({ length: Math.min(task.cores, count) }, decodeTiles));
-  return picture;
+  return mosaic.finish();
 }
 
 /** The smallest embedded thumbnail whose longer side reaches `side`, unless it has another shape than the picture. */

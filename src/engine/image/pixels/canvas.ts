@@ -84,11 +84,18 @@ export function intoPixels(picture: Picture): Pixels {
   return pixels;
 }
 
+/** A bitmap is handed over, not copied, and so is used up. */
 export function canvasOf(picture: Picture): OffscreenCanvas {
-  const context = newContext(picture);
-  if (isPixels(picture)) context.putImageData(imageDataOf(picture), 0, 0);
-  else context.drawImage(picture, 0, 0);
-  return context.canvas;
+  if (isPixels(picture)) {
+    const context = newContext(picture);
+    context.putImageData(imageDataOf(picture), 0, 0);
+    return context.canvas;
+  }
+  const canvas = new OffscreenCanvas(picture.width, picture.height);
+  const context = canvas.getContext('bitmaprenderer');
+  if (!context) throw new Error('There is no memory for a canvas.');
+  context.transferFromImageBitmap(picture);
+  return canvas;
 }
 
 /** Quality is from 1 to 100. */
