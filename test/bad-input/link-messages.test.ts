@@ -45,7 +45,7 @@ async function callWith(text: string) {
     writeRange: (path: string, range) => (heard.ranges.push(range), touch(path)),
   };
   let page;
-  const link = createPhoneLink(folder, { load: (events) => (page ??= events), nudge() {} });
+  const link = createPhoneLink(folder, { load: (events) => (page ??= events), run() {} });
   await link.sourceOf({ uri: 'picked' });
   const outputs = { write: async (...write) => heard.writes.push(write) };
   let outcome = 'unanswered';
