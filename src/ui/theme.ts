@@ -1,4 +1,5 @@
-import { AppState, Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { Appearance, AppState, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { type Colors, dark, light } from './palette';
 
 export type Color = keyof Colors;
@@ -33,7 +34,11 @@ export const typography = {
 /** In an iOS extension React Native takes the user's text size to be 0, and would scale all text by that. */
 export const KNOWS_TEXT_SIZE = AppState.currentState !== 'extension';
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+// In a browser `useColorScheme` keeps a copy in each component, and a render during a change leaves some behind.
+const isDark = createStore(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => isDark.setState(colorScheme === 'dark'));
+
+export const useIsDark = (): boolean => useStore(isDark);
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
