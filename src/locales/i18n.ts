@@ -16,23 +16,28 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const ISOLATE = { start: '\u2068', end: '\u2069' };
 
 /** In right-to-left text, keeps a value such as a file's name in one piece, and from turning its sentence round. */
-const isolated = (value: string) =>
+export const isolated = (value: string): string =>
   /\p{L}/u.test(value) ? RIGHT_TO_LEFT_MARK + ISOLATE.start + value + ISOLATE.end : value;
+
+/** There, a line break would leave a size's number at one edge and its unit at the other. */
+const unbrokenBytes: typeof formatBytes = (bytes, language) =>
+  formatBytes(bytes, language).replace(' ', '\u00a0');
 
 const languageOf = (locale: string) => locale.replace(/-.*/, '');
 
 /** Writes numbers and dates as the locale does. Without a translation, its words are English. */
 export function createI18n(locale: string, translation: object = en): i18n {
   const instance = createInstance();
+  const rightToLeft = instance.dir(locale) === 'rtl';
   void instance.init({
     lng: locale,
     fallbackLng: 'en',
     resources: { en: { translation: en }, [languageOf(locale)]: { translation } },
     initAsync: false,
     // React Native draws text, never markup, so values need no other escaping.
-    interpolation: { escapeValue: instance.dir(locale) === 'rtl', escape: isolated },
+    interpolation: { escapeValue: rightToLeft, escape: isolated },
   });
-  instance.services.formatter?.add('bytes', formatBytes);
+  instance.services.formatter?.add('bytes', rightToLeft ? unbrokenBytes : formatBytes);
   return instance;
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Choice, ChoiceProps } from './choice';
-import { Flow } from './Flow';
+import { Flow, useIsRightToLeft } from './Flow';
 import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -9,6 +9,9 @@ import { Touchable } from './Touchable';
 import { useReveal } from './use-reveal';
 
 const GRID_COLUMNS = 4;
+
+/** A single chip too many joins the others on their line. */
+const columnsFor = (count: number) => (count === GRID_COLUMNS + 1 ? count : GRID_COLUMNS);
 
 interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   selected: boolean;
@@ -33,7 +36,11 @@ function Chip({ label, disabled, locked, selected, onPress, onLayout, style }: C
       <Text variant="label" color={filled ? 'onAccent' : restingInk}>
         {label}
       </Text>
-      {locked && !disabled && <ProLock color={filled ? 'onAccent' : 'muted'} size={13} />}
+      {locked && !disabled && (
+        <View style={styles.lock}>
+          <ProLock size={11} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -47,17 +54,20 @@ export function Chips<T>({
   layout = 'wrap',
 }: ChoiceProps<T> & { layout?: 'wrap' | 'grid' | 'scroll' }) {
   const styles = useStyles();
+  const rightToLeft = useIsRightToLeft();
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - 2 * space.lg);
   const inView = choices.find((choice) => choice.value === value) ?? choices[0];
   const { scroller, measureScroller, measureItem } = useReveal(inView?.value);
   const cell = {
-    minWidth: Math.floor((width + space.sm) / GRID_COLUMNS - space.sm),
-    paddingHorizontal: space.sm,
+    minWidth: Math.floor((width + space.sm) / columnsFor(choices.length) - space.sm),
+    paddingHorizontal: space.xs,
   };
 
   const group = (
     <Flow
+      // A browser tells of a chip's new size, but not of its new place.
+      key={String(rightToLeft)}
       role="radiogroup"
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -101,10 +111,20 @@ const useStyles = themedStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  // On the corner, so that it takes none of the label's room.
+  lock: {
+    position: 'absolute',
+    top: -space.xs,
+    end: -space.xs,
+    padding: 3,
+    borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,

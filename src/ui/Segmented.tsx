@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** `uneven` sizes each segment by its label, for labels that would not fit in equal shares. */
+/** `uneven` sizes each segment by its label, and takes a second line rather than break a word. */
 export function Segmented<T>({
   label,
   choices,
@@ -14,7 +14,7 @@ export function Segmented<T>({
 }: ChoiceProps<T> & { uneven?: boolean }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, uneven && styles.wrap]}>
       {choices.map((choice) => {
         const selected = choice.value === value;
         return (
@@ -42,6 +42,7 @@ const INSET = 3;
 
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.line },
+  wrap: { flexWrap: 'wrap' },
   segment: { flex: 1, padding: INSET },
   uneven: { flexGrow: 1, flexShrink: 1, padding: INSET },
   face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.md - INSET },

@@ -89,7 +89,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 -1px 0 ${colors.line}`,
   },
   tall: { flex: 1 },
-  header: { paddingVertical: space.sm, gap: space.sm, userSelect: 'none' },
+  header: { paddingTop: space.sm, paddingBottom: space.md, gap: space.sm, userSelect: 'none' },
   grabber: {
     alignSelf: 'center',
     width: 36,

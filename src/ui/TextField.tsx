@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { isolated } from '../locales/i18n';
 import { useIsRightToLeft } from './Flow';
 import { useFieldError } from './form';
 import { InlineNotice } from './Notice';
@@ -10,15 +11,18 @@ import { KNOWS_TEXT_SIZE, radius, space, themedStyles, TOUCH_TARGET, useColors }
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A bare text input in the theme's colours. It needs an `aria-label`. */
-export function Input({ style, ...rest }: InputProps) {
+export function Input({ style, placeholder, ...rest }: InputProps) {
   const colors = useColors();
   const styles = useStyles();
-  const oneLine = useIsRightToLeft() && styles.fromRight;
+  const rightToLeft = useIsRightToLeft();
+  const oneLine = rightToLeft && styles.fromRight;
   return (
     <TextInput
       allowFontScaling={KNOWS_TEXT_SIZE}
       autoCapitalize="none"
       autoCorrect={false}
+      // An empty field has no letter to take its direction from.
+      placeholder={rightToLeft && placeholder ? isolated(placeholder) : placeholder}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       {...rest}

@@ -32,7 +32,7 @@ test('a HEIC is cropped, turned, resized and fitted under a size, and opens befo
   await page.getByLabel('Fit under').fill('9');
   await expect(page.getByText('Enter 10 or more.').first()).toBeVisible();
   await page.getByLabel('Fit under').fill('10');
-  await page.getByRole('switch', { name: 'Allow smaller dimensions' }).click();
+  await expect(page.getByRole('switch', { name: 'Allow smaller dimensions' })).toBeChecked();
   await look(page, 'image-options');
 
   await app.button('Convert').click();

@@ -39,10 +39,15 @@ test('a free user sees locks, and turns chosen pages into pictures', async ({ ap
 });
 
 test('with Pro, pasted text becomes a PDF that is merged, rotated, split and read', async ({ app, page }) => {
-  async function convert() {
+  async function convert(inPreview?: () => Promise<void>) {
     await app.button('Convert').click();
     await expect(page.getByText('1 of 1 done')).toBeVisible();
     const { name, bytes } = await app.download();
+    if (inPreview) {
+      await page.getByRole('dialog').getByText(name).click();
+      await inPreview();
+      await page.keyboard.press('Escape');
+    }
     await app.button('Done').click();
     return { name, mimeType: '', buffer: bytes };
   }
@@ -62,7 +67,12 @@ test('with Pro, pasted text becomes a PDF that is merged, rotated, split and rea
   await app.pick([cover, preface], await tool(page, 'Merge'));
   await app.button('Move later').click();
   await look(page, 'pdf-merge');
-  const merged = await convert();
+  const merged = await convert(async () => {
+    const shown = page.getByLabel(/^Preview of/).locator('img');
+    const first = await shown.getAttribute('src');
+    await app.button('Next page').click();
+    await expect(shown).not.toHaveAttribute('src', first);
+  });
 
   await app.pick(merged, await tool(page, 'Compress'));
   await expect(page.getByRole('radio', { name: 'Balanced' })).toBeChecked();
@@ -76,7 +86,9 @@ test('with Pro, pasted text becomes a PDF that is merged, rotated, split and rea
   ]);
 
   await app.pick(turned, await tool(page, 'PDF to text'));
-  expect((await convert()).buffer.toString()).toMatch(/^Preface\n\f\nCover\nDear reader/);
+  const text = String((await convert(() => app.button(/^Copy/).click())).buffer);
+  expect(text).toMatch(/^Preface\n\f\nCover\nDear reader/);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(text);
 
   await app.pick(THREE_PAGES, await tool(page, 'Split'));
   await app.button('Page 3 · Part 3').click();

@@ -52,8 +52,6 @@ export interface Preview {
   peaks?: number[];
   /** A data URL that any player takes. */
   sound?: string;
-  /** The start of a file that is text. */
-  text?: string;
 }
 
 /** One item: its inputs join, in order, into its outputs. */

@@ -1,10 +1,8 @@
 import { proxy } from 'comlink';
 import type { DataFormat } from '../../core/data/sniff';
-import { startOf } from '../../core/excerpt';
 import { LIMITS, MB } from '../../core/limits';
 import { Failure } from '../../core/problems';
 import type { DomainEngine, EngineInput, Task } from '../domain';
-import { fromUtf8 } from '../io/bytes';
 import { workerOf } from '../workers/pool';
 import type { DataApi } from './data.worker';
 import script from './data.worker.ts?worker';
@@ -14,7 +12,6 @@ const dataWorker = workerOf<DataApi>(script);
 /** Peak memory for each byte of input. A table is read row by row; the others are held as a tree. */
 const MEMORY_PER_BYTE: Record<DataFormat, number> = { csv: 4, json: 12, yaml: 24 };
 const WORKER_MEMORY = 32 * MB;
-const PREVIEW_LENGTH = 1000;
 
 /** One record, as each format writes it. */
 const SAMPLES: Record<DataFormat, string> = {
@@ -39,8 +36,6 @@ export const dataEngine: DomainEngine<DataFormat, DataFormat> = {
     assertWithinLimit(input);
     return Promise.resolve({});
   },
-
-  preview: ({ head }) => Promise.resolve({ text: startOf(fromUtf8(head), PREVIEW_LENGTH) }),
 
   async convert({ inputs: [input], target, options: { readNumbers } }, task) {
     const { source, format } = input;

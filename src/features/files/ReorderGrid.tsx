@@ -52,6 +52,29 @@ export function ReorderGrid({ label, inputs, onChange }: Props) {
       <Text variant="caption" color="muted">
         {t('reorder.hint')}
       </Text>
+      <LeftToRight>
+        <Stack row style={styles.bar}>
+          <Stack fill>
+            <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {chosen.file.name}
+            </Text>
+          </Stack>
+          <IconButton
+            icon={ChevronLeftIcon}
+            color="accent"
+            label={t('reorder.earlier')}
+            disabled={at === 0}
+            onPress={() => moveTo(at - 1)}
+          />
+          <IconButton
+            icon={ChevronRightIcon}
+            color="accent"
+            label={t('reorder.later')}
+            disabled={at === inputs.length - 1}
+            onPress={() => moveTo(at + 1)}
+          />
+        </Stack>
+      </LeftToRight>
       <View
         role="radiogroup"
         aria-label={label}
@@ -84,29 +107,6 @@ export function ReorderGrid({ label, inputs, onChange }: Props) {
           </LeftToRight>
         )}
       </View>
-      <LeftToRight>
-        <Stack row style={styles.bar}>
-          <Stack fill>
-            <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-              {chosen.file.name}
-            </Text>
-          </Stack>
-          <IconButton
-            icon={ChevronLeftIcon}
-            color="accent"
-            label={t('reorder.earlier')}
-            disabled={at === 0}
-            onPress={() => moveTo(at - 1)}
-          />
-          <IconButton
-            icon={ChevronRightIcon}
-            color="accent"
-            label={t('reorder.later')}
-            disabled={at === inputs.length - 1}
-            onPress={() => moveTo(at + 1)}
-          />
-        </Stack>
-      </LeftToRight>
     </CardBlock>
   );
 }
@@ -144,7 +144,7 @@ function Tile({ input, place, total, size, chosen, onPress }: TileProps) {
 const useStyles = themedStyles((colors) => ({
   block: { gap: 0, paddingVertical: space.xs },
   bar: { justifyContent: 'space-between', marginEnd: -space.sm },
-  grid: { marginTop: space.sm, marginHorizontal: -2 * RING },
+  grid: { marginBottom: space.sm, marginHorizontal: -2 * RING },
   tile: { padding: RING, borderWidth: RING, borderColor: 'transparent', borderRadius: radius.lg },
   chosen: { borderColor: colors.accent },
   number: {

@@ -1,7 +1,9 @@
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { LocalFile } from '../../core/device/files';
+import type { LocalFile, OutputFile } from '../../core/device/files';
 import type { Engine, PreviewRequest } from '../../core/engine/contract';
 import type { Input } from '../../core/formats/types';
+import { glimpseOf } from '../../core/tools/result';
+import { flowOf } from '../../core/tools/source';
 import { useApp } from '../../shell/app-context';
 
 /** Previews are pictures held in memory, so those that nothing shows are soon let go. */
@@ -37,6 +39,20 @@ export function useInspected(file: LocalFile) {
   return useQuery({
     queryKey: ['inspect', file],
     queryFn: async ({ signal }): Promise<Input> => ({ file, info: await engine.inspect(file, signal) }),
+    gcTime: 0,
+  });
+}
+
+const TEXT_TYPES = /^text\/|\/(json|yaml)$/;
+
+/** What an output says, where it is text. */
+export function useGlimpse(output: OutputFile) {
+  const { device } = useApp();
+  return useQuery({
+    queryKey: ['glimpse', output],
+    queryFn: TEXT_TYPES.test(output.mime)
+      ? ({ signal }) => glimpseOf(flowOf(device, output), signal)
+      : skipToken,
     gcTime: 0,
   });
 }

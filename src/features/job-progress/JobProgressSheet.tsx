@@ -72,7 +72,7 @@ function BatchActions({ outputs }: { outputs: OutputFile[] }) {
   const { share, saveToPhotos } = useSharing();
   if (outputs.length < 2) return null;
   return (
-    <Stack row wrap gap="sm">
+    <Stack row gap="sm">
       <Stack style={styles.action}>
         <Button variant="soft" label={t('jobs.shareAll')} onPress={() => share(outputs)} />
       </Stack>
@@ -87,5 +87,5 @@ function BatchActions({ outputs }: { outputs: OutputFile[] }) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingBottom: space.xs },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flex: 1 },
 });

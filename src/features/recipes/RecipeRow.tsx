@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Recipe } from '../../core/recipes/recipe';
+import type { RecipeFields } from '../../core/recipes/recipe';
 import { Icon } from '../../ui/Icon';
 import { PlayIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
@@ -9,7 +9,7 @@ import { describeRecipe } from './describe';
 import { usePickForRecipe } from './use-pick-for-recipe';
 
 interface Props {
-  recipe: Recipe;
+  recipe: RecipeFields;
   actions?: ReactNode;
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { SUGGESTIONS } from '../../core/recipes/suggestions';
 import { useRoutes } from '../../shell/routes';
 import { Card, Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -7,22 +6,18 @@ import { Icon } from '../../ui/Icon';
 import { BookmarkIcon, PlusIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
 import { iconOf } from '../files/domain-icons';
-import { describeRecipe } from './describe';
+import { describeRecipe, suggestedRecipes } from './describe';
 
 /** The empty tab. A suggestion opens in the editor, since each form and chat has a size limit of its own. */
 export function Suggestions() {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const suggested = SUGGESTIONS.map(({ id, ...preset }) => ({
-    ...preset,
-    name: t(`recipes.suggestions.${id}`),
-  }));
   return (
     <>
       <EmptyState icon={BookmarkIcon} title={t('recipes.empty')} message={t('recipes.emptyAdvice')} />
       <Section label={t('recipes.suggested')}>
         <Card>
-          {suggested.map((start) => (
+          {suggestedRecipes(t).map((start) => (
             <Row
               key={start.name}
               icon={iconOf(start.domain)}

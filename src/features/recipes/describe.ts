@@ -4,6 +4,8 @@ import { targetOf } from '../../core/formats/catalogue';
 import { type Options, removesLocation } from '../../core/formats/options';
 import { CROP_SHAPES } from '../../core/image/presets';
 import { KB } from '../../core/limits';
+import type { RecipeFields } from '../../core/recipes/recipe';
+import { SUGGESTIONS } from '../../core/recipes/suggestions';
 import { writeTime } from '../../core/trim/time';
 import { joinFacts } from '../../locales/formats';
 
@@ -63,6 +65,9 @@ export function describeRecipe(t: TFunction, preset: Preset): string {
     !removesLocation(preset.options) && t('recipes.facts.keepsLocation'),
   ]);
 }
+
+export const suggestedRecipes = (t: TFunction): RecipeFields[] =>
+  SUGGESTIONS.map(({ id, ...preset }) => ({ ...preset, name: t(`recipes.suggestions.${id}`) }));
 
 export const defaultName = (t: TFunction, preset: Preset): string =>
   t('recipes.editor.defaultName', namesOf(t, preset));

@@ -42,5 +42,7 @@ export const jobs = {
   noPreview: 'افتحه في «الملفات» أو شاركه مع تطبيق آخر.',
   previous: 'الملف السابق',
   next: 'الملف التالي',
+  previousPage: 'الصفحة السابقة',
+  nextPage: 'الصفحة التالية',
   position: '{{position, number}} من {{total, number}}',
 };

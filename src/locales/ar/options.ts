@@ -1,5 +1,13 @@
 export const options = {
   any: 'بلا حد',
+  compress: 'ضغط',
+  compressHint: 'يصغّر الملف لإرساله',
+  presets: {
+    off: 'إيقاف',
+    small: 'صغير',
+    medium: 'متوسط',
+    high: 'كبير',
+  },
   fitUnder: 'أقصى حجم',
   fitUnderHint: 'يختار أفضل جودة ضمن الحجم',
   rotate: 'تدوير',

@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'صور تناسب شاشة الهاتف',
+    medium: 'صور تناسب أي شاشة',
+    high: 'صور تناسب الطباعة',
+  },
   pageSize: 'حجم الصفحة',
   fit: 'ملاءمة',
   a4: 'A4',

@@ -1,12 +1,4 @@
 export const video = {
-  compress: 'ضغط',
-  compressHint: 'يصغّر الملف لإرساله',
-  presets: {
-    off: 'إيقاف',
-    small: 'صغير',
-    medium: 'متوسط',
-    high: 'عالٍ',
-  },
   expected: 'نحو {{bytes, bytes}}',
   size: 'الأبعاد',
   originalSize: 'الأصلية',

@@ -10,10 +10,10 @@ export const files = {
   size: '{{bytes, bytes}}',
   dimensions: '{{width}} × {{height}}',
   sizeChange: '{{before, bytes}} → {{after, bytes}}',
-  smaller: '{{saving, number(style: percent)}} kleiner',
+  smaller: '{{saving, number(style: percent)}}\u00a0kleiner',
   share: 'Teilen',
-  openInFiles: 'In „Dateien“ öffnen',
-  saveToPhotos: 'In „Fotos“ speichern',
+  openInFiles: 'In Dateien öffnen',
+  saveToPhotos: 'In Fotos sichern',
   savedToPhotos: 'In „Fotos“ gespeichert',
   photosDenied: 'Nicht in „Fotos“ gespeichert',
   photosDeniedAdvice:

@@ -22,7 +22,7 @@ export const jobs = {
   cancelAll: 'Alle abbrechen',
   retry: 'Wiederholen',
   shareAll: 'Alle teilen',
-  saveAll: 'Alle in „Fotos“ speichern',
+  saveAll: 'Alle in Fotos sichern',
   reopenHint: 'Zeigt die einzelnen Dateien',
   previewHint: 'Zeigt das Ergebnis',
   previewOf: 'Vorschau von {{name}}',
@@ -30,5 +30,7 @@ export const jobs = {
   noPreview: 'Öffne sie in „Dateien“ oder teile sie mit einer anderen App.',
   previous: 'Vorherige Datei',
   next: 'Nächste Datei',
+  previousPage: 'Vorherige Seite',
+  nextPage: 'Nächste Seite',
   position: '{{position, number}} von {{total, number}}',
 } as const;

@@ -1,5 +1,8 @@
 export const options = {
   any: 'Beliebig',
+  compress: 'Komprimieren',
+  compressHint: 'Macht die Datei zum Senden kleiner',
+  presets: { off: 'Aus', small: 'Klein', medium: 'Mittel', high: 'Groß' },
   fitUnder: 'Max. Dateigröße',
   fitUnderHint: 'Findet die beste Qualität, die passt',
   rotate: 'Drehen',

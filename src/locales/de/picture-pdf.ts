@@ -1,11 +1,16 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'Bilder reichen fürs Handydisplay',
+    medium: 'Bilder reichen für jeden Bildschirm',
+    high: 'Bilder reichen zum Drucken',
+  },
   pageSize: 'Seitenformat',
   fit: 'Wie Bild',
   a4: 'A4',
   letter: 'Letter',
   fitHint: 'Jede Seite hat das Format ihres Bildes.',
   paperHint: 'Jedes Bild wird auf einer passend gedrehten Seite zentriert. Nichts wird abgeschnitten.',
-  order: 'Seitenreihenfolge',
+  order: 'Reihenfolge',
 } as const;
 
 export const reorder = {
@@ -13,5 +18,5 @@ export const reorder = {
   place: '{{name}}, {{place, number}} von {{total, number}}',
   earlier: 'Nach vorn',
   later: 'Nach hinten',
-  sortByName: 'Nach Name sortieren',
+  sortByName: 'Nach Namen',
 } as const;

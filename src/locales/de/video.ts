@@ -1,7 +1,4 @@
 export const video = {
-  compress: 'Komprimieren',
-  compressHint: 'Macht die Datei zum Senden kleiner',
-  presets: { off: 'Aus', small: 'Klein', medium: 'Mittel', high: 'Groß' },
   expected: 'Etwa {{bytes, bytes}}',
   size: 'Größe',
   originalSize: 'Original',

@@ -30,5 +30,7 @@ export const jobs = {
   noPreview: 'Open it in Files, or share it with another app.',
   previous: 'Previous file',
   next: 'Next file',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
   position: '{{position, number}} of {{total, number}}',
 } as const;

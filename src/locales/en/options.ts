@@ -1,6 +1,9 @@
 /** Rows that several domains' options share. */
 export const options = {
   any: 'Any',
+  compress: 'Compress',
+  compressHint: 'Makes a smaller file to send',
+  presets: { off: 'Off', small: 'Small', medium: 'Medium', high: 'Large' },
   fitUnder: 'Fit under',
   fitUnderHint: 'Finds the best quality that fits',
   rotate: 'Rotate',

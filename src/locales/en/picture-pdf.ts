@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'Pictures suit a phone’s screen',
+    medium: 'Pictures suit any screen',
+    high: 'Pictures suit printing',
+  },
   pageSize: 'Page size',
   fit: 'Fit',
   a4: 'A4',

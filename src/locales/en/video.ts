@@ -1,7 +1,4 @@
 export const video = {
-  compress: 'Compress',
-  compressHint: 'Makes a smaller file to send',
-  presets: { off: 'Off', small: 'Small', medium: 'Medium', high: 'High' },
   expected: 'About {{bytes, bytes}}',
   size: 'Size',
   originalSize: 'Original',

@@ -33,5 +33,7 @@ export const jobs = {
   noPreview: 'Ábrelo en Archivos o compártelo con otra app.',
   previous: 'Archivo anterior',
   next: 'Archivo siguiente',
+  previousPage: 'Página anterior',
+  nextPage: 'Página siguiente',
   position: '{{position, number}} de {{total, number}}',
 } as const;

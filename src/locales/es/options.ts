@@ -1,5 +1,8 @@
 export const options = {
   any: 'Sin límite',
+  compress: 'Comprimir',
+  compressHint: 'Reduce el archivo para enviarlo',
+  presets: { off: 'No', small: 'Ligero', medium: 'Medio', high: 'Nítido' },
   fitUnder: 'Peso máximo',
   fitUnderHint: 'Busca la mejor calidad que quepa',
   rotate: 'Girar',

@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'Imágenes aptas para un teléfono',
+    medium: 'Imágenes aptas para cualquier pantalla',
+    high: 'Imágenes aptas para imprimir',
+  },
   pageSize: 'Tamaño de página',
   fit: 'Ajustar',
   a4: 'A4',

@@ -1,7 +1,4 @@
 export const video = {
-  compress: 'Comprimir',
-  compressHint: 'Reduce el archivo para enviarlo',
-  presets: { off: 'No', small: 'Ligero', medium: 'Medio', high: 'Nítido' },
   expected: 'Aprox. {{bytes, bytes}}',
   size: 'Tamaño',
   originalSize: 'Original',

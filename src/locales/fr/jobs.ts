@@ -33,5 +33,7 @@ export const jobs = {
   noPreview: 'Ouvrez-le dans Fichiers ou partagez-le avec une autre app.',
   previous: 'Fichier précédent',
   next: 'Fichier suivant',
+  previousPage: 'Page précédente',
+  nextPage: 'Page suivante',
   position: '{{position, number}} sur {{total, number}}',
 } as const;

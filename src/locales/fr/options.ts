@@ -1,5 +1,8 @@
 export const options = {
   any: 'Libre',
+  compress: 'Compresser',
+  compressHint: 'Allège le fichier pour l’envoyer',
+  presets: { off: 'Non', small: 'Petit', medium: 'Moyen', high: 'Grand' },
   fitUnder: 'Poids max.',
   fitUnderHint: 'Trouve la meilleure qualité pour ce poids',
   rotate: 'Pivoter',

@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'Images adaptées à un téléphone',
+    medium: 'Images adaptées à tout écran',
+    high: 'Images adaptées à l’impression',
+  },
   pageSize: 'Format de page',
   fit: 'Ajusté',
   a4: 'A4',

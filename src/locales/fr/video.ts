@@ -1,7 +1,4 @@
 export const video = {
-  compress: 'Compresser',
-  compressHint: 'Allège le fichier pour l’envoyer',
-  presets: { off: 'Non', small: 'Petit', medium: 'Moyen', high: 'Grand' },
   expected: 'Environ {{bytes, bytes}}',
   size: 'Taille',
   originalSize: 'Originale',

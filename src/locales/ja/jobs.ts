@@ -27,5 +27,7 @@ export const jobs = {
   noPreview: '“ファイル”で開くか、ほかのアプリと共有してください。',
   previous: '前のファイル',
   next: '次のファイル',
+  previousPage: '前のページ',
+  nextPage: '次のページ',
   position: '{{position, number}}/{{total, number}}',
 };

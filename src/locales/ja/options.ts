@@ -1,5 +1,13 @@
 export const options = {
   any: '指定なし',
+  compress: '圧縮',
+  compressHint: '送りやすいサイズにします',
+  presets: {
+    off: 'オフ',
+    small: '小',
+    medium: '中',
+    high: '高画質',
+  },
   fitUnder: '容量の上限',
   fitUnderHint: '収まる範囲で最高の品質にします',
   rotate: '回転',

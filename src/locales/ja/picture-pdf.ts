@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: '画像はスマートフォンの画面向け',
+    medium: '画像はあらゆる画面向け',
+    high: '画像は印刷向け',
+  },
   pageSize: 'ページサイズ',
   fit: '自動',
   a4: 'A4',

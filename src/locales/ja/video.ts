@@ -1,12 +1,4 @@
 export const video = {
-  compress: '圧縮',
-  compressHint: '送りやすいサイズにします',
-  presets: {
-    off: 'オフ',
-    small: '小',
-    medium: '中',
-    high: '高画質',
-  },
   expected: '約{{bytes, bytes}}',
   size: 'サイズ',
   originalSize: 'オリジナル',

@@ -33,5 +33,7 @@ export const jobs = {
   noPreview: 'Abra em Arquivos ou compartilhe com outro app.',
   previous: 'Arquivo anterior',
   next: 'Próximo arquivo',
+  previousPage: 'Página anterior',
+  nextPage: 'Próxima página',
   position: '{{position, number}} de {{total, number}}',
 } as const;

@@ -1,5 +1,8 @@
 export const options = {
   any: 'Livre',
+  compress: 'Comprimir',
+  compressHint: 'Deixa o arquivo menor para enviar',
+  presets: { off: 'Não', small: 'Leve', medium: 'Médio', high: 'Nítido' },
   fitUnder: 'Tamanho máximo',
   fitUnderHint: 'Encontra a melhor qualidade que cabe',
   rotate: 'Girar',

@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: 'Imagens boas para a tela do celular',
+    medium: 'Imagens boas para qualquer tela',
+    high: 'Imagens boas para impressão',
+  },
   pageSize: 'Tamanho da página',
   fit: 'Ajustar',
   a4: 'A4',

@@ -1,7 +1,4 @@
 export const video = {
-  compress: 'Comprimir',
-  compressHint: 'Deixa o arquivo menor para enviar',
-  presets: { off: 'Não', small: 'Leve', medium: 'Médio', high: 'Nítido' },
   expected: 'Cerca de {{bytes, bytes}}',
   size: 'Tamanho',
   originalSize: 'Original',

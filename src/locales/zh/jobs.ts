@@ -27,5 +27,7 @@ export const jobs = {
   noPreview: '可在“文件”中打开，或分享到其他应用。',
   previous: '上一个文件',
   next: '下一个文件',
+  previousPage: '上一页',
+  nextPage: '下一页',
   position: '{{position, number}}/{{total, number}}',
 };

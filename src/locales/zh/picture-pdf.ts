@@ -1,4 +1,9 @@
 export const picturePdf = {
+  presetHints: {
+    small: '图片适合手机屏幕',
+    medium: '图片适合各种屏幕',
+    high: '图片适合打印',
+  },
   pageSize: '页面大小',
   fit: '适合图片',
   a4: 'A4',

@@ -1,12 +1,4 @@
 export const video = {
-  compress: '压缩',
-  compressHint: '缩小文件，便于发送',
-  presets: {
-    off: '关闭',
-    small: '小',
-    medium: '中',
-    high: '高',
-  },
   expected: '约 {{bytes, bytes}}',
   size: '尺寸',
   originalSize: '原始',

@@ -31,7 +31,7 @@ export function RomanTool({ input, onChange }: ToolProps<'roman'>) {
       {roman && (
         <Card>
           <ValueRow
-            large
+            variant="figure"
             label={t(roman.isNumber ? 'typedTools.roman.numeral' : 'typedTools.roman.number')}
             value={roman.result}
           />

@@ -46,6 +46,7 @@ export function TimestampTool({ input, onChange }: ToolProps<'timestamp'>) {
   const dates = time && (
     <Card key="dates">
       <ValueRow
+        variant="body"
         label={t('typedTools.timestamp.local')}
         value={t('typedTools.timestamp.moment', { moment: time.moment })}
       />

@@ -15,12 +15,12 @@ interface Props {
   value?: string;
   /** The value as it is easier to read. */
   shown?: string;
-  /** For a tool's only result. */
-  large?: boolean;
+  /** `figure` is for a tool's only result, and `body` for one in words. */
+  variant?: 'code' | 'figure' | 'body';
 }
 
 /** One result in a card, with its copy button. */
-export function ValueRow({ label, value, shown = value, large }: Props) {
+export function ValueRow({ label, value, shown = value, variant = 'code' }: Props) {
   return (
     <CardBlock style={styles.row}>
       <Stack fill role="group" aria-label={label}>
@@ -28,7 +28,7 @@ export function ValueRow({ label, value, shown = value, large }: Props) {
           {label}
         </Text>
         {shown !== undefined && (
-          <Text selectable variant={large ? 'figure' : 'code'} color={large ? 'accent' : 'text'}>
+          <Text selectable variant={variant} color={variant === 'figure' ? 'accent' : 'text'}>
             {startOf(shown, LONGEST_SHOWN)}
           </Text>
         )}
