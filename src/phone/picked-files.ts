@@ -9,8 +9,8 @@ import { copyName, isWorthCopying } from './picked-rules';
 const pickedFolder = () => cacheFolder('picked');
 
 async function keep(handed: LocalFile): Promise<LocalFile> {
-  const { uri, name, size } = handed;
-  if (uri.startsWith('content:') && !isWorthCopying(size, Paths.availableDiskSpace)) return handed;
+  const { uri, name } = handed;
+  if (uri.startsWith('content:') && !isWorthCopying(handed, Paths.availableDiskSpace)) return handed;
 
   const kept = new File(pickedFolder(), copyName(name, Date.now(), nanoid()));
   try {

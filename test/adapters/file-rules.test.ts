@@ -50,7 +50,13 @@ describe('picked files', () => {
     ['a file over the limit', 17 * GB, 500 * GB, false],
     ['a file whose copy would leave no room for the result', 3 * GB, 5 * GB, false],
   ])('whether to copy %s', (_, size, free, copied) => {
-    expect(isWorthCopying(size, free)).toBe(copied);
+    const uri = 'content://com.android.providers.media.documents/document/video%3A7';
+    expect(isWorthCopying({ uri, size }, free)).toBe(copied);
+  });
+
+  test('what cannot be read in place is copied whenever it fits', () => {
+    const shared = { uri: 'content://media/external/video/media/7', size: 3 * GB };
+    expect([5 * GB, 2 * GB].map((free) => isWorthCopying(shared, free))).toEqual([true, false]);
   });
 });
 
