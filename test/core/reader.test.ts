@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { blobSource, Reader } from '../../src/engine/io/reader';
 import { Budget } from '../../src/engine/workers/budget';
 
@@ -21,6 +21,16 @@ test('any sequence of reads gives the bytes that are there', async () => {
     ),
     { numRuns: 40 },
   );
+});
+
+test('short hops forward take as few trips as reading straight through', async () => {
+  const bytes = randomBytes(8_000_000);
+  const blob = new Blob([bytes]);
+  const trip = vi.spyOn(blob, 'slice');
+  const reader = new Reader(blobSource(blob));
+  for (let at = 0; at < bytes.length; at += 60_000)
+    expect(bytes.subarray(at, at + 500).equals(await reader.read(at, 500))).toBe(true);
+  expect(trip).toHaveBeenCalledTimes(5);
 });
 
 test('a budget lends by rank, and a withdrawn claim blocks no one', async () => {

@@ -20,6 +20,11 @@ interface Block {
   bytes: Uint8Array;
 }
 
+const endOf = ({ offset, bytes }: Block) => offset + bytes.length;
+
+/** One track of a video is read in short hops over the others, and a trip for each costs more than reading on. */
+const follows = (block: Block, at: number) => at >= endOf(block) && at < endOf(block) + FIRST_BLOCK_BYTES;
+
 /**
  * Reads a source at any offset, in flat memory. Small reads come from cached blocks. While reading goes forward the
  * blocks grow, and the next is asked for before it is needed. Reads past the end come back short.
@@ -66,10 +71,10 @@ export class Reader {
     const end = Math.min(start + target.length, this.source.size);
     let at = start;
     while (at < end) {
-      let block = this.blocks.find(({ offset, bytes }) => at >= offset && at < offset + bytes.length);
+      let block = this.blocks.find((kept) => at >= kept.offset && at < endOf(kept));
       if (!block) {
         const range = this.request(at, end - at);
-        block = { offset: at, bytes: yield range };
+        block = { offset: range.offset, bytes: yield range };
         if (block.bytes.length !== range.length)
           throw new Error(`${this.source.name} changed while it was read.`);
       }
@@ -82,12 +87,13 @@ export class Reader {
     return at - start;
   }
 
-  private request(offset: number, wanted: number): PendingRange {
+  private request(start: number, wanted: number): PendingRange {
     const { from, size } = this.source;
     const ask = (at: number, length: number) =>
       requestRange(from, { offset: at, length: Math.min(length, LARGEST_BLOCK_BYTES, size - at) });
 
-    const before = this.blocks.find((block) => block.offset + block.bytes.length === offset);
+    const before = this.blocks.find((block) => follows(block, start));
+    const offset = before ? endOf(before) : start;
     const ready = this.ahead?.offset === offset ? this.ahead : undefined;
     if (ready) this.ahead = undefined;
     const range = ready ?? ask(offset, Math.max(wanted, FIRST_BLOCK_BYTES, (before?.bytes.length ?? 0) * 2));
