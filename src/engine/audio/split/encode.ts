@@ -37,6 +37,9 @@ const LONG_RECORDING = { seconds: 30 * 60, partsAtOnce: 2 };
 const partsAtOnce = ({ seconds }: Plan, cores: number) =>
   seconds > LONG_RECORDING.seconds ? LONG_RECORDING.partsAtOnce : cores + 1;
 
+/** Coded parts are small, so this many may wait for a slow core to finish the one before them. */
+const MOST_UNWRITTEN_PARTS = 16;
+
 const countGarbage = collectingEvery(8 * MiB);
 
 /** In which samples reach the encoders. Half the bytes, where that loses nothing. */
@@ -67,9 +70,12 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
 
   /** For each part, whether it and all before it have been joined and written. */
   const written: Promise<boolean>[] = [];
+  const underWay = new Set<Promise<Bytes[]>>();
   async function write(samples: Bytes, index: number, isLast: boolean) {
     const coding = encodePart(samples, splicer.packetArgs(index === 0), plan, task);
-    const [packets, whole = true] = await Promise.all([coding, written[index - 1]]);
+    underWay.add(coding);
+    const coded = coding.finally(() => underWay.delete(coding));
+    const [packets, whole = true] = await Promise.all([coded, written[index - 1]]);
     const next = whole && joiner.join(packets, isLast);
     if (next) await muxer.add(next);
     task.progress((index + 1) / joiner.parts);
@@ -80,7 +86,8 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
     countGarbage(bytes.length);
     for (const samples of cutter.add(bytes)) {
       // Waiting here holds the decoder back.
-      if ((await written.at(-partsAtOnce(plan, task.cores))) === false) return;
+      if (underWay.size >= partsAtOnce(plan, task.cores)) await Promise.race(underWay);
+      if ((await written.at(-MOST_UNWRITTEN_PARTS)) === false) return;
       const writing = write(samples, written.length, false);
       // Its failure is met by the part after it.
       writing.catch(() => undefined);
