@@ -2,6 +2,7 @@
 import type { AudioTarget } from '../../core/formats/audio';
 import { type Options, removesLocation } from '../../core/formats/options';
 import type { Probed, Tags } from '../ffmpeg/probed';
+import { notesPosition } from '../ffmpeg/tags';
 import type { Sound } from './sound';
 
 // prettier-ignore
@@ -39,7 +40,9 @@ function tagsOf(probed: Probed, { container, stream }: Sound): Tags {
 
 /** The tags to write, and the names of those that the target cannot hold. */
 export function tagsFor(probed: Probed, sound: Sound, target: AudioTarget, options: Options) {
-  const all = Object.entries(tagsOf(probed, sound));
+  const all = Object.entries(tagsOf(probed, sound)).filter(
+    (tag) => !(removesLocation(options) && notesPosition(tag)),
+  );
   const names = [...HELD_BY_ALL, ...(removesLocation(options) ? [] : ['location'])];
   const common = all.filter(([name]) => names.includes(name));
   const others = all

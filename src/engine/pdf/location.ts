@@ -1,7 +1,5 @@
 import { MiB } from '../../core/limits';
-import { describeJpeg } from '../image/containers/jpeg';
-import { fileInMemory } from '../image/containers/picture-file';
-import { hasLocation } from '../image/metadata/metadata';
+import { jpegHasLocation } from '../image/containers/jpeg';
 import { xmpHasLocation } from '../image/metadata/xmp';
 import { type Bytes, textAt } from '../io/bytes';
 import { type ReadableSource, Reader } from '../io/reader';
@@ -9,13 +7,6 @@ import { type ReadableSource, Reader } from '../io/reader';
 const LOOKED_AT_BYTES = 4 * MiB;
 /** The start of a stream that is a JPEG or an XMP packet. */
 const CARRIER = /stream\r?\n(?=(\xff\xd8\xff)|<\?xpacket|<x:xmpmeta)/g;
-
-export function jpegHasLocation(jpeg: Bytes): Promise<boolean> {
-  return describeJpeg(fileInMemory(jpeg)).then(
-    ({ hidesLocation = false, metadata }) => hidesLocation || hasLocation(metadata),
-    () => false,
-  );
-}
 
 /**
  * Whether a photo or metadata near either end of the file names a place. It decides whether the user is offered the

@@ -1,5 +1,6 @@
 import type { MetadataTags } from 'mediabunny';
 import { type Options, removesLocation } from '../../core/formats/options';
+import { notesPosition } from '../ffmpeg/tags';
 import type { Movie } from './movie';
 
 export const LOCATION_BOX = '©xyz';
@@ -13,7 +14,9 @@ const dateOf = (text = '') => new Date(text.replace(/ ([\d:]{8})$/, 'T$1Z'));
 /** Only tags that are named here are kept, so a location cannot pass under a name that we do not know. */
 export function tagsToKeep({ probed }: Movie, options: Options): MetadataTags {
   const tags = new Map(
-    Object.entries(probed.format?.tags ?? {}).map(([name, value]) => [name.toLowerCase(), value]),
+    Object.entries(probed.format?.tags ?? {})
+      .filter((tag) => !(removesLocation(options) && notesPosition(tag)))
+      .map(([name, value]) => [name.toLowerCase(), value]),
   );
   const tag = (name: string, appleName = name) =>
     tags.get(`com.apple.quicktime.${appleName}`) ?? tags.get(name);

@@ -2,7 +2,8 @@ import { Failure } from '../../../core/problems';
 import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
 import { EXIF_PREFIX, exifHasLocation, orientationOf, readExif, writeExif } from '../metadata/exif';
 import { iptcResource, readResources, RESOURCE } from '../metadata/iptc';
-import { type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
+import { hasLocation, type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
+import { xmpHasLocation } from '../metadata/xmp';
 import type { Description } from './description';
 import {
   type Application,
@@ -15,7 +16,8 @@ import {
   type Segment,
   START_OF_IMAGE,
 } from './jpeg-segments';
-import type { PictureFile } from './picture-file';
+import { fileInMemory, type PictureFile } from './picture-file';
+import { statesPosition } from '../../io/position';
 
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
 const PROGRESSIVE = 0xc2;
@@ -75,8 +77,23 @@ function jfifResolution(jfif: Bytes) {
   );
 }
 
+export function jpegHasLocation(jpeg: Bytes): Promise<boolean> {
+  return describeJpeg(fileInMemory(jpeg)).then(
+    ({ hidesLocation = false, metadata }) => hidesLocation || hasLocation(metadata),
+    () => false,
+  );
+}
+
+/** Some editors add a second XMP packet, or put one in a comment. */
+function notesPlace({ marker, application, data }: Segment): boolean {
+  const isComment = marker === MARKER.comment;
+  if (!isComment && application !== 'xmp') return false;
+  return xmpHasLocation(fromUtf8(data)) || (isComment && statesPosition(textAt(data)));
+}
+
 /** Looks through every application segment and the trailer, whoever's format they are in. */
 async function hidesLocation({ segments, trailer }: Jpeg): Promise<boolean> {
+  if (segments.some(notesPlace)) return true;
   const extras = segments.filter((segment) => !isPictureData(segment) && segment.application !== 'xmp');
   const bytes = joined([...extras.map((segment) => segment.bytes), trailer]);
   const text = textAt(bytes);
@@ -111,7 +128,7 @@ export function writeJpeg(
     ...(icc ? iccSegments(icc) : []),
     iptc && applicationSegment('photoshop', iptcResource(iptc)),
     ...further,
-    ...segments.filter(isPictureData).map(({ bytes }) => bytes),
+    ...segments.filter((segment) => isPictureData(segment) && !notesPlace(segment)).map(({ bytes }) => bytes),
     END_OF_IMAGE,
   ].filter((part) => !!part);
 }

@@ -19,6 +19,7 @@ import { readResources, RESOURCE } from '../metadata/iptc';
 import { hasLocation, type Metadata, resolutionOf, UNITS_AN_INCH } from '../metadata/metadata';
 import { namesLocation } from '../metadata/xmp';
 import { pngChunk, type PngChunk } from './png-chunks';
+import { statesPosition } from '../../io/position';
 
 const TEXT_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const XMP_KEYWORD = 'XML:com.adobe.xmp';
@@ -28,12 +29,21 @@ const LONGEST_BLOCK_BYTES = 16 * MiB;
 const PER_METRE = 1;
 
 const keywordOf = (data: Bytes) => textAt(data, 0, Math.max(0, data.indexOf(0)));
+const wrapsBlock = (keyword: string) => keyword === XMP_KEYWORD || BLOCK_KEYWORD.test(keyword);
+
+async function notesPlace(chunk: PngChunk): Promise<boolean> {
+  if (!TEXT_TYPES.includes(chunk.type)) return false;
+  const data = await chunk.data();
+  const keyword = keywordOf(data);
+  return (
+    namesLocation(keyword) || (!wrapsBlock(keyword) && statesPosition(textAt(contentOf(chunk.type, data))))
+  );
+}
 
 /** Whether the chunk is a note, such as a title, that neither names a place nor wraps a block that could. */
 export async function isPlainNote(chunk: PngChunk): Promise<boolean> {
   if (!TEXT_TYPES.includes(chunk.type)) return false;
-  const keyword = keywordOf(await chunk.data());
-  return keyword !== XMP_KEYWORD && !BLOCK_KEYWORD.test(keyword) && !namesLocation(keyword);
+  return !wrapsBlock(keywordOf(await chunk.data())) && !(await notesPlace(chunk));
 }
 
 /** A PNG can hold each block in several places. The first counts, and any may hold a location. */
@@ -45,8 +55,7 @@ export async function readPngMetadata(
   for (const chunk of chunks) {
     const found = await metadataIn(chunk);
     metadata = { ...found, ...metadata };
-    hidesLocation ||=
-      hasLocation(found) || (TEXT_TYPES.includes(chunk.type) && namesLocation(keywordOf(await chunk.data())));
+    hidesLocation ||= hasLocation(found) || (await notesPlace(chunk));
   }
   return { metadata, hidesLocation };
 }
@@ -63,14 +72,15 @@ async function metadataIn(chunk: PngChunk): Promise<Metadata> {
   }
 
   const keyword = keywordOf(data);
-  const content = () => contentOf(chunk.type, data.subarray(keyword.length + 1));
+  const content = () => contentOf(chunk.type, data);
   if (chunk.type === 'iCCP') return { icc: content() };
   if (keyword === XMP_KEYWORD) return { xmp: fromUtf8(content()) };
   const name = BLOCK_KEYWORD.exec(keyword)?.[1]?.toLowerCase();
   return name ? namedBlock(name, textAt(content())) : {};
 }
 
-function contentOf(type: string, rest: Bytes): Bytes {
+function contentOf(type: string, data: Bytes): Bytes {
+  const rest = data.subarray(keywordOf(data).length + 1);
   if (type === 'tEXt') return rest;
   if (type !== 'iTXt') return inflated(rest.subarray(1));
   const afterLanguage = rest.indexOf(0, 2) + 1;
@@ -79,7 +89,7 @@ function contentOf(type: string, rest: Bytes): Bytes {
 }
 
 async function namedBlock(name: string, text: string): Promise<Metadata> {
-  const [, digits = ''] = /\n\s*\d+\n([^]*)/.exec(text) ?? [];
+  const [, digits = ''] = /\n *\d+\n([^]*)/.exec(text) ?? [];
   const block = Uint8Array.from(hexToBytes(digits.match(/[\da-f]{2}/gi)?.join('') ?? ''));
   if (name === 'xmp') return { xmp: fromUtf8(block) };
   if (name === 'iptc' || name === '8bim') return { iptc: readResources(block).get(RESOURCE.iptc) ?? block };

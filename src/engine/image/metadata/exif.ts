@@ -4,6 +4,7 @@ import { fileInMemory } from '../containers/picture-file';
 import { type Directory, type Field, TAG, TYPE } from './directory';
 import { openDirectories } from './read-directories';
 import { DirectoryWriter } from './write-directories';
+import { statesPosition } from '../../io/position';
 
 export const EXIF_PREFIX = 'Exif\0\0';
 
@@ -17,6 +18,9 @@ const LAYOUT_TAGS = [TAG.orientation, TAG.xResolution, TAG.yResolution, TAG.reso
 const CARRIED_TAGS = new Set([...DETAIL_TAGS, ...TOOL_TAGS, ...LAYOUT_TAGS, TAG.exif, TAG.gps]);
 /** Latitude and longitude of the camera and of its subject, and the name of the area. */
 const GPS_PLACE_TAGS = [2, 4, 20, 22, 28];
+/** Description and user comment. */
+const NOTE_TAGS = [270, 37510, ...WINDOWS_CAPTION_TAGS];
+const ENCODING_NAME = /^(ASCII|UNICODE)\0/;
 const LONGEST_BRIEF_VALUE = 128;
 const SRGB = 1;
 
@@ -49,18 +53,37 @@ export function writeExif(exif: Directory): Bytes {
   return joined(writer.finish());
 }
 
-export const exifHasLocation = (exif: Directory | undefined): boolean =>
-  GPS_PLACE_TAGS.some((tag) => exif?.children.get(TAG.gps)?.fields.has(tag));
+const notesPosition = (tag: number, field?: Field) =>
+  !!field && NOTE_TAGS.includes(tag) && statesPosition(textAt(field.value).replace(ENCODING_NAME, ''));
+
+export function exifHasLocation(exif: Directory | undefined): boolean {
+  const fields = [exif, exif?.children.get(TAG.exif)].flatMap((directory) => [...(directory?.fields ?? [])]);
+  return (
+    GPS_PLACE_TAGS.some((tag) => exif?.children.get(TAG.gps)?.fields.has(tag)) ||
+    fields.some((entry) => notesPosition(...entry))
+  );
+}
 
 export const exifHasDetails = (exif: Directory | undefined): boolean =>
   DETAIL_TAGS.some((tag) => exif?.fields.has(tag)) ||
   !!exif?.children.get(TAG.exif)?.fields.has(TAG.captureDate);
 
 /** Several makers write place names or coordinates into their private note. Apple's has none, and HDR needs it. */
+export function hasPrivateNote(exif: Directory | undefined): boolean {
+  const note = exif?.children.get(TAG.exif)?.fields.get(TAG.makerNote);
+  return !!note && textAt(note.value, 0, 9) !== 'Apple iOS';
+}
+
 export function exifWithoutLocation(exif: Directory): Directory {
-  const kept = exif.copy((tag) => tag !== TAG.gps);
-  const note = kept.children.get(TAG.exif)?.fields.get(TAG.makerNote);
-  return note && textAt(note.value, 0, 9) === 'Apple iOS' ? kept : withoutMakerNote(kept);
+  const kept = filtered(exif, (tag, field) => tag !== TAG.gps && !notesPosition(tag, field));
+  return hasPrivateNote(kept) ? withoutMakerNote(kept) : kept;
+}
+
+/** Both its own fields and its children's. */
+function filtered(exif: Directory, keeps: (tag: number, field?: Field) => boolean): Directory {
+  const kept = exif.copy(keeps);
+  for (const [tag, child] of kept.children) kept.children.set(tag, child.copy(keeps));
+  return kept;
 }
 
 export function withoutMakerNote(exif: Directory): Directory {
@@ -71,10 +94,7 @@ export function withoutMakerNote(exif: Directory): Directory {
 
 /** The dates and the camera's data, without long notes. */
 export function briefExif(exif: Directory): Directory {
-  const isBrief = (_: number, field?: Field) => (field?.value.length ?? 0) <= LONGEST_BRIEF_VALUE;
-  const kept = withoutMakerNote(exif).copy(isBrief);
-  for (const [tag, child] of kept.children) kept.children.set(tag, child.copy(isBrief));
-  return kept;
+  return filtered(withoutMakerNote(exif), (_, field) => (field?.value.length ?? 0) <= LONGEST_BRIEF_VALUE);
 }
 
 /** For new, upright pixels of `size`. */

@@ -1,4 +1,5 @@
 import { ascii, big, type Bytes, joined, textAt, viewOf } from '../../io/bytes';
+import { statesPosition } from '../../io/position';
 
 const DATASET_MARK = 0x1c;
 const DATASET_HEADER_BYTES = 5;
@@ -42,8 +43,11 @@ function datasetsOf(iptc: Bytes): Bytes[] {
   return datasets;
 }
 
-const namesPlace = ([, record, number = 0]: Bytes) =>
-  record === APPLICATION_RECORD && PLACE_DATASETS.includes(number);
+function namesPlace(dataset: Bytes): boolean {
+  const [, record, number = 0] = dataset;
+  if (record !== APPLICATION_RECORD) return false;
+  return PLACE_DATASETS.includes(number) || statesPosition(textAt(dataset, DATASET_HEADER_BYTES));
+}
 
 export const iptcHasLocation = (iptc: Bytes): boolean => datasetsOf(iptc).some(namesPlace);
 

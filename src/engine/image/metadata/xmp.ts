@@ -1,3 +1,5 @@
+import { statesPosition } from '../../io/position';
+
 /** Coordinates in any vendor's spelling, and the place names of IPTC, Photoshop and Darwin Core. */
 const LOCATION_NAMES = [
   /gps|geotag|latitude|longt?itude|altitude|location/i,
@@ -19,17 +21,25 @@ export function namesLocation(name: string): boolean {
 /** By the text alone, so that it also sees into a packet that is not well formed. */
 export function xmpHasLocation(xmp: string): boolean {
   const names = xmp.match(/<[\w.-]+:[\w.-]+|\s(?!xmlns:)[\w.-]+:[\w.-]+(?=\s*=\s*["'])/g) ?? [];
-  return names.some(namesLocation);
+  const values = xmp.match(/>[^<>]+(?=<\/)|:\w+="[^"<]+/g) ?? [];
+  return names.some(namesLocation) || values.some((value) => statesPosition(value.replace(/^:\w+/, '')));
 }
 
 export const xmpWithoutLocation = (xmp: string): string | undefined =>
-  without(xmp, (name) => namesLocation(name) || EMBEDDED_PICTURES.test(name) || MOTION_CLIP.test(name));
+  without(
+    xmp,
+    (name, value) =>
+      namesLocation(name) || statesPosition(value) || EMBEDDED_PICTURES.test(name) || MOTION_CLIP.test(name),
+  );
 
 export const xmpForPixels = (xmp: string): string | undefined =>
   without(xmp, (name) => [EMBEDDED_PICTURES, MOTION_CLIP, OLD_PIXELS].some((pattern) => pattern.test(name)));
 
+const valueOf = (node: Element | Attr) =>
+  node instanceof Attr ? node.value : node.childElementCount > 0 ? '' : node.textContent;
+
 /** Nothing is left of a packet that is not well formed. DOMParser keeps this to the page's thread. */
-function without(xmp: string, isUnwanted: (name: string) => boolean): string | undefined {
+function without(xmp: string, isUnwanted: (name: string, value: string) => boolean): string | undefined {
   const packet = xmp.slice(xmp.indexOf('<'), xmp.lastIndexOf('>') + 1);
   const tree = new DOMParser().parseFromString(packet, 'application/xml');
   if (tree.querySelector('parsererror')) return undefined;
@@ -38,7 +48,7 @@ function without(xmp: string, isUnwanted: (name: string) => boolean): string | u
   const attributes = elements
     .flatMap((element) => [...element.attributes])
     .filter(({ prefix }) => prefix && prefix !== 'xmlns');
-  const unwanted = [...elements, ...attributes].filter(({ nodeName }) => isUnwanted(nodeName));
+  const unwanted = [...elements, ...attributes].filter((node) => isUnwanted(node.nodeName, valueOf(node)));
   for (const node of unwanted) {
     if (node instanceof Attr) node.ownerElement?.removeAttributeNode(node);
     else node.remove();

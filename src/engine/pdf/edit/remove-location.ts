@@ -1,10 +1,9 @@
 import { boxesIn } from '../../image/containers/boxes';
-import { jpegMetadata, writeJpeg } from '../../image/containers/jpeg';
+import { jpegHasLocation, jpegMetadata, writeJpeg } from '../../image/containers/jpeg';
 import { parseJpeg } from '../../image/containers/jpeg-segments';
 import { withoutLocation } from '../../image/metadata/metadata';
 import { namesLocation, xmpHasLocation } from '../../image/metadata/xmp';
 import { ascii, type Bytes, fromUtf8, joined, textAt, toUtf8 } from '../../io/bytes';
-import { jpegHasLocation } from '../location';
 import { pictureFilterOf, unpacked } from '../objects/filters';
 import { withData } from '../objects/values';
 import type { Original } from './original';

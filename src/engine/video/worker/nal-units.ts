@@ -21,6 +21,29 @@ const PRIVATE_MESSAGE = 5;
 /** Decoders read x264's and x265's messages to make up for the faults of old versions. */
 const ENCODER_BANNER = /x26[45] (- core|\(build)/;
 
+/** Put in after two zeros, and not counted in a message's length. */
+const ESCAPE = 3;
+
+/** One unit can hold many messages, each after its type and its length. */
+function messageTypes(escaped: Bytes): number[] {
+  const bytes = escaped.filter(
+    (byte, at) => byte !== ESCAPE || escaped[at - 1] !== 0 || escaped[at - 2] !== 0,
+  );
+  const types = [];
+  let at = 0;
+  function nextNumber() {
+    const start = at;
+    while (bytes[at] === 0xff) at += 1;
+    return 0xff * (at - start) + (bytes[at++] ?? 0);
+  }
+  while (at < bytes.length - 1) {
+    types.push(nextNumber());
+    const length = nextNumber();
+    at += length;
+  }
+  return types;
+}
+
 export function nalUnitsFor({ codec, description }: VideoDecoderConfig) {
   const { lengthSizeAt, headerBytes, isMessage } = codec.startsWith('avc') ? H264 : HEVC;
   if (!(description instanceof Uint8Array)) return undefined;
@@ -28,7 +51,7 @@ export function nalUnitsFor({ codec, description }: VideoDecoderConfig) {
 
   const isPrivate = (unit: Bytes) =>
     isMessage(unit[lengthBytes] ?? 0) &&
-    unit[lengthBytes + headerBytes] === PRIVATE_MESSAGE &&
+    messageTypes(unit.subarray(lengthBytes + headerBytes)).includes(PRIVATE_MESSAGE) &&
     !ENCODER_BANNER.test(textAt(unit));
 
   return {
