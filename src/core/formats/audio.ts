@@ -53,12 +53,12 @@ const inputs = {
     label: 'AIFF',
     matches: (head) => hasSignature(head, 'FORM') && hasAny(head, ['AIFF', 'AIFC'], FORM_AT),
   },
-  flac: { label: 'FLAC', matches: (head) => hasSignature(head, 'fLaC') },
+  flac: { label: 'FLAC', matches: (head) => hasAny(head, ['fLaC\0', 'fLaC\x80']) },
   opus: {
     label: 'Opus',
     matches: (head) => hasSignature(head, 'OggS') && hasSignature(head, 'OpusHead', OGG_FIRST_PACKET_AT),
   },
-  vorbis: { label: 'Ogg Vorbis', matches: (head) => hasSignature(head, 'OggS') },
+  vorbis: { label: 'Ogg Vorbis', matches: (head) => hasSignature(head, 'OggS\0') },
   alac: { label: 'Apple Lossless', matches: () => false },
   amr: { label: 'AMR', matches: (head) => hasAny(head, ['#!AMR\n', '#!AMR-WB\n']) },
 } satisfies Record<string, InputFormat>;

@@ -25,7 +25,7 @@ export type ImageProblem =
   | 'linked-pictures-skipped';
 
 const HEIF_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx', 'mif1'];
-const RAW_SIGNATURES = ['FUJIFILMCCD-RAW', 'IIRO', 'IIRS', 'MMOR', 'IIU\0'];
+const RAW_SIGNATURES = ['FUJIFILMCCD-RAW', 'IIRO\x08', 'IIRS\x08', 'MMOR\0', 'IIU\0'];
 const TIFF_SIGNATURES = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
 const BMP_HEADER = { lengthAt: 14, lengths: [12, 16, 40, 52, 56, 64, 108, 124] };
 /** Declarations, comments and a document type's entities all start with `<?` or `<!`. */
@@ -69,7 +69,7 @@ const inputs = {
   bmp: { label: 'BMP', matches: isBmp },
   avif: { label: 'AVIF', matches: (head) => hasBrand(head, ['avif', 'avis']) },
   jxl: { label: 'JPEG XL', matches: (head) => startsWithAny(head, ['\xff\x0a', '\0\0\0\x0cJXL ']) },
-  psd: { label: 'PSD', matches: (head) => hasSignature(head, '8BPS') },
+  psd: { label: 'PSD', matches: (head) => hasSignature(head, '8BPS\0') },
   svg: { label: 'SVG', matches: isSvg },
   tga: { label: 'TGA', matches: ({ extension }) => extension === 'tga' },
 } satisfies Record<string, InputFormat>;

@@ -18,7 +18,7 @@ const BRAND_BYTES = 4;
 
 /** The brands of an ISO media file (MP4, MOV, 3GP, HEIC, AVIF, CR3), the major one first. */
 export function isoBrands(head: FileHead): string[] {
-  if (!hasSignature(head, 'ftyp', 4)) return [];
+  if (!hasSignature(head, '\0') || !hasSignature(head, 'ftyp', 4)) return [];
   const { bytes } = head;
   const end = Math.min(new DataView(bytes.buffer, bytes.byteOffset).getUint32(0), bytes.length);
   const brandAt = (at: number) => String.fromCharCode(...bytes.subarray(at, at + BRAND_BYTES));

@@ -6,6 +6,7 @@ import { isRgbProfile } from '../metadata/colour';
 import { drawnPixels, intoPixels, pixelsIn } from '../pixels/canvas';
 import {
   isPixels,
+  OPAQUE,
   type Picture,
   type Pixels,
   release,
@@ -15,6 +16,8 @@ import {
 import { decodeWithMagick } from './magick';
 
 const PLATFORM_FORMATS: ImageFormat[] = ['jpeg', 'png', 'webp', 'gif'];
+/** Many programs leave the fourth byte of their pixels at zero, and do not mean an invisible picture by it. */
+const SPARE_BYTE_FORMATS: ImageFormat[] = ['tga', 'bmp'];
 /** What libjpeg gives for the part of a picture that it had no data for. */
 const MISSING_GREY = 128;
 const SECTOR_BYTES = 512;
@@ -42,7 +45,13 @@ export async function decodeFile(file: FileToDecode): Promise<DecodedFile> {
   const decoded = suitsPlatform && (await decodeWithPlatform(file));
   if (decoded) return decoded;
   const exact = await decodeWithMagick(bytes, format, index, icc);
+  if (SPARE_BYTE_FORMATS.includes(format)) ignoreUnusedAlpha(exact.picture);
   return { ...exact, transparency: transparencyOf(exact.picture) };
+}
+
+function ignoreUnusedAlpha({ data }: Pixels) {
+  for (let at = 3; at < data.length; at += 4) if (data[at]) return;
+  for (let at = 3; at < data.length; at += 4) data[at] = OPAQUE;
 }
 
 async function decodeWithPlatform(file: FileToDecode): Promise<DecodedFile | undefined> {

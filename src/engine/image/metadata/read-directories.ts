@@ -23,8 +23,11 @@ export async function openDirectories(file: PictureFile) {
   const [countBytes, offsetBytes] = isBig ? [8, 8] : [2, 4];
   const entryBytes = 4 + 2 * offsetBytes;
   let bytesLeft = ALL_VALUES_BYTES;
+  /** Twice what the file has room for, since pages may share a directory. Past that, they overlap without end. */
+  let entriesLeft = (2 * file.size) / entryBytes;
 
   async function fieldAt(at: number) {
+    if (--entriesLeft < 0) throw new Failure('damaged');
     const view = viewOf(await file.read(at, entryBytes));
     const part = (offset: number, width: number) => unsignedAt(view, offset, width, littleEndian);
     const type = part(2, 2);
@@ -33,7 +36,7 @@ export async function openDirectories(file: PictureFile) {
     if (length === 0 || offset + length > file.size) return undefined;
 
     const kept = length > LONGEST_VALUE_BYTES ? 0 : length;
-    if ((bytesLeft -= kept + entryBytes) < 0) throw new Failure('damaged');
+    if ((bytesLeft -= kept) < 0) throw new Failure('damaged');
     return { tag: part(0, 2), field: { type, offset, value: await file.read(offset, kept) } };
   }
 
