@@ -4,6 +4,7 @@ import { DEFAULT_PAGE_SIZE } from '../../core/formats/picture-pdf';
 import { Failure, problemOf } from '../../core/problems';
 import type { Conversion, ConvertTask, EngineInput, Produced } from '../domain';
 import { type DocumentPage, readDocumentPages } from '../image/document-pages';
+import { assertPageLimit } from '../pdf/failures';
 import { mapAhead } from '../workers/ahead';
 import { type About, PicturePdfWriter } from './writer';
 
@@ -46,6 +47,7 @@ export async function picturesToPdf(
   { inputs, options }: Omit<Conversion<ImageFormat>, 'target'>,
   task: ConvertTask,
 ): Promise<Produced[]> {
+  assertPageLimit(inputs.length);
   const pdf = createPicturePdf(options, task);
   const pages = [];
   for await (const added of mapAhead(inputs, task.cores, (input) => pdf.add(input)))

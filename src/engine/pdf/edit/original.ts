@@ -43,8 +43,12 @@ async function tryReading(bytes: Bytes): Promise<Original | undefined> {
   if (!parsed || parsed.hasHoles || !catalog) return undefined;
   const pageTree = pageTreeOf(catalog);
   const pages = pageTree.filter((node) => !node.has('Kids') && node.get('Type') !== 'Pages');
-  return pages.length > 0 ? { ...parsed, catalog, pageTree, pages } : undefined;
+  const isWhole = pages.length >= (pageTree[0]?.number('Count') || 1) && !pageTree.some(isUncounted);
+  return isWhole ? { ...parsed, catalog, pageTree, pages } : undefined;
 }
+
+/** Without its count, nothing shows whether damage has taken some of a node's pages. */
+const isUncounted = (node: Dict) => node.has('Kids') && !node.has('Count');
 
 function pageTreeOf(catalog: Dict): Dict[] {
   const listed = new Set<Dict>();
