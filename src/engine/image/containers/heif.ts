@@ -9,7 +9,7 @@ import {
 import { Failure } from '../../../core/problems';
 import { big, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
 import { colourOfCodes } from '../metadata/colour';
-import { readExif, writeExif } from '../metadata/exif';
+import { hidesExifLocation, readExif, writeExif } from '../metadata/exif';
 import { hasLocation, type Metadata, resolutionIn, withoutLocation } from '../metadata/metadata';
 import { boxesOf, fieldsOf } from './boxes';
 import type { Description } from './description';
@@ -126,5 +126,6 @@ export async function heifWithoutLocation(file: PictureFile): Promise<Parts | un
       .fill(item.type === 'Exif' ? 0 : SPACE, extent.offset, extent.offset + extent.length)
       .set(block, extent.offset);
   }
-  return [bytes];
+  // A block that the file no longer lists is still in it.
+  return (await hidesExifLocation(bytes)) ? undefined : [bytes];
 }

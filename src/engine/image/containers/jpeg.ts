@@ -1,6 +1,6 @@
 import { Failure } from '../../../core/problems';
 import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
-import { EXIF_PREFIX, exifHasLocation, orientationOf, readExif, writeExif } from '../metadata/exif';
+import { hidesExifLocation, orientationOf, readExif, writeExif } from '../metadata/exif';
 import { iptcResource, readResources, RESOURCE } from '../metadata/iptc';
 import { hasLocation, type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
 import { xmpHasLocation } from '../metadata/xmp';
@@ -96,10 +96,7 @@ async function hidesLocation({ segments, trailer }: Jpeg): Promise<boolean> {
   if (segments.some(notesPlace)) return true;
   const extras = segments.filter((segment) => !isPictureData(segment) && segment.application !== 'xmp');
   const bytes = joined([...extras.map((segment) => segment.bytes), trailer]);
-  const text = textAt(bytes);
-  for (const { index } of text.matchAll(new RegExp(EXIF_PREFIX, 'g')))
-    if (exifHasLocation(await readExif(bytes.subarray(index)))) return true;
-  return LOCATION_MARKS.test(text);
+  return LOCATION_MARKS.test(textAt(bytes)) || hidesExifLocation(bytes);
 }
 
 /** Adobe's segment says how the components are to be read. */

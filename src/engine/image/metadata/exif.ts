@@ -20,6 +20,7 @@ const CARRIED_TAGS = new Set([...DETAIL_TAGS, ...TOOL_TAGS, ...LAYOUT_TAGS, TAG.
 const GPS_PLACE_TAGS = [2, 4, 20, 22, 28];
 /** Description and user comment. */
 const NOTE_TAGS = [270, 37510, ...WINDOWS_CAPTION_TAGS];
+const BLOCK_START = /II\*\0|MM\0\*/g;
 const ENCODING_NAME = /^(ASCII|UNICODE)\0/;
 const LONGEST_BRIEF_VALUE = 128;
 const SRGB = 1;
@@ -40,7 +41,7 @@ export const exifOf = (first: Directory): Directory => first.copy((tag) => CARRI
 
 /** A block that cannot be read counts as none, since only what has been read is ever written out. */
 export async function readExif(block: Bytes | undefined): Promise<Directory | undefined> {
-  const start = block ? textAt(block, 0, 32).search(/II\*\0|MM\0\*/) : -1;
+  const start = block ? textAt(block, 0, 32).search(BLOCK_START) : -1;
   if (!block || start < 0) return undefined;
   return openDirectories(fileInMemory(block.subarray(start)))
     .then(async (directories) => exifOf(await directories.at()))
@@ -62,6 +63,13 @@ export function exifHasLocation(exif: Directory | undefined): boolean {
     GPS_PLACE_TAGS.some((tag) => exif?.children.get(TAG.gps)?.fields.has(tag)) ||
     fields.some((entry) => notesPosition(...entry))
   );
+}
+
+/** Whether a block with a location lies anywhere in these bytes, whatever it belongs to. */
+export async function hidesExifLocation(bytes: Bytes): Promise<boolean> {
+  for (const { index } of textAt(bytes).matchAll(BLOCK_START))
+    if (exifHasLocation(await readExif(bytes.subarray(index)))) return true;
+  return false;
 }
 
 export const exifHasDetails = (exif: Directory | undefined): boolean =>
