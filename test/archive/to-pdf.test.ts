@@ -5,6 +5,7 @@ import { zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { located } from '../image/pictures';
 import { filesUnder, testPhone } from '../support/phone';
 import { packed, pagesIn, quartersOf } from './judges';
 import { rar5, tar } from './make';
@@ -207,6 +208,10 @@ describe('images', () => {
     const locations = async (options: object) =>
       Promise.all((await pagesIn((await pdfOf(photos, options)).path)).map(({ bytes }) => exifr.gps(bytes)));
     expect(await locations({})).toEqual([undefined, undefined]);
-    expect((await locations({ stripLocation: false }))[0]).toHaveProperty('latitude');
+    for (const compressPreset of [undefined, 'small'])
+      for (const kept of await locations({ stripLocation: false, compressPreset }))
+        expect(kept).toHaveProperty('latitude');
+    const { warnings } = await pdfOf({ 'map.png': located().png().toBuffer() }, { stripLocation: false });
+    expect(warnings).toEqual([expect.stringContaining('PDF cannot hold')]);
   });
 });

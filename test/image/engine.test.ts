@@ -173,6 +173,12 @@ describe('what a picture holds', () => {
     for (const page of [0, 1, 2]) expect(await apart(output, reference, { page })).toBeLessThan(1);
   });
 
+  test('a TGA whose fourth bytes are all zero is opaque', async () => {
+    const redPixel = Buffer.from([0, 0, 2, ...Buffer.alloc(9), 1, 0, 1, 0, 32, 0, 0, 0, 255, 0]);
+    const { output } = await converted(app.write('spare.tga', redPixel), 'png');
+    expect([...(await pixelsOf(output))]).toEqual([255, 0, 0]);
+  });
+
   test('a TIFF loses no page', async () => {
     const source = await save('pages.tiff', (await moving('blue')).tiff({ compression: 'lzw' }));
     const { outputs } = await converted(source, 'png');

@@ -19,6 +19,17 @@ async function convert(path: string, target: string, options = {}) {
   return { output: outputs[0], outputs, warnings, ...(await probe(outputs[0])) };
 }
 
+/** Adds the other's sample description to an MP4 that has one track, and its index at the end. */
+function withSetupOf(other: Buffer, mp4: Buffer) {
+  const startOf = (file: Buffer, type: string) => file.lastIndexOf(type) - 4;
+  const endOfSetups = (file: Buffer) => startOf(file, 'stsd') + file.readUInt32BE(startOf(file, 'stsd'));
+  const [setup, end] = [other.subarray(startOf(other, 'avc1'), endOfSetups(other)), endOfSetups(mp4)];
+  for (const at of ['moov', 'trak', 'mdia', 'minf', 'stbl', 'stsd'].map((type) => startOf(mp4, type)))
+    mp4.writeUInt32BE(mp4.readUInt32BE(at) + setup.length, at);
+  mp4.writeUInt32BE(2, startOf(mp4, 'stsd') + 12);
+  return Buffer.concat([mp4.subarray(0, end), setup, mp4.subarray(end)]);
+}
+
 describe('containers', () => {
   test.each([
     ['clip.mp4', 'mov', 'qt  '],
@@ -60,6 +71,26 @@ describe('containers', () => {
     expect(warnings).toEqual(['1 subtitle track was left out.']);
   });
 
+  test('clips that were encoded apart and then joined keep every frame', async () => {
+    const clip = (options: string) => ffmpeg(`-i input -an -c:v libx264 -bf 0 ${options} output`, CLIP);
+    const first = await clip('-t 2 -f flv');
+    const second = await clip('-ss 2 -profile:v baseline -output_ts_offset 2 -f flv');
+    const flv = Buffer.concat([first, second.subarray(13)]);
+    const mp4 = withSetupOf(await clip('-profile:v baseline -f mp4'), await clip('-f mp4'));
+    for (const joined of [flv, mp4])
+      expect(await colourRuns((await convert(app.write('joined', joined), 'mov')).output)).toBe(WHOLE);
+  });
+
+  test('frames that an edit list hides at the end stay hidden', async () => {
+    const trimmed = await ffmpeg(
+      '-i input -an -c:v libx264 -b_strategy 0 -sc_threshold 0 -f mp4 output',
+      CLIP,
+    );
+    trimmed.writeUInt32BE(1500, trimmed.lastIndexOf('elst') + 12);
+    const { output } = await convert(app.write('trimmed.mp4', trimmed), 'mov');
+    expect(await colourRuns(output)).toBe('10 red, 5 green');
+  });
+
   test('a clock that starts late, and sound that starts after the picture, stay in sync', async () => {
     const late = await made(
       'late.mkv',
@@ -99,10 +130,24 @@ describe('what is kept', () => {
       'camcorder.mp4',
       `-i input -map_metadata -1 -c copy -bsf:v h264_metadata=sei_user_data=${message} -f mp4`,
     );
-    expect(readFileSync(camcorder).includes('48.857')).toBe(true);
-    const { output } = await convert(camcorder, 'mov');
-    expect(readFileSync(output).includes('48.857')).toBe(false);
-    expect(await colourRuns(output)).toBe(WHOLE);
+    const alone = readFileSync(camcorder);
+    // A filler message takes the first bytes, so that the position is the second message of its unit.
+    const second = Buffer.from(alone);
+    second.write('0301ff0518', alone.indexOf('051b17ee', 0, 'hex'), 'hex');
+    for (const file of [alone, second]) {
+      expect(file.includes('48.857')).toBe(true);
+      const { output } = await convert(app.write('camcorder.mp4', file), 'mov');
+      expect(readFileSync(output).includes('48.857')).toBe(false);
+      expect(await colourRuns(output)).toBe(WHOLE);
+    }
+  });
+
+  test('transparency and sound channels that cannot be kept are named', async () => {
+    const sticker = await made(
+      'sticker.mov',
+      '-i input -t 1 -c:v qtrle -pix_fmt argb -ac 8 -c:a pcm_s16le -f mov',
+    );
+    expect((await convert(sticker, 'mp4')).warnings.join()).toMatch(/transparency.*8 sound channels/);
   });
 
   test.each([

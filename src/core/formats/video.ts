@@ -11,6 +11,8 @@ export type VideoProblem =
   | 'video-already-small'
   | 'video-over-size'
   | 'video-partly-damaged'
+  | 'video-transparency-left-out'
+  | 'mixed-to-surround'
   | 'hdr-flattened'
   | 'dolby-vision-left-out'
   | 'subtitles-left-out'

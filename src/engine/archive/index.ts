@@ -1,7 +1,8 @@
-import { type Container, containers } from '../../core/formats/archive';
+import type { Container } from '../../core/formats/archive';
 import type { DomainEngine, Task } from '../domain';
-import { naming, volumeOf } from './picked';
+import { volumeOf } from './picked';
 import { trySample } from './probe';
+import { createTally } from './tally';
 import { toZip, unpacker } from './to-zip';
 
 const probe = (container: Container, task: Task) => trySample(container, task, toZip);
@@ -10,14 +11,14 @@ export const archiveEngine: DomainEngine<Container, 'zip'> = {
   // Only a ZIP can be counted without reading all through it.
   async inspect(input, task) {
     if (input.format !== 'zip') return { volume: volumeOf(input) };
-    const counting = task.withWorker(unpacker, (worker) => worker.countZipEntries(input.source));
-    return { entries: await counting.catch(naming(containers.zip.label)) };
+    const entries = await task.withWorker(unpacker, (worker) => worker.countZipEntries(input.source));
+    createTally(Infinity)({ entries });
+    return { entries };
   },
 
   async convert({ inputs }, task) {
-    const [{ format }] = inputs;
-    if (format === 'zip') task.warn('already-zip');
-    return [await toZip(inputs, task).catch(naming(containers[format].label))];
+    if (inputs[0].format === 'zip') task.warn('already-zip');
+    return [await toZip(inputs, task)];
   },
 
   probeRead: probe,

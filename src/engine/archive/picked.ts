@@ -1,6 +1,6 @@
 import { readVolumeName } from '../../core/archive/volumes';
 import { type Container, containers } from '../../core/formats/archive';
-import { Failure, problemOf } from '../../core/problems';
+import { Failure } from '../../core/problems';
 import type { Conversion, EngineInput } from '../domain';
 import type { Packed } from './entry';
 import { readRarHead } from './read/rar-headers';
@@ -36,12 +36,4 @@ export function packedOf([first, ...rest]: Volumes, freeBytes = Infinity): Packe
 /** The output of a set of volumes is named without "part1". */
 export function stemOfSet([first]: Volumes): { stem?: string } {
   return volumeOf(first) ? { stem: readVolumeName(first.source.name).stem } : {};
-}
-
-/** The readers do not know what the user calls the file. This adds it to their failures. */
-export function naming(format: string): (error: unknown) => never {
-  return (error) => {
-    const { code, values } = problemOf(error);
-    throw code === 'damaged' || code === 'truncated' ? new Failure(code, { format, ...values }) : error;
-  };
 }

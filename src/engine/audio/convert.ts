@@ -48,14 +48,13 @@ async function write(
 async function convertOne(
   recording: Recording,
   plan: Plan,
-  options: Options,
+  { options, label: format }: SoundOrder,
   task: ConvertTask,
 ): Promise<Produced> {
   const { output, run } = await write(recording, plan, options, task);
   const damage = await damageOf(plan.passage, run, plan.sampleRateHz);
-  const format = recording.label;
   if (damage && (!run.finished || run.samples === 0))
-    throw new Failure(damage === 'cut-short' ? 'truncated' : 'damaged', { format });
+    throw new Failure(damage === 'cut-short' ? 'truncated' : 'damaged');
   assertFinished(run);
   if (run.samples === 0) throw new Failure('no-sound');
 
@@ -65,11 +64,9 @@ async function convertOne(
 }
 
 /** Converts a recording, or the soundtrack of a video. Each sound track becomes an output of its own. */
-export async function convertSound(
-  { source, label, target, options, probed }: SoundOrder,
-  task: ConvertTask,
-): Promise<Produced[]> {
-  const recording = await openRecording(source, label, task, probed);
+export async function convertSound(order: SoundOrder, task: ConvertTask): Promise<Produced[]> {
+  const { source, target, options, probed } = order;
+  const recording = await openRecording(source, task, probed);
   for (const stream of recording.undecodable)
     task.warn('sound-track-skipped', { codec: soundCodecName(stream) });
   const plans = recording.sounds.map((sound) => planFor(sound, target, options, task.warn));
@@ -79,7 +76,7 @@ export async function convertSound(
   for (const [i, plan] of plans.entries()) {
     const progress = (fraction: number) => task.progress((i + fraction) / plans.length);
     const suffix = plans.length > 1 ? `-${i + 1}` : undefined;
-    produced.push({ ...(await convertOne(recording, plan, options, { ...task, progress })), suffix });
+    produced.push({ ...(await convertOne(recording, plan, order, { ...task, progress })), suffix });
   }
   return produced;
 }

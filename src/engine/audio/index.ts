@@ -8,18 +8,19 @@ import { inspectSound } from './inspect';
 import { previewSound } from './preview';
 import { probeRead, probeWrite } from './probe';
 
-const labelOf = (format: string) => formatLabel({ domain: 'audio', format });
-
 export const audioEngine: DomainEngine<string, AudioTarget> = {
-  inspect: ({ source, format }, task) => inspectSound(source, labelOf(format), task),
-  preview: ({ source, format }, request, task) => previewSound(source, labelOf(format), request, task),
+  inspect: ({ source }, task) => inspectSound(source, task),
+  preview: ({ source }, request, task) => previewSound(source, request, task),
 
   async convert({ inputs: [{ source, format }], target, options }, task) {
     const probed = await ffprobe(task, source);
     // Ogg can hold a film, in a codec that the video domain does not take.
     if (probed.streams.some((stream) => stream.codec_type === 'video' && !isCover(stream)))
       task.warn('sound-only');
-    return convertSound({ source, label: labelOf(format), target, options, probed }, task);
+    return convertSound(
+      { source, label: formatLabel({ domain: 'audio', format }), target, options, probed },
+      task,
+    );
   },
 
   probeRead,

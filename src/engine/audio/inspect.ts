@@ -15,13 +15,8 @@ export const soundTrackOf = (stream: ProbedStream): Track => ({
 });
 
 /** Describes a file as a recording, whatever its container. */
-export async function inspectSound(
-  source: ReadableSource,
-  label: string,
-  task: Task,
-  known?: Probed,
-): Promise<Inspection> {
-  const { probed, sounds } = await openRecording(source, label, task, known);
+export async function inspectSound(source: ReadableSource, task: Task, known?: Probed): Promise<Inspection> {
+  const { probed, sounds } = await openRecording(source, task, known);
   return {
     domain: 'audio',
     format: formatOf(sounds[0].container, sounds[0].stream),

@@ -35,12 +35,11 @@ async function coverPreview(source: ReadableSource, request: PreviewRequest, tas
 
 export async function previewSound(
   source: ReadableSource,
-  label: string,
   request: PreviewRequest,
   task: Task,
 ): Promise<Preview> {
   if (request.kind === 'picture') return coverPreview(source, request, task);
-  const [sound] = (await openRecording(source, label, task)).sounds;
+  const [sound] = (await openRecording(source, task)).sounds;
   if (request.kind === 'sound') return { sound: await excerptOf({ sound, ...request }, task) };
   if (request.kind !== 'waveform') return {};
   return {

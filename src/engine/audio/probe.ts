@@ -35,7 +35,7 @@ const HEARD = { from: 800, samples: 800 };
 
 /** Decodes a file, and throws unless it sounds the tone. */
 async function assertTone(file: Blob, task: Task): Promise<void> {
-  const [sound] = (await openRecording(blobSource(file), '', task)).sounds;
+  const [sound] = (await openRecording(blobSource(file), task)).sounds;
   const { buffer } = await decodedBytes(
     task,
     { passage: { sound, start: 0 }, filters: [] },

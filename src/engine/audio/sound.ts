@@ -27,8 +27,6 @@ export interface Sound extends Signal {
 /** A file with sound in it, which may be a video. */
 export interface Recording {
   source: ReadableSource;
-  /** The format's name, for messages. */
-  label: string;
   probed: Probed;
   sounds: [Sound, ...Sound[]];
   undecodable: ProbedStream[];
@@ -60,18 +58,13 @@ async function durationOf(source: ReadableSource, { format, log }: Probed, strea
   return (await ffmpeg(task, { args, inputs: { input: source } }, { light: true })).seconds;
 }
 
-function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[], label: string): Failure {
+function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[]): Failure {
   if (format && !stream) return new Failure('no-sound');
   if (stream && !stream.sample_fmt) return new Failure('no-decoder', { codec: soundCodecName(stream) });
-  return new Failure(says(log, ENDS_EARLY) ? 'truncated' : 'damaged', { format: label });
+  return new Failure(says(log, ENDS_EARLY) ? 'truncated' : 'damaged');
 }
 
-export async function openRecording(
-  source: ReadableSource,
-  label: string,
-  task: Task,
-  known?: Probed,
-): Promise<Recording> {
+export async function openRecording(source: ReadableSource, task: Task, known?: Probed): Promise<Recording> {
   const probed = known ?? (await ffprobe(task, source));
   const streams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
   if (streams.some(({ codec_tag_string = '' }) => PROTECTED_TAGS.includes(codec_tag_string)))
@@ -87,7 +80,7 @@ export async function openRecording(
     durationSec: await durationOf(source, probed, stream, task),
   });
   const [first, ...rest] = await Promise.all(streams.filter(isDecodable).map(open));
-  if (!first) throw whyNoSound(probed, streams, label);
+  if (!first) throw whyNoSound(probed, streams);
   const undecodable = streams.filter((stream) => !isDecodable(stream));
-  return { source, label, probed, sounds: [first, ...rest], undecodable };
+  return { source, probed, sounds: [first, ...rest], undecodable };
 }

@@ -1,5 +1,4 @@
 import type { Container } from '../../core/formats/archive';
-import { formatLabel } from '../../core/formats/catalogue';
 import type { ComicFormat } from '../../core/formats/comic';
 import type { ImageFormat } from '../../core/formats/image';
 import type { Options } from '../../core/formats/options';
@@ -7,7 +6,7 @@ import { byNaturalOrder } from '../../core/natural-order';
 import { Failure } from '../../core/problems';
 import { openParcel } from '../archive/parcel';
 import { parcelsOf } from '../archive/unpack';
-import { naming, packedOf, stemOfSet, volumeOf } from '../archive/picked';
+import { packedOf, stemOfSet, volumeOf } from '../archive/picked';
 import { trySample } from '../archive/probe';
 import type { Conversion, ConvertTask, DomainEngine, EngineInput, Produced, Task } from '../domain';
 import { imageEngine } from '../image';
@@ -22,8 +21,6 @@ import script from './comic.worker.ts?worker';
 
 const unpacker = workerOf<ComicApi>(script);
 const USUAL_CONTAINERS: Record<ComicFormat, Container> = { cbz: 'zip', cbr: 'rar', cb7: '7z', cbt: 'tar' };
-
-const named = ({ format }: EngineInput) => naming(formatLabel({ domain: 'comic', format }));
 
 function pictureOf({ name, format }: ComicPicture, data: Bytes): EngineInput<ImageFormat> {
   return { format, head: data, source: { name, size: data.length, from: data } };
@@ -61,8 +58,7 @@ const probe = (format: ComicFormat, task: Task) => trySample(USUAL_CONTAINERS[fo
 export const comicEngine: DomainEngine<ComicFormat, 'pdf'> = {
   async inspect(input, task) {
     if (input.format !== 'cbz') return { volume: volumeOf(input) };
-    const counting = task.withWorker(unpacker, (worker) => worker.countPages(packedOf([input])));
-    return { pages: await counting.catch(named(input)) };
+    return { pages: await task.withWorker(unpacker, (worker) => worker.countPages(packedOf([input]))) };
   },
 
   async preview(input, request, task) {
@@ -73,7 +69,7 @@ export const comicEngine: DomainEngine<ComicFormat, 'pdf'> = {
     return imageEngine.preview?.(pictureOf(label, data), request, task) ?? {};
   },
 
-  convert: async ({ inputs, options }, task) => [await toPdf(inputs, task, options).catch(named(inputs[0]))],
+  convert: async ({ inputs, options }, task) => [await toPdf(inputs, task, options)],
   probeRead: probe,
   probeWrite: (_, task) => probe('cbt', task),
 };

@@ -50,7 +50,13 @@ export interface Probed {
   streams: ProbedStream[];
   chapters?: { start_time: string; end_time: string; tags?: Tags }[];
   /** Only when asked for. */
-  packets?: { stream_index: number; pts_time?: string; dts_time?: string; duration_time?: string }[];
+  packets?: {
+    stream_index: number;
+    pts_time?: string;
+    dts_time?: string;
+    duration_time?: string;
+    side_data_list?: { side_data_type: string }[];
+  }[];
   log: LogLine[];
 }
 

@@ -9,7 +9,7 @@ import { warnOfLosses } from './encode/plan';
 import { resultSizes } from './encode/prepare';
 import { render, type Rendition } from './encode/render';
 import { conversionMemory, pagesAtOnce } from './memory';
-import { withSubject } from './subject';
+import { openSubject } from './subject';
 
 export function convertPicture(
   { inputs: [input], target, options }: Conversion<ImageFormat, ImageTarget>,
@@ -23,7 +23,7 @@ export function convertPicture(
     return { output, expect: { format: target, width, height, ...expect } };
   }
 
-  return withSubject(input, task, async (subject) => {
+  return openSubject(input, task).then(async (subject) => {
     const commission = { subject, target, options, task };
     await task.reserve(conversionMemory(subject, target, resultSizes(commission), task));
     const copy = await copyOf(commission);

@@ -9,18 +9,20 @@ import { type Bytes, joined } from '../io/bytes';
 import { mapAhead } from '../workers/ahead';
 import { layoutOf, type RowLayout } from './codecs/rows';
 import type { Page } from './containers/description';
+import { jpegHasLocation, writeJpeg } from './containers/jpeg';
+import { parseJpeg } from './containers/jpeg-segments';
 import { storedPngRows } from './containers/png';
-import { bareFile } from './decode/bare';
 import { pngRows } from './encode/lossless';
 import { type Commission, warnOfLosses } from './encode/plan';
 import { preparePage } from './encode/prepare';
 import { encodeStill } from './encode/still';
 import { conversionMemory, pagesAtOnce } from './memory';
 import { hdrOfProfile, isRgbProfile } from './metadata/colour';
-import type { Resolution } from './metadata/metadata';
+import { briefExif, hasPrivateNote } from './metadata/exif';
+import type { Metadata, Resolution } from './metadata/metadata';
 import { intoPixels } from './pixels/canvas';
 import type { Picture, Pixels } from './pixels/pixels';
-import { holdsLocation, type Subject, withSubject } from './subject';
+import { holdsLocation, type Subject, openSubject } from './subject';
 
 /** Lossy already, and many times larger as lossless rows. */
 const PHOTO_FORMATS: ImageFormat[] = ['jpeg', 'heic', 'avif', 'jxl', 'raw', 'dng'];
@@ -59,7 +61,7 @@ export interface DocumentPage extends Size, RowLayout {
 }
 
 interface Reading {
-  /** Only a JPEG that is taken as it is can carry one. */
+  /** Only a page that is a JPEG can carry one. */
   keepsLocation: boolean;
   preset: Options['compressPreset'];
   /** Hears how much memory decoding will take, before the work. Nothing is reserved here. */
@@ -73,24 +75,33 @@ export function readDocumentPages(
   task: ConvertTask,
   { keepsLocation, preset, needs, take }: Reading,
 ): Promise<void> {
-  return withSubject(input, task, async (subject) => {
+  return openSubject(input, task).then(async (subject) => {
     const { format, pages } = subject;
-    const options = format === 'svg' ? { scalePercent: DRAWING.scalePercent } : {};
+    const options = {
+      stripLocation: !keepsLocation,
+      ...(format === 'svg' && { scalePercent: DRAWING.scalePercent }),
+    };
     const commission = { subject, target: 'png', options, task } as const;
     warnOfLosses(commission, false);
+    async function give(page: DocumentPage) {
+      if (keepsLocation && holdsLocation(subject) && !(await carriesLocation(page)))
+        task.warn('photo-details-dropped', { format: 'PDF' });
+      await take(page);
+    }
+
     const stored = await storedPage(subject, keepsLocation);
-    if (stored && !preset) return void (await take(stored));
+    if (stored && !preset) return give(stored);
 
     await needs(conversionMemory(subject, 'png', pages, task));
-    async function encode({ metadata: { icc, dpi }, ...rest }: Page) {
-      const page = { ...rest, metadata: { icc, dpi } };
+    async function encode({ metadata: { icc, dpi, exif }, ...rest }: Page) {
+      const page = { ...rest, metadata: { icc, dpi, exif: carried(exif, keepsLocation) } };
       const made = await encodePage(commission, page, preset && PRESETS[preset]);
       if (!preset || (!stored && isPhoto(subject))) return made;
       // A screenshot, a fax or a coarse JPEG can be smaller as it is.
       const whole = stored ?? (await encodePage(commission, page));
       return bytesOf(made) < bytesOf(whole) ? made : whole;
     }
-    for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await take(page);
+    for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await give(page);
   });
 }
 
@@ -99,19 +110,35 @@ const bytesOf = ({ data, alpha }: DocumentPage) => data.length + (alpha?.length 
 
 /** The picture as it is coded, where PDF has that coding. */
 async function storedPage(subject: Subject, keepsLocation: boolean): Promise<DocumentPage | undefined> {
-  const { format, file, width, height, orientation, model = 'rgb', metadata, losses = [] } = subject;
+  const { format, file, width, height, orientation, model = 'rgb', metadata } = subject;
   if (subject.hasAlpha || subject.animation || (subject.hdr ?? hdrOfProfile(metadata.icc))) return undefined;
   const icc = metadata.icc && isRgbProfile(metadata.icc) === (model === 'rgb') ? metadata.icc : undefined;
   const common = { width, height, orientation, icc, dpi: metadata.dpi };
-  if (subject.isCommonJpeg) {
-    const staysWhole =
-      losses.length === 0 && !subject.suspicion && (keepsLocation || !holdsLocation(subject));
-    const data = await (staysWhole ? file.whole() : bareFile(subject));
-    return { ...common, coding: 'jpeg', channels: CHANNELS[model], depth: 8, data };
-  }
+  if (subject.isCommonJpeg)
+    return {
+      ...common,
+      coding: 'jpeg',
+      channels: CHANNELS[model],
+      depth: 8,
+      data: await storedJpeg(subject, keepsLocation),
+    };
   const rows = format === 'png' ? await storedPngRows(file) : undefined;
   return rows && { ...common, coding: 'png-rows', ...rows };
 }
+
+async function storedJpeg(subject: Subject, keepsLocation: boolean): Promise<Bytes> {
+  const { file, losses = [], suspicion, metadata } = subject;
+  const bytes = await file.whole();
+  const mayShowPlace = holdsLocation(subject) || hasPrivateNote(metadata.exif);
+  if (losses.length === 0 && !suspicion && (keepsLocation || !mayShowPlace)) return bytes;
+  return joined(writeJpeg(parseJpeg(bytes), { exif: carried(metadata.exif, keepsLocation) }));
+}
+
+const carriesLocation = async ({ coding, data }: DocumentPage) => coding === 'jpeg' && jpegHasLocation(data);
+
+/** A PDF shows nothing of a picture's EXIF, so it goes along only for its location. */
+const carried = (exif: Metadata['exif'], keepsLocation: boolean) =>
+  exif && keepsLocation ? briefExif(exif) : undefined;
 
 async function encodePage(
   commission: Commission,
@@ -122,7 +149,7 @@ async function encodePage(
   const fullSize = framingOf(orientedSize(page, page.orientation), options).size;
   const shrink = Math.min(1, Math.sqrt((compression?.mostPixels ?? Infinity) / areaOf(fullSize)));
   const prepared = await preparePage(commission, page, shrink);
-  const { icc, dpi = subject.format === 'svg' ? DRAWING.dpi : undefined } = prepared.metadata;
+  const { icc, exif, dpi = subject.format === 'svg' ? DRAWING.dpi : undefined } = prepared.metadata;
   const common = {
     ...prepared.size,
     orientation: UPRIGHT,
@@ -139,7 +166,7 @@ async function encodePage(
   }
   if (compression || isPhoto(subject)) {
     const quality = compression?.quality ?? defaultQuality('jpeg');
-    const parts = await encodeStill({ ...prepared, metadata: {} }, 'jpeg', quality, task);
+    const parts = await encodeStill({ ...prepared, metadata: { exif } }, 'jpeg', quality, task);
     return { ...common, ...RGB, coding: 'jpeg', data: joined(parts) };
   }
   const layout = layoutOf(prepared.picture, true, { palette: true, grey: !icc });

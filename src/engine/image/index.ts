@@ -10,7 +10,7 @@ import { decodingMemory } from './memory';
 import { hdrOfProfile } from './metadata/colour';
 import { moved } from './pixels/pixels';
 import { probeRead, probeWrite } from './probe';
-import { frameCountOf, holdsLocation, type Subject, withSubject } from './subject';
+import { frameCountOf, holdsLocation, type Subject, openSubject } from './subject';
 import { withPictureWorker } from './workers';
 
 function inspectionOf(subject: Subject): Partial<Inspection> {
@@ -41,10 +41,10 @@ async function previewOf(subject: Subject, side: number, task: Task): Promise<Pr
 }
 
 export const imageEngine: DomainEngine<ImageFormat, ImageTarget | 'pdf'> = {
-  inspect: (input, task) => withSubject(input, task, inspectionOf),
+  inspect: (input, task) => openSubject(input, task).then(inspectionOf),
   preview: async (input, request, task) =>
     request.kind === 'picture'
-      ? withSubject(input, task, (subject) => previewOf(subject, request.size, task))
+      ? openSubject(input, task).then((subject) => previewOf(subject, request.size, task))
       : {},
   convert: ({ target, ...rest }, task) =>
     target === 'pdf' ? picturesToPdf(rest, task) : convertPicture({ ...rest, target }, task),

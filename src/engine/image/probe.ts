@@ -8,7 +8,7 @@ import { render } from './encode/render';
 import { intoPixels } from './pixels/canvas';
 import { oriented } from './pixels/orient';
 import { isSamplePicture, loadSample } from './samples';
-import { withSubject } from './subject';
+import { openSubject } from './subject';
 
 const inputOf = (bytes: Bytes, format: ImageFormat) => ({
   source: blobSource(new Blob([bytes])),
@@ -17,7 +17,7 @@ const inputOf = (bytes: Bytes, format: ImageFormat) => ({
 });
 
 function requireSample(bytes: Bytes, format: ImageFormat, task: Task): Promise<void> {
-  return withSubject(inputOf(bytes, format), task, async (subject) => {
+  return openSubject(inputOf(bytes, format), task).then(async (subject) => {
     const { picture, orientation } = await decodePage(subject, subject, task);
     if (!isSamplePicture(oriented(intoPixels(picture), orientation)))
       throw new Error('The sample came out wrong.');
@@ -30,7 +30,7 @@ export async function probeRead(format: ImageFormat, task: Task): Promise<void> 
 
 /** Converts a sample as any picture would be, then reads the result. */
 export async function probeWrite(target: ImageTarget, task: Task): Promise<void> {
-  const { parts } = await withSubject(inputOf(await loadSample('png'), 'png'), task, (subject) =>
+  const { parts } = await openSubject(inputOf(await loadSample('png'), 'png'), task).then((subject) =>
     render({ subject, target, options: {}, task: silenced(task) }, subject),
   );
   await requireSample(joined(parts), target, task);

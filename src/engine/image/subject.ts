@@ -1,4 +1,3 @@
-import { formatLabel } from '../../core/formats/catalogue';
 import type { ImageFormat } from '../../core/formats/image';
 import { isoBrands } from '../../core/formats/signature';
 import { areaOf, type Size } from '../../core/image/geometry';
@@ -101,7 +100,10 @@ export function requireWithinLimits(pictures: Size[], frameCount = 1): void {
     throw new Failure('frames-too-large', { limit: LIMITS.allFramesMegapixels });
 }
 
-async function open({ source, head, format }: EngineInput<ImageFormat>, task: Task): Promise<Subject> {
+export async function openSubject(
+  { source, head, format }: EngineInput<ImageFormat>,
+  task: Task,
+): Promise<Subject> {
   const file = openPictureFile(source, head);
   const description = await DESCRIBERS[format](file, task).catch((error: unknown) => {
     throw error instanceof RangeError ? new Failure('damaged') : error;
@@ -118,19 +120,4 @@ async function open({ source, head, format }: EngineInput<ImageFormat>, task: Ta
       throw new Failure(subject.suspicion);
   }
   return subject;
-}
-
-/** Opens a picture for some work. Parsers and decoders do not know the format's name, so it joins their failures here. */
-export async function withSubject<T>(
-  input: EngineInput<ImageFormat>,
-  task: Task,
-  work: (subject: Subject) => T | Promise<T>,
-): Promise<T> {
-  try {
-    return await work(await open(input, task));
-  } catch (error) {
-    const code = error instanceof Failure && error.problem.code;
-    if (code !== 'truncated' && code !== 'damaged') throw error;
-    throw new Failure(code, { format: formatLabel({ domain: 'image', format: input.format }) });
-  }
 }

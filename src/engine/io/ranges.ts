@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { MiB } from '../../core/limits';
 import { PHONE_PATHS } from '../../core/link/protocol';
+import { Failure } from '../../core/problems';
 import { collectingEvery } from './garbage';
 import { pause, pauseSync } from './pause';
 import { page } from './services';
@@ -55,7 +56,7 @@ function partRange({ call, uri, pageUrl }: HostedFile, range: Range): PendingRan
   const drop = () => void page.releasePart(part);
   function take(bytes: Uint8Array | null) {
     drop();
-    if (!bytes) throw new Error('The app did not serve a part of the file.');
+    if (!bytes) throw new Failure('engine-stopped');
     return bytes;
   }
 

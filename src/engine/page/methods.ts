@@ -9,6 +9,7 @@ import { Failure, type Problem, problemOf } from '../../core/problems';
 import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
 import { readAll, Reader } from '../io/reader';
 import type { Sink } from '../io/services';
+import { explained, explaining } from './causes';
 
 export type Domains = Record<Domain, DomainEngine>;
 
@@ -41,15 +42,26 @@ async function openKnown(source: KnownSource, call: number): Promise<EngineInput
   return { ...(await open(source, call)), format: source.format };
 }
 
-const inspect: Answer<'inspect'> = async ({ source }, { call, domains, task }): Promise<Inspection> => {
+const inspect: Answer<'inspect'> = async ({ source }, setting): Promise<Inspection> => {
+  const { call, domains, task } = setting;
   const opened = await open(source, call);
   const kind = recognise({ bytes: opened.head, extension: extensionOf(source.name) });
   if (!kind) throw new Failure('unknown-format');
-  return { ...kind, ...(await domains[kind.domain].inspect({ ...opened, format: kind.format }, task)) };
+  try {
+    return { ...kind, ...(await domains[kind.domain].inspect({ ...opened, format: kind.format }, task)) };
+  } catch (error) {
+    const failure = explained(error, kind);
+    if (failure.problem.code !== 'unexpected') throw failure;
+    // Inspecting only reads. If the same code reads the bundled sample, the fault lies in the file.
+    await probe({ ...kind, direction: 'read' }, setting);
+    throw explained(new Failure('damaged', failure.problem.values), kind);
+  }
 };
 
 const preview: Answer<'preview'> = async ({ source, request }, { call, domains, task }) =>
-  (await domains[source.domain].preview?.(await openKnown(source, call), request, task)) ?? {};
+  (await domains[source.domain]
+    .preview?.(await openKnown(source, call), request, task)
+    .catch(explaining(source))) ?? {};
 
 const convert: Answer<'convert'> = async ({ domain, sources, target, options, freeBytes }, setting) => {
   const { call, domains, task, progress, outputsWithin } = setting;
@@ -60,7 +72,9 @@ const convert: Answer<'convert'> = async ({ domain, sources, target, options, fr
   const warn: ConvertTask['warn'] = (code, values) =>
     warnings.set(JSON.stringify([code, values]), { code, values });
   const convertTask = { ...task, freeBytes, progress, warn, createOutput: outputsWithin(freeBytes) };
-  const outputs = await domains[domain].convert({ inputs: [first, ...rest], target, options }, convertTask);
+  const outputs = await domains[domain]
+    .convert({ inputs: [first, ...rest], target, options }, convertTask)
+    .catch(explaining({ domain, format: first.format }));
   return { outputs, warnings: [...warnings.values()] };
 };
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../core/limits';
 import { Failure } from '../../core/problems';
 
-export const damagedPdf = (): Failure => new Failure('damaged', { format: 'PDF' });
+export const damagedPdf = (): Failure => new Failure('damaged');
 
 export function assertPageLimit(pages: number): void {
   if (pages > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });

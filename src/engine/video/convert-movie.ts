@@ -24,14 +24,18 @@ interface MovieOrder {
 }
 
 const EIGHT_BIT = ['yuv420p', 'yuvj420p'];
+const SURROUND_CHANNELS = 6;
 
 const isKnown = ({ stream }: MovieTrack) => stream.codec_name !== undefined;
 
 /** Whether phones play the picture as it is, in this container. */
-function playsAsItIs({ format, picture: { stream, interlaced } }: Movie, target: MovieTarget): boolean {
+function playsAsItIs(
+  { format, changesSetup, picture: { stream, interlaced } }: Movie,
+  target: MovieTarget,
+): boolean {
   const { codec_name, pix_fmt = '', has_b_frames } = stream;
   // AVI does not store when frames are shown, only their order.
-  if (interlaced || (format === 'avi' && has_b_frames)) return false;
+  if (interlaced || changesSetup || (format === 'avi' && has_b_frames)) return false;
   if (codec_name === 'h264') return EIGHT_BIT.includes(pix_fmt);
   return codec_name === 'hevc' && target !== '3gp' && [...EIGHT_BIT, 'yuv420p10le'].includes(pix_fmt);
 }
@@ -100,6 +104,11 @@ export async function convertMovie(order: MovieOrder, task: ConvertTask): Promis
     task.warn('video-partly-damaged');
   if (job.picture !== 'copy' && movie.picture.hdr) task.warn('hdr-flattened');
   if (job.picture === 'copy' && movie.picture.dolbyVisionProfile) task.warn('dolby-vision-left-out');
+  for (const {
+    kept,
+    stream: { channels = 0 },
+  } of job.sounds)
+    if (!kept && channels > SURROUND_CHANNELS) task.warn('mixed-to-surround', { channels });
   warnOfLeftOut(original, task.warn);
   return [{ output: job.output, expect: expectationOf(movie, job) }];
 }

@@ -3,6 +3,7 @@ import { Failure } from '../../core/problems';
 import type { Conversion, ConvertTask, Produced } from '../domain';
 import { convertMovie } from './convert-movie';
 import { convertToGif } from './gif';
+import { isTransparent } from './left-out';
 import { openMovie } from './open';
 import { convertToFrames } from './stills';
 
@@ -17,6 +18,7 @@ export async function convertPicture(
   const original = await openMovie(input, task);
   if (original.picture.dolbyVisionProfile === DOLBY_ONLY_PROFILE)
     throw new Failure('no-decoder', { codec: 'Dolby Vision' });
+  if (isTransparent(original.picture.stream)) task.warn('video-transparency-left-out');
   if (target === 'gif') return convertToGif(original, options, task);
   if (target === 'frames') return convertToFrames(original, options, task);
   const movie = compressed ? await openMovie(compressed, task) : original;

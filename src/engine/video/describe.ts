@@ -1,4 +1,3 @@
-import { formatLabel } from '../../core/formats/catalogue';
 import type { VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
@@ -44,19 +43,18 @@ export const pictureStreams = ({ streams }: Probed): ProbedStream[] =>
 
 /** Reads a file's headers. There is no `movie` when it holds no picture track. */
 export async function describe({ source, format, head }: EngineInput<VideoFormat>, task: Task) {
-  const label = formatLabel({ domain: 'video', format });
   const [probed, cutShort] = await Promise.all([ffprobe(task, source), isCutShort(source, format)]);
-  if (cutShort) throw new Failure('truncated', { format: label });
-  if (!probed.format) throw new Failure('damaged', { format: label });
+  if (cutShort) throw new Failure('truncated');
+  if (!probed.format) throw new Failure('damaged');
   const [stream] = pictureStreams(probed);
-  if (!stream) return { label, probed };
+  if (!stream) return { probed };
 
   const framesPerSecond = frameRateOf(stream);
   const soundStreams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
-  const file = { source, format, label, probed };
+  const file = { source, format, probed };
   const { span, endOf } = await timeTracks(file, [stream, ...soundStreams], 1 / framesPerSecond, task);
   const { width, height, turned } = shapeOf(stream);
-  if (!(width && height && span.end > span.start)) throw new Failure('damaged', { format: label });
+  if (!(width && height && span.end > span.start)) throw new Failure('damaged');
 
   const codec = pictureCodecName(stream, head);
   const interlaced = INTERLACED.test(stream.field_order ?? '');
@@ -96,5 +94,5 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
       ],
     },
   };
-  return { label, probed, movie };
+  return { probed, movie };
 }

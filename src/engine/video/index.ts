@@ -13,8 +13,8 @@ import { previewMovie } from './stills';
 
 export const videoEngine: DomainEngine<VideoFormat, VideoTarget> = {
   async inspect(input, task) {
-    const { movie, label, probed } = await describe(input, task);
-    return movie?.info ?? inspectSound(input.source, label, task, probed);
+    const { movie, probed } = await describe(input, task);
+    return movie?.info ?? inspectSound(input.source, task, probed);
   },
 
   preview: async (input, request, task) => previewMovie(await openMovie(input, task), request, task),

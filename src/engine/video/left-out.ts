@@ -7,6 +7,10 @@ import type { Movie } from './movie';
 /** QuickTime stores chapters' titles as a track. */
 const isChapterTrack = ({ codec_tag_string }: ProbedStream) => codec_tag_string === 'text';
 
+/** WebM keeps transparency beside the picture, and says so in a tag. */
+export const isTransparent = ({ pix_fmt = '', tags = {} }: ProbedStream): boolean =>
+  /^(yuva|argb|rgba)/.test(pix_fmt) || tags.alpha_mode === '1';
+
 /** An output holds one picture track and the sound. This names everything else. */
 export function warnOfLeftOut({ probed }: Movie, warn: ConvertTask['warn']): void {
   const count = (matches: (stream: ProbedStream) => boolean) => probed.streams.filter(matches).length;

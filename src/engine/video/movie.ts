@@ -30,13 +30,13 @@ export interface Picture extends MovieTrack, Size {
 export interface Movie {
   source: ReadableSource;
   format: VideoFormat;
-  /** The container's name, for messages. */
-  label: string;
   probed: Probed;
   info: Partial<Inspection> & Size & { durationSec: number };
   span: Span;
   picture: Picture;
   sounds: MovieTrack[];
+  /** Its decoders must be set up anew on the way, which only FFmpeg does. */
+  changesSetup?: boolean;
   /** It is HDR, and this platform would draw it without mapping it. */
   drawnWashedOut?: boolean;
 }

@@ -6,6 +6,7 @@ import { loadFile } from '../io/shipped';
 import { describe } from './describe';
 import type { Movie } from './movie';
 import hdrRed from './samples/hdr-red.mov?file';
+import { changesSetup } from './setups';
 import { glanceAt } from './stills';
 
 /** Taken for standard range, HDR's red has nearly half as much green in it. */
@@ -20,8 +21,8 @@ export const inputOf = (blob: Blob, format: VideoFormat): EngineInput<VideoForma
 });
 
 async function movieOf(input: EngineInput<VideoFormat>, task: Task): Promise<Movie> {
-  const { movie, label } = await describe(input, task);
-  if (!movie) throw new Failure('damaged', { format: label });
+  const { movie } = await describe(input, task);
+  if (!movie) throw new Failure('damaged');
   return movie;
 }
 
@@ -36,7 +37,8 @@ async function drawsHdrInFullColour(task: Task): Promise<boolean> {
 
 /** A movie that is ready to be decoded. */
 export async function openMovie(input: EngineInput<VideoFormat>, task: Task): Promise<Movie> {
-  const movie = await movieOf(input, task);
+  const [described, changes] = await Promise.all([movieOf(input, task), changesSetup(input, task)]);
+  const movie = { ...described, changesSetup: changes };
   if (!movie.picture.hdr) return movie;
   platformMapsHdr ??= await drawsHdrInFullColour(task);
   return { ...movie, drawnWashedOut: !platformMapsHdr };

@@ -6,7 +6,7 @@ import type { ProbedStream } from '../ffmpeg/probed';
 import { tellsOfCut } from './complaints';
 import type { Movie, Span } from './movie';
 
-type File = Pick<Movie, 'source' | 'format' | 'label' | 'probed'>;
+type File = Pick<Movie, 'source' | 'format' | 'probed'>;
 
 /** Longer than the tracks of a file lie apart. */
 const TAIL_SECONDS = 3;
@@ -17,11 +17,11 @@ const startOf = ({ start_time = '0' }: ProbedStream) => Number(start_time);
 const statedEnds = (streams: ProbedStream[]) =>
   new Map(streams.map((stream) => [stream.index, startOf(stream) + Number(stream.duration ?? 0)]));
 
-async function measuredEnds({ source, label, probed }: File, frameSeconds: number, task: Task) {
+async function measuredEnds({ source, probed }: File, frameSeconds: number, task: Task) {
   const from = Number(probed.format?.duration ?? 0) - TAIL_SECONDS;
   const tail = from > 0 ? ['-read_intervals', `${from}%`] : [];
   const { packets = [], log } = await ffprobe(task, source, [...PACKET_TIMES, ...tail]);
-  if (log.some(tellsOfCut)) throw new Failure('truncated', { format: label });
+  if (log.some(tellsOfCut)) throw new Failure('truncated');
 
   const ends = new Map<number, number>();
   for (const { stream_index, pts_time, dts_time, duration_time } of packets) {

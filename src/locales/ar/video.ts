@@ -41,6 +41,8 @@ export const videoProblems = {
     'أصغر نتيجة هي {{bytes, bytes}}، وتتجاوز {{limit, bytes}}. قص الفيديو أو اكتم صوته لتصغيره أكثر.',
   'video-partly-damaged':
     'أجزاء من هذا الفيديو تالفة، فقد تتقطع النتيجة أو تظهر فيها أخطاء. راجعها قبل حذف الأصل.',
+  'video-transparency-left-out': 'تم استبعاد شفافية الفيديو، فأصبحت المناطق الشفافة معتمة.',
+  'mixed-to-surround': 'تم مزج قنوات الصوت ({{channels}}) إلى 5.1، وهو أقصى ما تشغّله كل الهواتف.',
   'hdr-flattened': 'تحوّل HDR إلى النطاق القياسي، فقلّ سطوع المناطق المضيئة.',
   'dolby-vision-left-out': 'ما زال الفيديو بتقنية HDR، لكن دون طبقة Dolby Vision.',
   'subtitles-left-out_zero': 'تم استبعاد {{count, number}} مسار للترجمة.',

@@ -23,7 +23,7 @@ export const dataProblems = {
   'csv-title':
     'Die Tabelle beginnt in Zeile {{line}}. Was darüber steht, etwa „{{title}}“, wurde weggelassen.',
   'csv-second-header':
-    'Zeile {{line}} sieht aus wie die Kopfzeile einer weiteren Tabelle. Wenn das stimmt, lösche die Zeilen darüber oder wandle jede Tabelle einzeln um.',
+    'Zeile {{line}} sieht aus wie die Kopfzeile einer weiteren Tabelle. Wenn das stimmt, lösche die Zeilen darüber oder konvertiere jede Tabelle einzeln.',
   'csv-spaces': 'Leerzeichen, die nur Spalten auffüllen, wurden weggelassen.',
   'csv-unnamed':
     'Zeile {{line}}: Spalte {{column}} hat in der Kopfzeile keinen Namen und heißt daher „{{name}}“.',

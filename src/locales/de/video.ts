@@ -40,6 +40,9 @@ export const videoProblems = {
     'Das kleinste Ergebnis hat {{bytes, bytes}}, mehr als {{limit, bytes}}. Kürze das Video oder lass den Ton weg.',
   'video-partly-damaged':
     'Teile dieses Videos sind beschädigt, daher kann das Ergebnis springen oder Fehler zeigen. Prüfe es, bevor du das Original löschst.',
+  'video-transparency-left-out':
+    'Die Transparenz des Videos wurde weggelassen. Transparente Bereiche sind jetzt deckend.',
+  'mixed-to-surround': 'Die {{channels}} Tonkanäle wurden zu 5.1 gemischt. Mehr spielt nicht jedes Handy ab.',
   'hdr-flattened': 'HDR wurde zu SDR, daher leuchten helle Bereiche weniger.',
   'dolby-vision-left-out': 'Das Video bleibt HDR, aber ohne Dolby-Vision-Ebene.',
   'subtitles-left-out_one': '{{count, number}} Untertitelspur wurde weggelassen.',

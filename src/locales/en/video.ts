@@ -40,6 +40,8 @@ export const videoProblems = {
     'The smallest result is {{bytes, bytes}}, which is over {{limit, bytes}}. Trim or mute the video to go lower.',
   'video-partly-damaged':
     'Parts of this video are damaged, so the result may skip or show errors. Check it before you delete the original.',
+  'video-transparency-left-out': 'The video’s transparency was left out, so transparent areas are now solid.',
+  'mixed-to-surround': 'The {{channels}} sound channels were mixed to 5.1, the most that all phones play.',
   'hdr-flattened': 'HDR became standard range, so highlights are less bright.',
   'dolby-vision-left-out': 'The video is still HDR, without its Dolby Vision layer.',
   'subtitles-left-out_one': '{{count, number}} subtitle track was left out.',

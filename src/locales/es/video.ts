@@ -40,6 +40,10 @@ export const videoProblems = {
     'El resultado más pequeño ocupa {{bytes, bytes}}, más de {{limit, bytes}}. Recorta o silencia el vídeo para reducirlo.',
   'video-partly-damaged':
     'Este vídeo tiene partes dañadas, así que el resultado puede dar saltos o mostrar errores. Revísalo antes de eliminar el original.',
+  'video-transparency-left-out':
+    'Se omitió la transparencia del vídeo, así que las zonas transparentes ahora son opacas.',
+  'mixed-to-surround':
+    'Los {{channels}} canales de sonido se mezclaron a 5.1, lo máximo que reproducen todos los teléfonos.',
   'hdr-flattened': 'El HDR pasó a rango estándar, así que las zonas claras brillan menos.',
   'dolby-vision-left-out': 'El vídeo sigue siendo HDR, sin su capa Dolby Vision.',
   'subtitles-left-out_one': 'Se omitió {{count, number}} pista de subtítulos.',

@@ -40,6 +40,10 @@ export const videoProblems = {
     'Le plus petit résultat pèse {{bytes, bytes}}, soit plus de {{limit, bytes}}. Raccourcissez la vidéo ou retirez le son.',
   'video-partly-damaged':
     'Des parties de cette vidéo sont endommagées : le résultat peut sauter ou présenter des défauts. Vérifiez-le avant de supprimer l’original.',
+  'video-transparency-left-out':
+    'La transparence de la vidéo n’a pas été conservée : les zones transparentes sont désormais opaques.',
+  'mixed-to-surround':
+    'Les {{channels}} canaux audio ont été mixés en 5.1, le maximum que tous les téléphones lisent.',
   'hdr-flattened': 'Le HDR a été converti en SDR : les hautes lumières sont moins vives.',
   'dolby-vision-left-out': 'La vidéo reste en HDR, sans sa couche Dolby Vision.',
   'subtitles-left-out_one': '{{count, number}} piste de sous-titres a été ignorée.',

@@ -38,6 +38,8 @@ export const videoProblems = {
     '最小でも{{bytes, bytes}}になり、{{limit, bytes}}を超えます。トリミングか消音でさらに小さくできます。',
   'video-partly-damaged':
     'この動画は一部が破損しているため、映像が飛んだり乱れたりすることがあります。元の動画を削除する前に確認してください。',
+  'video-transparency-left-out': '動画の透明情報を除外したため、透明だった部分は不透明になりました。',
+  'mixed-to-surround': 'どの端末でも再生できるように、{{channels}}チャンネルの音声を5.1にミックスしました。',
   'hdr-flattened': 'HDRを標準レンジにしたため、ハイライトの明るさが下がります。',
   'dolby-vision-left-out': 'HDRのままですが、Dolby Visionのレイヤーは含まれません。',
   'subtitles-left-out_other': '字幕トラック{{count, number}}本を除外しました。',

@@ -40,6 +40,10 @@ export const videoProblems = {
     'O menor resultado tem {{bytes, bytes}}, acima de {{limit, bytes}}. Corte o vídeo ou tire o som para reduzir mais.',
   'video-partly-damaged':
     'Partes deste vídeo estão danificadas, por isso o resultado pode ter saltos ou falhas. Confira antes de apagar o original.',
+  'video-transparency-left-out':
+    'A transparência do vídeo ficou de fora, por isso as áreas transparentes agora são opacas.',
+  'mixed-to-surround':
+    'Os {{channels}} canais de áudio foram mixados em 5.1, o máximo que todos os celulares reproduzem.',
   'hdr-flattened': 'O HDR virou SDR, por isso as áreas claras brilham menos.',
   'dolby-vision-left-out': 'O vídeo continua em HDR, sem a camada Dolby Vision.',
   'subtitles-left-out_one': '{{count, number}} faixa de legenda ficou de fora.',

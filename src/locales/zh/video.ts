@@ -32,6 +32,8 @@ export const videoProblems = {
   'video-already-small': '此视频已是本机能压到的最小大小，画质未变。',
   'video-over-size': '结果最小为 {{bytes, bytes}}，超出了 {{limit, bytes}}。修剪或静音可进一步缩小。',
   'video-partly-damaged': '此视频部分损坏，结果可能跳帧或花屏。删除原文件前请先检查。',
+  'video-transparency-left-out': '视频的透明度已略去，透明区域现已变为不透明。',
+  'mixed-to-surround': '{{channels}} 个声道已混合为 5.1，以便所有手机都能播放。',
   'hdr-flattened': 'HDR 已转为标准动态范围，高光会变暗。',
   'dolby-vision-left-out': '视频仍为 HDR，但不含杜比视界层。',
   'subtitles-left-out_other': '已略去 {{count, number}} 条字幕轨道。',

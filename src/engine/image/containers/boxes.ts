@@ -13,9 +13,10 @@ export interface Box {
   read(): Promise<Bytes>;
 }
 
-export async function boxesOf(file: PictureFile): Promise<Box[]> {
+/** With `last`, the rest of the file is not walked once that box is found. */
+export async function boxesOf(file: PictureFile, last?: string): Promise<Box[]> {
   const boxes: Box[] = [];
-  for (let at = 0; at + HEADER_BYTES <= file.size;) {
+  for (let at = 0; at + HEADER_BYTES <= file.size && !(last && boxes.at(-1)?.type === last);) {
     const header = await file.read(at, HEADER_BYTES);
     const [stated, type] = [viewOf(header).getUint32(0), textAt(header, 4)];
     const offset = at + HEADER_BYTES * (stated === LENGTH.follows ? 2 : 1);

@@ -35,7 +35,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
   if (!handle && LOCKED.includes(lib.FPDF_GetLastError())) throw new Failure('pdf-password');
   // PDFium rebuilds a lost index from whatever objects it finds, which would pass half a file off as a whole one.
   const isSound = handle && lib.FPDF_DocumentHasValidCrossReferenceTable(handle);
-  if (!isSound && !hasEnding(reader, source.size)) throw new Failure('truncated', { format: 'PDF' });
+  if (!isSound && !hasEnding(reader, source.size)) throw new Failure('truncated');
 
   const pageCount = handle && lib.FPDF_GetPageCount(handle);
   if (pageCount < 1) throw damagedPdf();

@@ -5,7 +5,7 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { isIso } from '../../../core/formats/video';
-import type { Span } from '../movie';
+import type { Movie, Span } from '../movie';
 import { INSTANT } from './frames';
 import type { Lane } from './lane';
 import { nalUnitsFor } from './nal-units';
@@ -36,18 +36,23 @@ async function endAt(sink: EncodedPacketSink, time: number) {
 }
 
 /** Nothing when a cut falls where a copy would have to bring along frames that the user cut. */
-async function directPackets(track: InputVideoTrack, span: Span, whole: Span): Promise<Packets | undefined> {
+async function directPackets(
+  track: InputVideoTrack,
+  span: Span,
+  { span: whole, picture }: Movie,
+): Promise<Packets | undefined> {
   const sink = new EncodedPacketSink(track);
   const first = await (span.start > whole.start ? cleanStart(sink, span.start) : sink.getFirstKeyPacket());
   const { stop, clean } = await endAt(sink, span.end);
-  return first && (clean || span.end >= whole.end)
+  // An edit list can hide a last frame that others need. To show it harms less than to lose HDR.
+  return first && (clean || (picture.hdr && span.end >= whole.end))
     ? { track, packets: sink.packets(first, stop) }
     : undefined;
 }
 
 function packetsOf(reading: Reading, span: Span): Promise<Packets | undefined> | undefined {
   const { directPicture, movie } = reading;
-  if (directPicture) return directPackets(directPicture, span, movie.span);
+  if (directPicture) return directPackets(directPicture, span, movie);
   // An MP4 that mediabunny did not open has an edit list, which a copy would lose.
   const trimmed = span.start > movie.span.start || span.end < movie.span.end;
   if (trimmed || isIso(movie.format)) return undefined;

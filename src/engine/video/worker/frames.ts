@@ -28,7 +28,8 @@ async function* decode(reading: Reading, { start, end }: Span, size: Size): Asyn
       if (reached !== undefined) return;
     }
   } catch {
-    // Hardware refuses some whole files. If this one is damaged, FFmpeg will say so.
+    // Hardware refuses some whole files. If this one is damaged, FFmpeg will say so, where it knows the codec.
+    if (picture.stream.codec_name === 'av1') throw new Failure('damaged');
   }
   yield* wasmFrames(reading, { start: reached ?? start, end }, size);
 }
@@ -68,7 +69,7 @@ export async function* framesDuring(
       shown?.close();
       shown = next;
     }
-    if (!shown) throw new Failure('damaged', { format: reading.movie.label });
+    if (!shown) throw new Failure('damaged');
     reading.damaged ||= lostFrames(reading.movie, span, shown.timestamp + shown.duration + leastGap);
     shown.setDuration(span.end - shown.timestamp);
     yield shown;

@@ -44,9 +44,9 @@ const FRAGMENT_BYTES = MiB / 4;
 const FRAGMENTED = `-f mov -movflags delay_moov+default_base_moof+skip_trailer -frag_size ${FRAGMENT_BYTES}`;
 const ONE_TRACK = '-map_metadata -1 -map_chapters -1 -write_tmcd 0 -seekable 0';
 
-function failureOf({ finished, log }: Run, { label }: Movie, { codec }: MovieTrack) {
+function failureOf({ finished, log }: Run, { codec }: MovieTrack) {
   if (log.some(tellsOfNoDecoder)) return new Failure('no-decoder', { codec });
-  return finished ? undefined : new Failure('damaged', { format: label });
+  return finished ? undefined : new Failure('damaged');
 }
 
 /** No tracks when mediabunny cannot open the file, or would ignore a part of its edit list. */
@@ -67,7 +67,8 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
     prefetchProfile: 'fileSystem',
   });
   const file = new Input({ formats, source });
-  const tracks = isIso(movie.format) || isMatroska(movie.format) ? await directTracks(file) : [];
+  const isDirect = (isIso(movie.format) || isMatroska(movie.format)) && !movie.changesSetup;
+  const tracks = isDirect ? await directTracks(file) : [];
 
   const reading = {
     movie,
@@ -86,7 +87,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
         async pull(controller) {
           const next = await feed.read();
           if (next instanceof Uint8Array) return controller.enqueue(next);
-          failure = failureOf(next, movie, of);
+          failure = failureOf(next, of);
           // FFmpeg takes AMR's frames of silence for errors.
           if (!of.stream.codec_name?.startsWith('amr')) reading.damaged ||= next.log.some(tellsOfDamage);
           controller.close();
@@ -96,7 +97,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
       const maxCacheSize = 8 * MiB + 4 * packetBytes;
       const fed = new Input({ formats, source: new ReadableStreamSource(bytes, { maxCacheSize }) });
       const [track] = await fed.getTracks().catch(() => []);
-      if (!track) throw failure ?? new Failure('damaged', { format: movie.label });
+      if (!track) throw failure ?? new Failure('damaged');
       async function* packets(sink: EncodedPacketSink) {
         for (let packet = await sink.getFirstPacket(); packet; packet = await sink.getNextPacket(packet))
           yield packet;

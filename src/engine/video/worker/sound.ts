@@ -47,7 +47,7 @@ export async function soundLane(reading: Reading, sound: SoundJob, span: Span): 
   const copy = await copied(reading, sound, span);
   const { track, packets } = copy ?? (await encoded(reading, sound, span));
   const decoderConfig = track.isAudioTrack() && (await track.getDecoderConfig());
-  if (!decoderConfig) throw new Failure('damaged', { format: reading.movie.label });
+  if (!decoderConfig) throw new Failure('damaged');
   const source = new EncodedAudioPacketSource('aac');
 
   async function* steps(meta: EncodedAudioChunkMetadata) {
