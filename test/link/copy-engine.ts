@@ -1,5 +1,6 @@
 // An engine page whose one domain copies a file, in the way that the first word of its name says.
 import { MiB } from '../../src/core/limits';
+import { HEARTBEAT_MS } from '../../src/core/link/protocol';
 import { pause } from '../../src/engine/io/pause';
 import { loadBytes } from '../../src/engine/io/xhr';
 import { servePage } from '../../src/engine/page/serve';
@@ -22,6 +23,20 @@ async function flood(task) {
   throw new Error(`${Math.round(ahead / MiB)} MiB ahead`);
 }
 
+const startTimer = setInterval;
+let beat: () => void;
+window.setInterval = (tick, ms) => startTimer((beat = tick), ms);
+
+/** Runs the page's clock on while a worker spins, with a sign of life before each spell. A single spell never ends. */
+async function outwait(task, worker, spells: number[]) {
+  const hung = worker.hang();
+  for (const minutes of spells) {
+    task.progress(0);
+    for (let ms = 0; ms < minutes * 60_000; ms += HEARTBEAT_MS) beat();
+  }
+  if (spells.length === 1) await hung;
+}
+
 servePage({
   image: {
     inspect: async ({ source }) => ({ width: source.size }),
@@ -29,6 +44,9 @@ servePage({
       const way = WAYS.find((word) => source.name.startsWith(word)) ?? 'stream';
       if (way === 'requesting') await requestFromPage(new TextDecoder().decode(head.subarray(8)));
       if (source.name.startsWith('flooding')) await flood(task);
+      const spells = { 'hung.png': [5.1], 'slow.png': [4.9, 4.9] }[source.name];
+      if (spells)
+        await task.withWorker(workerOf(script), (worker) => outwait(task, worker, spells), { once: true });
       await task.reserve(source.name.startsWith('huge') ? 1e12 : 1e6);
       const output = task.createOutput();
       await task.withWorker(workerOf(script), (worker) => worker[way](source, output));

@@ -39,6 +39,9 @@ serveWorker({
     await writer.flush();
     for (;;) new Reader(source).readSync(0, 1);
   },
+  hang() {
+    for (;;);
+  },
   failing(source, sink) {
     new Writer(sink).writeSync(new Uint8Array(2_000_000));
     throw new Failure('damaged', { format: 'PNG' });

@@ -71,6 +71,14 @@ export function testPhoneLink(openView: OpenView, pageProcess: RegExp) {
     expect((await report).state).toBe('cancelled');
   });
 
+  test('a worker that gives no sign of life for five minutes is given up, and a slow one is not', async () => {
+    const convert = (name: string) => link.convert(link.write(name, copyable(10)), 'png');
+    expect((await convert('hung.png')).error).toContain('The converter stopped');
+    const { error, outputs } = await convert('slow.png');
+    expect(error).toBeNull();
+    rmSync(outputs[0]);
+  });
+
   test('an input that vanishes while it is read is named', async () => {
     const path = link.write('endless.png', copyable(1_000_000));
     const report = link.convert(path, 'png');
