@@ -1,10 +1,11 @@
-import type { VideoFormat } from '../../core/formats/video';
+import { isIso, type VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
 import { isCover, type Probed, type ProbedStream } from '../ffmpeg/probed';
 import { hasLocation } from '../ffmpeg/tags';
+import type { ReadableSource } from '../io/reader';
 import { pictureCodecName } from './codec-names';
 import { isCutShort } from './cut-short';
 import { type Movie, storedSize } from './movie';
@@ -41,9 +42,18 @@ function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = 
 export const pictureStreams = ({ streams }: Probed): ProbedStream[] =>
   streams.filter((stream) => stream.codec_type === 'video' && !isCover(stream));
 
+/** ffprobe would decode several frames to learn how they are reordered, which MP4 and its kin state. */
+const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
+
+export const probeVideo = (source: ReadableSource, format: VideoFormat, task: Task): Promise<Probed> =>
+  ffprobe(task, source, isIso(format) ? KEY_FRAMES_ONLY : []);
+
 /** Reads a file's headers. There is no `movie` when it holds no picture track. */
 export async function describe({ source, format, head }: EngineInput<VideoFormat>, task: Task) {
-  const [probed, cutShort] = await Promise.all([ffprobe(task, source), isCutShort(source, format)]);
+  const [probed, cutShort] = await Promise.all([
+    probeVideo(source, format, task),
+    isCutShort(source, format),
+  ]);
   if (cutShort) throw new Failure('truncated');
   if (!probed.format) throw new Failure('damaged');
   const [stream] = pictureStreams(probed);

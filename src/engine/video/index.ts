@@ -6,7 +6,7 @@ import { convertSound } from '../audio/convert';
 import { inspectSound } from '../audio/inspect';
 import type { DomainEngine } from '../domain';
 import { convertPicture } from './convert';
-import { describe } from './describe';
+import { describe, probeVideo } from './describe';
 import { openMovie } from './open';
 import { probeRead, probeWrite } from './probe';
 import { previewMovie } from './stills';
@@ -19,10 +19,12 @@ export const videoEngine: DomainEngine<VideoFormat, VideoTarget> = {
 
   preview: async (input, request, task) => previewMovie(await openMovie(input, task), request, task),
 
-  convert({ inputs, target, options }, task) {
+  async convert({ inputs, target, options }, task) {
     if (!isAudioTarget(target)) return convertPicture({ inputs, target, options }, task);
     const [{ source, format }] = inputs;
-    return convertSound({ source, label: formatLabel({ domain: 'video', format }), target, options }, task);
+    const label = formatLabel({ domain: 'video', format });
+    const probed = await probeVideo(source, format, task);
+    return convertSound({ source, label, target, options, probed }, task);
   },
 
   probeRead,
