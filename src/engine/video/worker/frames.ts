@@ -17,9 +17,10 @@ const MOST_HELD_FRAMES = 3;
 async function* decode(reading: Reading, { start, end }: Span, size: Size): AsyncGenerator<VideoSample> {
   const { picture, drawnWashedOut } = reading.movie;
   const track = picture.interlaced ? undefined : reading.directPicture;
+  const hasDecoder = await track?.canDecode().catch(() => false);
   let reached: number | undefined;
   try {
-    if (track && (await track.canDecode())) {
+    if (track && hasDecoder) {
       const frames = new VideoSampleSink(withUsualColours(track, picture.stream)).samples(start, end);
       for await (const frame of drawnWashedOut ? toneMapped(frames, picture, size) : frames) {
         reached = frame.timestamp;
@@ -28,9 +29,10 @@ async function* decode(reading: Reading, { start, end }: Span, size: Size): Asyn
       if (reached !== undefined) return;
     }
   } catch {
-    // Hardware refuses some whole files. If this one is damaged, FFmpeg will say so, where it knows the codec.
-    if (picture.stream.codec_name === 'av1') throw new Failure('damaged');
+    // Hardware refuses some whole files. If this one is damaged, FFmpeg will say so.
   }
+  // FFmpeg has no AV1 decoder to ask.
+  if (hasDecoder && picture.stream.codec_name === 'av1') throw new Failure('damaged');
   yield* wasmFrames(reading, { start: reached ?? start, end }, size);
 }
 
