@@ -18,6 +18,8 @@ export const UPRIGHT: Orientation = { mirrored: false, turns: 0 };
 
 export const areaOf = ({ width, height }: Size): number => width * height;
 
+export const longSideOf = ({ width, height }: Size): number => Math.max(width, height);
+
 export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, height });
 
 export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
@@ -26,6 +28,11 @@ export const isUpright = ({ mirrored, turns }: Orientation): boolean => !mirrore
 
 export function scaled({ width, height }: Size, scale: number): Size {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** Made smaller, where it must be, to fit a box. It is never enlarged: that would add bytes and no detail. */
+export function fitInside(size: Size, { width = Infinity, height = Infinity }: Partial<Size>): Size {
+  return scaled(size, Math.min(1, width / size.width, height / size.height));
 }
 
 /** As large as `room` allows, and not rounded. */

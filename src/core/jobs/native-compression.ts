@@ -3,6 +3,8 @@ import type { Files } from '../device/files';
 import type { ConvertControl, Converted, Engine, Inspection } from '../engine/contract';
 import { isIso } from '../formats/video';
 import type { Input } from '../formats/types';
+import { sizeOf } from '../image/framing';
+import { longSideOf } from '../image/geometry';
 import { Failure } from '../problems';
 import { byteLimitOf, compresses, footageOf, isSmallEnough, planEncoding } from '../video/encoding';
 import { flawOf } from './check-output';
@@ -25,7 +27,6 @@ const SHARE_OF_PROGRESS = 0.9;
 const PROBE_KBPS = 200;
 
 const soundsOf = ({ tracks = [] }: Inspection) => tracks.filter(({ kind }) => kind === 'audio');
-const longSideOf = ({ width = 0, height = 0 }: Partial<Inspection>) => Math.max(width, height);
 
 /** What to ask the compressor for, if it can do the job. It cannot trim, map HDR, or keep more than stereo sound. */
 function requestFor({ domain, options }: Job, input: Input): CompressRequest | undefined {
@@ -54,7 +55,7 @@ function flawIn(
   source: Inspection,
   { longSide, mute }: CompressRequest,
 ): string | undefined {
-  const scale = longSide / longSideOf(source);
+  const scale = longSide / longSideOf(sizeOf(source));
   const expected = {
     durationSec: source.durationSec,
     videoTracks: 1,
@@ -98,7 +99,7 @@ export function withNativeCompression(
   async function probe() {
     const file = await compressor.sample();
     const info = await engine.inspect(file);
-    const request = { longSide: longSideOf(info), kbps: PROBE_KBPS, mute: false };
+    const request = { longSide: longSideOf(sizeOf(info)), kbps: PROBE_KBPS, mute: false };
     return compressed({ file, info }, request, { signal: new AbortController().signal }, () =>
       Promise.resolve(true),
     );

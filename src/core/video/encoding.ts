@@ -2,9 +2,10 @@
 import type { Inspection, Track } from '../engine/contract';
 import type { Options } from '../formats/options';
 import type { Input } from '../formats/types';
+import { areaOf, fitInside, type Size } from '../image/geometry';
 import { KB } from '../limits';
 import { keptRange } from '../trim/range';
-import { evenSize, fitInside, pixelsOf, type Size, withShortSide } from './picture-size';
+import { evenSize, withShortSide } from './picture-size';
 
 /** A video file's size in bytes, and what is in it. */
 export interface Footage {
@@ -67,7 +68,7 @@ const tracksOf = ({ info }: Footage, kind: Track['kind']) =>
 
 /** The bits that a picture needs, against 720p30. Neighbouring pixels and frames are alike, so it grows slowly. */
 const demandOf = (size: Size, framesPerSecond: number) =>
-  (pixelsOf(size) / (1280 * 720)) ** 0.75 * Math.sqrt(framesPerSecond / 30);
+  (areaOf(size) / (1280 * 720)) ** 0.75 * Math.sqrt(framesPerSecond / 30);
 
 /** Keeps every second, third or fourth frame, so that motion stays even. A phone's 30.02 counts as 30. */
 const rateWithin = (framesPerSecond: number, most: number) =>

@@ -1,10 +1,10 @@
 // What the Bench can say of a conversion before it runs.
 import type { Options } from '../formats/options';
 import type { Input } from '../formats/types';
+import { fitInside, type Size } from '../image/geometry';
 import { type Problem, problemOf } from '../problems';
 import { trimFailure } from '../trim/range';
 import { bytesOf, compresses, footageOf, isSmallEnough, planEncoding } from './encoding';
-import { fitInside, type Size } from './picture-size';
 import type { planFrames } from './stills';
 
 const canBePlanned = (inputs: Input[], options: Options) =>

@@ -1,19 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
-
-const scaled = ({ width, height }: Size, scale: number): Size => ({
-  width: Math.max(1, Math.round(width * scale)),
-  height: Math.max(1, Math.round(height * scale)),
-});
-
-export const pixelsOf = ({ width, height }: Size): number => width * height;
-
-/** A video is never enlarged: that would add bytes and no detail. */
-export function fitInside(size: Size, { width = Infinity, height = Infinity }: Partial<Size>): Size {
-  return scaled(size, Math.min(1, width / size.width, height / size.height));
-}
+import { scaled, type Size } from '../image/geometry';
 
 /** "720p" names the shorter side, whichever way the phone was held. */
 export function withShortSide(size: Size, most: number): Size {

@@ -1,10 +1,10 @@
 // Which moments of a video become pictures, and how large.
 import type { Inspection } from '../engine/contract';
 import type { Options } from '../formats/options';
+import { areaOf, fitInside, type Size } from '../image/geometry';
 import { LIMITS } from '../limits';
 import { Failure } from '../problems';
 import { keptRange } from '../trim/range';
-import { fitInside, pixelsOf, type Size } from './picture-size';
 
 export const GIF_DEFAULTS = { width: 480, framesPerSecond: 12 };
 /** Each is a file of its own. */
@@ -26,7 +26,7 @@ export function planGif({ width = 0, height = 0, durationSec = 0 }: Facts, optio
   const { framesPerSecond = GIF_DEFAULTS.framesPerSecond } = options;
   const size = fitInside({ width, height }, (options.width ?? options.height) ? options : GIF_DEFAULTS);
   const count = Math.max(1, Math.round((end - start) * framesPerSecond));
-  const most = (LIMITS.allFramesMegapixels * 1e6) / pixelsOf(size);
+  const most = (LIMITS.allFramesMegapixels * 1e6) / areaOf(size);
   if (count > most) throw new Failure('gif-too-long', { seconds: Math.floor(most / framesPerSecond) });
   return { size, times: series(start, 1 / framesPerSecond, count) };
 }

@@ -1,4 +1,5 @@
 // For other domains' workers, which have pixels of their own: each call does all its work on the calling thread.
+import { wholeOf } from '../../core/image/geometry';
 import { defaultQuality } from '../../core/image/quality';
 import { type Bytes, joined } from '../io/bytes';
 import { deflatePngBand, layoutOf, zlibStream } from './codecs/rows';
@@ -23,8 +24,7 @@ export async function encodeJpeg(
 }
 
 export async function encodePng(picture: Pixels | OffscreenCanvas, metadata: Metadata = {}): Promise<Bytes> {
-  const { width, height } = picture;
-  const pixels = isPixels(picture) ? picture : drawnPixels(picture, { x: 0, y: 0, width, height });
+  const pixels = isPixels(picture) ? picture : drawnPixels(picture, wholeOf(picture));
   const layout = layoutOf(pixels, transparencyOf(pixels) === 'none', { palette: true, grey: !metadata.icc });
   const rows = zlibStream([await deflatePngBand(pixels, 0, layout)]);
   return joined(writePng(pixels, layout, metadata, pngChunk('IDAT', ...rows)));

@@ -1,6 +1,6 @@
 import type { Inspection, Preview } from '../../core/engine/contract';
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
-import { orientedSize, scaled } from '../../core/image/geometry';
+import { fitInside, orientedSize } from '../../core/image/geometry';
 import type { DomainEngine, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';
 import { picturesToPdf } from '../picture-pdf';
@@ -31,7 +31,7 @@ async function previewOf(subject: Subject, side: number, task: Task): Promise<Pr
   const { picture, orientation, icc } = await decodePage(subject, subject.pages[0] ?? subject, task, {
     roughSide: side,
   });
-  const size = scaled(picture, Math.min(1, side / Math.max(picture.width, picture.height)));
+  const size = fitInside(picture, { width: side, height: side });
   const hdr = subject.hdr ?? hdrOfProfile(icc);
   const profile = hdr ? undefined : icc?.slice();
   const file = await withPictureWorker(task, (worker) =>

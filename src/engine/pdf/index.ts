@@ -1,5 +1,5 @@
 import type { PdfTarget } from '../../core/formats/pdf';
-import { scaled } from '../../core/image/geometry';
+import { longSideOf, scaled } from '../../core/image/geometry';
 import { MiB } from '../../core/limits';
 import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
@@ -29,7 +29,7 @@ export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
     return withDocument(task, source, async (viewer) => {
       const images = [];
       for (const { page, points } of await viewer.sizes(request.kind === 'pages' ? request.pages : [1])) {
-        const size = scaled(points, request.size / Math.max(points.width, points.height));
+        const size = scaled(points, request.size / longSideOf(points));
         const jpeg = await viewer.picture(page, size, { target: 'jpeg' });
         images.push(await toDataUrl(new Blob([jpeg], { type: 'image/jpeg' })));
       }

@@ -1,8 +1,8 @@
 // A GIF is made in runs of frames, side by side. Each run gets a palette of its own, which also suits a changing
 // scene better than one palette for the whole, and no more than a few runs are ever in memory.
 import type { Options } from '../../core/formats/options';
+import { areaOf, type Size } from '../../core/image/geometry';
 import { MiB } from '../../core/limits';
-import { pixelsOf, type Size } from '../../core/video/picture-size';
 import { GIF_DEFAULTS, planGif } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
@@ -47,7 +47,7 @@ async function encodeRun({ frames, first, size, framesPerSecond }: Run, task: Ta
 export async function convertToGif(movie: Movie, options: Options, task: ConvertTask): Promise<Produced[]> {
   const { times, size } = planGif(movie.info, options);
   const { framesPerSecond = GIF_DEFAULTS.framesPerSecond } = options;
-  const framesARun = Math.min(RUN.seconds * framesPerSecond, RUN.bytes / (pixelsOf(size) * BYTES_A_PIXEL));
+  const framesARun = Math.min(RUN.seconds * framesPerSecond, RUN.bytes / (areaOf(size) * BYTES_A_PIXEL));
   await task.reserve(memoryFor(movie) + task.cores * MEMORY_A_RUN);
 
   const output = task.createOutput();

@@ -1,6 +1,6 @@
 import { proxy, type Remote } from 'comlink';
+import { areaOf } from '../../core/image/geometry';
 import { MiB } from '../../core/limits';
-import { pixelsOf } from '../../core/video/picture-size';
 import type { Task } from '../domain';
 import { workerOf } from '../workers/pool';
 import { type Feed, openFeed } from './feeds';
@@ -16,7 +16,7 @@ const BYTES_A_PIXEL = 40;
 const BYTES_A_TRACK = 48 * MiB;
 
 export const memoryFor = ({ picture, sounds }: Movie): number =>
-  pixelsOf(picture) * BYTES_A_PIXEL + Math.min(1 + sounds.length, 4) * BYTES_A_TRACK;
+  areaOf(picture) * BYTES_A_PIXEL + Math.min(1 + sounds.length, 4) * BYTES_A_TRACK;
 
 /** Lends the video worker, with the means to open feeds. It takes no core: it waits on codecs and on FFmpeg. */
 export async function withVideoWorker<T>(

@@ -1,7 +1,7 @@
 import type { Inspection } from '../../core/engine/contract';
 import type { VideoFormat } from '../../core/formats/video';
+import type { Size } from '../../core/image/geometry';
 import type { Range } from '../../core/trim/range';
-import type { Size } from '../../core/video/picture-size';
 import type { Probed, ProbedStream } from '../ffmpeg/probed';
 import type { ReadableSource } from '../io/reader';
 

@@ -1,5 +1,6 @@
 // Each sample is half a second of one picture: red on the left and blue on the right.
 import type { PictureTarget, VideoCodec, VideoFormat } from '../../core/formats/video';
+import { wholeOf } from '../../core/image/geometry';
 import { KiB } from '../../core/limits';
 import type { EngineInput, Task } from '../domain';
 import { drawnPixels } from '../image/pixels/canvas';
@@ -72,7 +73,5 @@ export async function probeWrite(target: PictureTarget, task: Task): Promise<voi
   const written = new Blob([memory.subarray(0, size)]);
   if (target !== 'gif' && target !== 'frames') return assertPlays(inputOf(written, target), task);
   const picture = await createImageBitmap(written);
-  assertSampleColours(
-    drawnPixels(picture, { x: 0, y: 0, width: picture.width, height: picture.height }).data,
-  );
+  assertSampleColours(drawnPixels(picture, wholeOf(picture)).data);
 }

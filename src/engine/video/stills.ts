@@ -1,7 +1,7 @@
 import { proxy } from 'comlink';
 import type { Preview, PreviewRequest } from '../../core/engine/contract';
 import type { Options } from '../../core/formats/options';
-import { fitInside } from '../../core/video/picture-size';
+import { fitInside } from '../../core/image/geometry';
 import { planFrames } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';

@@ -1,4 +1,11 @@
-import { areaOf, clipped, orientedRect, orientedSize, type Size } from '../../../core/image/geometry';
+import {
+  areaOf,
+  clipped,
+  longSideOf,
+  orientedRect,
+  orientedSize,
+  type Size,
+} from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
 import { startMosaic } from '../pixels/mosaic';
@@ -62,7 +69,7 @@ export async function decodeHeicThumbnail(
   task: Task,
 ): Promise<Pixels | undefined> {
   const [thumbnail] = (subject.thumbnails ?? [])
-    .filter(({ width, height }) => Math.max(width, height) >= side)
+    .filter((size) => longSideOf(size) >= side)
     .sort((a, b) => a.width - b.width);
   const pixels = thumbnail && (await decodeItem(await subject.file.whole(), thumbnail, task));
   const { width, height } = orientedSize(subject, subject.orientation);

@@ -1,5 +1,5 @@
 import { transfer } from 'comlink';
-import { scaled, UPRIGHT } from '../../../core/image/geometry';
+import { longSideOf, scaled, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import type { Task } from '../../domain';
 import type { Page } from '../containers/description';
@@ -33,7 +33,7 @@ export async function decodePage(
       return decodeRaw(subject, task, request);
     case 'svg':
       return uprightPixels(
-        await drawSvg(subject, scaled(page, roughSide ? roughSide / Math.max(page.width, page.height) : 1)),
+        await drawSvg(subject, scaled(page, roughSide ? roughSide / longSideOf(page) : 1)),
         page,
       );
     case 'heic': {

@@ -1,6 +1,6 @@
 import { transfer } from 'comlink';
 import pLimit from 'p-limit';
-import { areaOf, type Rect, sameSize } from '../../../core/image/geometry';
+import { areaOf, longSideOf, type Rect, sameSize } from '../../../core/image/geometry';
 import { MB } from '../../../core/limits';
 import type { Task } from '../../domain';
 import { joined } from '../../io/bytes';
@@ -65,7 +65,7 @@ async function develop(
   { roughSide = Infinity, progress }: DecodeRequest,
 ): Promise<LinearBand[]> {
   const bytes = await subject.file.whole();
-  const halfSize = 2 * roughSide <= Math.max(subject.width, subject.height);
+  const halfSize = 2 * roughSide <= longSideOf(subject);
   const whole = async () => [
     await withRawWorker(task, (worker) => worker.developWhole(bytes, halfSize), subject),
   ];
@@ -101,7 +101,7 @@ async function embeddedPicture(
   const decoded = await withPictureWorker(task, (worker) =>
     worker.decodeFile({ bytes: joined(bare), format: 'jpeg', hasAlpha: false }),
   );
-  if (Math.max(decoded.picture.width, decoded.picture.height) >= side) return { ...decoded, orientation };
+  if (longSideOf(decoded.picture) >= side) return { ...decoded, orientation };
   release(decoded.picture);
   return undefined;
 }

@@ -1,6 +1,6 @@
 import { targetOf } from '../../../core/formats/catalogue';
 import { type Framing, framingOf } from '../../../core/image/framing';
-import { orientedSize, scaled, type Size, wholeOf } from '../../../core/image/geometry';
+import { longSideOf, orientedSize, scaled, type Size, wholeOf } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import type { Page } from '../containers/description';
 import { type Decoded, uprightPixels } from '../decode/decoded';
@@ -39,7 +39,7 @@ export function resultSizes(commission: Commission): Size[] {
   );
   requireWithinLimits(sizes, frameCountOf(subject));
   const { longestSide: limit = Infinity } = TRAITS[target];
-  if (sizes.some(({ width, height }) => Math.max(width, height) > limit))
+  if (sizes.some((size) => longSideOf(size) > limit))
     throw new Failure('side-too-long', { format: targetOf('image', target).label, limit });
   return sizes;
 }

@@ -1,4 +1,4 @@
-import { areaOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
+import { areaOf, longSideOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
 
@@ -25,8 +25,7 @@ export function releaseCanvas(canvas: OffscreenCanvas): void {
 
 /** A canvas that is too large fails silently: it draws nothing. */
 export function canvasHolds(size: Size): boolean {
-  if (areaOf(size) <= SAFE_CANVAS_PIXELS && Math.max(size.width, size.height) <= SAFE_CANVAS_SIDE)
-    return true;
+  if (areaOf(size) <= SAFE_CANVAS_PIXELS && longSideOf(size) <= SAFE_CANVAS_SIDE) return true;
   try {
     const context = newContext(size);
     context.fillRect(0, 0, 1, 1);

@@ -1,5 +1,5 @@
 import { transfer } from 'comlink';
-import { areaOf, clipped, type Rect, type Size } from '../../../core/image/geometry';
+import { areaOf, clipped, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 
 /** Rows of red, green, blue and alpha bytes, not premultiplied. */
@@ -70,7 +70,7 @@ export function cropped(source: Pixels, rect: Rect): Pixels {
 
 /** Puts a patch in its place, and frees it. */
 export function paste(patch: Pixels, target: Pixels, at: Pick<Rect, 'x' | 'y'>): void {
-  copyPixels(patch, { x: 0, y: 0, width: patch.width, height: patch.height }, target, at);
+  copyPixels(patch, wholeOf(patch), target, at);
   release(patch);
 }
 

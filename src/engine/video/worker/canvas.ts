@@ -1,4 +1,4 @@
-import type { Size } from '../../../core/video/picture-size';
+import type { Size } from '../../../core/image/geometry';
 
 /** An sRGB canvas. Drawing an HDR frame on it is the platform's tone mapping. */
 export function createCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {

@@ -1,6 +1,6 @@
 import { type VideoSample, VideoSampleSink } from 'mediabunny';
+import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import type { Size } from '../../../core/video/picture-size';
 import type { Movie, Span } from '../movie';
 import { withUsualColours } from './colours';
 import type { Reading } from './reading';

@@ -1,4 +1,4 @@
-import type { Size } from '../../../core/video/picture-size';
+import type { Size } from '../../../core/image/geometry';
 import type { Stills } from '../../../core/video/stills';
 import { createCanvas } from './canvas';
 import { framesDuring, INSTANT } from './frames';

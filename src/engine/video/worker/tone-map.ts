@@ -1,6 +1,6 @@
 // For a platform that draws HDR as if it were standard range. The formulas are those of BT.2100 and BT.2087.
 import { VideoSample } from 'mediabunny';
-import type { Size } from '../../../core/video/picture-size';
+import type { Size } from '../../../core/image/geometry';
 import { type Picture, storedSize } from '../movie';
 import { createCanvas } from './canvas';
 import { isPq } from './colours';

@@ -1,6 +1,7 @@
 import { VideoSample } from 'mediabunny';
+import { areaOf, type Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { evenSize, pixelsOf, type Size } from '../../../core/video/picture-size';
+import { evenSize } from '../../../core/video/picture-size';
 import { type Picture, type Span, storedSize } from '../movie';
 import { hdrColours, matrixOf, standardColours } from './colours';
 import type { Reading } from './reading';
@@ -41,7 +42,7 @@ async function* rawFrames(reading: Reading, span: Span, displayed: Size, tenBits
   const { track, packets } = await reading.feed(picture, {
     from: span.start - slack,
     args: ['-vf', chain, '-c:v', 'rawvideo', '-fps_mode', 'vfr', '-enc_time_base', '-1'],
-    packetBytes: pixelsOf(size) * MOST_BYTES_A_PIXEL,
+    packetBytes: areaOf(size) * MOST_BYTES_A_PIXEL,
   });
 
   const turn = track.isVideoTrack() && { rotation: await track.getRotation(), flip: await track.getFlip() };
