@@ -1,4 +1,5 @@
 // What each target can take. The Bench offers these values, and the engine brings any other to the nearest.
+import { clamp } from '../arithmetic';
 import { type AudioTarget, audioTargets } from '../formats/audio';
 import type { Options } from '../formats/options';
 import { MPEG1_KBPS, MPEG2_KBPS } from './mpeg';
@@ -65,8 +66,6 @@ const LIMITS: Record<AudioTarget, Limits> = {
   alac: {},
 };
 
-const within = ([least, most]: Span, value: number) => Math.max(least, Math.min(most, value));
-
 /** Of two that are as near, the higher. */
 export const nearest = (values: number[], wanted: number): number =>
   values.reduce((best, value) => (Math.abs(value - wanted) <= Math.abs(best - wanted) ? value : best));
@@ -80,7 +79,7 @@ function ratesOf(target: AudioTarget, { bitrateKbps }: Options): number[] | unde
 function rateFor(target: AudioTarget, sourceHz: number, options: Options): number {
   const rates = ratesOf(target, options);
   const asked = options.sampleRateHz;
-  if (!rates) return asked ? within(ANY_RATE_HZ, asked) : sourceHz;
+  if (!rates) return asked ? clamp(asked, ...ANY_RATE_HZ) : sourceHz;
   // Going up loses nothing.
   return nearest(rates, asked ?? rates.find((hz) => hz >= sourceHz) ?? sourceHz);
 }
@@ -88,7 +87,7 @@ function rateFor(target: AudioTarget, sourceHz: number, options: Options): numbe
 function bitrateFor(target: AudioTarget, { sampleRateHz, channels }: Signal, wanted: number) {
   const taken = LIMITS[target].kbps?.(sampleRateHz);
   if (!taken) return undefined;
-  if ('aChannel' in taken) return Math.round(channels * within(taken.aChannel, wanted / channels));
+  if ('aChannel' in taken) return Math.round(channels * clamp(wanted / channels, ...taken.aChannel));
   return taken.only.length > 0 ? nearest(taken.only, wanted) : undefined;
 }
 
@@ -100,7 +99,7 @@ export function encodingFor(target: AudioTarget, source: Signal, options: Option
   const { mostChannels = Infinity, usualKbps } = LIMITS[target];
   const channels = Math.min(source.channels, mostChannels);
   const signal = { channels, sampleRateHz: rateFor(target, source.sampleRateHz, options) };
-  const share = within([LEAST_SHARE, 1], Math.min(source.sampleRateHz, signal.sampleRateHz) / CD_HZ);
+  const share = clamp(Math.min(source.sampleRateHz, signal.sampleRateHz) / CD_HZ, LEAST_SHARE, 1);
   const wanted = options.bitrateKbps ?? (usualKbps && nearest(OFFERED_KBPS, usualKbps * channels * share));
   return { ...signal, bitrateKbps: wanted && bitrateFor(target, signal, wanted) };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { ProbeCheck } from '../engine/contract';
 import { catalogue, type Domain, DOMAINS, formatLabel } from '../formats/catalogue';
 import { type Availability, checkId, type Findings } from './availability';
@@ -47,10 +48,7 @@ function capabilitiesOf(findings: Findings, domain: Domain): DomainCapabilities 
 export function sheetOf(findings: Findings) {
   const domains = DOMAINS.map((domain) => capabilitiesOf(findings, domain));
   const pairs = (counts: (capability: Capability) => boolean) =>
-    domains.reduce(
-      (sum, { inputs, targets }) => sum + inputs.filter(counts).length * targets.filter(counts).length,
-      0,
-    );
+    sumBy(domains, ({ inputs, targets }) => inputs.filter(counts).length * targets.filter(counts).length);
   const times = Object.values(findings).map((finding) => finding?.measuredAt);
   return {
     domains,

@@ -1,3 +1,4 @@
+import { clamp } from '../arithmetic';
 import type { Inspection } from '../engine/contract';
 import type { Options } from '../formats/options';
 import { Failure } from '../problems';
@@ -34,7 +35,7 @@ export const keepsPixels = (picture: Size, options: Options): boolean =>
 
 /** A box on a preview as fractions of it. A cropper's rounding can put the box a pixel outside. */
 export function fractionOf({ x, y, width, height }: Rect, preview: Size): Rect {
-  const share = (length: number, whole: number) => Math.min(1, Math.max(0, length / whole));
+  const share = (length: number, whole: number) => clamp(length / whole, 0, 1);
   return {
     x: share(x, preview.width),
     y: share(y, preview.height),

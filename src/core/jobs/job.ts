@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { OutputFile } from '../device/files';
 import type { Domain } from '../formats/catalogue';
 import type { Options } from '../formats/options';
@@ -35,8 +36,7 @@ export const isActive = ({ state }: { state: JobState }): boolean =>
 
 export const isBusy = (jobs: Job[]): boolean => jobs.some(({ items }) => items.some(isActive));
 
-export const totalBytes = (files: { size: number }[]): number =>
-  files.reduce((sum, { size }) => sum + size, 0);
+export const totalBytes = (files: { size: number }[]): number => sumBy(files, ({ size }) => size);
 
 /** A job that has ended is done when any item is, so that one bad file does not fail a batch. */
 export function stateOf({ items }: Job): JobState {
@@ -47,5 +47,5 @@ export function stateOf({ items }: Job): JobState {
 }
 
 export function progressOf(items: JobItem[]): number {
-  return items.reduce((sum, item) => sum + (isActive(item) ? item.progress : 1), 0) / items.length;
+  return sumBy(items, (item) => (isActive(item) ? item.progress : 1)) / items.length;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import { isActive, type JobItem, totalBytes } from './job';
 
 /** Before this, the pace mostly reflects starting up. */
@@ -18,7 +19,7 @@ function busyMs(items: JobItem[], now: number): number {
 /** At the pace so far, in bytes of input. `null` when nothing is left, or it is too soon to tell. */
 export function secondsLeft(items: JobItem[], now: number): number | null {
   const bytes = (some: JobItem[], share: (item: JobItem) => number) =>
-    some.reduce((sum, item) => sum + share(item) * totalBytes(item.inputs.map(({ file }) => file)), 0);
+    sumBy(some, (item) => share(item) * totalBytes(item.inputs.map(({ file }) => file)));
 
   const timed = items.filter(
     ({ state, startedAt }) => startedAt !== undefined && (state === 'running' || state === 'done'),

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { Bench } from '../bench/bench';
 import type { Preset } from '../bench/draft';
 import type { LocalFile } from '../device/files';
@@ -19,9 +20,8 @@ export type Handover = (Preset & { files: LocalFile[] })[];
 
 export function isTooMuchForExtension(work: Work[]): boolean {
   const files = work.flatMap(({ inputs }) => inputs.map(({ file }) => file));
-  const videoSeconds = work
-    .flatMap(({ domain, inputs }) => (domain === 'video' ? inputs : []))
-    .reduce((sum, { info }) => sum + (info.durationSec ?? 0), 0);
+  const videos = work.flatMap(({ domain, inputs }) => (domain === 'video' ? inputs : []));
+  const videoSeconds = sumBy(videos, ({ info }) => info.durationSec ?? 0);
   return (
     files.length > EXTENSION_LIMITS.files ||
     totalBytes(files) > EXTENSION_LIMITS.bytes ||

@@ -1,3 +1,4 @@
+import { clamp } from '../arithmetic';
 import type { Options } from '../formats/options';
 import { Failure } from '../problems';
 import { writeLength } from './time';
@@ -31,7 +32,7 @@ export function keptRange(trim: Trim, durationSec: number): Range {
 /** Where the handles stand, whatever has been typed. */
 export function shownRange({ trimStart = 0, trimEnd = Infinity }: Trim, durationSec: number): Range {
   const start = Math.min(trimStart, durationSec);
-  return { start, end: Math.max(start, Math.min(trimEnd, durationSec)) };
+  return { start, end: clamp(trimEnd, start, durationSec) };
 }
 
 const STEPS_A_SECOND = 10;

@@ -1,4 +1,5 @@
 // Decides sizes and bitrates. The Bench's expected size, the engine and the phone's compressor all follow it.
+import { clamp, sumBy } from '../arithmetic';
 import type { Inspection, Track } from '../engine/contract';
 import type { Options } from '../formats/options';
 import type { Input } from '../formats/types';
@@ -61,8 +62,6 @@ const SHARE_OF_LIMIT = 0.94;
 const CONTAINER = { bytes: 2 * KB, kbps: 4 };
 const BYTES_A_KILOBIT = 125;
 
-const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
-const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const tracksOf = ({ info }: Footage, kind: Track['kind']) =>
   info.tracks?.filter((track) => track.kind === kind) ?? [];
 
@@ -91,13 +90,13 @@ export function byteLimitOf({ bytes }: Footage, options: Options): number {
 }
 
 export function bytesOf({ seconds, picture, sounds }: Encoding): number {
-  const kbps = total([picture, ...sounds, CONTAINER].map((part) => part.kbps));
+  const kbps = sumBy([picture, ...sounds, CONTAINER], (part) => part.kbps);
   return Math.round(CONTAINER.bytes + kbps * BYTES_A_KILOBIT * seconds);
 }
 
 function planSounds(tracks: Track[], options: Options, roomKbps: number, trimmed: boolean): SoundEncoding[] {
   const { channelKbps } = options.compressPreset ? PRESETS[options.compressPreset] : FAITHFUL;
-  const share = (roomKbps * SOUND_SHARE_OF_LIMIT) / total(tracks.map(({ channels = 2 }) => channels));
+  const share = (roomKbps * SOUND_SHARE_OF_LIMIT) / sumBy(tracks, ({ channels = 2 }) => channels);
   return tracks.map(({ codec, bitrateKbps, channels = 2, sampleRateHz = Infinity }) => {
     const most = Math.min(channelKbps, (sampleRateHz * MOST_BITS_A_SOUND_SAMPLE) / 1000);
     const kbps = Math.round(channels * clamp(share, LEAST_KBPS.channel, most));
@@ -156,6 +155,6 @@ export function planEncoding(footage: Footage, options: Options, squeeze = 1): E
   const sounds = options.mute
     ? []
     : planSounds(tracksOf(footage, 'audio'), options, roomKbps, seconds < durationSec);
-  const pictureRoom = roomKbps - total(sounds.map(({ kbps }) => kbps));
+  const pictureRoom = roomKbps - sumBy(sounds, ({ kbps }) => kbps);
   return { seconds, sounds, picture: planPicture(footage, options, pictureRoom, squeeze) };
 }

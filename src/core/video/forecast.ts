@@ -1,4 +1,5 @@
 // What the Bench can say of a conversion before it runs.
+import { sumBy } from '../arithmetic';
 import type { Options } from '../formats/options';
 import type { Input } from '../formats/types';
 import { fitInside, type Size } from '../image/geometry';
@@ -26,7 +27,7 @@ export function expectedResult(
 ): { bytes: number; size?: Size } | undefined {
   if (!compresses(options) || !canBePlanned(inputs, options)) return undefined;
   const results = inputs.map((input) => expectedOf(input, options));
-  return results.length === 1 ? results[0] : { bytes: results.reduce((sum, { bytes }) => sum + bytes, 0) };
+  return results.length === 1 ? results[0] : { bytes: sumBy(results, ({ bytes }) => bytes) };
 }
 
 /** How many pictures the inputs give, or why they would be refused. */
@@ -37,7 +38,7 @@ export function expectedStills(
 ): { count?: number; problem?: Problem } {
   if (!canBePlanned(inputs, options)) return {};
   try {
-    return { count: inputs.reduce((sum, { info }) => sum + plan(info, options).times.length, 0) };
+    return { count: sumBy(inputs, ({ info }) => plan(info, options).times.length) };
   } catch (error) {
     return { problem: problemOf(error) };
   }

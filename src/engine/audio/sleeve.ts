@@ -1,3 +1,4 @@
+import { clamp } from '../../core/arithmetic';
 import type { Signal } from '../../core/audio/encoding';
 import { type AudioTarget, audioTargets } from '../../core/formats/audio';
 import { type Options, removesLocation } from '../../core/formats/options';
@@ -29,8 +30,7 @@ export interface Sleeve {
 const OGG_TARGETS: AudioTarget[] = ['opus', 'vorbis'];
 
 function chaptersOf({ chapters = [] }: Probed, { passage, seconds }: Plan): Chapter[] {
-  const msInto = (time: string) =>
-    Math.round(1000 * Math.max(0, Math.min(seconds, Number(time) - passage.start)));
+  const msInto = (time: string) => Math.round(1000 * clamp(Number(time) - passage.start, 0, seconds));
   return chapters
     .map(({ start_time, end_time, tags }) => ({
       startMs: msInto(start_time),

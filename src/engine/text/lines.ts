@@ -1,4 +1,5 @@
 import { LineBreaker } from 'linebreak';
+import { sumBy } from '../../core/arithmetic';
 import { bidi, reordered, RIGHT_TO_LEFT } from './bidi';
 import { createShaper, type Shaped } from './shape';
 import { type Typeface, UNITS_AN_EM } from './typeface';
@@ -16,7 +17,7 @@ export interface Line {
   indent: number;
 }
 
-const widthOf = (runs: Shaped[]) => runs.reduce((sum, { width }) => sum + width, 0);
+const widthOf = (runs: Shaped[]) => sumBy(runs, ({ width }) => width);
 const trimmed = (runs: Shaped[]) => runs.slice(0, runs.findLastIndex(({ isSpace }) => !isSpace) + 1);
 
 /** Gives the function that breaks a paragraph into lines no wider than `measure`. */

@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { sumBy } from '../../../core/arithmetic';
 import { Failure } from '../../../core/problems';
 import { viewOf } from '../../io/bytes';
 import { Reader } from '../../io/reader';
@@ -14,7 +15,7 @@ export async function openListed(packed: Packed): Promise<Archive> {
   if (packed.container === '7z' && hasEncryptedHeader(packed)) throw new Failure('archive-password');
   const { entries: listed, memoryBytes } = await listArchive(packed);
   const entries = isRar4(packed) ? withModes(listed, readRar4Modes(packed.volumes)) : listed;
-  const total = entries.reduce((sum, { size = 0 }) => sum + size, 0);
+  const total = sumBy(entries, ({ size = 0 }) => size);
   // 7-Zip calls it an error that a RAR 5 link, whose target is in its header, has no data.
   const harmless = new Set(
     entries.filter(({ target }) => target).map(({ name }) => `ERROR: Data Error : ${name}`),

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../core/arithmetic';
 import { KiB, MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import type { Entry, Packed } from '../entry';
@@ -28,7 +29,7 @@ export async function listArchive(packed: Packed): Promise<{ entries: Entry[]; m
   const args = ['l', '-slt', ...(isRar4(packed) ? [] : ['-slmu'])];
   const complaints = await runSevenZip(packed, { args, onOutput: byLine(listingParser(preamble, add)) });
   if (complaints) throw failureOf([...preamble, ...complaints]);
-  const unpacked = entries.reduce((sum, { size = 0 }) => sum + size, 0);
+  const unpacked = sumBy(entries, ({ size = 0 }) => size);
   return { entries, memoryBytes: Math.min(dictionary, unpacked) };
 }
 

@@ -1,4 +1,5 @@
 import { TAR_BLOCK_BYTES } from '../../../core/archive/tar-checksum';
+import { sumBy } from '../../../core/arithmetic';
 import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import type { Bytes } from '../../io/bytes';
@@ -61,7 +62,7 @@ function* mapInData(size: number, stored: number): Parser<SparseMap> {
 }
 
 function checked(map: SparseMap, stored: number): SparseMap {
-  if (map.regions.reduce((sum, number, index) => sum + number * (index % 2), 0) === stored) return map;
+  if (sumBy(map.regions, (number, index) => number * (index % 2)) === stored) return map;
   throw new Failure('damaged');
 }
 

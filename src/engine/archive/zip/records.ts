@@ -1,4 +1,5 @@
 // The records of PKWARE's APPNOTE.TXT, section 4.3.
+import { clamp, sumBy } from '../../../core/arithmetic';
 import { Failure } from '../../../core/problems';
 import { type Bytes, joined, lengthOf, viewOf } from '../../io/bytes';
 import { encodeName } from '../names';
@@ -46,7 +47,7 @@ const FULL = { 16: 0xffff, 32: 0xffffffff };
 type Value = [bytes: 1 | 2 | 4 | 8, value: number];
 
 function record(...values: Value[]): Bytes {
-  const bytes = new Uint8Array(values.reduce((sum, [width]) => sum + width, 0));
+  const bytes = new Uint8Array(sumBy(values, ([width]) => width));
   let at = 0;
   for (const [width, value] of values)
     for (let i = 0, rest = value; i < width; i += 1, rest = Math.floor(rest / 256)) bytes[at++] = rest;
@@ -71,7 +72,7 @@ const DOS_YEARS = { first: new Date(1980, 0).getTime(), last: new Date(2108, 0).
 
 /** Local time to two seconds. */
 function dosTime(modified: number): number {
-  const at = new Date(Math.min(Math.max(modified * 1000, DOS_YEARS.first), DOS_YEARS.last));
+  const at = new Date(clamp(modified * 1000, DOS_YEARS.first, DOS_YEARS.last));
   const day = ((at.getFullYear() - 1980) << 9) | ((at.getMonth() + 1) << 5) | at.getDate();
   return day * 2 ** 16 + ((at.getHours() << 11) | (at.getMinutes() << 5) | (at.getSeconds() >> 1));
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../../../core/arithmetic';
 import { sameSize, type Size, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import { ascii, type Bytes, fromUtf8, joined, little, type Parts, textAt, viewOf } from '../../io/bytes';
@@ -147,7 +148,7 @@ export function animatedGif(size: Size, frames: StoredFrame[], plays: number): P
   const loop = [
     little(1, BLOCK.extension, LABEL.application, APPLICATION.nameBytes),
     ascii(`${NAME.loop}\x03\x01`),
-    little(3, Math.min(Math.max(plays - 1, 0), 0xffff)),
+    little(3, clamp(plays - 1, 0, 0xffff)),
   ];
   const blocks = frames.flatMap((frame, i) =>
     imagesOf(blocksOf(joined(frame.still))).flatMap((image) => imageBlocks(image, frame, delays[i] ?? 0)),

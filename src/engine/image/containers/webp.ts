@@ -1,3 +1,4 @@
+import { sumBy } from '../../../core/arithmetic';
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import {
@@ -120,10 +121,7 @@ const only = (chunks: Chunk[], types: string[]) =>
 
 function webpFile({ width, height, hasAlpha }: Canvas, picture: Parts, { icc, exif, xmp }: Metadata): Parts {
   const has = { icc, exif, xmp, alpha: hasAlpha, animation: picture[0] && textAt(picture[0]) === 'ANIM' };
-  const features = (Object.keys(has) as (keyof typeof has)[]).reduce(
-    (sum, key) => sum + (has[key] ? FEATURE[key] : 0),
-    0,
-  );
+  const features = sumBy(Object.keys(has) as (keyof typeof has)[], (key) => (has[key] ? FEATURE[key] : 0));
   return chunk('RIFF', [
     ascii('WEBP'),
     ...(features ? chunk('VP8X', [little(4, features), little(3, width - 1, height - 1)]) : []),

@@ -1,5 +1,6 @@
 import { transfer } from 'comlink';
 import pLimit from 'p-limit';
+import { clamp, sumBy } from '../../../core/arithmetic';
 import { areaOf, longSideOf, type Rect, sameSize } from '../../../core/image/geometry';
 import { MB } from '../../../core/limits';
 import type { Task } from '../../domain';
@@ -27,7 +28,7 @@ function shareOut(subject: Subject, cores: number) {
   return {
     bandPixels,
     workerBytes,
-    workers: Math.max(1, Math.min(cores, Math.floor(ALL_WORKERS_BYTES / workerBytes))),
+    workers: clamp(Math.floor(ALL_WORKERS_BYTES / workerBytes), 1, cores),
   };
 }
 
@@ -43,17 +44,14 @@ export async function decodeRaw(subject: Subject, task: Task, request: DecodeReq
 
   const bands = await develop(subject, task, request);
   const white = whiteOf(bands);
-  const tops = bands.map((_, i) => bands.slice(0, i).reduce((sum, { height }) => sum + height, 0));
-  const picture = blankPixels({
-    width: bands[0]?.width ?? 0,
-    height: bands.reduce((sum, { height }) => sum + height, 0),
-  });
+  const heightOf = (some: LinearBand[]) => sumBy(some, ({ height }) => height);
+  const picture = blankPixels({ width: bands[0]?.width ?? 0, height: heightOf(bands) });
   await Promise.all(
     bands.map(async (band, i) => {
       const pixels = await withPictureWorker(task, (worker) =>
         worker.expose(transfer(band, [band.values.buffer]), white),
       );
-      paste(pixels, picture, { x: 0, y: tops[i] ?? 0 });
+      paste(pixels, picture, { x: 0, y: heightOf(bands.slice(0, i)) });
     }),
   );
   return { picture, transparency: 'none', orientation: subject.orientation };

@@ -1,5 +1,6 @@
 import type { Remote } from 'comlink';
 import pLimit from 'p-limit';
+import { sumBy } from '../../../core/arithmetic';
 import type { Options } from '../../../core/formats/options';
 import { areaOf, scaled, type Size } from '../../../core/image/geometry';
 import { searchQuality } from '../../../core/image/size-search';
@@ -60,7 +61,7 @@ export async function recodePictures(
   );
   if (size <= targetKB * KB) return [];
   const bytesOf = (recoded: Recoding) =>
-    pictures.reduce((sum, { bytes }, at) => sum + (recoded[at]?.jpeg.length ?? bytes), 0);
+    sumBy(pictures, ({ bytes }, at) => recoded[at]?.jpeg.length ?? bytes);
   const rest = size - bytesOf([]) + SPARE_BYTES_A_PICTURE * pictures.length;
   let passes = 0;
   return searchQuality(
@@ -92,7 +93,7 @@ function strengthAt(step: number): Strength {
 /** A scanned page takes about a bit a pixel at quality 60, and half of that at 20. */
 function estimatedBytes(pictures: PictureFacts[], strength: Strength): number {
   const bytesAPixel = 2 ** ((strength.quality - 60) / 40) / 8;
-  return pictures.reduce((sum, picture) => sum + areaOf(sizeAt(picture, strength)) * bytesAPixel, 0);
+  return sumBy(pictures, (picture) => areaOf(sizeAt(picture, strength)) * bytesAPixel);
 }
 
 function sizeAt(picture: PictureFacts, { dpi }: Strength): Size {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../core/arithmetic';
 import { chainOf } from '../objects/trees';
 import { type Dict, dictOf, indirect } from '../objects/values';
 import { pageLedTo } from './links';
@@ -54,7 +55,7 @@ function keptAmong(bookmarks: Bookmark[], selection: Selection): Dict[] {
 function adopt(parent: Dict, children: Dict[]): Dict {
   for (const [at, child] of children.entries())
     child.assign({ Parent: parent, Prev: children[at - 1], Next: children[at + 1] });
-  const shown = children.reduce((sum, child) => sum + 1 + Math.max(0, child.number('Count') ?? 0), 0);
+  const shown = sumBy(children, (child) => 1 + Math.max(0, child.number('Count') ?? 0));
   const count = (parent.number('Count') ?? 0) < 0 ? -shown : shown;
   return indirect(parent.assign({ First: children[0], Last: children.at(-1), Count: count || undefined }));
 }

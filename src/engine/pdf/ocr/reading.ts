@@ -1,3 +1,5 @@
+import { sumBy } from '../../../core/arithmetic';
+
 /** Tesseract's confidence, from 0 to 100. */
 const CONFIDENCE = { sure: 75, noise: 35 };
 /** The columns of its table of results. */
@@ -42,10 +44,10 @@ export function readingOf(table: string): Reading {
   };
 }
 
-const lettersIn = (words: Word[]) => words.reduce((sum, { text }) => sum + text.length, 0);
+const lettersIn = (words: Word[]) => sumBy(words, ({ text }) => text.length);
 
 const confidenceOf = (words: Word[]) =>
-  words.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0) / lettersIn(words);
+  sumBy(words, ({ text, confidence }) => text.length * confidence) / lettersIn(words);
 
 function textOf(words: Word[]): string {
   return words
