@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
+import { MINUTE_MS } from '../src/core/time';
 import type { Config } from './config';
 import { openKeeper } from './keeper';
 import { createRoutes } from './routes';
 
 const RETRY_MINUTES = 15;
-const MINUTE_MS = 60_000;
 
 /** Serves the stored table at once, and resolves when the sources have first been asked. */
 export async function startServer(config: Config, log: (message: string) => void) {

@@ -3,6 +3,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import * as v from 'valibot';
 import { type RateTable, RateTableSchema, withFallback } from '../src/core/currency/rate-table';
+import { DAY_MS } from '../src/core/time';
 import { SOURCE_NAMES } from './sources';
 
 const TablesSchema = v.record(v.picklist(SOURCE_NAMES), RateTableSchema);
@@ -11,7 +12,7 @@ const TablesSchema = v.record(v.picklist(SOURCE_NAMES), RateTableSchema);
 export type Tables = v.InferOutput<typeof TablesSchema>;
 
 /** The ECB publishes on working days only. Its longest pause is five days, at Easter or Christmas. */
-const LONGEST_ECB_PAUSE_MS = 5 * 24 * 3600 * 1000;
+const LONGEST_ECB_PAUSE_MS = 5 * DAY_MS;
 
 /** The ECB's rates, and the other source's for the rest. When the ECB has fallen silent, the other goes first. */
 export function merged({ ecb, exchangeApi }: Tables): RateTable | undefined {

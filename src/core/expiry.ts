@@ -1,5 +1,7 @@
+import { DAY_MS } from './time';
+
 /** Long enough to retry an interrupted job the next day, or to open it again from History. */
-const KEPT_MS = 2 * 24 * 60 * 60_000;
+const KEPT_MS = 2 * DAY_MS;
 
 /** For the app's copies of the user's files, whose names start with the time at which they were made. */
 export const isExpired = (name: string, now: number): boolean =>

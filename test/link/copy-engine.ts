@@ -1,7 +1,7 @@
 // An engine page whose one domain copies a file, in the way that the first word of its name says.
 import { MiB } from '../../src/core/limits';
 import { HEARTBEAT_MS } from '../../src/core/link/protocol';
-import { pause } from '../../src/engine/io/pause';
+import { pause } from '../../src/core/time';
 import { loadBytes } from '../../src/engine/io/xhr';
 import { servePage } from '../../src/engine/page/serve';
 import { workerOf } from '../../src/engine/workers/pool';

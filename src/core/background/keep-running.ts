@@ -1,6 +1,7 @@
 import type { Background, ProgressNotice } from '../device/system';
 import { isBusy, type Job, progressOf } from '../jobs/job';
 import type { Runner } from '../jobs/runner';
+import { pause } from '../time';
 
 /** Android drops notices that come faster, and ends an app whose service is stopped while it is still starting. */
 const BEAT_MS = 1000;
@@ -27,7 +28,7 @@ export function keepJobsRunning(
   async function hold() {
     await ignoringRefusal(background.start(notice()));
     for (let beats = 1; ; beats += 1) {
-      await new Promise((resolve) => setTimeout(resolve, BEAT_MS));
+      await pause(BEAT_MS);
       if (expired || !isBusy(runner.jobs.getState())) break;
       if (beats === BEATS_BEFORE_ASKING) background.askToNotify();
       await ignoringRefusal(background.update(notice()));

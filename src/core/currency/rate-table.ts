@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DAY_MS } from '../time';
 import { CURRENCY_DECIMALS } from './currencies';
 
 const Code = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
@@ -44,7 +45,7 @@ export function withFallback(table: RateTable, fallback: RateTable | undefined):
 }
 
 /** Time zones and a slow clock can put a true date a little ahead. */
-const AHEAD_MS = 2 * 24 * 3600 * 1000;
+const AHEAD_MS = 2 * DAY_MS;
 
 /** The table in a reply. Throws if the reply is bad, empty or older than the one held. */
 export function acceptTable(reply: unknown, held: RateTable | undefined, now: Date): RateTable {

@@ -4,10 +4,11 @@ import type { Device } from '../device';
 import type { Observable } from '../observable';
 import type { Database } from '../storage/database';
 import { openDocument } from '../storage/document';
+import { HOUR_MS } from '../time';
 import firstTable from './first-table.json';
 import { acceptTable, RateTableSchema, withFallback } from './rate-table';
 
-const FRESH_MS = 12 * 3600 * 1000;
+const FRESH_MS = 12 * HOUR_MS;
 
 const StoredSchema = v.object({
   table: RateTableSchema,

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import type { Store } from '../device/store';
 import type { Database } from '../storage/database';
 import { openDocument } from '../storage/document';
+import { DAY_MS } from '../time';
 
 /** No store says that it declined a pending purchase, so the app stops calling it pending after this long. */
-const PENDING_MS = 3 * 24 * 60 * 60_000;
+const PENDING_MS = 3 * DAY_MS;
 
 const EntitlementSchema = v.object({
   pro: v.boolean(),

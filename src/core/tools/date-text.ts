@@ -10,8 +10,6 @@ interface WrittenDate {
   offset?: number;
 }
 
-export const MINUTE_MS = 60_000;
-
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',
 );

@@ -2,6 +2,7 @@ import type { Contents } from '../device/contents';
 import type { Files, LocalFile } from '../device/files';
 import { assertPresent, rethrowWithCause } from '../engine/file-failure';
 import { KiB } from '../limits';
+import { pause } from '../time';
 
 /** What a tool is given: text, or a picked file. */
 export type Source = string | LocalFile;
@@ -27,8 +28,6 @@ export const isTyped = (source: Source): boolean =>
 
 export const utf8 = (text: string): Bytes => new TextEncoder().encode(text);
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
-
 /** A source's bytes in slices, with a turn for the screen between them. */
 export function flowOf({ files, contents }: Disk, source: Source): Flow {
   return async (take) => {
@@ -36,7 +35,7 @@ export function flowOf({ files, contents }: Disk, source: Source): Flow {
     const whole = typeof source === 'string' ? utf8(source) : source;
     const size = 'uri' in whole ? whole.size : whole.length;
     for (let at = 0; at < size; at += SLICE_BYTES) {
-      if (at > 0) await nextTurn();
+      if (at > 0) await pause(0);
       const length = Math.min(SLICE_BYTES, size - at);
       const slice =
         'uri' in whole ? await contents.read(whole.uri, at, length) : whole.slice(at, at + length);

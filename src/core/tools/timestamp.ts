@@ -1,8 +1,9 @@
 import Fraction from 'fraction.js';
 import { normalise, type Notation } from '../numbers/notation';
 import { Failure, type Problem } from '../problems';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { readInBase, writeInBase } from './bases';
-import { MINUTE_MS, readDate } from './date-text';
+import { readDate } from './date-text';
 
 const PER_SECOND = { seconds: 1, milliseconds: 1e3, microseconds: 1e6, nanoseconds: 1e9 };
 export type TimeUnit = keyof typeof PER_SECOND;
@@ -12,7 +13,6 @@ const UNITS = Object.keys(PER_SECOND) as TimeUnit[];
 const MOST_LIKELY_SECONDS = 1e11;
 /** From the year 1 to the end of 9999. */
 const [FIRST_SECOND, END_SECOND] = [-62_135_596_800, 253_402_300_800];
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const LONGEST_TIME = 200;
 const COUNT = /^[+-]?(?:\d{1,3}(?:[ ,.'_]\d{3})+|\d+)(?:[.,]\d*)?(?:e[+-]?\d+)?$/i;
 /** Programs read timestamps, so these have a point in every language. */

@@ -2,8 +2,9 @@ import { nanoid } from 'nanoid/non-secure';
 import { MiB } from '../../core/limits';
 import { PHONE_PATHS } from '../../core/link/protocol';
 import { Failure } from '../../core/problems';
+import { pause } from '../../core/time';
 import { collectingEvery } from './garbage';
-import { pause, pauseSync } from './pause';
+import { pauseSync } from './pause-sync';
 import { page } from './services';
 import { loadBytes, loadBytesSync } from './xhr';
 

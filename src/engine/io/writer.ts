@@ -1,6 +1,6 @@
 import { transfer } from 'comlink';
 import { KiB, MiB } from '../../core/limits';
-import { pauseSync } from './pause';
+import { pauseSync } from './pause-sync';
 import { page, type Sink } from './services';
 import { loadBytesSync } from './xhr';
 

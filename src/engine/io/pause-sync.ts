@@ -1,7 +1,3 @@
-export function pause(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
-}
-
 let cell: Int32Array | undefined;
 
 /** Blocks a worker between two polls. */
