@@ -1,4 +1,5 @@
 // The frame header of MPEG audio, layer III (ISO/IEC 11172-3 and 13818-3).
+import { BYTES_A_KILOBIT } from '../limits';
 
 /** By the header's bitrate index, counted from 1. */
 export const MPEG1_KBPS = [32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
@@ -13,7 +14,6 @@ const VERSIONS = [
   { kbps: MPEG1_KBPS, samples: 1152, rateDivisor: 1 },
 ];
 const SYNC_AND_LAYER = { mask: 0b1110_0110, value: 0b1110_0010 };
-const BYTES_A_KILOBIT = 125;
 
 /** The length of the frame that starts at `at`, or 0 where none does. */
 export function mp3FrameBytes(bytes: Uint8Array, at: number): number {

@@ -4,7 +4,7 @@ import type { Engine } from '../engine/contract';
 import { assertPresent } from '../engine/file-failure';
 import { dataFormatOf, dataTargets, likeliestDataTarget } from '../formats/data';
 import { extensionOf } from '../formats/file-name';
-import { LIMITS } from '../limits';
+import { assertFileSize, LIMITS } from '../limits';
 import { Failure, type Problem } from '../problems';
 import { glimpseOf, type LongResult } from './result';
 import { asFile, type Disk, type Flow, flowOf, isTyped, type Source } from './source';
@@ -36,7 +36,7 @@ export async function convertDataSource(
   const order = await orderFor(device, source, chosen);
   const { from, to, readNumbers } = order;
   const size = typeof source === 'string' ? source.length : source.size;
-  if (size > LIMITS.dataBytes) throw new Failure('file-too-large', { limit: LIMITS.dataBytes });
+  assertFileSize(size, LIMITS.dataBytes);
   let warnings: Problem[] = [];
 
   const flow: Flow = async (take, signal = new AbortController().signal) => {

@@ -4,7 +4,7 @@ import type { Inspection, Track } from '../engine/contract';
 import type { Options } from '../formats/options';
 import type { Input } from '../formats/types';
 import { areaOf, fitInside, type Size } from '../image/geometry';
-import { KB } from '../limits';
+import { BYTES_A_KILOBIT, KB } from '../limits';
 import { keptRange } from '../trim/range';
 import { evenSize, withShortSide } from './picture-size';
 
@@ -60,7 +60,6 @@ const SOUND_WORTH_ENCODING = 1.4;
 const SHARE_OF_LIMIT = 0.94;
 /** The container's headers, and its index of every frame. */
 const CONTAINER = { bytes: 2 * KB, kbps: 4 };
-const BYTES_A_KILOBIT = 125;
 
 const tracksOf = ({ info }: Footage, kind: Track['kind']) =>
   info.tracks?.filter((track) => track.kind === kind) ?? [];

@@ -2,7 +2,7 @@
 import type { Inspection } from '../engine/contract';
 import type { Options } from '../formats/options';
 import { areaOf, fitInside, type Size } from '../image/geometry';
-import { LIMITS } from '../limits';
+import { LIMITS, MEGAPIXEL } from '../limits';
 import { Failure } from '../problems';
 import { keptRange } from '../trim/range';
 
@@ -26,7 +26,7 @@ export function planGif({ width = 0, height = 0, durationSec = 0 }: Facts, optio
   const { framesPerSecond = GIF_DEFAULTS.framesPerSecond } = options;
   const size = fitInside({ width, height }, (options.width ?? options.height) ? options : GIF_DEFAULTS);
   const count = Math.max(1, Math.round((end - start) * framesPerSecond));
-  const most = (LIMITS.allFramesMegapixels * 1e6) / areaOf(size);
+  const most = (LIMITS.allFramesMegapixels * MEGAPIXEL) / areaOf(size);
   if (count > most) throw new Failure('gif-too-long', { seconds: Math.floor(most / framesPerSecond) });
   return { size, times: series(start, 1 / framesPerSecond, count) };
 }

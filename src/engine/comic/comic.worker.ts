@@ -1,6 +1,6 @@
 import { extensionOf } from '../../core/formats/file-name';
 import { image, type ImageFormat } from '../../core/formats/image';
-import { GB, KiB, LIMITS, MB } from '../../core/limits';
+import { assertFileSize, assertPageCount, GB, KiB, MB } from '../../core/limits';
 import { byNaturalOrder } from '../../core/natural-order';
 import { Failure, type Problem } from '../../core/problems';
 import {
@@ -47,14 +47,14 @@ function ifPicture(
     const head = { bytes, extension: extensionOf(name) };
     const format = Object.keys(image.inputs).find((id) => image.inputs[id]?.matches(head));
     if (!format) return void skip?.();
-    if (size > LARGEST.picture) throw new Failure('file-too-large', { limit: LARGEST.picture });
+    assertFileSize(size, LARGEST.picture);
     return gather((parts) => take(wrapParcel({ name, format }, parts)));
   });
 }
 
 function countPages({ names }: Archive): number | undefined {
   const count = names?.filter(isNamedAsPage).length;
-  if (count && count > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
+  assertPageCount(count ?? 0);
   return count;
 }
 

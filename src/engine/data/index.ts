@@ -1,8 +1,7 @@
 import { proxy } from 'comlink';
 import type { DataFormat } from '../../core/data/sniff';
-import { LIMITS, MB } from '../../core/limits';
-import { Failure } from '../../core/problems';
-import type { DomainEngine, EngineInput, Task } from '../domain';
+import { assertFileSize, LIMITS, MB } from '../../core/limits';
+import type { DomainEngine, Task } from '../domain';
 import { workerOf } from '../workers/pool';
 import type { DataApi } from './data.worker';
 import script from './data.worker.ts?worker';
@@ -20,10 +19,6 @@ const SAMPLES: Record<DataFormat, string> = {
   yaml: '- name: Zoë\n',
 };
 
-function assertWithinLimit({ source }: EngineInput) {
-  if (source.size > LIMITS.dataBytes) throw new Failure('file-too-large', { limit: LIMITS.dataBytes });
-}
-
 async function trial(from: DataFormat, to: DataFormat, task: Task) {
   const { text } = await task.withWorker(dataWorker, (worker) =>
     worker.convertText(SAMPLES[from], { from, to }),
@@ -32,14 +27,13 @@ async function trial(from: DataFormat, to: DataFormat, task: Task) {
 }
 
 export const dataEngine: DomainEngine<DataFormat, DataFormat> = {
-  inspect(input) {
-    assertWithinLimit(input);
+  inspect({ source }) {
+    assertFileSize(source.size, LIMITS.dataBytes);
     return Promise.resolve({});
   },
 
-  async convert({ inputs: [input], target, options: { readNumbers } }, task) {
-    const { source, format } = input;
-    assertWithinLimit(input);
+  async convert({ inputs: [{ source, format }], target, options: { readNumbers } }, task) {
+    assertFileSize(source.size, LIMITS.dataBytes);
     await task.reserve(Math.max(WORKER_MEMORY, source.size * MEMORY_PER_BYTE[format]));
     const output = task.createOutput();
     const warnings = await task.withWorker(dataWorker, (worker) =>

@@ -1,7 +1,8 @@
+import { sumBy } from '../../core/arithmetic';
 import type { ImageFormat } from '../../core/formats/image';
 import { isoBrands } from '../../core/formats/signature';
 import { areaOf, type Size } from '../../core/image/geometry';
-import { LIMITS } from '../../core/limits';
+import { assertPictureArea, LIMITS, MEGAPIXEL } from '../../core/limits';
 import { Failure } from '../../core/problems';
 import type { EngineInput, Task } from '../domain';
 import { type Bytes, joined } from '../io/bytes';
@@ -22,7 +23,6 @@ import { numberedOrientation } from './metadata/exif';
 import { hasLocation } from './metadata/metadata';
 import { withPictureWorker, withRawWorker } from './workers';
 
-const MEGAPIXEL = 1_000_000;
 /** EXIF's number for each value of LibRaw's `flip`. */
 const FLIP_ORIENTATIONS = [1, 2, 4, 3, 5, 8, 6, 7];
 
@@ -93,10 +93,8 @@ const DESCRIBERS: Record<ImageFormat, Describer> = {
 };
 
 export function requireWithinLimits(pictures: Size[], frameCount = 1): void {
-  const areas = pictures.map((picture) => areaOf(picture) / MEGAPIXEL);
-  if (areas.some((area) => area > LIMITS.pictureMegapixels))
-    throw new Failure('picture-too-large', { limit: LIMITS.pictureMegapixels });
-  if (frameCount * areas.reduce((sum, area) => sum + area) > LIMITS.allFramesMegapixels)
+  for (const picture of pictures) assertPictureArea(areaOf(picture));
+  if (frameCount * sumBy(pictures, areaOf) > LIMITS.allFramesMegapixels * MEGAPIXEL)
     throw new Failure('frames-too-large', { limit: LIMITS.allFramesMegapixels });
 }
 

@@ -3,7 +3,7 @@ import type { Inspection } from '../../core/engine/contract';
 import { type Domain, formatLabel, recognise, targetOf } from '../../core/formats/catalogue';
 import { extensionOf } from '../../core/formats/file-name';
 import { HEAD_BYTES } from '../../core/formats/signature';
-import { KiB, LIMITS } from '../../core/limits';
+import { assertFileSize, KiB, LIMITS } from '../../core/limits';
 import type { Call, Calls, KnownSource, Method, Source } from '../../core/link/protocol';
 import { Failure, type Problem, problemOf } from '../../core/problems';
 import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
@@ -32,7 +32,7 @@ const OPENED_AT_ONCE = 8;
 
 async function open({ uri, name, size, blob }: Source, call: number): Promise<Omit<EngineInput, 'format'>> {
   if (size === 0) throw new Failure('empty-file');
-  if (size > LIMITS.inputBytes) throw new Failure('file-too-large', { limit: LIMITS.inputBytes });
+  assertFileSize(size, LIMITS.inputBytes);
   const file = { name, size, from: blob ?? { call, uri, pageUrl: location.href } };
   const source = size > HELD_WHOLE_BYTES ? file : { ...file, from: await readAll(file) };
   return { source, head: await new Reader(source).read(0, HEAD_BYTES) };

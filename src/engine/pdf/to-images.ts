@@ -1,10 +1,9 @@
 import type { Options } from '../../core/formats/options';
 import { DEFAULT_DPI } from '../../core/formats/pdf';
 import { areaOf, scaled } from '../../core/image/geometry';
-import { LIMITS } from '../../core/limits';
+import { assertPictureArea } from '../../core/limits';
 import { chosenPages, suffixOf } from '../../core/pdf/page-ranges';
 import { POINTS_AN_INCH } from '../../core/pdf/paper';
-import { Failure } from '../../core/problems';
 import type { ConvertTask, Produced } from '../domain';
 import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
@@ -28,8 +27,7 @@ export async function pagesToImages(
   }));
   const pictures = sizes.map(({ page, points }) => ({ page, size: scaled(points, dpi / POINTS_AN_INCH) }));
   const pixels = Math.max(...pictures.map(({ size }) => areaOf(size)));
-  if (pixels > LIMITS.pictureMegapixels * 1e6)
-    throw new Failure('picture-too-large', { limit: LIMITS.pictureMegapixels });
+  assertPictureArea(pixels);
 
   const lanes = await reserveLanes(task, pictures.length, VIEWER_BYTES + pixels * BYTES_A_PIXEL);
   let done = 0;

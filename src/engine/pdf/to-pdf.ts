@@ -1,10 +1,9 @@
 import { proxy, type Remote } from 'comlink';
 import { type Options, removesLocation } from '../../core/formats/options';
 import { totalBytes } from '../../core/jobs/job';
-import { KB, LIMITS, MB } from '../../core/limits';
+import { assertFileSize, KB, LIMITS, MB } from '../../core/limits';
 import { suffixOf } from '../../core/pdf/page-ranges';
 import { compresses, toolOf } from '../../core/pdf/tools';
-import { Failure } from '../../core/problems';
 import type { ConvertTask, Produced } from '../domain';
 import { xmpWithoutLocation } from '../image/metadata/xmp';
 import { type ReadableSource, Reader } from '../io/reader';
@@ -27,7 +26,7 @@ type Sources = [ReadableSource, ...ReadableSource[]];
 /** Merges, rotates, splits and compresses, in that order, as far as the options ask. */
 export async function editPdf(sources: Sources, options: Options, task: ConvertTask): Promise<Produced[]> {
   const bytes = totalBytes(sources);
-  if (bytes > LIMITS.wholePdfBytes) throw new Failure('file-too-large', { limit: LIMITS.wholePdfBytes });
+  assertFileSize(bytes, LIMITS.wholePdfBytes);
   await task.reserve(
     bytes * MEMORY.timesInput + MEMORY.editor + (compresses(options) ? task.cores * VIEWER_BYTES : 0),
   );

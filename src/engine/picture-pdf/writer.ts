@@ -1,8 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import type { Options } from '../../core/formats/options';
-import { LIMITS } from '../../core/limits';
-import { Failure } from '../../core/problems';
+import { assertPageCount } from '../../core/limits';
 import type { DocumentPage } from '../image/document-pages';
 import { ascii, type Bytes, little } from '../io/bytes';
 import type { Sink } from '../io/services';
@@ -22,10 +21,6 @@ export interface About {
 }
 
 const numbers = (values: number[]) => values.map((value) => Number(value.toFixed(3))).join(' ');
-
-function requirePageCount(count: number) {
-  if (count > LIMITS.pdfPages) throw new Failure('too-many-pages', { limit: LIMITS.pdfPages });
-}
 
 function textString(text: string): string {
   return `<FEFF${text
@@ -69,13 +64,13 @@ export class PicturePdfWriter {
         `/Type/Page/Parent ${this.tree} 0 R/MediaBox[0 0 ${numbers([page.width, page.height])}]` +
           `/Resources<</XObject<</Picture ${image} 0 R>>>>/Contents ${contents} 0 R`,
       );
-      requirePageCount(count);
+      assertPageCount(count);
       return count - 1;
     });
   }
 
   async finish(pages: number[], { readsRightToLeft, ...texts }: About = {}): Promise<void> {
-    requirePageCount(pages.length);
+    assertPageCount(pages.length);
     const kids = [];
     for (const page of pages) kids.push(`${await this.object(this.pages[page] ?? '')} 0 R`);
     await this.file.object(this.tree, `<</Type/Pages/Count ${pages.length}/Kids[${kids.join(' ')}]>>`);

@@ -1,8 +1,7 @@
 import { proxy } from 'comlink';
 import type { Size } from '../../core/image/geometry';
-import { MB } from '../../core/limits';
+import { assertFileSize, MB } from '../../core/limits';
 import { PAPER } from '../../core/pdf/paper';
-import { Failure } from '../../core/problems';
 import type { DomainEngine, Task } from '../domain';
 import { blobSource, type ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
@@ -38,10 +37,10 @@ async function probe(_: string, task: Task) {
 }
 
 export const textEngine: DomainEngine<'txt', 'pdf'> = {
-  inspect: ({ source }) =>
-    source.size > LARGEST_BYTES
-      ? Promise.reject(new Failure('file-too-large', { limit: LARGEST_BYTES }))
-      : Promise.resolve({}),
+  inspect({ source }) {
+    assertFileSize(source.size, LARGEST_BYTES);
+    return Promise.resolve({});
+  },
 
   async convert({ inputs: [{ source }], options }, task) {
     await task.reserve(source.size * MEMORY.timesInput + MEMORY.fonts);

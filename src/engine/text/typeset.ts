@@ -1,8 +1,8 @@
 import type { Size } from '../../core/image/geometry';
+import { assertPageCount } from '../../core/limits';
 import { Failure } from '../../core/problems';
 import { toUtf8 } from '../io/bytes';
 import type { Sink } from '../io/services';
-import { assertPageLimit } from '../pdf/failures';
 import { PdfFileWriter } from '../pdf/write/file-writer';
 import { createLineSetter, type Line } from './lines';
 import { embedOrnament, ornamentName } from './ornaments';
@@ -32,7 +32,7 @@ export async function typeset(
   if (!text) throw new Failure('text-blank');
   const sections = text.split(PAGE_END).map((section) => section.split(LINE_END));
   const linesAPage = Math.floor((paper.height - 2 * MARGIN) / LINE_HEIGHT);
-  assertPageLimit(sections.reduce((least, { length }) => least + Math.ceil(length / linesAPage), 0));
+  assertPageCount(sections.reduce((least, { length }) => least + Math.ceil(length / linesAPage), 0));
 
   const typefaces = await typefacesFor(text);
   const linesOf = createLineSetter(typefaces, (paper.width - 2 * MARGIN) / points(1));
@@ -43,7 +43,7 @@ export async function typeset(
   let done = 0;
 
   async function addPage(lines: Line[]) {
-    assertPageLimit(pages.length + 1);
+    assertPageCount(pages.length + 1);
     const top = paper.height - MARGIN - TYPE_SIZE;
     const drawn = lines.map((line, at) => drawLine(line, top - at * LINE_HEIGHT, ornaments));
     const content = await file.addStream('', toUtf8(drawn.join('\n')));

@@ -1,4 +1,4 @@
-import { MB } from '../../../core/limits';
+import { BYTES_A_KILOBIT, MB } from '../../../core/limits';
 import { assertFinished, ffmpeg } from '../../ffmpeg';
 import { joined } from '../../io/bytes';
 import { blobSource } from '../../io/reader';
@@ -9,7 +9,6 @@ import { changeOverWhereAlike, type Splicer } from './splicer';
 const FRAME_SAMPLES = 1024;
 /** The packets wait in memory until FFmpeg puts them into an M4A. */
 const MOST_BYTES = 45 * MB;
-const BYTES_A_KILOBIT = 125;
 
 /**
  * The encoder's rate control takes many seconds to climb from its usual first guess, 120, to where easy sound

@@ -1,4 +1,4 @@
-import { GB } from '../../../core/limits';
+import { assertFileSize, GB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import type { Bytes } from '../../io/bytes';
 import { type ReadableSource, Reader } from '../../io/reader';
@@ -32,7 +32,7 @@ function fileOver(size: number, head: Bytes, load: PictureFile['read']): Picture
 
   async function read(offset: number, length: number) {
     requireRange({ size }, offset, length);
-    if (length > LARGEST_BYTES) throw new Failure('file-too-large', { limit: LARGEST_BYTES });
+    assertFileSize(length, LARGEST_BYTES);
     return offset + length <= known.length ? known.subarray(offset, offset + length) : load(offset, length);
   }
 

@@ -1,12 +1,12 @@
 import { type Options, removesLocation } from '../../../core/formats/options';
 import type { PdfProblem } from '../../../core/formats/pdf';
+import { assertPageCount } from '../../../core/limits';
 import { type PageRange, splitParts } from '../../../core/pdf/page-ranges';
 import { compresses } from '../../../core/pdf/tools';
 import { turnsOf } from '../../../core/pdf/turns';
 import { type ReadableSource, readAll } from '../../io/reader';
 import type { Sink } from '../../io/services';
 import { pictureAsPage, picturesOn, type Recoded, recodedPicture } from '../compress/pictures';
-import { assertPageLimit } from '../failures';
 import type { Dict } from '../objects/values';
 import { writeEdition } from '../write/write-objects';
 import { createAssembler, wholeEdition } from './assemble';
@@ -22,7 +22,7 @@ const DISPENSABLE = ['Thumb', 'PieceInfo'];
 export async function openEditor(sources: ReadableSource[], options: Options, cleanXmp: XmpCleaner) {
   const originals = await Promise.all(sources.map(async (source) => readOriginal(await readAll(source))));
   const pages = originals.flatMap((original) => original.pages);
-  assertPageLimit(pages.length);
+  assertPageCount(pages.length);
   const parts =
     options.split === undefined
       ? [{ first: 1, last: pages.length }]

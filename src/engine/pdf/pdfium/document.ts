@@ -1,8 +1,8 @@
 import type { Size } from '../../../core/image/geometry';
-import { GB, KiB } from '../../../core/limits';
+import { assertFileSize, assertPageCount, GB, KiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import { type ReadableSource, Reader } from '../../io/reader';
-import { assertPageLimit, damagedPdf } from '../failures';
+import { damagedPdf } from '../failures';
 import { allocateStruct, floatsFrom, type Pdfium } from './library';
 
 /** FPDF_ERR_PASSWORD, and FPDF_ERR_SECURITY for a file that is locked by a certificate. */
@@ -22,7 +22,7 @@ export interface OpenDocument {
 
 /** PDFium reads only the parts of the source that it needs. */
 export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument {
-  if (source.size > LARGEST_BYTES) throw new Failure('file-too-large', { limit: LARGEST_BYTES });
+  assertFileSize(source.size, LARGEST_BYTES);
   const { pdfium } = lib;
   const reader = new Reader(source);
   const getBlock = pdfium.addFunction((_, offset = 0, into = 0, length = 0) => {
@@ -39,7 +39,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
 
   const pageCount = handle && lib.FPDF_GetPageCount(handle);
   if (pageCount < 1) throw damagedPdf();
-  assertPageLimit(pageCount);
+  assertPageCount(pageCount);
 
   const formInfo = lib.PDFiumExt_OpenFormFillInfo();
   const form = lib.FPDF_GetFormType(handle) && lib.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
