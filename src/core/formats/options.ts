@@ -65,3 +65,7 @@ export const OptionsSchema = v.partial(
 export type Options = v.InferOutput<typeof OptionsSchema>;
 
 export const removesLocation = (options: Options): boolean => options.stripLocation !== false;
+
+/** Whether the result may lose detail in order to be smaller. */
+export const compresses = ({ compressPreset, targetKB }: Options): boolean =>
+  compressPreset !== undefined || targetKB !== undefined;

@@ -1,12 +1,13 @@
 import type { Compressor, CompressRequest } from '../device/compressor';
 import type { Files } from '../device/files';
 import type { ConvertControl, Converted, Engine, Inspection } from '../engine/contract';
+import { compresses } from '../formats/options';
 import { isIso } from '../formats/video';
 import type { Input } from '../formats/types';
 import { sizeOf } from '../image/framing';
 import { longSideOf } from '../image/geometry';
 import { Failure } from '../problems';
-import { byteLimitOf, compresses, footageOf, isSmallEnough, planEncoding } from '../video/encoding';
+import { byteLimitOf, footageOf, isSmallEnough, planEncoding } from '../video/encoding';
 import { flawOf } from './check-output';
 import { type Job, type JobItem, totalBytes } from './job';
 

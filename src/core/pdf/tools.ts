@@ -32,6 +32,3 @@ export function toolOf({ merge, split, rotate, pageTurns }: Options): EditTool {
   if (split !== undefined) return 'split';
   return rotate !== undefined || pageTurns ? 'rotate' : 'compress';
 }
-
-/** Whether pictures may lose detail. */
-export const compresses = ({ compressPreset, targetKB }: Options): boolean => !!(compressPreset ?? targetKB);

@@ -1,7 +1,7 @@
 // Decides sizes and bitrates. The Bench's expected size, the engine and the phone's compressor all follow it.
 import { clamp, sumBy } from '../arithmetic';
 import type { Inspection, Track } from '../engine/contract';
-import type { Options } from '../formats/options';
+import { compresses, type Options } from '../formats/options';
 import type { Input } from '../formats/types';
 import { areaOf, fitInside, type Size } from '../image/geometry';
 import { BYTES_A_KILOBIT, KB } from '../limits';
@@ -71,9 +71,6 @@ const demandOf = (size: Size, framesPerSecond: number) =>
 /** Keeps every second, third or fourth frame, so that motion stays even. A phone's 30.02 counts as 30. */
 const rateWithin = (framesPerSecond: number, most: number) =>
   framesPerSecond / Math.max(1, Math.ceil(framesPerSecond / most - 0.2));
-
-export const compresses = ({ compressPreset, targetKB }: Options): boolean =>
-  compressPreset !== undefined || targetKB !== undefined;
 
 export const footageOf = ({ file, info }: Input): Footage => ({ bytes: file.size, info });
 

@@ -1,11 +1,11 @@
 // What the Bench can say of a conversion before it runs.
 import { sumBy } from '../arithmetic';
-import type { Options } from '../formats/options';
+import { compresses, type Options } from '../formats/options';
 import type { Input } from '../formats/types';
 import { fitInside, type Size } from '../image/geometry';
 import { type Problem, problemOf } from '../problems';
 import { trimFailure } from '../trim/range';
-import { bytesOf, compresses, footageOf, isSmallEnough, planEncoding } from './encoding';
+import { bytesOf, footageOf, isSmallEnough, planEncoding } from './encoding';
 import type { planFrames } from './stills';
 
 const canBePlanned = (inputs: Input[], options: Options) =>

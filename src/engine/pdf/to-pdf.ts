@@ -1,9 +1,9 @@
 import { proxy, type Remote } from 'comlink';
-import { type Options, removesLocation } from '../../core/formats/options';
+import { compresses, type Options, removesLocation } from '../../core/formats/options';
 import { totalBytes } from '../../core/jobs/job';
 import { assertFileSize, KB, LIMITS, MB } from '../../core/limits';
 import { suffixOf } from '../../core/pdf/page-ranges';
-import { compresses, toolOf } from '../../core/pdf/tools';
+import { toolOf } from '../../core/pdf/tools';
 import type { ConvertTask, Produced } from '../domain';
 import { xmpWithoutLocation } from '../image/metadata/xmp';
 import { type ReadableSource, Reader } from '../io/reader';

@@ -1,8 +1,7 @@
-import { type Options, removesLocation } from '../../../core/formats/options';
+import { compresses, type Options, removesLocation } from '../../../core/formats/options';
 import type { PdfProblem } from '../../../core/formats/pdf';
 import { assertPageCount } from '../../../core/limits';
 import { type PageRange, splitParts } from '../../../core/pdf/page-ranges';
-import { compresses } from '../../../core/pdf/tools';
 import { turnsOf } from '../../../core/pdf/turns';
 import { type ReadableSource, readAll } from '../../io/reader';
 import type { Sink } from '../../io/services';
