@@ -1,6 +1,6 @@
 import { isTarHeader } from '../archive/tar-checksum';
 import { setsOf } from '../archive/volumes';
-import { hasSignature } from './signature';
+import { hasAnySignature, hasSignature } from './signature';
 import type { DomainSpec, FileHead, InputFormat } from './types';
 
 export type ArchiveProblem =
@@ -19,8 +19,7 @@ export type ArchiveProblem =
 /** These are ZIPs inside, but no one who picks one means to convert an archive. */
 const PACKAGES = /^(docx|xlsx|pptx|od[tspg]|pages|numbers|key|epub|apk|ipa)$/;
 
-const isZip = (head: FileHead) =>
-  ['PK\x03\x04', 'PK\x05\x06', 'PK\x07\x08'].some((signature) => hasSignature(head, signature));
+const isZip = (head: FileHead) => hasAnySignature(head, ['PK\x03\x04', 'PK\x05\x06', 'PK\x07\x08']);
 
 /** What an archive or a comic can be packed in. */
 export const containers = {
@@ -30,8 +29,7 @@ export const containers = {
   gz: { label: 'GZ', matches: (head) => hasSignature(head, '\x1f\x8b\x08') },
   bz2: {
     label: 'BZ2',
-    matches: (head) =>
-      hasSignature(head, 'BZh') && ['1AY&SY', '\x17rE8P\x90'].some((block) => hasSignature(head, block, 4)),
+    matches: (head) => hasSignature(head, 'BZh') && hasAnySignature(head, ['1AY&SY', '\x17rE8P\x90'], 4),
   },
   xz: { label: 'XZ', matches: (head) => hasSignature(head, '\xfd7zXZ\0') },
   zip: { label: 'ZIP', matches: (head) => isZip(head) && !PACKAGES.test(head.extension) },

@@ -1,7 +1,7 @@
 import { hasMp3Frames, mp3FrameBytes } from '../audio/mpeg';
 import type { TrimProblem } from '../trim/range';
-import { hasSignature, isoBrands } from './signature';
-import type { DomainSpec, FileHead, InputFormat, Target } from './types';
+import { FORM_AT, hasAnySignature, hasSignature, isoBrands } from './signature';
+import type { DomainSpec, InputFormat, Target } from './types';
 
 export type AudioProblem =
   | TrimProblem
@@ -23,10 +23,6 @@ export type AudioProblem =
   | 'covers-dropped'
   | 'sound-chapters-dropped';
 
-const hasAny = (head: FileHead, signatures: string[], offset = 0) =>
-  signatures.some((signature) => hasSignature(head, signature, offset));
-
-const FORM_AT = 8;
 const OGG_FIRST_PACKET_AT = 28;
 const ADTS_SYNC = ['\xff\xf0', '\xff\xf1', '\xff\xf8', '\xff\xf9'];
 const SOUND_BRANDS = ['M4A ', 'M4B ', 'M4P '];
@@ -37,21 +33,22 @@ const inputs = {
   mp3: {
     label: 'MP3',
     matches: (head) =>
-      hasAny(head, ['ID3\x02', 'ID3\x03', 'ID3\x04']) ||
+      hasAnySignature(head, ['ID3\x02', 'ID3\x03', 'ID3\x04']) ||
       mp3FrameBytes(head.bytes, 0) > 0 ||
       (head.extension === 'mp3' && hasMp3Frames(head.bytes)),
   },
   aac: {
     label: 'AAC',
-    matches: (head) => hasAny(head, ADTS_SYNC) || SOUND_BRANDS.includes(isoBrands(head)[0] ?? ''),
+    matches: (head) => hasAnySignature(head, ADTS_SYNC) || SOUND_BRANDS.includes(isoBrands(head)[0] ?? ''),
   },
   wav: {
     label: 'WAV',
-    matches: (head) => hasAny(head, ['RIFF', 'RIFX', 'RF64', 'BW64']) && hasSignature(head, 'WAVE', FORM_AT),
+    matches: (head) =>
+      hasAnySignature(head, ['RIFF', 'RIFX', 'RF64', 'BW64']) && hasSignature(head, 'WAVE', FORM_AT),
   },
   aiff: {
     label: 'AIFF',
-    matches: (head) => hasSignature(head, 'FORM') && hasAny(head, ['AIFF', 'AIFC'], FORM_AT),
+    matches: (head) => hasSignature(head, 'FORM') && hasAnySignature(head, ['AIFF', 'AIFC'], FORM_AT),
   },
   flac: { label: 'FLAC', matches: (head) => hasAny(head, ['fLaC\0', 'fLaC\x80']) },
   opus: {
@@ -60,7 +57,7 @@ const inputs = {
   },
   vorbis: { label: 'Ogg Vorbis', matches: (head) => hasSignature(head, 'OggS\0') },
   alac: { label: 'Apple Lossless', matches: () => false },
-  amr: { label: 'AMR', matches: (head) => hasAny(head, ['#!AMR\n', '#!AMR-WB\n']) },
+  amr: { label: 'AMR', matches: (head) => hasAnySignature(head, ['#!AMR\n', '#!AMR-WB\n']) },
 } satisfies Record<string, InputFormat>;
 
 const LOSSLESS = ['trimStart', 'trimEnd', 'sampleRateHz', 'stripLocation'] as const;

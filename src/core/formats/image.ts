@@ -1,5 +1,5 @@
 import { PICTURE_PDF } from './picture-pdf';
-import { hasSignature, isoBrands, isRiff } from './signature';
+import { hasAnySignature, hasSignature, isoBrands, isRiff } from './signature';
 import type { DomainSpec, FileHead, Input, InputFormat, Target } from './types';
 
 export type ImageProblem =
@@ -31,8 +31,6 @@ const BMP_HEADER = { lengthAt: 14, lengths: [12, 16, 40, 52, 56, 64, 108, 124] }
 /** Declarations, comments and a document type's entities all start with `<?` or `<!`. */
 const FIRST_XML_ELEMENT = /^[\s\xef\xbb\xbf]*(?=<)[^]*?<(?![?!])(?:\w+:)?(\w+)/;
 
-const startsWithAny = (head: FileHead, signatures: string[]) =>
-  signatures.some((one) => hasSignature(head, one));
 const hasBrand = (head: FileHead, brands: string[]) =>
   isoBrands(head).some((brand) => brands.includes(brand));
 
@@ -55,20 +53,23 @@ const inputs = {
   },
   png: { label: 'PNG', matches: (head) => hasSignature(head, '\x89PNG\r\n\x1a\n') },
   webp: { label: 'WebP', matches: (head) => isRiff(head, 'WEBP') },
-  gif: { label: 'GIF', matches: (head) => startsWithAny(head, ['GIF87a', 'GIF89a']) },
+  gif: { label: 'GIF', matches: (head) => hasAnySignature(head, ['GIF87a', 'GIF89a']) },
   // DNG, NEF and ARW start as any TIFF does, and the engine tells them apart by their directories.
   raw: {
     label: 'RAW',
     matches: (head) =>
-      startsWithAny(head, RAW_SIGNATURES) ||
+      hasAnySignature(head, RAW_SIGNATURES) ||
       hasBrand(head, ['crx ']) ||
-      (startsWithAny(head, TIFF_SIGNATURES) && hasSignature(head, 'CR\x02', 8)),
+      (hasAnySignature(head, TIFF_SIGNATURES) && hasSignature(head, 'CR\x02', 8)),
   },
-  dng: { label: 'DNG', matches: (head) => startsWithAny(head, TIFF_SIGNATURES) && head.extension === 'dng' },
-  tiff: { label: 'TIFF', matches: (head) => startsWithAny(head, TIFF_SIGNATURES) },
+  dng: {
+    label: 'DNG',
+    matches: (head) => hasAnySignature(head, TIFF_SIGNATURES) && head.extension === 'dng',
+  },
+  tiff: { label: 'TIFF', matches: (head) => hasAnySignature(head, TIFF_SIGNATURES) },
   bmp: { label: 'BMP', matches: isBmp },
   avif: { label: 'AVIF', matches: (head) => hasBrand(head, ['avif', 'avis']) },
-  jxl: { label: 'JPEG XL', matches: (head) => startsWithAny(head, ['\xff\x0a', '\0\0\0\x0cJXL ']) },
+  jxl: { label: 'JPEG XL', matches: (head) => hasAnySignature(head, ['\xff\x0a', '\0\0\0\x0cJXL ']) },
   psd: { label: 'PSD', matches: (head) => hasSignature(head, '8BPS\0') },
   svg: { label: 'SVG', matches: isSvg },
   tga: { label: 'TGA', matches: ({ extension }) => extension === 'tga' },

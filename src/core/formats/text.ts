@@ -1,4 +1,4 @@
-import { hasSignature } from './signature';
+import { hasAnySignature, hasSignature } from './signature';
 import type { DomainSpec, FileHead } from './types';
 
 export type TextProblem = 'text-undecodable' | 'text-blank' | 'glyphs-missing';
@@ -15,7 +15,7 @@ export function encodingOf(head: Pick<FileHead, 'bytes'>): string {
 }
 
 function isText(head: FileHead): boolean {
-  if (NOT_PLAIN.some((signature) => hasSignature(head, signature))) return false;
+  if (hasAnySignature(head, NOT_PLAIN)) return false;
   return (
     encodingOf(head) !== 'utf-8' ||
     head.bytes.every((byte) => byte >= FIRST_PRINTABLE || TEXT_CONTROLS.includes(byte))

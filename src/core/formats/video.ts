@@ -1,5 +1,5 @@
 import { type AudioTarget, audioTargets } from './audio';
-import { hasSignature, isoBrands, isRiff } from './signature';
+import { BOX_TYPE_AT, hasAnySignature, hasSignature, isoBrands, isRiff } from './signature';
 import type { DomainSpec, FileHead, InputFormat, Target } from './types';
 
 export type VideoProblem =
@@ -26,7 +26,6 @@ const EBML = '\x1a\x45\xdf\xa3';
 const EBML_HEADER_BYTES = 64;
 /** QuickTime files from before 2004, and from many cameras since, have no brand and start with one of these. */
 const QUICKTIME_FIRST_BOXES = ['moov', 'mdat', 'wide', 'free', 'skip', 'pnot'];
-const BOX_TYPE_AT = 4;
 
 const majorBrand = (head: FileHead) => isoBrands(head)[0] ?? '';
 
@@ -36,7 +35,7 @@ const isWebm = (head: FileHead) =>
 
 /** Text can have such a word in the same place, but no zero byte. */
 const isUnbrandedMov = (head: FileHead) =>
-  QUICKTIME_FIRST_BOXES.some((type) => hasSignature(head, type, BOX_TYPE_AT)) && head.bytes.includes(0);
+  hasAnySignature(head, QUICKTIME_FIRST_BOXES, BOX_TYPE_AT) && head.bytes.includes(0);
 
 const inputs = {
   mp4: { label: 'MP4', matches: (head) => /^(?!qt|3g)./.test(majorBrand(head)) },
