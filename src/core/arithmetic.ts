@@ -4,3 +4,5 @@ export function sumBy<T>(items: readonly T[], amountOf: (item: T, index: number)
 
 export const clamp = (value: number, least: number, most: number): number =>
   Math.min(Math.max(value, least), most);
+
+export const totalBytes = (files: { size: number }[]): number => sumBy(files, ({ size }) => size);

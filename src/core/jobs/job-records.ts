@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { totalBytes } from '../arithmetic';
 import type { Files, OutputFile } from '../device/files';
 import type { FileDetails } from '../history/entry';
 import { writeEntry } from '../history/history';
@@ -6,7 +7,7 @@ import { dailyAllowanceOf } from '../plan/free-limits';
 import { countConversion } from '../plan/usage';
 import type { Database } from '../storage/database';
 import type { Tables } from '../storage/schema';
-import { type Job, type JobItem, totalBytes } from './job';
+import type { Job, JobItem } from './job';
 
 const outcomeOf = ({ state, outputs, warnings, error }: JobItem) => ({
   state,

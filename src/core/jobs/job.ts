@@ -36,8 +36,6 @@ export const isActive = ({ state }: { state: JobState }): boolean =>
 
 export const isBusy = (jobs: Job[]): boolean => jobs.some(({ items }) => items.some(isActive));
 
-export const totalBytes = (files: { size: number }[]): number => sumBy(files, ({ size }) => size);
-
 /** A job that has ended is done when any item is, so that one bad file does not fail a batch. */
 export function stateOf({ items }: Job): JobState {
   if (items.every(({ state }) => state === 'queued')) return 'queued';

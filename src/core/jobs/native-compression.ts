@@ -1,3 +1,4 @@
+import { totalBytes } from '../arithmetic';
 import type { Compressor, CompressRequest } from '../device/compressor';
 import type { Files } from '../device/files';
 import type { ConvertControl, Converted, Engine, Inspection } from '../engine/contract';
@@ -9,7 +10,7 @@ import { longSideOf } from '../image/geometry';
 import { Failure } from '../problems';
 import { byteLimitOf, footageOf, isSmallEnough, planEncoding } from '../video/encoding';
 import { flawOf } from './check-output';
-import { type Job, type JobItem, totalBytes } from './job';
+import type { Job, JobItem } from './job';
 
 type Convert = (job: Job, item: JobItem, control: ConvertControl) => Promise<Converted>;
 

@@ -1,5 +1,5 @@
-import { sumBy } from '../arithmetic';
-import { isActive, type JobItem, totalBytes } from './job';
+import { sumBy, totalBytes } from '../arithmetic';
+import { isActive, type JobItem } from './job';
 
 /** Before this, the pace mostly reflects starting up. */
 const SETTLING_MS = 3000;

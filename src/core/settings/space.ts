@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
+import { totalBytes } from '../arithmetic';
 import type { Bench } from '../bench/bench';
 import type { Device } from '../device';
 import { catalogue } from '../formats/catalogue';
 import { extensionOf } from '../formats/file-name';
-import { totalBytes } from '../jobs/job';
 import type { Runner } from '../jobs/runner';
 
 const FILES_AT_ONCE = 16;

@@ -1,9 +1,9 @@
-import { sumBy } from '../arithmetic';
+import { sumBy, totalBytes } from '../arithmetic';
 import type { Bench } from '../bench/bench';
 import type { Preset } from '../bench/draft';
 import type { LocalFile } from '../device/files';
 import type { Input } from '../formats/types';
-import { type Job, totalBytes } from '../jobs/job';
+import type { Job } from '../jobs/job';
 import { MB } from '../limits';
 import type { ProblemCode } from '../problems';
 

@@ -1,6 +1,6 @@
 import { proxy, type Remote } from 'comlink';
+import { totalBytes } from '../../core/arithmetic';
 import { compresses, type Options, removesLocation } from '../../core/formats/options';
-import { totalBytes } from '../../core/jobs/job';
 import { assertFileSize, KB, LIMITS, MB } from '../../core/limits';
 import { suffixOf } from '../../core/pdf/page-ranges';
 import { toolOf } from '../../core/pdf/tools';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
+import { totalBytes } from '../../core/arithmetic';
 import { formatsOf } from '../../core/bench/draft';
 import { type Domain, formatLabel } from '../../core/formats/catalogue';
 import type { Input } from '../../core/formats/types';
-import { totalBytes } from '../../core/jobs/job';
 import { formatDuration, joinFacts } from '../../locales/formats';
 
 /** "HEIC image", or "Images" for a mix of formats. */

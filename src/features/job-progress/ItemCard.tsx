@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isActive, type JobItem, totalBytes } from '../../core/jobs/job';
+import { totalBytes } from '../../core/arithmetic';
+import { isActive, type JobItem } from '../../core/jobs/job';
 import { describeProblem } from '../../locales/i18n';
 import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';

@@ -3,8 +3,8 @@
 import glue from '7z-wasm/7zz.umd.js?file';
 import wasm from '7z-wasm/7zz.wasm?file';
 import { readVolumeName } from '../../../core/archive/volumes';
+import { totalBytes } from '../../../core/arithmetic';
 import type { Container } from '../../../core/formats/archive';
-import { totalBytes } from '../../../core/jobs/job';
 import { Failure, type ProblemCode } from '../../../core/problems';
 import { type Bytes, joined } from '../../io/bytes';
 import { mountInput, mountOutput, type Program } from '../../io/mounts';
