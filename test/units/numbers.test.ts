@@ -6,7 +6,7 @@ import { exact } from '../../src/core/numbers/exact';
 import { evaluate } from '../../src/core/numbers/expression';
 import { asShown, asTyped, toPlain } from '../../src/core/numbers/format';
 import { normalise } from '../../src/core/numbers/notation';
-import { attempt } from '../../src/core/units/problems';
+import { attempt } from '../../src/core/outcome';
 
 const LOCALES = ['en', 'de', 'fr', 'es', 'pt-BR', 'ja', 'zh', 'ar-EG', 'fa', 'de-CH', 'en-IN', 'sv'];
 const notations = Object.fromEntries(LOCALES.map((locale) => [locale, dialectFor(locale).notation]));

@@ -1,9 +1,9 @@
 import { sniff } from '../data/sniff';
+import { outcomeOf } from '../outcome';
 import { DATA_URL, isBase64Text } from '../tools/base64';
 import { convertColour } from '../tools/colour';
 import { readDate } from '../tools/date-text';
 import { BLANK, type ToolInput } from '../tools/input';
-import { outcomeOf } from '../tools/outcome';
 import { convertRoman } from '../tools/roman';
 
 export interface PastedTool {

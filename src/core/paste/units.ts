@@ -1,7 +1,7 @@
 import { evaluate, LONGEST_AMOUNT } from '../numbers/expression';
 import { normalise } from '../numbers/notation';
+import { attempt } from '../outcome';
 import type { UnitEntry } from '../units/categories';
-import { attempt } from '../units/problems';
 import type { Dialect } from '../units/reading/dialect';
 import { readPhrase } from '../units/reading/phrase';
 

@@ -1,15 +1,11 @@
 // What a tap on a page's thumbnail does to the typed options.
-import { type Problem, problemOf } from '../problems';
+import { attempt } from '../outcome';
+import type { Problem } from '../problems';
 import { type PageRange, readRanges, writePages, writeRanges } from './page-ranges';
 
 /** Why typed ranges cannot be used, if they cannot. */
 export function problemWith(text: string, count: number): Problem | undefined {
-  try {
-    readRanges(text, count);
-    return undefined;
-  } catch (error) {
-    return problemOf(error);
-  }
+  return attempt(() => readRanges(text, count)).problem;
 }
 
 /** With no page left, the option is unset, which means all of them. */

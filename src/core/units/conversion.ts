@@ -1,8 +1,8 @@
 import type Fraction from 'fraction.js';
 import type { RateTable } from '../currency/rate-table';
+import { attempt, type Outcome } from '../outcome';
 import { Failure } from '../problems';
 import { chartOf, isSized, type UnitEntry } from './categories';
-import { attempt, type Outcome } from './problems';
 import { readAmount } from './reading/amount';
 import type { Dialect } from './reading/dialect';
 import { convertAmount } from './scales';

@@ -1,8 +1,8 @@
 import { CURRENCY_DECIMALS, MAJOR_CURRENCIES } from '../currency/currencies';
 import { type Precision, toPlaces, toPlain } from '../numbers/format';
+import { attempt } from '../outcome';
 import { symbolOf, unitsOf } from './categories';
 import type { Conversion, Value } from './conversion';
-import { attempt } from './problems';
 
 export const PRECISION = {
   result: { exact: 10, rounded: 6 },

@@ -3,7 +3,8 @@ import { sumBy } from '../arithmetic';
 import { compresses, type Options } from '../formats/options';
 import type { Input } from '../formats/types';
 import { fitInside, type Size } from '../image/geometry';
-import { type Problem, problemOf } from '../problems';
+import { attempt } from '../outcome';
+import type { Problem } from '../problems';
 import { trimFailure } from '../trim/range';
 import { bytesOf, footageOf, isSmallEnough, planEncoding } from './encoding';
 import type { planFrames } from './stills';
@@ -37,9 +38,6 @@ export function expectedStills(
   plan: typeof planFrames,
 ): { count?: number; problem?: Problem } {
   if (!canBePlanned(inputs, options)) return {};
-  try {
-    return { count: sumBy(inputs, ({ info }) => plan(info, options).times.length) };
-  } catch (error) {
-    return { problem: problemOf(error) };
-  }
+  const { value, problem } = attempt(() => sumBy(inputs, ({ info }) => plan(info, options).times.length));
+  return problem ? { problem } : { count: value };
 }

@@ -1,9 +1,9 @@
 import { evaluate, LONGEST_AMOUNT } from '../../numbers/expression';
 import { normalise } from '../../numbers/notation';
 import { tooLong } from '../../numbers/numeral';
+import { attempt, type Outcome } from '../../outcome';
 import { Failure } from '../../problems';
 import { CATEGORIES, type Category, isSized, type UnitEntry } from '../categories';
-import { attempt, type Outcome } from '../problems';
 import { type Amount, readAmount } from './amount';
 import type { Dialect } from './dialect';
 import { plainHanAmount } from './han-amount';

@@ -1,5 +1,5 @@
+import { attempt } from '../../outcome';
 import type { UnitEntry } from '../categories';
-import { attempt } from '../problems';
 import { readSize } from '../sizes/look-up';
 import type { Dialect } from './dialect';
 import { extract, layoutsOf } from './layouts';

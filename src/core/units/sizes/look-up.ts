@@ -1,7 +1,7 @@
 import { evaluate } from '../../numbers/expression';
 import { normalise, type Notation } from '../../numbers/notation';
+import { attempt } from '../../outcome';
 import { Failure } from '../../problems';
-import { attempt } from '../problems';
 import type { Chart } from './charts';
 
 const LABEL = /^(?:\d?X*[SL]|M|NB|[\d.]+[CYTM]|[\d.]+-[\d.]+)$/;

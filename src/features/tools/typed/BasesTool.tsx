@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { outcomeOf } from '../../../core/outcome';
 import {
   BASES,
   COMMON_BASES,
@@ -7,7 +8,6 @@ import {
   readInBase,
   writeInBase,
 } from '../../../core/tools/bases';
-import { outcomeOf } from '../../../core/tools/outcome';
 import { Card } from '../../../ui/Card';
 import { InlineNotice } from '../../../ui/Notice';
 import { SelectRow } from '../../../ui/SelectRow';

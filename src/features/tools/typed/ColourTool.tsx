@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { outcomeOf } from '../../../core/outcome';
 import { convertColour } from '../../../core/tools/colour';
-import { outcomeOf } from '../../../core/tools/outcome';
 import { Card } from '../../../ui/Card';
 import { Examples } from './Examples';
 import { Swatch } from './Swatch';

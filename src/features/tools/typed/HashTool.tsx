@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HashAlgorithm } from '../../../core/device/contents';
+import { outcomeOf } from '../../../core/outcome';
 import { ALGORITHMS, HASHES, hashOf, readChecksums, verdictOf } from '../../../core/tools/hashes';
-import { outcomeOf } from '../../../core/tools/outcome';
 import { isTyped, type Source } from '../../../core/tools/source';
 import { useApp } from '../../../shell/app-context';
 import { Card } from '../../../ui/Card';

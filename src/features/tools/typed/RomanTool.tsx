@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { outcomeOf } from '../../../core/tools/outcome';
+import { outcomeOf } from '../../../core/outcome';
 import { convertRoman } from '../../../core/tools/roman';
 import { Badge } from '../../../ui/Badge';
 import { Card, CardBlock } from '../../../ui/Card';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { outcomeOf } from '../../../core/tools/outcome';
+import { outcomeOf } from '../../../core/outcome';
 import { convertTimestamp, type TimeUnit } from '../../../core/tools/timestamp';
 import { useApp } from '../../../shell/app-context';
 import { Button } from '../../../ui/Button';
