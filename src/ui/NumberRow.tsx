@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readPlainNumber } from '../core/plain-number';
+import { readPlainNumber } from '../core/numbers/plain-number';
 import { FieldRow, type FieldRowProps, type Reading } from './FieldRow';
 
 interface Props extends Omit<FieldRowProps<number>, 'read' | 'write' | 'inputMode'> {

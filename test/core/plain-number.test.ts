@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readPlainNumber } from '../../src/core/plain-number';
+import { readPlainNumber } from '../../src/core/numbers/plain-number';
 
 const languages = fc.constantFrom('en', 'de', 'de-CH', 'fr', 'es', 'ar-EG', 'fa', 'ja');
 

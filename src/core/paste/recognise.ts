@@ -1,5 +1,5 @@
-import { type PastedProse, prose } from '../pdf/text-file';
 import type { Dialect } from '../units/reading/dialect';
+import { type PastedProse, prose } from './prose';
 import { type PastedTool, toolInput } from './tools';
 import { bareNumber, type PastedAmount, unitPhrase } from './units';
 

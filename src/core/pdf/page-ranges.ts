@@ -1,4 +1,4 @@
-import { inAscii } from '../plain-number';
+import { inAscii } from '../numbers/digits';
 import { Failure } from '../problems';
 
 /** The `split` option's value for an output a page. */

@@ -2,16 +2,6 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Files, LocalFile } from '../device/files';
 
 const NAME_CHARACTERS = 32;
-/** Anything shorter that nothing else recognises is more likely a mistyped amount. */
-const SHORTEST_PROSE = 80;
-
-export interface PastedProse {
-  kind: 'prose';
-  text: string;
-}
-
-export const prose = (text: string): PastedProse | null =>
-  text.trim().length >= SHORTEST_PROSE && /\p{L}/u.test(text) ? { kind: 'prose', text } : null;
 
 /** Typed or pasted text as a file for the Bench, named after its first words. It lasts until the next launch. */
 export async function textAsFile(files: Files, text: string): Promise<LocalFile> {

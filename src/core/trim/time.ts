@@ -1,4 +1,4 @@
-import { inAscii } from '../plain-number';
+import { inAscii } from '../numbers/digits';
 
 const NUMBER = String.raw`(\d+\.?\d*|\.\d+)`;
 /** Past the first part, minutes and seconds stay under 60. */

@@ -1,11 +1,7 @@
-import { toAsciiDigits } from './numbers/digits';
+import { inAscii } from './digits';
 
-const ARABIC_DECIMAL_MARK = '\u066b';
 const GROUPED = /^[1-9]\d{0,2}([., '’\u066c])\d{3}(?:\1\d{3})*$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
-
-export const inAscii = (text: string): string =>
-  toAsciiDigits(text.normalize('NFKC')).replace(ARABIC_DECIMAL_MARK, '.').trim();
 
 /**
  * Reads an option's value, zero or more, with either decimal mark. "1,500" is 1500 where only whole numbers make
