@@ -35,3 +35,7 @@ export function safeName({ stem, suffix = '', extension }: NameParts, copy = 1):
   }
   return kept + ending;
 }
+
+/** "-03", for one of `count` outputs: padded, so that a file browser lists them in order. */
+export const numberSuffix = (number: number, count: number, fewestDigits = 1): string =>
+  `-${String(number).padStart(Math.max(fewestDigits, String(count).length), '0')}`;

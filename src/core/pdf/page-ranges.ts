@@ -1,3 +1,4 @@
+import { numberSuffix } from '../formats/file-name';
 import { inAscii } from '../numbers/digits';
 import { Failure } from '../problems';
 
@@ -49,10 +50,10 @@ export function splitParts(text: string, count: number): PageRange[] {
   return chosenPages(undefined, count).map((page) => ({ first: page, last: page }));
 }
 
-/** "-03" or "-03-12": padded, so that a file browser lists the outputs in order. */
+/** "-03" or "-03-12". */
 export function suffixOf({ first, last }: PageRange, count: number): string {
   const ends = first === last ? [first] : [first, last];
-  return ends.map((page) => `-${String(page).padStart(String(count).length, '0')}`).join('');
+  return ends.map((page) => numberSuffix(page, count)).join('');
 }
 
 export const writeRanges = (ranges: PageRange[]): string =>

@@ -1,3 +1,4 @@
+import { numberSuffix } from '../../core/formats/file-name';
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import { orientedSize } from '../../core/image/geometry';
 import type { Conversion, ConvertTask, Produced } from '../domain';
@@ -10,6 +11,8 @@ import { resultSizes } from './encode/prepare';
 import { render, type Rendition } from './encode/render';
 import { conversionMemory, pagesAtOnce } from './memory';
 import { openSubject } from './subject';
+
+const PAGE_DIGITS = 3;
 
 export function convertPicture(
   { inputs: [input], target, options }: Conversion<ImageFormat, ImageTarget>,
@@ -38,7 +41,7 @@ export function convertPicture(
     for await (const rendition of mapAhead(pages, pagesAtOnce(subject, task), (page) =>
       render(commission, page),
     )) {
-      const suffix = `-${String(outputs.length + 1).padStart(Math.max(3, String(pages.length).length), '0')}`;
+      const suffix = numberSuffix(outputs.length + 1, pages.length, PAGE_DIGITS);
       task.progress(outputs.push({ ...(await write(rendition)), suffix }) / pages.length);
     }
     return outputs;

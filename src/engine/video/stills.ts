@@ -1,5 +1,6 @@
 import { proxy } from 'comlink';
 import type { Preview, PreviewRequest } from '../../core/engine/contract';
+import { numberSuffix } from '../../core/formats/file-name';
 import type { Options } from '../../core/formats/options';
 import { fitInside } from '../../core/image/geometry';
 import { planFrames } from '../../core/video/stills';
@@ -53,12 +54,8 @@ export async function convertToFrames(
   const produced: Produced[] = [];
   await takeStills(movie, { times, size, form: 'jpeg' }, task, (jpeg) => {
     const output = task.createOutput();
-    const number = String(produced.length + 1).padStart(String(times.length).length, '0');
-    produced.push({
-      output,
-      suffix: times.length > 1 ? `-${number}` : '',
-      expect: { format: 'jpeg', ...size },
-    });
+    const suffix = times.length > 1 ? numberSuffix(produced.length + 1, times.length) : '';
+    produced.push({ output, suffix, expect: { format: 'jpeg', ...size } });
     return writeAll(output, jpeg);
   });
   return produced;
