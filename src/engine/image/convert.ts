@@ -2,7 +2,7 @@ import { numberSuffix } from '../../core/formats/file-name';
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import { orientedSize } from '../../core/image/geometry';
 import type { Conversion, ConvertTask, Produced } from '../domain';
-import { Writer } from '../io/writer';
+import { writeAll } from '../io/writer';
 import { mapAhead } from '../workers/ahead';
 import { staysAnimated } from './encode/animation';
 import { copyOf } from './encode/copy';
@@ -20,9 +20,7 @@ export function convertPicture(
 ): Promise<Produced[]> {
   async function write({ parts, size: { width, height }, expect }: Rendition): Promise<Produced> {
     const output = task.createOutput();
-    const writer = new Writer(output);
-    for (const part of parts) await writer.write(part);
-    await writer.flush();
+    await writeAll(output, parts);
     return { output, expect: { format: target, width, height, ...expect } };
   }
 

@@ -99,9 +99,12 @@ export class Writer {
   }
 }
 
-/** Writes a whole file that is already in memory. */
-export async function writeAll(sink: Sink, ...parts: Uint8Array[]): Promise<void> {
+/** Writes a whole file from its parts. */
+export async function writeAll(
+  sink: Sink,
+  parts: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
+): Promise<void> {
   const writer = new Writer(sink);
-  for (const part of parts) await writer.write(part);
+  for await (const part of parts) await writer.write(part);
   await writer.flush();
 }

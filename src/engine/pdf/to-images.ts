@@ -33,7 +33,7 @@ export async function pagesToImages(
   let done = 0;
   return acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
     const output = task.createOutput();
-    await writeAll(output, await viewer.picture(page, size, { target, quality, dpi }));
+    await writeAll(output, [await viewer.picture(page, size, { target, quality, dpi })]);
     task.progress(++done / pictures.length);
     const suffix = count > 1 ? suffixOf({ first: page, last: page }, count) : undefined;
     return { output, suffix, expect: { format: target, ...size } };

@@ -7,8 +7,7 @@ import { toolOf } from '../../core/pdf/tools';
 import type { ConvertTask, Produced } from '../domain';
 import { xmpWithoutLocation } from '../image/metadata/xmp';
 import { type ReadableSource, Reader } from '../io/reader';
-import type { Sink } from '../io/services';
-import { Writer } from '../io/writer';
+import { writeAll } from '../io/writer';
 import { workerOf } from '../workers/pool';
 import { recodePictures } from './compress/recode';
 import type { EditorApi } from './edit/editor.worker';
@@ -69,7 +68,9 @@ async function writeParts(editor: Remote<EditorApi>, sources: Sources, options: 
   if (size > (options.targetKB ?? Infinity) * KB) task.warn('pdf-above-target', { size });
   if (keepsOriginal) {
     task.warn('already-compact');
-    return [{ output: await copyOf(source, task.createOutput()), expect: { format: 'pdf' } }];
+    const output = task.createOutput();
+    await writeAll(output, new Reader(source).chunks());
+    return [{ output, expect: { format: 'pdf' } }];
   }
   for (const loss of losses) task.warn(loss);
   if (linksDropped > 0) task.warn('links-dropped', { count: linksDropped });
@@ -79,11 +80,4 @@ async function writeParts(editor: Remote<EditorApi>, sources: Sources, options: 
 /** A location can also lie in what earlier saves left behind, which no page uses. */
 async function originalWouldDo(source: ReadableSource, options: Options): Promise<boolean> {
   return toolOf(options) === 'compress' && !(removesLocation(options) && (await showsLocation(source)));
-}
-
-async function copyOf(source: ReadableSource, output: Sink): Promise<Sink> {
-  const writer = new Writer(output);
-  for await (const chunk of new Reader(source).chunks()) await writer.write(chunk);
-  await writer.flush();
-  return output;
 }

@@ -46,6 +46,6 @@ export async function pagesToText(
   const unsure = pages.filter(({ text, isSure }) => text && !isSure).map(({ number }) => number);
   if (unsure.length > 0) task.warn('recognition-unsure', { count: unsure.length, pages: writePages(unsure) });
   const output = task.createOutput();
-  await writeAll(output, toUtf8(`${pages.map(({ text }) => text).join(PAGE_BREAK)}\n`));
+  await writeAll(output, [toUtf8(`${pages.map(({ text }) => text).join(PAGE_BREAK)}\n`)]);
   return [{ output, expect: null }];
 }

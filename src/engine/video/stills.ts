@@ -56,7 +56,7 @@ export async function convertToFrames(
     const output = task.createOutput();
     const suffix = times.length > 1 ? numberSuffix(produced.length + 1, times.length) : '';
     produced.push({ output, suffix, expect: { format: 'jpeg', ...size } });
-    return writeAll(output, jpeg);
+    return writeAll(output, [jpeg]);
   });
   return produced;
 }
