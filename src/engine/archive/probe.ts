@@ -2,6 +2,7 @@ import type { Container } from '../../core/formats/archive';
 import type { Conversion, ConvertTask, Produced, Task } from '../domain';
 import { blobSource } from '../io/reader';
 import { loadFileBytes } from '../io/shipped';
+import { trialTask } from '../trial';
 import sevenZip from './samples/sample.7z?file';
 import rar from './samples/sample.rar?file';
 import tar from './samples/sample.tar?file';
@@ -20,13 +21,9 @@ export async function trySample(
   convert: (inputs: Conversion['inputs'], task: ConvertTask) => Promise<Produced>,
 ): Promise<void> {
   const head = await loadFileBytes(SAMPLES[container]);
-  const ignore = () => undefined;
-  const { expect } = await convert([{ source: blobSource(new Blob([head])), format: container, head }], {
-    ...task,
-    freeBytes: Infinity,
-    createOutput: () => task.pipe(ignore),
-    progress: ignore,
-    warn: ignore,
-  });
+  const { expect } = await convert(
+    [{ source: blobSource(new Blob([head])), format: container, head }],
+    trialTask(task),
+  );
   if ((expect?.entries ?? expect?.pages) !== PICTURES_IN_A_SAMPLE) throw new Error('The sample was misread.');
 }

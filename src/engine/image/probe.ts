@@ -2,8 +2,8 @@ import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import type { Task } from '../domain';
 import { type Bytes, joined } from '../io/bytes';
 import { blobSource } from '../io/reader';
+import { trialTask } from '../trial';
 import { decodePage } from './decode/page';
-import { silenced } from './encode/plan';
 import { render } from './encode/render';
 import { intoPixels } from './pixels/canvas';
 import { oriented } from './pixels/orient';
@@ -31,7 +31,7 @@ export async function probeRead(format: ImageFormat, task: Task): Promise<void> 
 /** Converts a sample as any picture would be, then reads the result. */
 export async function probeWrite(target: ImageTarget, task: Task): Promise<void> {
   const { parts } = await openSubject(inputOf(await loadSample('png'), 'png'), task).then((subject) =>
-    render({ subject, target, options: {}, task: silenced(task) }, subject),
+    render({ subject, target, options: {}, task: trialTask(task) }, subject),
   );
   await requireSample(joined(parts), target, task);
 }

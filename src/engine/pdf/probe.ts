@@ -4,6 +4,7 @@ import type { Task } from '../domain';
 import { blobSource, type ReadableSource } from '../io/reader';
 import type { Sink } from '../io/services';
 import { loadFile } from '../io/shipped';
+import { trialTask } from '../trial';
 import { readScan } from './ocr/read-scan';
 import { withDocument } from './pdfium/lease';
 import { editPdf } from './to-pdf';
@@ -30,9 +31,7 @@ export async function probeWrite(target: PdfTarget, task: Task): Promise<void> {
   const source = await loadSample();
   if (target === 'txt') return assertSample((await readScan(source, 1, 'eng', task)).text);
   if (target === 'pdf') {
-    const quiet = { ...task, freeBytes: Infinity, progress: () => undefined, warn: () => undefined };
-    const merge = (sink: Sink) =>
-      editPdf([source, source], { merge: true }, { ...quiet, createOutput: () => sink });
+    const merge = (sink: Sink) => editPdf([source, source], { merge: true }, trialTask(task, sink));
     return assertSaysSample(await written(task, merge), task);
   }
   await withDocument(task, source, async (viewer) => {

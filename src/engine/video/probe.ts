@@ -5,6 +5,7 @@ import { KiB } from '../../core/limits';
 import type { EngineInput, Task } from '../domain';
 import { drawnPixels } from '../image/pixels/canvas';
 import { loadFile } from '../io/shipped';
+import { trialTask } from '../trial';
 import { convertPicture } from './convert';
 import { inputOf, openMovie } from './open';
 import av1 from './samples/av1.mp4?file';
@@ -64,11 +65,7 @@ export async function probeWrite(target: PictureTarget, task: Task): Promise<voi
     memory.set(bytes, position);
     size = Math.max(size, position + bytes.length);
   });
-  const unheard = () => undefined;
-  await convertPicture(
-    { inputs: [await sampleOf('mpeg4')], target, options: {} },
-    { ...task, freeBytes: MOST_OUTPUT_BYTES, createOutput: () => output, progress: unheard, warn: unheard },
-  );
+  await convertPicture({ inputs: [await sampleOf('mpeg4')], target, options: {} }, trialTask(task, output));
 
   const written = new Blob([memory.subarray(0, size)]);
   if (target !== 'gif' && target !== 'frames') return assertPlays(inputOf(written, target), task);

@@ -3,7 +3,7 @@ import type { ImageTarget } from '../../../core/formats/image';
 import { type Options, removesLocation } from '../../../core/formats/options';
 import type { Framing } from '../../../core/image/framing';
 import { KB } from '../../../core/limits';
-import type { ConvertTask, Task } from '../../domain';
+import type { ConvertTask } from '../../domain';
 import { lengthOf, toUtf8 } from '../../io/bytes';
 import type { Recolouring } from '../codecs/edit-band';
 import type { Page } from '../containers/description';
@@ -21,14 +21,8 @@ export interface Commission {
   subject: Subject;
   target: ImageTarget;
   options: Options;
-  task: Task & Pick<ConvertTask, 'warn' | 'progress'>;
+  task: ConvertTask;
 }
-
-export const silenced = (task: Task): Commission['task'] => ({
-  ...task,
-  warn: () => undefined,
-  progress: () => undefined,
-});
 
 /** More than the headers that any format puts around its blocks of metadata. */
 const WRAPPING_BYTES = 256;
