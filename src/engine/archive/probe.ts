@@ -1,6 +1,6 @@
 import type { Container } from '../../core/formats/archive';
 import type { Conversion, ConvertTask, Produced, Task } from '../domain';
-import { blobSource } from '../io/reader';
+import { inputInMemory } from '../input-in-memory';
 import { loadFileBytes } from '../io/shipped';
 import { trialTask } from '../trial';
 import sevenZip from './samples/sample.7z?file';
@@ -20,10 +20,7 @@ export async function trySample(
   task: Task,
   convert: (inputs: Conversion['inputs'], task: ConvertTask) => Promise<Produced>,
 ): Promise<void> {
-  const head = await loadFileBytes(SAMPLES[container]);
-  const { expect } = await convert(
-    [{ source: blobSource(new Blob([head])), format: container, head }],
-    trialTask(task),
-  );
+  const sample = inputInMemory(await loadFileBytes(SAMPLES[container]), container);
+  const { expect } = await convert([sample], trialTask(task));
   if ((expect?.entries ?? expect?.pages) !== PICTURES_IN_A_SAMPLE) throw new Error('The sample was misread.');
 }

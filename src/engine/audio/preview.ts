@@ -1,11 +1,11 @@
 import { encodingFor } from '../../core/audio/encoding';
 import type { Preview, PreviewRequest } from '../../core/engine/contract';
-import { HEAD_BYTES } from '../../core/formats/signature';
 import type { Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
 import { imageEngine } from '../image';
+import { inputInMemory } from '../input-in-memory';
 import { toDataUrl } from '../io/data-url';
-import { blobSource, type ReadableSource } from '../io/reader';
+import type { ReadableSource } from '../io/reader';
 import { CODECS } from './codecs';
 import { coversOf } from './covers';
 import type { Passage } from './passage';
@@ -28,9 +28,7 @@ async function excerptOf(passage: Passage, task: Task): Promise<string> {
 async function coverPreview(source: ReadableSource, request: PreviewRequest, task: Task): Promise<Preview> {
   const [cover] = await coversOf({ source, probed: await ffprobe(task, source) }, 1, task);
   if (!cover) return {};
-  const { bytes, format } = cover;
-  const picture = { source: blobSource(new Blob([bytes])), head: bytes.subarray(0, HEAD_BYTES), format };
-  return (await imageEngine.preview?.(picture, request, task)) ?? {};
+  return (await imageEngine.preview?.(inputInMemory(cover.bytes, cover.format), request, task)) ?? {};
 }
 
 export async function previewSound(

@@ -1,6 +1,5 @@
 import type { Container } from '../../core/formats/archive';
 import type { ComicFormat } from '../../core/formats/comic';
-import type { ImageFormat } from '../../core/formats/image';
 import type { Options } from '../../core/formats/options';
 import { byNaturalOrder } from '../../core/natural-order';
 import { Failure } from '../../core/problems';
@@ -10,6 +9,7 @@ import { packedOf, stemOfSet, volumeOf } from '../archive/picked';
 import { trySample } from '../archive/probe';
 import type { Conversion, ConvertTask, DomainEngine, EngineInput, Produced, Task } from '../domain';
 import { imageEngine } from '../image';
+import { inputInMemory } from '../input-in-memory';
 import type { Bytes } from '../io/bytes';
 import { createPicturePdf } from '../picture-pdf';
 import type { About } from '../picture-pdf/writer';
@@ -21,10 +21,6 @@ import script from './comic.worker.ts?worker';
 
 const unpacker = workerOf<ComicApi>(script);
 const USUAL_CONTAINERS: Record<ComicFormat, Container> = { cbz: 'zip', cbr: 'rar', cb7: '7z', cbt: 'tar' };
-
-function pictureOf({ name, format }: ComicPicture, data: Bytes): EngineInput<ImageFormat> {
-  return { format, head: data, source: { name, size: data.length, from: data } };
-}
 
 /** Pictures are written in the order in which they are stored, so a solid archive is unpacked only once. */
 async function toPdf(
@@ -40,7 +36,10 @@ async function toPdf(
     if (label.format === 'comic-info') about ??= readComicInfo(data);
     if (label.format === 'comic-info' || label.format === 'hard-link') return label;
     // The resolutions in a comic's pictures are accidents of scanning, which would make its pages jump in size.
-    return { ...label, pages: await pdf.add(pictureOf(label, data), { dpi: undefined }) };
+    return {
+      ...label,
+      pages: await pdf.add(inputInMemory(data, label.format, label.name), { dpi: undefined }),
+    };
   }
 
   const files = [];
@@ -66,7 +65,7 @@ export const comicEngine: DomainEngine<ComicFormat, 'pdf'> = {
     const parcel = await task.withWorker(unpacker, (worker) => worker.findCover(packedOf([input])));
     if (!parcel) return {};
     const { label, data } = openParcel<ComicPicture>(parcel);
-    return imageEngine.preview?.(pictureOf(label, data), request, task) ?? {};
+    return imageEngine.preview?.(inputInMemory(data, label.format, label.name), request, task) ?? {};
   },
 
   convert: async ({ inputs, options }, task) => [await toPdf(inputs, task, options)],

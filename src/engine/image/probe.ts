@@ -1,7 +1,7 @@
 import type { ImageFormat, ImageTarget } from '../../core/formats/image';
 import type { Task } from '../domain';
+import { inputInMemory } from '../input-in-memory';
 import { type Bytes, joined } from '../io/bytes';
-import { blobSource } from '../io/reader';
 import { trialTask } from '../trial';
 import { decodePage } from './decode/page';
 import { render } from './encode/render';
@@ -10,14 +10,8 @@ import { oriented } from './pixels/orient';
 import { isSamplePicture, loadSample } from './samples';
 import { openSubject } from './subject';
 
-const inputOf = (bytes: Bytes, format: ImageFormat) => ({
-  source: blobSource(new Blob([bytes])),
-  head: bytes,
-  format,
-});
-
 function requireSample(bytes: Bytes, format: ImageFormat, task: Task): Promise<void> {
-  return openSubject(inputOf(bytes, format), task).then(async (subject) => {
+  return openSubject(inputInMemory(bytes, format), task).then(async (subject) => {
     const { picture, orientation } = await decodePage(subject, subject, task);
     if (!isSamplePicture(oriented(intoPixels(picture), orientation)))
       throw new Error('The sample came out wrong.');
@@ -30,7 +24,7 @@ export async function probeRead(format: ImageFormat, task: Task): Promise<void> 
 
 /** Converts a sample as any picture would be, then reads the result. */
 export async function probeWrite(target: ImageTarget, task: Task): Promise<void> {
-  const { parts } = await openSubject(inputOf(await loadSample('png'), 'png'), task).then((subject) =>
+  const { parts } = await openSubject(inputInMemory(await loadSample('png'), 'png'), task).then((subject) =>
     render({ subject, target, options: {}, task: trialTask(task) }, subject),
   );
   await requireSample(joined(parts), target, task);
