@@ -6,8 +6,8 @@
 import glue from '@ffmpeg/core/dist/umd/ffmpeg-core.js?file';
 import wasm from '@ffmpeg/core/dist/umd/ffmpeg-core.wasm?file';
 import { MiB } from '../../core/limits';
+import { settingFor } from '../io/emscripten';
 import type { Program } from '../io/mounts';
-import { instantiating, loadScript, loadWasm } from '../io/shipped';
 
 export interface Core extends Program {
   /** Returns the exit status. */
@@ -32,12 +32,10 @@ declare const createFFmpegCore: (setting: object) => Promise<Core & Internals>;
 const STACK_BYTES = 4 * MiB;
 const STACK_ALIGNMENT = 16;
 
-let loaded: Promise<[WebAssembly.Module, unknown]> | undefined;
-
 /** FFmpeg's globals carry a run's options, and its failure, into the next. So an instance serves one command. */
 export async function createCore(): Promise<Core> {
-  const [module] = await (loaded ??= Promise.all([loadWasm(wasm), loadScript(glue)]));
-  const core = await createFFmpegCore({ instantiateWasm: instantiating(module) });
+  const setting = await settingFor(wasm, glue);
+  const core = await createFFmpegCore(setting);
   const top = core._malloc(STACK_BYTES) + STACK_BYTES;
   // A run ends by aborting, which does not unwind the stack. Off its alignment, numbers are printed wrong.
   const onLargeStack =

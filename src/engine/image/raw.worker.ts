@@ -4,7 +4,7 @@ import wasm from 'libraw-wasm/dist/libraw.wasm?file';
 import type { Rect } from '../../core/image/geometry';
 import { Failure } from '../../core/problems';
 import type { Bytes } from '../io/bytes';
-import { instantiating, loadWasm } from '../io/shipped';
+import { settingFor } from '../io/emscripten';
 import { serveWorker } from '../workers/serve';
 import { histogramsOf, type LinearBand } from './pixels/exposure';
 
@@ -22,7 +22,7 @@ const LINEAR: Settings = {
 let starting: ReturnType<typeof startLibRaw> | undefined;
 
 async function withRaw<T>(bytes: Bytes, settings: Settings, use: (raw: LibRaw) => T): Promise<T> {
-  starting ??= loadWasm(wasm).then((module) => startLibRaw({ instantiateWasm: instantiating(module) }));
+  starting ??= settingFor(wasm).then(startLibRaw);
   const raw = new (await starting).LibRaw();
   try {
     raw.open(bytes, settings);

@@ -20,14 +20,3 @@ export async function loadScript(name: string): Promise<void> {
 export async function scriptUrl(name: string): Promise<string> {
   return URL.createObjectURL(new Blob([await loadFile(name)], { type: 'text/javascript' }));
 }
-
-/** Emscripten's `instantiateWasm` hook for a compiled module. */
-export function instantiating(module: WebAssembly.Module) {
-  return (
-    imports: WebAssembly.Imports,
-    done: (instance: WebAssembly.Instance, module: WebAssembly.Module) => void,
-  ) => {
-    void WebAssembly.instantiate(module, imports).then((instance) => done(instance, module));
-    return {};
-  };
-}

@@ -7,9 +7,9 @@ import { totalBytes } from '../../../core/arithmetic';
 import type { Container } from '../../../core/formats/archive';
 import { Failure, type ProblemCode } from '../../../core/problems';
 import { type Bytes, joined } from '../../io/bytes';
+import { settingFor } from '../../io/emscripten';
 import { mountInput, mountOutput, type Program } from '../../io/mounts';
 import { type ReadableSource, Reader } from '../../io/reader';
-import { instantiating, loadScript, loadWasm } from '../../io/shipped';
 import type { Packed, Progress } from '../entry';
 import { decodeName } from '../names';
 import { readRarHead } from './rar-headers';
@@ -29,16 +29,14 @@ interface Command {
   onProgress?: Progress;
 }
 
-let loaded: Promise<[WebAssembly.Module, unknown]> | undefined;
-
 /** Runs one command on a new instance. Resolves to nothing on success, and otherwise to what 7-Zip complained of. */
 export async function runSevenZip(
   packed: Packed,
   { args, onOutput, onProgress }: Command,
 ): Promise<string[] | undefined> {
-  const [module] = await (loaded ??= Promise.all([loadWasm(wasm), loadScript(glue)]));
+  const setting = await settingFor(wasm, glue);
   // Emscripten's own standard streams pass one byte at a time.
-  const program = await SevenZip({ instantiateWasm: instantiating(module), noFSInit: true });
+  const program = await SevenZip({ ...setting, noFSInit: true });
   const complaints: string[] = [];
   mountOutput(program, 'out', onOutput);
   mountOutput(

@@ -3,7 +3,7 @@ import type { ImageTarget } from '../../../core/formats/image';
 import { areaOf } from '../../../core/image/geometry';
 import { searchQuality, type SizeGoal } from '../../../core/image/size-search';
 import type { Bytes } from '../../io/bytes';
-import { instantiating, loadWasm } from '../../io/shipped';
+import { settingFor } from '../../io/emscripten';
 import {
   canvasHolds,
   canvasOf,
@@ -79,7 +79,7 @@ async function canvasWrites({ target, isOpaque }: Encoding): Promise<boolean> {
 
 async function startLibwebp() {
   const { default: encode, init } = await import('@jsquash/webp/encode');
-  await init({ instantiateWasm: instantiating(await loadWasm(webpWasm)) });
+  await init(await settingFor(webpWasm));
   return encode;
 }
 

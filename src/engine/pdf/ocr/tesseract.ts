@@ -13,7 +13,8 @@ import plainWasm from 'tesseract.js-core/tesseract-core-simd-lstm.wasm?file';
 import type { ScanLanguage } from '../../../core/formats/options';
 import { type Pixels, release } from '../../image/pixels/pixels';
 import { ascii } from '../../io/bytes';
-import { instantiating, loadFileBytes, loadWasm } from '../../io/shipped';
+import { settingFor } from '../../io/emscripten';
+import { loadFileBytes } from '../../io/shipped';
 import { type Reading, readingOf } from './reading';
 
 const MODELS: Record<ScanLanguage, string> = { eng, deu, fra, spa };
@@ -26,9 +27,9 @@ const readers = new Map<ScanLanguage, TessBaseApi>();
 
 /** Relaxed SIMD has the dot product on which recognition spends its time. WebKit cannot compile it. */
 async function startCore(): Promise<TesseractCore> {
-  const relaxed = await loadWasm(relaxedWasm).catch(() => undefined);
-  const instantiateWasm = instantiating(relaxed ?? (await loadWasm(plainWasm)));
-  return (relaxed ? createRelaxed : createPlain)({ instantiateWasm, printErr: () => undefined });
+  const relaxed = await settingFor(relaxedWasm).catch(() => undefined);
+  const setting = relaxed ?? (await settingFor(plainWasm));
+  return (relaxed ? createRelaxed : createPlain)({ ...setting, printErr: () => undefined });
 }
 
 async function startReader({ TessBaseAPI, FS }: TesseractCore, language: ScanLanguage): Promise<TessBaseApi> {

@@ -1,6 +1,6 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import wasm from '@embedpdf/pdfium/dist/pdfium.wasm?file';
-import { instantiating, loadWasm } from '../../io/shipped';
+import { settingFor } from '../../io/emscripten';
 
 /** What we use of Emscripten's runtime. The package's own types for it need globals that the engine lacks. */
 interface Runtime {
@@ -14,7 +14,7 @@ interface Runtime {
 export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & { pdfium: Runtime };
 
 export async function startPdfium(): Promise<Pdfium> {
-  const lib = await init({ instantiateWasm: instantiating(await loadWasm(wasm)) });
+  const lib = await init(await settingFor(wasm));
   lib.PDFiumExt_Init();
   return lib as unknown as Pdfium;
 }
