@@ -4,13 +4,12 @@ import type { Input, Order } from '../formats/types';
 import type { Problem } from '../problems';
 
 export interface Track {
-  kind: 'video' | 'audio' | 'subtitle';
+  kind: 'video' | 'audio';
   /** The name that people know, such as "H.264". */
   codec: string;
   bitrateKbps?: number;
   channels?: number;
   sampleRateHz?: number;
-  bitDepth?: number;
   framesPerSecond?: number;
   hdr?: boolean;
 }

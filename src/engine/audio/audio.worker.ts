@@ -1,3 +1,4 @@
+import { isAmr } from '../ffmpeg/probed';
 import { type Command, type OnTime, type Run, run } from '../ffmpeg/run';
 import type { Drain, Feed } from '../io/mounts';
 import type { ReadableSource } from '../io/reader';
@@ -20,7 +21,7 @@ async function decode(passage: Passage, command: SoundCommand<Sink | Drain>, onT
     return run({ args, inputs: { ...command.inputs, input }, outputs: command.outputs }, onTime);
   }
 
-  if (stream.codec_name?.startsWith('amr')) {
+  if (isAmr(stream)) {
     const amr = await openAmr(source, stream.index, seek);
     const result = await runOn(amr.feed, amr.format, 0).finally(amr.close);
     return { ...result, log: amr.log };

@@ -1,8 +1,9 @@
 // FFmpeg decodes what it can and reports success, so damage has to be read from what it said and how far it got.
+import { says } from '../ffmpeg/log';
 import type { Run } from '../ffmpeg/run';
 import { endsInsidePage } from './ogg';
 import type { Passage } from './passage';
-import { ESTIMATED_LENGTH, says, type Sound } from './sound';
+import { ESTIMATED_LENGTH, type Sound } from './sound';
 
 type Damage = 'cut-short' | 'damaged';
 

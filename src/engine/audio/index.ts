@@ -2,7 +2,7 @@ import type { AudioTarget } from '../../core/formats/audio';
 import { formatLabel } from '../../core/formats/catalogue';
 import type { DomainEngine } from '../domain';
 import { ffprobe } from '../ffmpeg';
-import { isCover } from '../ffmpeg/probed';
+import { pictureStreams } from '../ffmpeg/probed';
 import { convertSound } from './convert';
 import { inspectSound } from './inspect';
 import { previewSound } from './preview';
@@ -15,8 +15,7 @@ export const audioEngine: DomainEngine<string, AudioTarget> = {
   async convert({ inputs: [{ source, format }], target, options }, task) {
     const probed = await ffprobe(task, source);
     // Ogg can hold a film, in a codec that the video domain does not take.
-    if (probed.streams.some((stream) => stream.codec_type === 'video' && !isCover(stream)))
-      task.warn('sound-only');
+    if (pictureStreams(probed).length > 0) task.warn('sound-only');
     return convertSound(
       { source, label: formatLabel({ domain: 'audio', format }), target, options, probed },
       task,

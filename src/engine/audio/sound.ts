@@ -2,8 +2,8 @@ import type { Signal } from '../../core/audio/encoding';
 import { Failure } from '../../core/problems';
 import type { Task } from '../domain';
 import { ffmpeg, ffprobe } from '../ffmpeg';
-import type { LogLine } from '../ffmpeg/log';
-import type { Probed, ProbedStream } from '../ffmpeg/probed';
+import { says } from '../ffmpeg/log';
+import { type Probed, type ProbedStream, soundStreams } from '../ffmpeg/probed';
 import type { ReadableSource } from '../io/reader';
 import { soundCodecName } from './codec-names';
 
@@ -31,8 +31,6 @@ export interface Recording {
   sounds: [Sound, ...Sound[]];
   undecodable: ProbedStream[];
 }
-
-export const says = (log: LogLine[], pattern: RegExp): boolean => log.some(({ text }) => pattern.test(text));
 
 export const ESTIMATED_LENGTH = /Estimating duration from bitrate/;
 const ENDS_EARLY = /moov atom not found|End of file|prematurely/;
@@ -66,7 +64,7 @@ function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[]): Failure 
 
 export async function openRecording(source: ReadableSource, task: Task, known?: Probed): Promise<Recording> {
   const probed = known ?? (await ffprobe(task, source));
-  const streams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
+  const streams = soundStreams(probed);
   if (streams.some(({ codec_tag_string = '' }) => PROTECTED_TAGS.includes(codec_tag_string)))
     throw new Failure('sound-protected');
 

@@ -1,5 +1,4 @@
 // FFmpeg for the page. A worker that has more to do with the bytes calls `./run` itself.
-import { proxy } from 'comlink';
 import type { LeaseOptions, Task } from '../domain';
 import type { Bytes } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
@@ -8,16 +7,12 @@ import type { FfmpegApi } from './ffmpeg.worker';
 import script from './ffmpeg.worker.ts?worker';
 import { errorsOf } from './log';
 import type { Probed } from './probed';
-import type { Command, OnTime, Run } from './run';
+import type { Command, Run } from './run';
 
 const ffmpegWorker = workerOf<FfmpegApi>(script);
 
-export function ffmpeg(
-  task: Task,
-  command: Command,
-  { onTime, ...lease }: LeaseOptions & { onTime?: OnTime } = {},
-): Promise<Run> {
-  return task.withWorker(ffmpegWorker, (worker) => worker.run(command, onTime && proxy(onTime)), lease);
+export function ffmpeg(task: Task, command: Command, lease?: LeaseOptions): Promise<Run> {
+  return task.withWorker(ffmpegWorker, (worker) => worker.run(command), lease);
 }
 
 /** It takes no core, since it is over in milliseconds and should not wait behind an encoder. */

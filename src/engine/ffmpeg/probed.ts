@@ -10,16 +10,11 @@ export interface ProbedStream {
   codec_long_name?: string;
   codec_tag_string?: string;
   profile?: string;
-  time_base?: string;
-  start_pts?: number;
   start_time?: string;
-  duration_ts?: number;
   duration?: string;
   bit_rate?: string;
   bits_per_sample?: number;
   bits_per_raw_sample?: string;
-  nb_frames?: string;
-  nb_read_packets?: string;
   disposition?: { default: 0 | 1; attached_pic: 0 | 1 };
   tags?: Tags;
 
@@ -31,7 +26,6 @@ export interface ProbedStream {
   width?: number;
   height?: number;
   pix_fmt?: string;
-  level?: number;
   has_b_frames?: number;
   sample_aspect_ratio?: string;
   avg_frame_rate?: string;
@@ -62,3 +56,11 @@ export interface Probed {
 
 /** FFmpeg lists cover art as a video stream. */
 export const isCover = (stream: ProbedStream): boolean => stream.disposition?.attached_pic === 1;
+
+export const pictureStreams = ({ streams }: Probed): ProbedStream[] =>
+  streams.filter((stream) => stream.codec_type === 'video' && !isCover(stream));
+
+export const soundStreams = ({ streams }: Probed): ProbedStream[] =>
+  streams.filter(({ codec_type }) => codec_type === 'audio');
+
+export const isAmr = ({ codec_name = '' }: ProbedStream): boolean => codec_name.startsWith('amr');

@@ -3,7 +3,7 @@ import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
-import { isCover, type Probed, type ProbedStream } from '../ffmpeg/probed';
+import { pictureStreams, type ProbedStream, soundStreams } from '../ffmpeg/probed';
 import { hasLocation } from '../ffmpeg/tags';
 import type { ReadableSource } from '../io/reader';
 import { pictureCodecName } from './codec-names';
@@ -39,8 +39,6 @@ function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = 
   return { turned, ...storedSize({ turned }, square) };
 }
 
-export const pictureStreams = ({ streams }: Probed): ProbedStream[] =>
-  streams.filter((stream) => stream.codec_type === 'video' && !isCover(stream));
 
 /** ffprobe would decode several frames to learn how they are reordered, which MP4 and its kin state. */
 const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
@@ -60,9 +58,9 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
   if (!stream) return { probed };
 
   const framesPerSecond = frameRateOf(stream);
-  const soundStreams = probed.streams.filter(({ codec_type }) => codec_type === 'audio');
+  const sounds = soundStreams(probed);
   const file = { source, format, probed };
-  const { span, endOf } = await timeTracks(file, [stream, ...soundStreams], 1 / framesPerSecond, task);
+  const { span, endOf } = await timeTracks(file, [stream, ...sounds], 1 / framesPerSecond, task);
   const { width, height, turned } = shapeOf(stream);
   if (!(width && height && span.end > span.start)) throw new Failure('damaged');
 
@@ -86,7 +84,7 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
       dolbyVisionProfile,
       framesPerSecond,
     },
-    sounds: soundStreams.map((sound) => ({
+    sounds: sounds.map((sound) => ({
       stream: sound,
       codec: soundTrackOf(sound).codec,
       end: endOf(sound),
@@ -98,10 +96,7 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
       hasLocation:
         hasLocation(probed) ||
         probed.streams.some(({ codec_tag_string = '' }) => LOCATION_TRACKS.includes(codec_tag_string)),
-      tracks: [
-        { kind: 'video', codec, framesPerSecond, hdr, bitrateKbps },
-        ...soundStreams.map(soundTrackOf),
-      ],
+      tracks: [{ kind: 'video', codec, framesPerSecond, hdr, bitrateKbps }, ...sounds.map(soundTrackOf)],
     },
   };
   return { probed, movie };

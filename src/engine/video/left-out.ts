@@ -1,7 +1,6 @@
 import type { ProblemCode } from '../../core/problems';
 import type { ConvertTask } from '../domain';
-import { isCover, type ProbedStream } from '../ffmpeg/probed';
-import { pictureStreams } from './describe';
+import { isCover, pictureStreams, type ProbedStream } from '../ffmpeg/probed';
 import type { Movie } from './movie';
 
 /** QuickTime stores chapters' titles as a track. */

@@ -17,6 +17,7 @@ import pLimit from 'p-limit';
 import { isIso, isMatroska } from '../../../core/formats/video';
 import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
+import { isAmr } from '../../ffmpeg/probed';
 import type { Run } from '../../ffmpeg/run';
 import { Reader } from '../../io/reader';
 import { tellsOfDamage, tellsOfNoDecoder } from '../complaints';
@@ -89,7 +90,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
           if (next instanceof Uint8Array) return controller.enqueue(next);
           failure = failureOf(next, of);
           // FFmpeg takes AMR's frames of silence for errors.
-          if (!of.stream.codec_name?.startsWith('amr')) reading.damaged ||= next.log.some(tellsOfDamage);
+          if (!isAmr(of.stream)) reading.damaged ||= next.log.some(tellsOfDamage);
           controller.close();
         },
       });
