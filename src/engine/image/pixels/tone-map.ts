@@ -1,32 +1,15 @@
 import { convertLrgbToRgb, convertRgbToLrgb, convertXyz65ToRgb } from 'culori/fn';
 import { type Hdr, primariesOf } from '../metadata/colour';
+import { HLG, hlgLight, PQ, pqLight, WHITE_NITS } from './hdr-light';
 import type { Pixels } from './pixels';
 
-/** The brightness of white paper in an HDR picture, by ITU-R BT.2408. Light is counted in these. */
-const WHITE_NITS = 203;
-/** Light up to here is left as it is, and all that is brighter is eased into the rest. */
+/** Light up to this share of white is left as it is, and all that is brighter is eased into the rest. */
 const KNEE = 0.5;
 const LEVELS = 4096;
-const PQ = {
-  m1: 2610 / 16384,
-  m2: 2523 / 32,
-  c1: 107 / 128,
-  c2: 2413 / 128,
-  c3: 2392 / 128,
-  peakNits: 10_000,
-};
-const HLG = { a: 0.17883277, b: 0.28466892, c: 0.55991073, gamma: 1.2, peakNits: 1000 };
 
-/** From a signal to nits, by ITU-R BT.2100. */
 const TO_NITS: Record<Hdr['transfer'], (signal: number) => number> = {
-  pq(signal) {
-    const root = signal ** (1 / PQ.m2);
-    return PQ.peakNits * (Math.max(root - PQ.c1, 0) / (PQ.c2 - PQ.c3 * root)) ** (1 / PQ.m1);
-  },
-  hlg(signal) {
-    const scene = signal <= 0.5 ? signal ** 2 / 3 : (Math.exp((signal - HLG.c) / HLG.a) + HLG.b) / 12;
-    return HLG.peakNits * scene ** HLG.gamma;
-  },
+  pq: (signal) => PQ.peakNits * pqLight(signal),
+  hlg: (signal) => HLG.peakNits * hlgLight(signal) ** HLG.gamma,
 };
 
 /** Turns HDR pixels into sRGB, in place. It dims a pixel's three channels together, which keeps its hue. */

@@ -1,26 +1,20 @@
-// For a platform that draws HDR as if it were standard range. The formulas are those of BT.2100 and BT.2087.
+// For a platform that draws HDR as if it were standard range. The matrix is that of ITU-R BT.2087.
 import { VideoSample } from 'mediabunny';
 import type { Size } from '../../../core/image/geometry';
+import { HLG, hlgLight, PQ, pqLight, WHITE_NITS } from '../../image/pixels/hdr-light';
 import { type Picture, storedSize } from '../movie';
 import { createCanvas } from './canvas';
 import { isPq } from './colours';
 
-const NITS = { white: 203, peak: 1000, pqFullScale: 10_000 };
-const HLG_DISPLAY_GAMMA = 1.2;
+/** What is shown as white. */
+const PEAK_NITS = HLG.peakNits;
 const CURVE_STEPS = 16_384;
 
-const fromHlg = (signal: number) =>
-  signal <= 0.5 ? signal ** 2 / 3 : (Math.exp((signal - 0.55991073) / 0.17883277) + 0.28466892) / 12;
-
-function fromPq(signal: number) {
-  const power = signal ** (1 / 78.84375);
-  const share = (Math.max(power - 0.8359375, 0) / (18.8515625 - 18.6875 * power)) ** (1 / 0.1593017578125);
-  return (share * NITS.pqFullScale) / NITS.peak;
-}
+const fromPq = (signal: number) => (pqLight(signal) * PQ.peakNits) / PEAK_NITS;
 
 /** Reinhard's curve, which leaves shadows as they are and brings the peak down to white. Then sRGB's. */
 function toStandard(light: number) {
-  const peak = NITS.peak / NITS.white;
+  const peak = PEAK_NITS / WHITE_NITS;
   const mapped = (light * peak * (1 + light / peak)) / (1 + light * peak);
   return mapped <= 0.0031308 ? 12.92 * mapped : 1.055 * mapped ** (1 / 2.4) - 0.055;
 }
@@ -28,9 +22,9 @@ function toStandard(light: number) {
 function createPixelMapper(pq: boolean) {
   const light = Float32Array.from(
     { length: 256 },
-    (_, code) => (pq ? fromPq : fromHlg)(code / 255) * CURVE_STEPS,
+    (_, code) => (pq ? fromPq : hlgLight)(code / 255) * CURVE_STEPS,
   );
-  const gamma = pq ? 1 : HLG_DISPLAY_GAMMA;
+  const gamma = pq ? 1 : HLG.gamma;
   const curve = Uint8ClampedArray.from(
     { length: CURVE_STEPS + 1 },
     (_, step) => 255 * toStandard((step / CURVE_STEPS) ** gamma),
