@@ -6,6 +6,7 @@ import { MiB } from '../../core/limits';
 import { GIF_DEFAULTS, planGif } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
+import { PIXEL_BYTES } from '../image/pixels/pixels';
 import { type Bytes, joined, type Parts } from '../io/bytes';
 import { blobSource } from '../io/reader';
 import { Writer } from '../io/writer';
@@ -17,7 +18,6 @@ import { takeStills } from './stills';
 const RUN = { seconds: 2, bytes: 12 * MiB };
 /** A run's frames are on the page, in a blob, and in FFmpeg, which holds them until it has the palette. */
 const MEMORY_A_RUN = 32 * MiB + 3 * RUN.bytes;
-const BYTES_A_PIXEL = 4;
 const DITHERED = 'split[all][each];[all]palettegen[palette];[each][palette]paletteuse=diff_mode=rectangle';
 
 /** Browsers show a frame with a shorter delay, in hundredths of a second, for a tenth. */
@@ -47,7 +47,7 @@ async function encodeRun({ frames, first, size, framesPerSecond }: Run, task: Ta
 export async function convertToGif(movie: Movie, options: Options, task: ConvertTask): Promise<Produced[]> {
   const { times, size } = planGif(movie.info, options);
   const { framesPerSecond = GIF_DEFAULTS.framesPerSecond } = options;
-  const framesARun = Math.min(RUN.seconds * framesPerSecond, RUN.bytes / (areaOf(size) * BYTES_A_PIXEL));
+  const framesARun = Math.min(RUN.seconds * framesPerSecond, RUN.bytes / (areaOf(size) * PIXEL_BYTES));
   await task.reserve(memoryFor(movie) + task.cores * MEMORY_A_RUN);
 
   const output = task.createOutput();

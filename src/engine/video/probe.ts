@@ -4,6 +4,7 @@ import { wholeOf } from '../../core/image/geometry';
 import { KiB } from '../../core/limits';
 import type { EngineInput, Task } from '../domain';
 import { drawnPixels } from '../image/pixels/canvas';
+import { PIXEL_BYTES } from '../image/pixels/pixels';
 import { loadFile } from '../io/shipped';
 import { trialTask } from '../trial';
 import { convertPicture } from './convert';
@@ -32,7 +33,6 @@ const SAMPLES: Record<VideoCodec, { file: string; format: VideoFormat }> = {
 };
 
 const FIRST_AND_LAST_PIXEL = [0xe0, 0x20, 0x20, 0xff, 0x20, 0x20, 0xe0, 0xff];
-const BYTES_A_PIXEL = 4;
 const COLOUR_TOLERANCE = 40;
 const MOST_OUTPUT_BYTES = 256 * KiB;
 
@@ -45,7 +45,7 @@ async function sampleOf(id: string): Promise<EngineInput<VideoFormat>> {
 }
 
 function assertSampleColours(rgba: Uint8Array | Uint8ClampedArray) {
-  const corners = [...rgba.subarray(0, BYTES_A_PIXEL), ...rgba.subarray(-BYTES_A_PIXEL)];
+  const corners = [...rgba.subarray(0, PIXEL_BYTES), ...rgba.subarray(-PIXEL_BYTES)];
   const near = (value: number, i: number) => Math.abs(value - (corners[i] ?? NaN)) <= COLOUR_TOLERANCE;
   if (!FIRST_AND_LAST_PIXEL.every(near))
     throw new Error(`The sample's corners came out as ${corners.join()}.`);

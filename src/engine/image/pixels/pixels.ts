@@ -13,6 +13,7 @@ export type Picture = Pixels | ImageBitmap;
 /** `binary` where every pixel is either opaque or clear. */
 export type Transparency = 'none' | 'binary' | 'partial';
 
+export const PIXEL_BYTES = 4;
 export const OPAQUE = 255;
 
 export const isPixels = (picture: Picture | OffscreenCanvas): picture is Pixels => 'data' in picture;
@@ -20,7 +21,7 @@ export const isPixels = (picture: Picture | OffscreenCanvas): picture is Pixels 
 export const blankPixels = ({ width, height }: Size): Pixels => ({
   width,
   height,
-  data: new Uint8Array(4 * width * height),
+  data: new Uint8Array(PIXEL_BYTES * width * height),
 });
 
 /** One number a pixel, with red in its low byte and alpha in its high byte. */

@@ -1,11 +1,10 @@
 import { areaOf, type Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import type { Pixels } from '../../image/pixels/pixels';
+import { PIXEL_BYTES, type Pixels } from '../../image/pixels/pixels';
 import { type OpenDocument, withPage } from './document';
 
 const FLAGS = { annotations: 0x01, redFirst: 0x10 };
 const WHITE = 0xffffffff;
-const BYTES_A_PIXEL = 4;
 
 /** Draws a page on white, with its annotations and form fields. The pixels are PDFium's own, lent to `use`. */
 export async function withPixels<T>(
@@ -29,7 +28,7 @@ export async function withPixels<T>(
     return await use({
       width,
       height,
-      data: new Uint8Array(lib.pdfium.HEAPU8.buffer, start, areaOf(size) * BYTES_A_PIXEL),
+      data: new Uint8Array(lib.pdfium.HEAPU8.buffer, start, areaOf(size) * PIXEL_BYTES),
     });
   } finally {
     lib.FPDFBitmap_Destroy(bitmap);

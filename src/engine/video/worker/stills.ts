@@ -1,5 +1,5 @@
-import type { Size } from '../../../core/image/geometry';
 import type { Stills } from '../../../core/video/stills';
+import { encodeCanvas, readCanvas } from '../../image/pixels/canvas';
 import { createCanvas } from './canvas';
 import { framesDuring, INSTANT } from './frames';
 import type { Reading } from './reading';
@@ -8,7 +8,7 @@ export interface StillsJob extends Stills {
   form: 'jpeg' | 'rgba';
 }
 
-const JPEG_QUALITY = 0.92;
+const JPEG_QUALITY = 92;
 /** About the distance between key frames: past it, seeking is quicker than decoding on. */
 const SEEK_PAST_SECONDS = 3;
 
@@ -18,16 +18,6 @@ function runsOf(times: number[]): number[][] {
     time - (times[i - 1] ?? -Infinity) > SEEK_PAST_SECONDS ? [i] : [],
   );
   return starts.map((start, i) => times.slice(start, starts[i + 1]));
-}
-
-async function bytesOf(
-  context: OffscreenCanvasRenderingContext2D,
-  { width, height }: Size,
-  form: StillsJob['form'],
-) {
-  if (form === 'rgba') return new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
-  const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  return new Uint8Array(await jpeg.arrayBuffer());
 }
 
 /** The upright picture that is on screen at each time. */
@@ -43,7 +33,9 @@ export async function* stillsOf(
     for await (const frame of framesDuring(reading, during, size)) {
       for (; (run[taken] ?? Infinity) + INSTANT < frame.timestamp + frame.duration; taken += 1) {
         frame.drawWithFit(context, { fit: 'fill' });
-        yield await bytesOf(context, size, form);
+        yield form === 'rgba'
+          ? readCanvas(context).data
+          : await encodeCanvas(context.canvas, 'image/jpeg', JPEG_QUALITY);
       }
     }
   }
