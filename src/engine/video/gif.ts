@@ -6,11 +6,11 @@ import { MiB } from '../../core/limits';
 import { GIF_DEFAULTS, planGif } from '../../core/video/stills';
 import type { ConvertTask, Produced, Task } from '../domain';
 import { ffmpegBytes } from '../ffmpeg';
+import { portableFrames, TRAILER } from '../image/containers/gif-blocks';
 import { PIXEL_BYTES } from '../image/pixels/pixels';
 import { type Bytes, joined, type Parts } from '../io/bytes';
 import { blobSource } from '../io/reader';
 import { Writer } from '../io/writer';
-import { portableFrames, TRAILER } from './gif-blocks';
 import { memoryFor } from './lease';
 import type { Movie } from './movie';
 import { takeStills } from './stills';
@@ -41,6 +41,7 @@ async function encodeRun({ frames, first, size, framesPerSecond }: Run, task: Ta
   ].flatMap((words) => words.split(' '));
 
   const gif = await ffmpegBytes(task, { args, inputs: { input: blobSource(new Blob(frames)) } });
+  // `-global_palette 0` would also give each frame its palette, but then it makes the wrong pixels transparent.
   return first === 0 ? gif.subarray(0, -TRAILER.length) : joined(portableFrames(gif));
 }
 

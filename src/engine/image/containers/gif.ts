@@ -4,68 +4,29 @@ import { Failure } from '../../../core/problems';
 import { ascii, type Bytes, fromUtf8, joined, little, type Parts, textAt, viewOf } from '../../io/bytes';
 import { delaysInTicks } from './delays';
 import type { Description, StoredFrame } from './description';
-import { type PictureFile, requireRange } from './picture-file';
+import {
+  BLOCK,
+  blocksOf,
+  CONTROL,
+  type Image,
+  IMAGE,
+  imagesOf,
+  LABEL,
+  SCREEN,
+  TRAILER,
+  withOwnPalette,
+} from './gif-blocks';
+import type { PictureFile } from './picture-file';
 
-const BLOCK = { extension: 0x21, image: 0x2c, end: 0x3b };
-const LABEL = { control: 0xf9, application: 0xff };
-const SCREEN = { bytes: 13, widthAt: 6, heightAt: 8, flagsAt: 10 };
-const IMAGE = { bytes: 10, xAt: 1, yAt: 3, widthAt: 5, heightAt: 7, flagsAt: 9, interlaced: 0x40 };
-const CONTROL = { bytes: 8, flagsAt: 3, delayAt: 4, clearIndexAt: 6 };
 const APPLICATION = { nameAt: 3, nameBytes: 11, dataAt: 14, repeatsAt: 16 };
 const NAME = { loop: 'NETSCAPE2.0', xmp: 'XMP DataXMP', icc: 'ICCRGBG1012' };
-const HAS_PALETTE = 0x80;
 const DISPOSALS = ['keep', 'keep', 'clear', 'restore'] as const;
 const TICK_MS = 10;
 
-/** A frame's blocks. */
-interface Image {
-  control: Bytes;
-  descriptor: Bytes;
-  palette: Bytes;
-  coded: Bytes;
-}
-
-const paletteBytes = (flags = 0) => (flags & HAS_PALETTE ? 3 * (2 << (flags & 7)) : 0);
-const paletteFlags = ({ length }: Bytes) => (length > 0 ? HAS_PALETTE | (Math.log2(length / 3) - 1) : 0);
 const applicationOf = (block: Bytes) =>
   block[0] === BLOCK.extension && block[1] === LABEL.application
     ? textAt(block, APPLICATION.nameAt, APPLICATION.nameBytes)
     : '';
-
-/** The header with its palette, then every block. */
-function blocksOf(bytes: Bytes): [Bytes, ...Bytes[]] {
-  let at = SCREEN.bytes + paletteBytes(bytes[SCREEN.flagsAt]);
-  const blocks: [Bytes, ...Bytes[]] = [bytes.subarray(0, at)];
-  for (let start = at; bytes[start] !== BLOCK.end; start = at) {
-    requireRange({ size: bytes.length }, at, 1);
-    if (bytes[at] === BLOCK.image) at += IMAGE.bytes + paletteBytes(bytes[at + IMAGE.flagsAt]) + 1;
-    else if (bytes[at] === BLOCK.extension) at += 2;
-    else if (bytes[at] !== 0) throw new Failure('damaged');
-    for (let length; (length = bytes[at++]);) at += length;
-    blocks.push(bytes.subarray(start, at));
-  }
-  return blocks;
-}
-
-function imagesOf([header, ...blocks]: [Bytes, ...Bytes[]]): Image[] {
-  const images = [];
-  let control = new Uint8Array(CONTROL.bytes);
-  for (const block of blocks) {
-    if (block[0] === BLOCK.extension && block[1] === LABEL.control) control = block;
-    if (block[0] !== BLOCK.image) continue;
-    const codedAt = IMAGE.bytes + paletteBytes(block[IMAGE.flagsAt]);
-    const palette =
-      codedAt > IMAGE.bytes ? block.subarray(IMAGE.bytes, codedAt) : header.subarray(SCREEN.bytes);
-    images.push({
-      control,
-      descriptor: block.subarray(0, IMAGE.bytes),
-      palette,
-      coded: block.subarray(codedAt),
-    });
-    control = new Uint8Array(CONTROL.bytes);
-  }
-  return images;
-}
 
 const hasClearColour = ({ control }: Image) => (viewOf(control).getUint8(CONTROL.flagsAt) & 1) === 1;
 
@@ -118,7 +79,7 @@ export async function describeGif(file: PictureFile): Promise<Description> {
 
 export async function gifWithoutLocation(file: PictureFile): Promise<Parts> {
   const isPlaceless = (block: Bytes) => ['', NAME.loop, NAME.icc].includes(applicationOf(block));
-  return [...blocksOf(await file.whole()).filter(isPlaceless), little(1, BLOCK.end)];
+  return [...blocksOf(await file.whole()).filter(isPlaceless), TRAILER];
 }
 
 function imageBlocks(
@@ -127,20 +88,17 @@ function imageBlocks(
   ticks: number,
 ): Parts {
   const flags = (DISPOSALS.lastIndexOf(disposal) << 2) | Number(hasClearColour(image));
-  const interlaced = (image.descriptor[IMAGE.flagsAt] ?? 0) & IMAGE.interlaced;
   return [
     little(1, BLOCK.extension, LABEL.control, 4, flags),
     little(2, Math.min(ticks, 0xffff), image.control[CONTROL.clearIndexAt] ?? 0),
     little(1, BLOCK.image),
     little(2, rect.x, rect.y, rect.width, rect.height),
-    little(1, interlaced | paletteFlags(image.palette)),
-    image.palette,
-    image.coded,
+    ...withOwnPalette(image),
   ];
 }
 
 function gifFile({ width, height }: Size, blocks: Parts): Parts {
-  return [ascii('GIF89a'), little(2, width, height), little(1, 0, 0, 0), ...blocks, little(1, BLOCK.end)];
+  return [ascii('GIF89a'), little(2, width, height), little(1, 0, 0, 0), ...blocks, TRAILER];
 }
 
 export function animatedGif(size: Size, frames: StoredFrame[], plays: number): Parts {
