@@ -2,7 +2,8 @@
 import { wholeOf } from '../../core/image/geometry';
 import { defaultQuality } from '../../core/image/quality';
 import { type Bytes, joined } from '../io/bytes';
-import { deflatePngBand, layoutOf, zlibStream } from './codecs/rows';
+import { deflatePngBand, layoutOf } from './codecs/rows';
+import { zlibStream } from './codecs/zlib-bands';
 import { writeJpeg } from './containers/jpeg';
 import { parseJpeg } from './containers/jpeg-segments';
 import { writePng } from './containers/png';

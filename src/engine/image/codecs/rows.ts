@@ -1,8 +1,7 @@
-// The lossless rows of PNG and TIFF. Bands are compressed apart, so that workers can share one picture.
-import { Deflate, deflateRaw, type DeflateOptions, Z_RLE, Z_SYNC_FLUSH } from 'pako';
-import { big, type Bytes, joined, type Parts } from '../../io/bytes';
-import { deflatePiece } from '../../io/deflate';
+// The lossless rows of PNG and TIFF.
+import { type Bytes, joined } from '../../io/bytes';
 import { isPixels, type Picture, type Pixels, wordsOf } from '../pixels/pixels';
+import { deflateBand, type DeflatedBand, zlibStream } from './zlib-bands';
 
 /** How pixels become bytes: grey, RGB, RGBA, or numbers of `depth` bits in a palette. */
 export interface RowLayout {
@@ -11,22 +10,8 @@ export interface RowLayout {
   palette?: number[];
 }
 
-interface DeflatedBand {
-  data: Bytes;
-  /** The Adler-32 checksum and the length of what went in. */
-  checksum: number;
-  length: number;
-}
-
 const MOST_PALETTE_COLOURS = 256;
 const PAETH_FILTER = 4;
-const ADLER_BASE = 65_521;
-/** Bytes between reductions, few enough that the sums stay small integers. */
-const ADLER_RUN = 2000;
-const ZLIB_HEADER = big(1, 0x78, 0x9c);
-const LAST_BLOCK = big(1, 3, 0);
-const TRIAL_BYTES = 48_000;
-const RUNS_ONLY: DeflateOptions = { level: 1, strategy: Z_RLE };
 
 const isGrey = (colour: number) => (colour & 0xffff) === ((colour >> 8) & 0xffff);
 
@@ -108,7 +93,7 @@ export function deflatePngBand(
   firstRow: number,
   { channels, depth, palette }: RowLayout,
 ): Promise<DeflatedBand> {
-  return deflated(
+  return deflateBand(
     palette ? indexedRows(pixels, firstRow, palette, depth) : paethRows(pixels, firstRow, channels),
   );
 }
@@ -123,39 +108,5 @@ export async function deflateTiffStrip(
     for (let x = 0; x < width; x += 1, at += 4)
       for (let channel = at; channel < at + channels; channel += 1)
         rows[to++] = (data[channel] ?? 0) - (x > 0 ? (data[channel - 4] ?? 0) : 0);
-  return joined(zlibStream([await deflated(rows)]));
-}
-
-/** Searching for repeats takes twice as long as coding runs alone, and gains little on a grainy photo. A sample decides. */
-async function deflated(rows: Bytes): Promise<DeflatedBand> {
-  const sample = rows.subarray(rows.length >> 1).subarray(0, TRIAL_BYTES);
-  const searchPays = deflateRaw(sample, { level: 2 }).length < deflateRaw(sample, RUNS_ONLY).length;
-  return {
-    data: searchPays ? await deflatePiece(rows) : deflateRuns(rows),
-    checksum: adler32(rows),
-    length: rows.length,
-  };
-}
-
-function deflateRuns(rows: Bytes): Bytes {
-  const deflater = new Deflate({ ...RUNS_ONLY, raw: true });
-  // A flush ends on a whole byte and leaves the stream open, so the next band can follow it.
-  deflater.push(rows, Z_SYNC_FLUSH);
-  return joined(deflater.chunks);
-}
-
-function adler32(bytes: Bytes): number {
-  let [low, high] = [1, 0];
-  for (let at = 0; at < bytes.length; low %= ADLER_BASE, high %= ADLER_BASE)
-    for (const end = Math.min(bytes.length, at + ADLER_RUN); at < end; at += 1) high += low += bytes[at] ?? 0;
-  return high * 0x10000 + low;
-}
-
-export function zlibStream(bands: DeflatedBand[]): Parts {
-  let [low, high] = [1, 0];
-  for (const { checksum, length } of bands) {
-    high = (high + (checksum >>> 16) + (length % ADLER_BASE) * (low - 1 + ADLER_BASE)) % ADLER_BASE;
-    low = (low + (checksum & 0xffff) - 1 + ADLER_BASE) % ADLER_BASE;
-  }
-  return [ZLIB_HEADER, ...bands.map(({ data }) => data), LAST_BLOCK, big(2, high, low)];
+  return joined(zlibStream([await deflateBand(rows)]));
 }

@@ -1,7 +1,8 @@
 import { areaOf } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Parts } from '../../io/bytes';
-import { layoutOf, type RowLayout, zlibStream } from '../codecs/rows';
+import { layoutOf, type RowLayout } from '../codecs/rows';
+import { zlibStream } from '../codecs/zlib-bands';
 import { writePng } from '../containers/png';
 import { pngChunk } from '../containers/png-chunks';
 import type { TiffPage } from '../containers/tiff';

@@ -1,0 +1,53 @@
+// One zlib stream from bands that are compressed apart, so that workers can share one picture.
+import { Deflate, type DeflateOptions, deflateRaw, Z_RLE, Z_SYNC_FLUSH } from 'pako';
+import { big, type Bytes, joined, type Parts } from '../../io/bytes';
+import { deflatePiece } from '../../io/deflate';
+
+export interface DeflatedBand {
+  data: Bytes;
+  /** The Adler-32 checksum and the length of what went in. */
+  checksum: number;
+  length: number;
+}
+
+const ADLER_BASE = 65_521;
+/** Bytes between reductions, few enough that the sums stay small integers. */
+const ADLER_RUN = 2000;
+const ZLIB_HEADER = big(1, 0x78, 0x9c);
+const LAST_BLOCK = big(1, 3, 0);
+const TRIAL_BYTES = 48_000;
+const RUNS_ONLY: DeflateOptions = { level: 1, strategy: Z_RLE };
+
+/** Searching for repeats takes twice as long as coding runs alone, and gains little on a grainy photo. A sample decides. */
+export async function deflateBand(rows: Bytes): Promise<DeflatedBand> {
+  const sample = rows.subarray(rows.length >> 1).subarray(0, TRIAL_BYTES);
+  const searchPays = deflateRaw(sample, { level: 2 }).length < deflateRaw(sample, RUNS_ONLY).length;
+  return {
+    data: searchPays ? await deflatePiece(rows) : deflateRuns(rows),
+    checksum: adler32(rows),
+    length: rows.length,
+  };
+}
+
+function deflateRuns(rows: Bytes): Bytes {
+  const deflater = new Deflate({ ...RUNS_ONLY, raw: true });
+  // A flush ends on a whole byte and leaves the stream open, so the next band can follow it.
+  deflater.push(rows, Z_SYNC_FLUSH);
+  return joined(deflater.chunks);
+}
+
+function adler32(bytes: Bytes): number {
+  let [low, high] = [1, 0];
+  for (let at = 0; at < bytes.length; low %= ADLER_BASE, high %= ADLER_BASE)
+    for (const end = Math.min(bytes.length, at + ADLER_RUN); at < end; at += 1) high += low += bytes[at] ?? 0;
+  return high * 0x10000 + low;
+}
+
+export function zlibStream(bands: DeflatedBand[]): Parts {
+  let [low, high] = [1, 0];
+  for (const { checksum, length } of bands) {
+    high = (high + (checksum >>> 16) + (length % ADLER_BASE) * (low - 1 + ADLER_BASE)) % ADLER_BASE;
+    low = (low + (checksum & 0xffff) - 1 + ADLER_BASE) % ADLER_BASE;
+  }
+  return [ZLIB_HEADER, ...bands.map(({ data }) => data), LAST_BLOCK, big(2, high, low)];
+}
