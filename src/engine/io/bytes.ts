@@ -15,6 +15,9 @@ export function joined(parts: Parts): Bytes {
   return whole;
 }
 
+export const sameBytes = (a: Bytes, b: Bytes): boolean =>
+  a.length === b.length && a.every((byte, at) => byte === b[at]);
+
 /** Its reads throw past the end, which is how a parser comes to call a file damaged. */
 export const viewOf = (bytes: Bytes): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 

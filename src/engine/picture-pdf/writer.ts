@@ -3,9 +3,10 @@ import pLimit from 'p-limit';
 import type { Options } from '../../core/formats/options';
 import { assertPageCount } from '../../core/limits';
 import type { DocumentPage } from '../image/document-pages';
-import { ascii, type Bytes, little } from '../io/bytes';
+import { ascii, type Bytes, little, sameBytes } from '../io/bytes';
 import type { Sink } from '../io/services';
 import { PdfFileWriter } from '../pdf/write/file-writer';
+import { hexText, pageTreeSyntax } from '../pdf/write/syntax';
 import { layOut } from './layout';
 
 const DEVICE_SPACES = { 1: '/DeviceGray', 3: '/DeviceRGB', 4: '/DeviceCMYK' };
@@ -21,13 +22,6 @@ export interface About {
 }
 
 const numbers = (values: number[]) => values.map((value) => Number(value.toFixed(3))).join(' ');
-
-function textString(text: string): string {
-  return `<FEFF${text
-    .split('')
-    .map((unit) => unit.charCodeAt(0).toString(16).padStart(4, '0'))
-    .join('')}>`;
-}
 
 function imageEntries({ width, height, channels, depth, coding }: DocumentPage): string {
   const filter =
@@ -71,17 +65,15 @@ export class PicturePdfWriter {
 
   async finish(pages: number[], { readsRightToLeft, ...texts }: About = {}): Promise<void> {
     assertPageCount(pages.length);
+    const { file, tree } = this;
     const kids = [];
-    for (const page of pages) kids.push(`${await this.object(this.pages[page] ?? '')} 0 R`);
-    await this.file.object(this.tree, `<</Type/Pages/Count ${pages.length}/Kids[${kids.join(' ')}]>>`);
+    for (const page of pages) kids.push(await file.add(`<<${this.pages[page] ?? ''}>>`));
+    await file.object(tree, pageTreeSyntax(kids));
     const direction = readsRightToLeft ? '/ViewerPreferences<</Direction/R2L>>' : '';
-    const root = await this.object(`/Type/Catalog/Pages ${this.tree} 0 R${direction}`);
-    const info = await this.object(
-      Object.entries(texts)
-        .map(([key, text]) => (text ? `/${key}${textString(text)}` : ''))
-        .join(''),
-    );
-    await this.file.finish(`/Root ${root} 0 R/Info ${info} 0 R`);
+    const root = await file.add(`<</Type/Catalog/Pages ${tree} 0 R${direction}>>`);
+    const about = Object.entries(texts).map(([key, text]) => (text ? `/${key}<FEFF${hexText(text)}>` : ''));
+    const info = await file.add(`<<${about.join('')}>>`);
+    await file.finish(`/Root ${root} 0 R/Info ${info} 0 R`);
   }
 
   private async image(picture: DocumentPage): Promise<number> {
@@ -103,22 +95,14 @@ export class PicturePdfWriter {
 
   /** Pictures from one camera or scanner share a profile, which is written once. */
   private async profileOf(icc: Bytes, channels: number): Promise<number> {
-    const last = this.profile;
-    if (last?.icc.length === icc.length && last.icc.every((byte, at) => byte === icc[at])) return last.number;
-    this.profile = { icc, number: this.file.reserve() };
-    await this.file.deflatedStream(this.profile.number, `/N ${channels}`, icc);
+    if (!this.profile || !sameBytes(this.profile.icc, icc))
+      this.profile = { icc, number: await this.file.addStream(`/N ${channels}`, icc) };
     return this.profile.number;
   }
 
   private async stream(entries: string, data: Bytes): Promise<number> {
     const number = this.file.reserve();
     await this.file.stream(number, entries, data);
-    return number;
-  }
-
-  private async object(entries: string): Promise<number> {
-    const number = this.file.reserve();
-    await this.file.object(number, `<<${entries}>>`);
     return number;
   }
 }

@@ -1,7 +1,7 @@
 import type { Font, Glyph, Subset } from 'fontkit';
 import { big, type Bytes, joined, toUtf8 } from '../io/bytes';
 import type { PdfFileWriter } from '../pdf/write/file-writer';
-import { nameSyntax } from '../pdf/write/syntax';
+import { hexCode, hexText, nameSyntax } from '../pdf/write/syntax';
 
 /** PDF measures glyphs in thousandths of the type size. */
 export const UNITS_AN_EM = 1000;
@@ -10,8 +10,6 @@ const SYMBOLIC = 4;
 const EMPTY_BOX = 0;
 const MOST_CODES = 0xffff;
 const MAPPINGS_A_BLOCK = 100;
-
-const hex = (code: number) => code.toString(16).padStart(4, '0');
 
 /** A font as one PDF uses it. Only the glyphs that it draws are embedded. */
 export class Typeface {
@@ -33,7 +31,7 @@ export class Typeface {
 
   /** In hexadecimal. */
   codeOf(glyph: Glyph, text: string): string {
-    if (glyph.id === EMPTY_BOX && this.used.length > MOST_CODES / 2) return hex(EMPTY_BOX);
+    if (glyph.id === EMPTY_BOX && this.used.length > MOST_CODES / 2) return hexCode(EMPTY_BOX);
     const key = `${glyph.id} ${text}`;
     const code =
       this.codes.get(key) ??
@@ -43,7 +41,7 @@ export class Typeface {
         text,
       }) - 1;
     this.codes.set(key, code);
-    return hex(code);
+    return hexCode(code);
   }
 
   /** Resolves to the number of its object. */
@@ -73,9 +71,7 @@ export class Typeface {
 
   /** What lets a reader search and copy the text. */
   private textMap(): string {
-    const mappings = this.used.map(
-      ({ text }, code) => `<${hex(code)}><${text.replace(/[^]/g, (unit) => hex(unit.charCodeAt(0)))}>`,
-    );
+    const mappings = this.used.map(({ text }, code) => `<${hexCode(code)}><${hexText(text)}>`);
     const blocks = [];
     for (let block; (block = mappings.splice(0, MAPPINGS_A_BLOCK)).length > 0;)
       blocks.push(`${block.length} beginbfchar`, ...block, 'endbfchar');

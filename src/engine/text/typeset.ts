@@ -4,6 +4,7 @@ import { Failure } from '../../core/problems';
 import { toUtf8 } from '../io/bytes';
 import type { Sink } from '../io/services';
 import { PdfFileWriter } from '../pdf/write/file-writer';
+import { pageTreeSyntax } from '../pdf/write/syntax';
 import { createLineSetter, type Line } from './lines';
 import { embedOrnament, ornamentName } from './ornaments';
 import type { Ornament } from './shape';
@@ -63,10 +64,7 @@ export async function typeset(
   }
 
   await file.object(resources, await embedResources(file, typefaces.all, ornaments));
-  await file.object(
-    tree,
-    `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((page) => `${page} 0 R`).join(' ')}]>>`,
-  );
+  await file.object(tree, pageTreeSyntax(pages));
   await file.finish(`/Root ${await file.add(`<</Type/Catalog/Pages ${tree} 0 R>>`)} 0 R`);
   return { pages: pages.length, missing: typefaces.missing };
 }

@@ -23,3 +23,13 @@ export function numberSyntax(number: number): string {
   if (!text.includes('e')) return text;
   return number.toLocaleString('en', { useGrouping: false, maximumFractionDigits: MOST_DECIMALS });
 }
+
+/** A number of two bytes, for a hexadecimal string. */
+export const hexCode = (code: number): string => code.toString(16).padStart(4, '0');
+
+/** A text as UTF-16, for the same. */
+export const hexText = (text: string): string => text.replace(/[^]/g, (unit) => hexCode(unit.charCodeAt(0)));
+
+/** The root of a flat tree of these page objects. */
+export const pageTreeSyntax = (pages: number[]): string =>
+  `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((page) => `${page} 0 R`).join(' ')}]>>`;

@@ -1,3 +1,4 @@
+import { sameBytes } from '../../io/bytes';
 import type { Sink } from '../../io/services';
 import { type Dict, isDict, isIndirect, type Value } from '../objects/values';
 import { PdfFileWriter } from './file-writer';
@@ -82,7 +83,7 @@ class ObjectWriter {
     this.comparing.add(stream);
     const key = `${this.entries(stream)} ${data.length} ${data.subarray(-8).join()}`;
     const alike = this.streams.get(key) ?? [];
-    const twin = alike.find((other) => other.data?.every((byte, at) => byte === data[at]));
+    const twin = alike.find((other) => other.data && sameBytes(other.data, data));
     if (!twin) this.streams.set(key, [...alike, stream]);
     return this.numbers.get(twin ?? stream);
   }
