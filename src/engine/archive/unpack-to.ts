@@ -2,6 +2,7 @@ import { MB } from '../../core/limits';
 import type { Problem } from '../../core/problems';
 import type { Sink } from '../io/services';
 import { Writer } from '../io/writer';
+import { inSteps } from '../workers/progress';
 import type { Archive, Packed, Progress } from './entry';
 import { openArchive } from './read/open';
 
@@ -27,11 +28,7 @@ export function unpackingBy(
     const archive = await openArchive(packed);
     await supervisor.reserve(archive.memoryBytes + WORKING_BYTES);
 
-    let reported = 0;
-    function onProgress(fraction: number) {
-      if (Math.abs(fraction - reported) >= PROGRESS_STEP) supervisor.progress((reported = fraction));
-    }
-
+    const onProgress = inSteps(PROGRESS_STEP, (fraction) => supervisor.progress(fraction));
     const writer = new Writer(sink);
     const warnings = await send(archive, writer, onProgress, packed);
     await writer.flush();

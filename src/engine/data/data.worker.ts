@@ -3,6 +3,7 @@ import { toUtf8 } from '../io/bytes';
 import { type ReadableSource, readAll } from '../io/reader';
 import type { Sink } from '../io/services';
 import { Writer } from '../io/writer';
+import { inSteps } from '../workers/progress';
 import { serveWorker } from '../workers/serve';
 
 const PROGRESS_STEP = 0.05;
@@ -14,10 +15,10 @@ async function convert(
   onProgress: (share: number) => void,
 ) {
   const writer = new Writer(sink);
-  let told = 0;
+  const report = inSteps(PROGRESS_STEP, onProgress);
   const warnings = convertData(decodeText(await readAll(source)), order, (piece, progress) => {
     writer.writeSync(toUtf8(piece));
-    if (progress >= told + PROGRESS_STEP) onProgress((told = Math.min(progress, 1)));
+    report(progress);
   });
   await writer.flush();
   return warnings;
