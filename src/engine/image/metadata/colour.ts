@@ -20,11 +20,18 @@ const HDR_TRANSFERS: Partial<Record<number, Hdr['transfer']>> = { 16: 'pq', 18: 
 
 const HEADER = { bytes: 128, versionAt: 8, colourSpaceAt: 16, signatureAt: 36, illuminantAt: 68 };
 const TAG_ENTRY_BYTES = 12;
+const CODES_ELEMENT = 'cicp\0\0\0\0';
+/** Where the first number lies in an element of each kind. */
+const FIRST_NUMBER_AT = { colourant: 8, curve: 12 };
+/** A profile's numbers have 16 bits after the point. */
+const FIXED_ONE = 0x10000;
 const D50 = [0.9642, 1, 0.8249];
 const SRGB_CURVE = [2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045];
-const AXES = [0, 1, 2].map(
-  (axis) => [axis === 0, axis === 1, axis === 2].map(Number) as [number, number, number],
-);
+const AXES = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+] as const;
 
 /** Red, green and blue in CIE XYZ. */
 export const primariesOf = (gamut: Gamut) => AXES.map(([r, g, b]) => TO_XYZ[gamut]({ r, g, b }));
@@ -39,8 +46,11 @@ export function colourOfCodes(primaries = 0, transferCode = 0): { hdr?: Hdr; icc
 
 /** An HDR profile says so in its `cicp` tag. */
 export function hdrOfProfile(icc: Bytes | undefined): Hdr | undefined {
-  const tag = icc && textAt(icc).indexOf('cicp\0\0\0\0', HEADER.bytes);
-  return icc && tag && tag > 0 ? colourOfCodes(icc[tag + 8], icc[tag + 9]).hdr : undefined;
+  if (!icc) return undefined;
+  const at = textAt(icc).indexOf(CODES_ELEMENT, HEADER.bytes);
+  if (at < 0) return undefined;
+  const [primaries, transfer] = icc.subarray(at + CODES_ELEMENT.length);
+  return colourOfCodes(primaries, transfer).hdr;
 }
 
 export const isProfile = (icc: Bytes): boolean =>
@@ -51,17 +61,20 @@ export const isRgbProfile = (icc: Bytes): boolean => textAt(icc, HEADER.colourSp
 function numberInTag(icc: Bytes, name: string, offset: number): number {
   const entry = textAt(icc).indexOf(name, HEADER.bytes);
   const at = entry < 0 ? Infinity : viewOf(icc).getUint32(entry + 4) + offset;
-  return at + 4 > icc.length ? NaN : viewOf(icc).getInt32(at) / 0x10000;
+  return at + 4 > icc.length ? NaN : viewOf(icc).getInt32(at) / FIXED_ONE;
 }
 
 /** The gamut of a profile that has sRGB's curve. By its numbers, since names such as "P3 with sRGB Transfer" mislead. */
 export function gamutOfProfile(icc: Bytes): Gamut | undefined {
   const isNear = (a: number, b = NaN) => Math.abs(a - b) < 0.002;
   // The commonest profile of all has its curve as a table.
-  if (!isNear(numberInTag(icc, 'rTRC', 12), SRGB_CURVE[0]) && !textAt(icc).includes('IEC61966-2'))
+  if (
+    !isNear(numberInTag(icc, 'rTRC', FIRST_NUMBER_AT.curve), SRGB_CURVE[0]) &&
+    !textAt(icc).includes('IEC61966-2')
+  )
     return undefined;
   return (Object.keys(TO_XYZ) as Gamut[]).find((gamut) =>
-    isNear(numberInTag(icc, 'rXYZ', 8), colourantsOf(gamut)[0]?.[0]),
+    isNear(numberInTag(icc, 'rXYZ', FIRST_NUMBER_AT.colourant), colourantsOf(gamut)[0]?.[0]),
   );
 }
 
@@ -70,7 +83,7 @@ const underD50 = (colour: { x: number; y: number; z: number }) => {
   return [x, y, z];
 };
 const colourantsOf = (gamut: Gamut) => primariesOf(gamut).map(underD50);
-const fixed = (values: number[]) => big(4, ...values.map((value) => Math.round(value * 0x10000) >>> 0));
+const fixed = (values: number[]) => big(4, ...values.map((value) => Math.round(value * FIXED_ONE) >>> 0));
 const element = (type: string, ...data: Parts) =>
   joined([ascii(`${type}\0\0\0\0`), ...data, new Uint8Array(-lengthOf(data) & 3)]);
 const words = (text: string) =>

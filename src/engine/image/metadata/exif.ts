@@ -26,10 +26,16 @@ const LONGEST_BRIEF_VALUE = 128;
 const SRGB = 1;
 
 /** By EXIF's number for each, less one. */
-const ORIENTATIONS: Orientation[] = [0, 0, 2, 2, 3, 1, 1, 3].map((turns, i) => ({
-  turns,
-  mirrored: [2, 4, 5, 7].includes(i + 1),
-}));
+const ORIENTATIONS: Orientation[] = [
+  { mirrored: false, turns: 0 },
+  { mirrored: true, turns: 0 },
+  { mirrored: false, turns: 2 },
+  { mirrored: true, turns: 2 },
+  { mirrored: true, turns: 3 },
+  { mirrored: false, turns: 1 },
+  { mirrored: true, turns: 1 },
+  { mirrored: false, turns: 3 },
+];
 
 export const numberedOrientation = (number = 1): Orientation => ORIENTATIONS[number - 1] ?? UPRIGHT;
 

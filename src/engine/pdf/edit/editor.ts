@@ -50,8 +50,8 @@ export async function openEditor(sources: ReadableSource[], options: Options, cl
     },
 
     async writePicture(index: number, sink: Sink) {
-      for (const picture of pictures.slice(index, index + 1))
-        await writeEdition(pictureAsPage(picture), sink);
+      const picture = pictures[index];
+      if (picture) await writeEdition(pictureAsPage(picture), sink);
     },
 
     async writePart(range: PageRange, recoded: (Recoded | undefined)[], sink: Sink) {

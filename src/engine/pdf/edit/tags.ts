@@ -54,7 +54,10 @@ function joinParentTrees(originals: Original[]): [number, Value][] {
   let next = 0;
   return originals.flatMap(({ catalog, dicts }) => {
     const offset = next;
-    const moved = (number: number) => ((next = Math.max(next, number + offset + 1)), number + offset);
+    function moved(number: number) {
+      next = Math.max(next, number + offset + 1);
+      return number + offset;
+    }
     for (const key of PARENT_KEYS)
       for (const dict of dicts) if (dict.has(key)) dict.set(key, moved(dict.number(key) ?? 0));
     const entries = readNumberTree(catalog.dict('StructTreeRoot')?.dict('ParentTree'));

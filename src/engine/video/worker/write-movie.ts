@@ -56,8 +56,10 @@ export async function writeMovie(
   onProgress: (fraction: number) => unknown,
 ): Promise<Attempt | undefined> {
   const { span } = job;
-  const copy = job.picture === 'copy' ? await copiedPicture(reading, span, job.keepsLocation) : undefined;
-  const picture = job.picture === 'copy' ? copy : encodedPicture(reading, span, job.picture);
+  const picture =
+    job.picture === 'copy'
+      ? await copiedPicture(reading, span, job.keepsLocation)
+      : encodedPicture(reading, span, job.picture);
   if (!picture) return undefined;
   const lanes = await Promise.all([
     Promise.resolve(picture),
