@@ -16,8 +16,8 @@ import { compactJson } from './write-json';
 import { yamlEvents } from './yaml-events';
 import { plainScalar } from './yaml-scalar';
 
-/** Aliases may repeat this many characters, and ten times the text's own length more. */
-const ALIAS_ALLOWANCE = MB;
+/** How many characters aliases may repeat. */
+const ALIAS_ALLOWANCE = { fixed: MB, timesText: 10 };
 const TYPED_TAGS = ['!!int', '!!float', '!!bool', '!!null'];
 const HARMLESS_TAGS = [...TYPED_TAGS, '!', '!!str', '!!map', '!!seq'];
 
@@ -81,7 +81,7 @@ class Builder {
     this.at = anchorStart;
     if (!anchored) throw this.report.failure('yaml-alias', { name }, this.at);
     this.size += anchored.size;
-    const limit = ALIAS_ALLOWANCE + 10 * this.text.length;
+    const limit = ALIAS_ALLOWANCE.fixed + ALIAS_ALLOWANCE.timesText * this.text.length;
     if (this.size > limit) throw this.report.failure('yaml-aliases', { limit }, this.at);
     this.reach(level + anchored.levels);
     return anchored.value;

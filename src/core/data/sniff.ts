@@ -4,6 +4,9 @@ export type DataFormat = 'csv' | 'json' | 'yaml';
 
 /** How much of a text's start tells its format. */
 export const SNIFFED_LENGTH = 16_000;
+const SNIFFED_LINES = 5;
+/** The share of rows that must be as wide as the first. */
+const ROWS_ALIKE_IN_A_TABLE = 0.8;
 
 const OPENING_FENCE = /^(\s*)```[\w-]*(?=[\r\n])/;
 const LEADING_COMMENTS = /^(?:\s*(?:\/\/.*|\/\*[^]*?\*\/))+/;
@@ -23,7 +26,7 @@ const firstLines = (head: string) =>
   head
     .split(/[\r\n]+/)
     .filter((line) => !/^\s*(?:#|$)/.test(line))
-    .slice(0, 5);
+    .slice(0, SNIFFED_LINES);
 
 export const startsAsJson = (text: string): boolean =>
   JSON_START.test(headOf(text).replace(LEADING_COMMENTS, ''));
@@ -37,7 +40,9 @@ function isYaml(lines: string[]): boolean {
 function isTable(head: string): boolean {
   const [header = 0, ...rows] = layoutOf(head).widths;
   return (
-    header > 1 && rows.length > 0 && rows.filter((width) => width === header).length >= 0.8 * rows.length
+    header > 1 &&
+    rows.length > 0 &&
+    rows.filter((width) => width === header).length >= ROWS_ALIKE_IN_A_TABLE * rows.length
   );
 }
 

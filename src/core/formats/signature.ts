@@ -1,7 +1,8 @@
+import { KiB } from '../limits';
 import type { FileHead } from './types';
 
 /** How much of a file's start recognition may look at. */
-export const HEAD_BYTES = 64 * 1024;
+export const HEAD_BYTES = 64 * KiB;
 
 /** Whether the bytes at `offset` are the signature, which is written one character a byte. */
 export function hasSignature({ bytes }: Pick<FileHead, 'bytes'>, signature: string, offset = 0): boolean {

@@ -106,10 +106,12 @@ export async function convertBase64(
   return { ...(await glimpseOf(flow, signal)), flow, warnings: [], kind: TEXT };
 }
 
+const JUDGED_LENGTH = 4000;
+
 /** Whether pasted text is surely Base64. Any long word is valid Base64, so it must also decode to readable text. */
 export function isBase64Text(text: string): boolean {
   const start = text
-    .slice(0, 4000)
+    .slice(0, JUDGED_LENGTH)
     .trim()
     .replace(/[\r\n]/g, '');
   if (!/^(?:[\w+/-]{16,}={0,2}|[\w+/-]{6,}={1,2})$/.test(start) || !/[a-z]/.test(start)) return false;

@@ -64,9 +64,11 @@ const CONTAINER = { bytes: 2 * KB, kbps: 4 };
 const tracksOf = ({ info }: Footage, kind: Track['kind']) =>
   info.tracks?.filter((track) => track.kind === kind) ?? [];
 
-/** The bits that a picture needs, against 720p30. Neighbouring pixels and frames are alike, so it grows slowly. */
+const GRADED_AT = { width: 1280, height: 720, framesPerSecond: 30 };
+
+/** The bits that a picture needs, against `GRADED_AT`. Neighbouring pixels and frames are alike, so it grows slowly. */
 const demandOf = (size: Size, framesPerSecond: number) =>
-  (areaOf(size) / (1280 * 720)) ** 0.75 * Math.sqrt(framesPerSecond / 30);
+  (areaOf(size) / areaOf(GRADED_AT)) ** 0.75 * Math.sqrt(framesPerSecond / GRADED_AT.framesPerSecond);
 
 /** Keeps every second, third or fourth frame, so that motion stays even. A phone's 30.02 counts as 30. */
 const rateWithin = (framesPerSecond: number, most: number) =>

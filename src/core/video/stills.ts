@@ -9,6 +9,8 @@ import { keptRange } from '../trim/range';
 export const GIF_DEFAULTS = { width: 480, framesPerSecond: 12 };
 /** Each is a file of its own. */
 const MOST_FRAMES = 1000;
+/** Of an interval. Sound often runs a few milliseconds past a whole second, which should not earn one more frame. */
+const IGNORED_SHARE = 0.05;
 
 export interface Stills {
   /** In seconds, ascending. */
@@ -43,8 +45,7 @@ export function planFrames({ width = 0, height = 0, durationSec = 0 }: Facts, op
   }
 
   const { start, end } = keptRange(options, durationSec);
-  // Sound often runs a few milliseconds past a whole second, which should not earn one more frame.
-  const count = Math.max(1, Math.ceil((end - start) / frameEvery - 0.05));
+  const count = Math.max(1, Math.ceil((end - start) / frameEvery - IGNORED_SHARE));
   if (count > MOST_FRAMES) throw new Failure('too-many-frames', { frames: count, limit: MOST_FRAMES });
   return { size, times: series(start, frameEvery, count) };
 }

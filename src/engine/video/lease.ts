@@ -14,9 +14,10 @@ const videoWorker = workerOf<VideoApi>(script);
 /** Reference frames and queues in the decoder and the encoder, at 1.5 bytes a pixel each. */
 const BYTES_A_PIXEL = 40;
 const BYTES_A_TRACK = 48 * MiB;
+const MOST_TRACKS_COUNTED = 4;
 
 export const memoryFor = ({ picture, sounds }: Movie): number =>
-  areaOf(picture) * BYTES_A_PIXEL + Math.min(1 + sounds.length, 4) * BYTES_A_TRACK;
+  areaOf(picture) * BYTES_A_PIXEL + Math.min(1 + sounds.length, MOST_TRACKS_COUNTED) * BYTES_A_TRACK;
 
 /** Lends the video worker, with the means to open feeds. It takes no core: it waits on codecs and on FFmpeg. */
 export async function withVideoWorker<T>(

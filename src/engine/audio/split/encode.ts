@@ -29,6 +29,8 @@ const SPLICERS: Partial<Record<AudioTarget, Splicer>> = {
 
 /** Below this, the overlaps cost what the cores save. */
 const SHORTEST_SEC = 8;
+/** The splicers know the frames of mono and stereo sound at the usual rates. */
+const MOST = { channels: 2, sampleRateHz: 48000 };
 
 /** Each encoder adds tens of megabytes, and the peaks get higher the longer that they run. */
 const LONG_RECORDING = { seconds: 30 * 60, partsAtOnce: 2 };
@@ -105,7 +107,11 @@ export async function encodeInParts(
 ): Promise<Written | undefined> {
   const { target, channels, sampleRateHz, seconds } = plan;
   const splicer = SPLICERS[target];
-  const worthwhile = task.cores > 1 && seconds >= SHORTEST_SEC && channels <= 2 && sampleRateHz <= 48000;
+  const worthwhile =
+    task.cores > 1 &&
+    seconds >= SHORTEST_SEC &&
+    channels <= MOST.channels &&
+    sampleRateHz <= MOST.sampleRateHz;
   if (!worthwhile || !splicer?.suits(plan)) return undefined;
 
   const output = task.createOutput();

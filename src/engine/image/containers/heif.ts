@@ -19,6 +19,8 @@ import { type PictureFile, requireRange } from './picture-file';
 const ALPHA_PLANE = /auxid:1\b|auxiliary:alpha/;
 const PICTURE_TYPES = ['hvc1', 'av01', 'grid'];
 const SPACE = 0x20;
+/** In the properties `ispe` and `pixi`. */
+const AT = { width: 4, height: 8, firstDepth: 5 };
 
 async function openHeif(file: PictureFile) {
   const boxes = await boxesOf(file);
@@ -59,7 +61,7 @@ export async function describeHeif(file: PictureFile): Promise<Description> {
     ...size,
     orientation: primary.properties.reduce(transformed, UPRIGHT),
     hasAlpha,
-    bitDepth: propertyOf(primary, 'pixi')?.[5] ?? 8,
+    bitDepth: propertyOf(primary, 'pixi')?.[AT.firstDepth] ?? 8,
     hdr,
     metadata: { ...metadata, icc, dpi: resolutionIn(metadata.exif) },
     hidesLocation: [...blocks.values()].some(hasLocation),
@@ -75,7 +77,7 @@ export async function describeHeif(file: PictureFile): Promise<Description> {
 function codedSize(item: Item): Size {
   const extent = propertyOf(item, 'ispe');
   return extent
-    ? { width: viewOf(extent).getUint32(4), height: viewOf(extent).getUint32(8) }
+    ? { width: viewOf(extent).getUint32(AT.width), height: viewOf(extent).getUint32(AT.height) }
     : { width: 0, height: 0 };
 }
 

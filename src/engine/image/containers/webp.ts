@@ -23,6 +23,10 @@ const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 const FEATURE = { animation: 0x02, xmp: 0x04, exif: 0x08, alpha: 0x10, icc: 0x20 };
 const FRAME = { xAt: 0, yAt: 3, sizeAt: 6, delayAt: 12, flagsAt: 15, dataAt: 16, clears: 1, replaces: 2 };
+const EXTENDED = { featuresAt: 0, sizeAt: 4 };
+const LOSSY = { widthAt: 6, heightAt: 8 };
+const LOSSLESS = { bitsAt: 1, heightShift: 14, alphaShift: 28 };
+const PLAYS_AT = 4;
 const FOURTEEN_BITS = 0x3fff;
 const PIXEL_CHUNKS = ['ALPH', 'VP8 ', 'VP8L'];
 
@@ -63,18 +67,21 @@ function canvasOf([first]: Chunk[]): Canvas {
   if (!first) throw new Failure('damaged');
   const view = viewOf(first.data);
   if (first.type === 'VP8X')
-    return { ...sizeAt(first.data, 4), hasAlpha: !!(view.getUint8(0) & FEATURE.alpha) };
+    return {
+      ...sizeAt(first.data, EXTENDED.sizeAt),
+      hasAlpha: !!(view.getUint8(EXTENDED.featuresAt) & FEATURE.alpha),
+    };
   if (first.type === 'VP8 ')
     return {
-      width: view.getUint16(6, true) & FOURTEEN_BITS,
-      height: view.getUint16(8, true) & FOURTEEN_BITS,
+      width: view.getUint16(LOSSY.widthAt, true) & FOURTEEN_BITS,
+      height: view.getUint16(LOSSY.heightAt, true) & FOURTEEN_BITS,
       hasAlpha: false,
     };
-  const bits = view.getUint32(1, true);
+  const bits = view.getUint32(LOSSLESS.bitsAt, true);
   return {
     width: (bits & FOURTEEN_BITS) + 1,
-    height: ((bits >> 14) & FOURTEEN_BITS) + 1,
-    hasAlpha: !!((bits >> 28) & 1),
+    height: ((bits >> LOSSLESS.heightShift) & FOURTEEN_BITS) + 1,
+    hasAlpha: !!((bits >> LOSSLESS.alphaShift) & 1),
   };
 }
 
@@ -90,7 +97,7 @@ export async function describeWebp(file: PictureFile): Promise<Description> {
     metadata: { exif, icc: all('ICCP')[0], xmp: all('XMP ').map(fromUtf8)[0], dpi: resolutionIn(exif) },
     animation: control && {
       frameCount: all('ANMF').length,
-      plays: viewOf(control).getUint16(4, true),
+      plays: viewOf(control).getUint16(PLAYS_AT, true),
       frames: () => all('ANMF').map(frameOf),
     },
   };

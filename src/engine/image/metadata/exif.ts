@@ -24,6 +24,9 @@ const BLOCK_START = /II\*\0|MM\0\*/g;
 const ENCODING_NAME = /^(ASCII|UNICODE)\0/;
 const LONGEST_BRIEF_VALUE = 128;
 const SRGB = 1;
+const APPLE_NOTE = 'Apple iOS';
+/** Formats put a name or an offset before the TIFF header. */
+const HEADER_WITHIN_BYTES = 32;
 
 /** By EXIF's number for each, less one. */
 const ORIENTATIONS: Orientation[] = [
@@ -47,7 +50,7 @@ export const exifOf = (first: Directory): Directory => first.copy((tag) => CARRI
 
 /** A block that cannot be read counts as none, since only what has been read is ever written out. */
 export async function readExif(block: Bytes | undefined): Promise<Directory | undefined> {
-  const start = block ? textAt(block, 0, 32).search(BLOCK_START) : -1;
+  const start = block ? textAt(block, 0, HEADER_WITHIN_BYTES).search(BLOCK_START) : -1;
   if (!block || start < 0) return undefined;
   return openDirectories(fileInMemory(block.subarray(start)))
     .then(async (directories) => exifOf(await directories.at()))
@@ -85,7 +88,7 @@ export const exifHasDetails = (exif: Directory | undefined): boolean =>
 /** Several makers write place names or coordinates into their private note. Apple's has none, and HDR needs it. */
 export function hasPrivateNote(exif: Directory | undefined): boolean {
   const note = exif?.children.get(TAG.exif)?.fields.get(TAG.makerNote);
-  return !!note && textAt(note.value, 0, 9) !== 'Apple iOS';
+  return !!note && textAt(note.value, 0, APPLE_NOTE.length) !== APPLE_NOTE;
 }
 
 export function exifWithoutLocation(exif: Directory): Directory {
