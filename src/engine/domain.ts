@@ -2,6 +2,7 @@ import type { Remote } from 'comlink';
 import type { Inspection, OutputDescription, Preview, PreviewRequest } from '../core/engine/contract';
 import type { Options } from '../core/formats/options';
 import type { Problem, ProblemCode } from '../core/problems';
+import type { Bytes } from './io/bytes';
 import type { ReadableSource } from './io/reader';
 import type { Sink, SinkConsumer } from './io/services';
 import type { WorkerKind } from './workers/pool';
@@ -11,7 +12,7 @@ export interface EngineInput<Format extends string = string> {
   source: ReadableSource;
   format: Format;
   /** Its first `HEAD_BYTES`. */
-  head: Uint8Array<ArrayBuffer>;
+  head: Bytes;
 }
 
 export interface LeaseOptions {

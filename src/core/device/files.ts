@@ -1,3 +1,5 @@
+import type { Bytes } from '../bytes';
+
 /** A file that the app can read. Only `Files` and the engine link know what a `uri` looks like. */
 export interface LocalFile {
   uri: string;
@@ -11,7 +13,7 @@ export interface OutputFile extends LocalFile {
 }
 
 /** Bytes, or base64 text, which a phone's file system decodes faster than its JavaScript can. */
-export type Chunk = Uint8Array<ArrayBuffer> | string;
+export type Chunk = Bytes | string;
 
 /** A file being written, outside the app folder. Calls come one at a time. */
 export interface TemporaryFile {

@@ -1,3 +1,4 @@
+import { fromUtf8 } from '../bytes';
 import { type DataFormat, sniff, SNIFFED_LENGTH, startsAsJson } from '../data/sniff';
 import type { DomainSpec, FileHead, InputFormat, Target } from './types';
 
@@ -17,7 +18,7 @@ export const DATA_FORMATS = Object.keys(EXTENSIONS) as DataFormat[];
 
 /** Almost any text is a table of one column, and YAML too. So the name decides, unless the content is plainly JSON. */
 export function dataFormatOf({ bytes, extension }: FileHead): DataFormat | null {
-  const text = new TextDecoder().decode(bytes.subarray(0, SNIFFED_LENGTH));
+  const text = fromUtf8(bytes.subarray(0, SNIFFED_LENGTH));
   const named = DATA_FORMATS.find((format) => EXTENSIONS[format].includes(extension));
   if (named === 'yaml') return named;
   if (named === 'csv') return startsAsJson(text) ? 'json' : named;

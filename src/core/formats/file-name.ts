@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { toUtf8 } from '../bytes';
 
 /** What APFS and Android's file systems allow for one name. */
 const MAX_NAME_BYTES = 255;
@@ -26,10 +26,10 @@ export function safeName({ stem, suffix = '', extension }: NameParts, copy = 1):
       .replace(UNSAFE, '_')
       .replace(/^[.\s]+/, '')
       .trimEnd() || '_';
-  let room = MAX_NAME_BYTES - utf8ToBytes(ending).length;
+  let room = MAX_NAME_BYTES - toUtf8(ending).length;
   let kept = '';
   for (const character of cleaned) {
-    room -= utf8ToBytes(character).length;
+    room -= toUtf8(character).length;
     if (room < 0) break;
     kept += character;
   }

@@ -1,8 +1,9 @@
 import { base64, base64urlnopad, type BytesCoder } from '@scure/base';
+import { type Bytes, toUtf8 } from '../bytes';
 import { catalogue, DOMAINS, formatLabel, recognise } from '../formats/catalogue';
 import { Failure } from '../problems';
 import { type FileKind, type Glimpse, glimpseOf, type LongResult } from './result';
-import { type Bytes, type Disk, type Flow, flowOf, type Source, utf8 } from './source';
+import { type Disk, type Flow, flowOf, type Source } from './source';
 
 export interface Base64Order {
   direction: 'encode' | 'decode';
@@ -25,8 +26,8 @@ const [GROUP_BYTES, GROUP_LENGTH] = [3, 4];
 const encoded =
   (flow: Flow, coder: BytesCoder, prefix = ''): Flow =>
   async (take) => {
-    if (prefix) await take(utf8(prefix));
-    await flow((bytes) => take(utf8(coder.encode(bytes))));
+    if (prefix) await take(toUtf8(prefix));
+    await flow((bytes) => take(toUtf8(coder.encode(bytes))));
   };
 
 const asDataUrl = (flow: Flow, kind: FileKind) =>

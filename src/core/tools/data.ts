@@ -1,3 +1,4 @@
+import { fromUtf8 } from '../bytes';
 import { convertText, type DataOrder } from '../data/convert';
 import { type DataFormat, guessFormat, SNIFFED_LENGTH } from '../data/sniff';
 import type { Engine } from '../engine/contract';
@@ -14,10 +15,7 @@ async function formatOf({ files, contents }: Disk, source: Source): Promise<Data
   if (source.size === 0) throw new Failure('empty-file');
   await assertPresent(files, [source]);
   const bytes = await contents.read(source.uri, 0, Math.min(source.size, SNIFFED_LENGTH));
-  return (
-    dataFormatOf({ bytes, extension: extensionOf(source.name) }) ??
-    guessFormat(new TextDecoder().decode(bytes))
-  );
+  return dataFormatOf({ bytes, extension: extensionOf(source.name) }) ?? guessFormat(fromUtf8(bytes));
 }
 
 /** What the user has chosen, with the likeliest formats where they have not. */

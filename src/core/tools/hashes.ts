@@ -2,10 +2,11 @@ import { md5, sha1 } from '@noble/hashes/legacy.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base64nopad, hex } from '@scure/base';
 import pLimit from 'p-limit';
+import { toUtf8 } from '../bytes';
 import type { HashAlgorithm } from '../device/contents';
 import { assertPresent } from '../engine/file-failure';
 import { Failure } from '../problems';
-import { asFile, type Disk, isTyped, type Source, utf8 } from './source';
+import { asFile, type Disk, isTyped, type Source } from './source';
 
 /** The most asked for comes first, since a large file's hashes arrive one by one. */
 export const HASHES = {
@@ -26,7 +27,7 @@ export async function hashOf(
   signal?: AbortSignal,
 ): Promise<string> {
   if (typeof source === 'string' && isTyped(source))
-    return hex.encode(HASHES[algorithm].digest(utf8(source)));
+    return hex.encode(HASHES[algorithm].digest(toUtf8(source)));
   return inTurn(() => {
     if (signal?.aborted) throw new Failure('interrupted');
     return asFile(disk, source, async (file) => {

@@ -1,9 +1,10 @@
+import type { Bytes } from '../bytes';
 import type { Files, OutputFile } from '../device/files';
 import type { Target } from '../formats/types';
 import type { NameLender } from '../jobs/output-names';
 import { MB } from '../limits';
 import type { Problem } from '../problems';
-import { type Bytes, type Flow, withTemporary } from './source';
+import { type Flow, withTemporary } from './source';
 
 /** Android's clipboard takes no more. */
 export const LARGEST_COPY = MB;

@@ -1,3 +1,4 @@
+import { type Bytes, toUtf8 } from '../bytes';
 import type { Contents } from '../device/contents';
 import type { Files, LocalFile } from '../device/files';
 import { assertPresent, rethrowWithCause } from '../engine/file-failure';
@@ -12,8 +13,6 @@ export interface Disk {
   contents: Contents;
 }
 
-export type Bytes = Uint8Array<ArrayBuffer>;
-
 /** Makes bytes piece by piece, and waits for `take` each time. It stops when `take` throws, and can be run again. */
 export type Flow = (take: (bytes: Bytes) => void | Promise<void>, signal?: AbortSignal) => Promise<void>;
 
@@ -26,13 +25,11 @@ const SLICE_BYTES = 96 * KiB;
 export const isTyped = (source: Source): boolean =>
   typeof source === 'string' && source.length <= LONGEST_TYPED;
 
-export const utf8 = (text: string): Bytes => new TextEncoder().encode(text);
-
 /** A source's bytes in slices, with a turn for the screen between them. */
 export function flowOf({ files, contents }: Disk, source: Source): Flow {
   return async (take) => {
     if (typeof source !== 'string') await assertPresent(files, [source]);
-    const whole = typeof source === 'string' ? utf8(source) : source;
+    const whole = typeof source === 'string' ? toUtf8(source) : source;
     const size = 'uri' in whole ? whole.size : whole.length;
     for (let at = 0; at < size; at += SLICE_BYTES) {
       if (at > 0) await pause(0);

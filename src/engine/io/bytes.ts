@@ -1,4 +1,6 @@
-export type Bytes = Uint8Array<ArrayBuffer>;
+import type { Bytes } from '../../core/bytes';
+
+export { type Bytes, fromUtf8, toUtf8 } from '../../core/bytes';
 
 /** A file as the pieces that make it up, so that large data is never copied to be wrapped. */
 export type Parts = Bytes[];
@@ -26,10 +28,6 @@ export const textAt = (bytes: Bytes, at = 0, length = bytes.length): string =>
   new TextDecoder('latin1').decode(bytes.subarray(at, at + length));
 
 export const ascii = (text: string): Bytes => Uint8Array.from(text, (character) => character.charCodeAt(0));
-
-export const fromUtf8 = (bytes: Bytes): string => new TextDecoder().decode(bytes);
-
-export const toUtf8 = (text: string): Bytes => new TextEncoder().encode(text);
 
 /** Whole numbers of `width` bytes each, low byte first. */
 export function little(width: number, ...values: number[]): Bytes {

@@ -1,6 +1,7 @@
 import type { Size } from '../../../core/image/geometry';
 import { assertFileSize, assertPageCount, GB, KiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
+import { textAt } from '../../io/bytes';
 import { type ReadableSource, Reader } from '../../io/reader';
 import { damagedPdf } from '../failures';
 import { allocateStruct, floatsFrom, type Pdfium } from './library';
@@ -55,9 +56,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
 }
 
 function hasEnding(reader: Reader, size: number): boolean {
-  return new TextDecoder()
-    .decode(reader.readSync(Math.max(0, size - TAIL_BYTES), TAIL_BYTES))
-    .includes('%%EOF');
+  return textAt(reader.readSync(Math.max(0, size - TAIL_BYTES), TAIL_BYTES)).includes('%%EOF');
 }
 
 /** In points, as displayed. Pages count from 1. */

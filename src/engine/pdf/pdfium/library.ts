@@ -1,11 +1,12 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import wasm from '@embedpdf/pdfium/dist/pdfium.wasm?file';
+import type { Bytes } from '../../io/bytes';
 import { settingFor } from '../../io/emscripten';
 
 /** What we use of Emscripten's runtime. The package's own types for it need globals that the engine lacks. */
 interface Runtime {
   /** Replaced whenever the memory grows, so a view of it must not be kept across a call. */
-  HEAPU8: Uint8Array<ArrayBuffer>;
+  HEAPU8: Bytes;
   wasmExports: { malloc(bytes: number): number; free(pointer: number): void };
   addFunction(callback: (...parameters: number[]) => number, signature: string): number;
   removeFunction(pointer: number): void;

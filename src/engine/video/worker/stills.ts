@@ -1,5 +1,6 @@
 import type { Stills } from '../../../core/video/stills';
 import { encodeCanvas, readCanvas } from '../../image/pixels/canvas';
+import type { Bytes } from '../../io/bytes';
 import { createCanvas } from './canvas';
 import { framesDuring, INSTANT } from './frames';
 import type { Reading } from './reading';
@@ -21,10 +22,7 @@ function runsOf(times: number[]): number[][] {
 }
 
 /** The upright picture that is on screen at each time. */
-export async function* stillsOf(
-  reading: Reading,
-  { times, size, form }: StillsJob,
-): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+export async function* stillsOf(reading: Reading, { times, size, form }: StillsJob): AsyncGenerator<Bytes> {
   const { span, picture } = reading.movie;
   const context = createCanvas(size);
   for (const run of runsOf(times.map((time) => Math.min(span.start + time, picture.end)))) {

@@ -1,11 +1,12 @@
 import { transfer } from 'comlink';
+import type { Bytes } from '../../io/bytes';
 import { serveWorker } from '../../workers/serve';
 import type { Movie } from '../movie';
 import { type OpenFeed, openReading } from './reading';
 import { type StillsJob, stillsOf } from './stills';
 import { type MovieJob, writeMovie } from './write-movie';
 
-export type OnStill = (bytes: Uint8Array<ArrayBuffer>) => unknown;
+export type OnStill = (bytes: Bytes) => unknown;
 
 // Work that throws ends the worker, so only success has anything to close.
 const api = {
