@@ -1,5 +1,4 @@
 import { type Language, LANGUAGES } from './languages';
-import { TRANSLATIONS } from './registry';
 
 /** One of the phone's languages, as expo-localization gives it. */
 interface PhoneLocale {
@@ -7,9 +6,7 @@ interface PhoneLocale {
   languageRegionCode: string | null;
 }
 
-export const OFFERED_LANGUAGES = (Object.keys(LANGUAGES) as Language[]).filter(
-  (code) => code in TRANSLATIONS,
-);
+export const OFFERED_LANGUAGES = Object.keys(LANGUAGES) as Language[];
 
 export const offeredLanguage = (code: string | null | undefined): Language | undefined =>
   OFFERED_LANGUAGES.find((language) => language === code);

@@ -43,7 +43,7 @@ export function createI18n(locale: string, translation: object = en): i18n {
 
 /** The same in the locale's own words, where the app has them. */
 export async function openI18n(locale: string): Promise<i18n> {
-  return createI18n(locale, await TRANSLATIONS[offeredLanguage(languageOf(locale)) ?? 'en']?.());
+  return createI18n(locale, await TRANSLATIONS[offeredLanguage(languageOf(locale)) ?? 'en']());
 }
 
 type Singular<Key> = Key extends `${infer Stem}_other` ? Stem : Key;
