@@ -5,7 +5,7 @@ import type { Conversion, EngineInput } from '../domain';
 import type { Packed } from './entry';
 import { readRarHead } from './read/rar-headers';
 
-type Volumes = Conversion['inputs'];
+export type Volumes = Conversion['inputs'];
 
 /** What has no signature was recognised by its name, as a later volume of a 7z. */
 function containerOf({ head }: EngineInput): Container {

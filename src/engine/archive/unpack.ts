@@ -2,16 +2,15 @@ import { proxy } from 'comlink';
 import { firstLacking, readVolumeName } from '../../core/archive/volumes';
 import { MB } from '../../core/limits';
 import { Failure, problemOf } from '../../core/problems';
-import type { Conversion, ConvertTask } from '../domain';
+import type { ConvertTask } from '../domain';
 import type { Bytes } from '../io/bytes';
 import { collectingEvery } from '../io/garbage';
 import type { Sink } from '../io/services';
 import type { WorkerKind } from '../workers/pool';
-import { packedOf, volumeOf } from './picked';
+import { packedOf, volumeOf, type Volumes } from './picked';
 import type { UnpackTo } from './unpack-to';
 
 type Unpacker = WorkerKind<{ unpackTo: UnpackTo }>;
-type Volumes = Conversion['inputs'];
 
 /** From this size on, the decoder's memory is worth giving back at once. */
 const LARGE_BYTES = 50 * MB;
