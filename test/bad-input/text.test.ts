@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 import { dialectFor } from '../../dev/convert/text-command';
 import { convertText } from '../../src/core/data/convert';
 import { recognise as recogniseFile } from '../../src/core/formats/catalogue';
+import { attempt } from '../../src/core/outcome';
 import { recognise as recognisePaste } from '../../src/core/paste/recognise';
-import { attempt } from '../../src/core/units/problems';
 import { mutantsOf, RUNS } from './mutants';
 
 const english = dialectFor('en');

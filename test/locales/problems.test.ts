@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 test('no problem is worded twice in a language, where the later words would hide the earlier', () => {
-  const files = Object.entries(import.meta.glob('../../src/locales/*/*.ts', { eager: true }));
+  const files = Object.entries(import.meta.glob('../../src/locales/*/parts.ts', { eager: true }));
   const worded = files.flatMap(([path, exported]) =>
     Object.entries(exported)
       .filter(([name]) => /problems$/i.test(name))

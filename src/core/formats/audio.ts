@@ -50,7 +50,7 @@ const inputs = {
     label: 'AIFF',
     matches: (head) => hasSignature(head, 'FORM') && hasAnySignature(head, ['AIFF', 'AIFC'], FORM_AT),
   },
-  flac: { label: 'FLAC', matches: (head) => hasAny(head, ['fLaC\0', 'fLaC\x80']) },
+  flac: { label: 'FLAC', matches: (head) => hasAnySignature(head, ['fLaC\0', 'fLaC\x80']) },
   opus: {
     label: 'Opus',
     matches: (head) => hasSignature(head, 'OggS') && hasSignature(head, 'OpusHead', OGG_FIRST_PACKET_AT),

@@ -1,10 +1,10 @@
 import type { ImageFormat } from '../../core/formats/image';
 import { type Options, removesLocation } from '../../core/formats/options';
 import { DEFAULT_PAGE_SIZE } from '../../core/formats/picture-pdf';
+import { assertPageCount } from '../../core/limits';
 import { Failure, problemOf } from '../../core/problems';
 import type { Conversion, ConvertTask, EngineInput, Produced } from '../domain';
 import { type DocumentPage, readDocumentPages } from '../image/document-pages';
-import { assertPageLimit } from '../pdf/failures';
 import { mapAhead } from '../workers/ahead';
 import { type About, PicturePdfWriter } from './writer';
 
@@ -47,7 +47,7 @@ export async function picturesToPdf(
   { inputs, options }: Omit<Conversion<ImageFormat>, 'target'>,
   task: ConvertTask,
 ): Promise<Produced[]> {
-  assertPageLimit(inputs.length);
+  assertPageCount(inputs.length);
   const pdf = createPicturePdf(options, task);
   const pages = [];
   for await (const added of mapAhead(inputs, task.cores, (input) => pdf.add(input)))

@@ -3,7 +3,7 @@ import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
-import { pictureStreams, type ProbedStream, soundStreams } from '../ffmpeg/probed';
+import { pictureStreams, type Probed, type ProbedStream, soundStreams } from '../ffmpeg/probed';
 import { hasLocation } from '../ffmpeg/tags';
 import type { ReadableSource } from '../io/reader';
 import { pictureCodecName } from './codec-names';
@@ -38,7 +38,6 @@ function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = 
   const square = { width: fromRounding ? width : Math.round(width * pixelShape), height };
   return { turned, ...storedSize({ turned }, square) };
 }
-
 
 /** ffprobe would decode several frames to learn how they are reordered, which MP4 and its kin state. */
 const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
