@@ -7,7 +7,7 @@ import { openParcel } from '../archive/parcel';
 import { parcelsOf } from '../archive/unpack';
 import { packedOf, stemOfSet, volumeOf } from '../archive/picked';
 import { trySample } from '../archive/probe';
-import type { Conversion, ConvertTask, DomainEngine, EngineInput, Produced, Task } from '../domain';
+import type { Conversion, ConvertTask, DomainEngine, Produced, Task } from '../domain';
 import { imageEngine } from '../image';
 import { inputInMemory } from '../input-in-memory';
 import type { Bytes } from '../io/bytes';
