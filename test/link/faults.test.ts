@@ -80,7 +80,7 @@ const entriesOf = ({ history }) => history.list({ filter: 'all', limit: 10 });
 
 /** The item left its file and its History entry, or neither. The original is intact, and the next job runs. */
 async function expectAllOrNothing(app, done: boolean) {
-  await expect.poll(() => filesUnder(outputFolder), { timeout: 10_000 }).toEqual(done ? ['photo.png'] : []);
+  await expect.poll(() => filesUnder(outputFolder)).toEqual(done ? ['photo.png'] : []);
   expect(await entriesOf(app)).toHaveLength(done ? 1 : 0);
   const [next] = await convertFiles(app, [photo], 'png');
   expect(readFileSync(next.outputs[0]).equals(original)).toBe(true);

@@ -21,7 +21,7 @@ export function testPhoneLink(openView: OpenView, pageProcess: RegExp) {
   const bundleFolder = scratchFolder();
   const link = testPhone(async () => ({ openView, bundle: await buildCopyEngine(bundleFolder) }));
   const written = () => filesUnder(link.outputFolder);
-  const untilWriting = () => expect.poll(written, { timeout: 20_000 }).toHaveLength(1);
+  const untilWriting = () => expect.poll(written).toHaveLength(1);
 
   afterEach(async () => {
     const next = await link.convert(link.write('next.png', copyable(10)), 'png');

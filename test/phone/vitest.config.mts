@@ -1,7 +1,9 @@
 import { defineConfig } from 'vitest/config';
+import { patience } from '../support/patience.mts';
 
 export default defineConfig({
   test: {
+    ...patience,
     include: ['test/phone/*.test.ts'],
     // Metro takes every core.
     fileParallelism: false,

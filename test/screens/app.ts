@@ -16,6 +16,8 @@ export function driveApp(page: Page, url = process.env.APP_URL) {
     button,
     /** Launches the app. Called again, it relaunches on the same storage. */
     async open(setting: TestSetting = {}, path = '/') {
+      // A change shows before it is stored, and a test is quicker than any person. Queries run in order.
+      await page.evaluate(() => window.app?.history.list({ filter: 'all', limit: 1 }));
       await page.addInitScript((given) => (window.testSetting = given), setting);
       await page.goto(url + path);
       await page.waitForFunction(() => window.app);
