@@ -1,5 +1,7 @@
 import { areaOf, longSideOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
+import { MiB } from '../../../core/limits';
+import { collectingEvery } from '../../io/garbage';
 import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
 
 /** Older iPhones refuse a larger canvas. */
@@ -20,6 +22,8 @@ export function newContext({ width, height }: Size, colorSpace: PredefinedColorS
 }
 
 export function releaseCanvas(canvas: OffscreenCanvas): void {
+  // Resizing frees only what was drawn, not a bitmap that was handed over.
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
   canvas.width = 0;
 }
 
@@ -97,10 +101,14 @@ export function canvasOf(picture: Picture): OffscreenCanvas {
   return canvas;
 }
 
+/** A blob's memory is held until the blob is collected. */
+const countBlob = collectingEvery(4 * MiB);
+
 /** Quality is from 1 to 100. */
 export async function encodeCanvas(canvas: OffscreenCanvas, type: string, quality: number): Promise<Bytes> {
   const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
   // A canvas answers with a PNG for a type that it lacks.
   if (blob.type !== type) throw new Error(`A canvas cannot write ${type}.`);
+  countBlob(blob.size);
   return new Uint8Array(await blob.arrayBuffer());
 }
