@@ -13,8 +13,7 @@ import type { Task } from '../domain';
 import type { Recolouring } from './codecs/edit-band';
 import type { Decoded } from './decode/decoded';
 import { partOf } from './pixels/canvas';
-import { startMosaic } from './pixels/mosaic';
-import { bandsOf, moved, type Picture, release } from './pixels/pixels';
+import { bandsOf, blankPixels, moved, paste, type Picture, release } from './pixels/pixels';
 import { sourceOf } from './pixels/resize';
 import { bandCount, withPictureWorker } from './workers';
 
@@ -37,18 +36,18 @@ export async function editPicture(
   const keepsShape = isUpright(orientation) && sameSize(picture, from) && sameSize(from, to);
   if (keepsShape && !Object.values(recolouring).some(Boolean)) return picture;
 
-  const mosaic = startMosaic(framing.size, decoded.transparency === 'none');
+  const result = blankPixels(framing.size);
   const editBand = (band: Rect) =>
     withPictureWorker(task, async (worker) => {
       const resizing = sameSize(from, to) ? undefined : { from, to, band };
       const rows = resizing ? sourceOf(resizing) : band;
       const part = await partOf(picture, { ...rows, x: from.x, y: from.y + rows.y });
       const patch = await worker.editBand(moved(part), { ...recolouring, resizing, orientation });
-      mosaic.paste(patch, orientedRect(band, to, orientation));
+      paste(patch, result, orientedRect(band, to, orientation));
     });
   await Promise.all(
     bandsOf(to, areaOf(to) / bandCount(Math.max(areaOf(from), areaOf(to)), task)).map(editBand),
   );
   release(picture);
-  return mosaic.finish();
+  return result;
 }

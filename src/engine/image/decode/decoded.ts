@@ -2,7 +2,7 @@ import { type Orientation, UPRIGHT } from '../../../core/image/geometry';
 import type { DecodedFile } from '../codecs/decode-file';
 import type { Page } from '../containers/description';
 import { isRgbProfile } from '../metadata/colour';
-import { isPixels, type Picture, transparencyOf } from '../pixels/pixels';
+import { type Pixels, transparencyOf } from '../pixels/pixels';
 
 export interface Decoded extends DecodedFile {
   /** What is still to be done to stand it upright. */
@@ -16,8 +16,8 @@ export interface DecodeRequest {
   progress?: (fraction: number) => void;
 }
 
-/** For a decoder that has turned the page's pixels, and left their colours as they were. A bitmap is opaque. */
-export function uprightPixels(picture: Picture, { hasAlpha, metadata: { icc } }: Page): Decoded {
-  const transparency = hasAlpha && isPixels(picture) ? transparencyOf(picture) : 'none';
+/** For a decoder that has turned the page's pixels, and left their colours as they were. */
+export function uprightPixels(picture: Pixels, { hasAlpha, metadata: { icc } }: Page): Decoded {
+  const transparency = hasAlpha ? transparencyOf(picture) : 'none';
   return { picture, orientation: UPRIGHT, transparency, icc: icc && isRgbProfile(icc) ? icc : undefined };
 }

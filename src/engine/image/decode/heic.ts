@@ -8,8 +8,7 @@ import {
 } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
-import { startMosaic } from '../pixels/mosaic';
-import type { Picture, Pixels } from '../pixels/pixels';
+import { blankPixels, paste, type Pixels } from '../pixels/pixels';
 import type { Subject } from '../subject';
 import { withPictureWorker } from '../workers';
 import type { DecodeRequest } from './decoded';
@@ -21,16 +20,12 @@ const LARGE_PIXELS = 30_000_000;
 const SHAPE_TOLERANCE = 0.02;
 
 /** Upright. Phones code a photo as a grid of tiles, which the cores share. */
-export async function decodeHeic(
-  subject: Subject,
-  task: Task,
-  { progress }: DecodeRequest,
-): Promise<Picture> {
+export async function decodeHeic(subject: Subject, task: Task, { progress }: DecodeRequest): Promise<Pixels> {
   const { tile, orientation } = subject;
   const bytes = await subject.file.whole();
   if (!tile) return decodeItem(bytes, subject, task);
 
-  const mosaic = startMosaic(orientedSize(subject, orientation), !subject.hasAlpha);
+  const picture = blankPixels(orientedSize(subject, orientation));
   const columns = Math.ceil(subject.width / tile.width);
   const count = columns * Math.ceil(subject.height / tile.height);
   let taken = 0;
@@ -45,8 +40,9 @@ export async function decodeHeic(
           while (taken < count) {
             const [column, row] = [taken % columns, Math.floor(taken++ / columns)];
             const rect = clipped({ x: column * tile.width, y: row * tile.height, ...tile }, subject);
-            mosaic.paste(
+            paste(
               await worker.heicTile(column, row, rect, orientation),
+              picture,
               orientedRect(rect, subject, orientation),
             );
             progress?.(taken / count);
@@ -59,7 +55,7 @@ export async function decodeHeic(
       areaOf(subject) > LARGE_PIXELS ? subject : undefined,
     );
   await Promise.all(Array.from({ length: Math.min(task.cores, count) }, decodeTiles));
-  return mosaic.finish();
+  return picture;
 }
 
 /** The smallest embedded thumbnail whose longer side reaches `side`, unless it has another shape than the picture. */

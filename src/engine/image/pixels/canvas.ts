@@ -1,7 +1,5 @@
 import { areaOf, longSideOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
-import { MiB } from '../../../core/limits';
-import { collectingEvery } from '../../io/garbage';
 import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
 
 /** Older iPhones refuse a larger canvas. */
@@ -22,8 +20,6 @@ export function newContext({ width, height }: Size, colorSpace: PredefinedColorS
 }
 
 export function releaseCanvas(canvas: OffscreenCanvas): void {
-  // Resizing frees only what was drawn, not a bitmap that was handed over.
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
   canvas.width = 0;
 }
 
@@ -87,28 +83,17 @@ export function intoPixels(picture: Picture): Pixels {
   return pixels;
 }
 
-/** A bitmap is handed over, not copied, and so is used up. */
 export function canvasOf(picture: Picture): OffscreenCanvas {
-  if (isPixels(picture)) {
-    const context = newContext(picture);
-    context.putImageData(imageDataOf(picture), 0, 0);
-    return context.canvas;
-  }
-  const canvas = new OffscreenCanvas(picture.width, picture.height);
-  const context = canvas.getContext('bitmaprenderer');
-  if (!context) throw new Error('There is no memory for a canvas.');
-  context.transferFromImageBitmap(picture);
-  return canvas;
+  const context = newContext(picture);
+  if (isPixels(picture)) context.putImageData(imageDataOf(picture), 0, 0);
+  else context.drawImage(picture, 0, 0);
+  return context.canvas;
 }
-
-/** A blob's memory is held until the blob is collected. */
-const countBlob = collectingEvery(4 * MiB);
 
 /** Quality is from 1 to 100. */
 export async function encodeCanvas(canvas: OffscreenCanvas, type: string, quality: number): Promise<Bytes> {
   const blob = await canvas.convertToBlob({ type, quality: quality / 100 });
   // A canvas answers with a PNG for a type that it lacks.
   if (blob.type !== type) throw new Error(`A canvas cannot write ${type}.`);
-  countBlob(blob.size);
   return new Uint8Array(await blob.arrayBuffer());
 }
