@@ -11,6 +11,11 @@ export function convert(given: string, from, to, options = {}) {
   return { text, compact, warnings, codes: warnings.map(({ code }) => code) };
 }
 
+export function readTable(csv: string, options = {}) {
+  const { text, codes } = convert(csv, 'csv', 'json', options);
+  return { rows: JSON.parse(text), codes };
+}
+
 export function failureOf(work: () => unknown) {
   try {
     return { gave: work() };

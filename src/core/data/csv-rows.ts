@@ -1,5 +1,6 @@
 const QUOTE = 0x22;
 const SPACE = 0x20;
+const TAB = 0x09;
 const LF = 0x0a;
 const CR = 0x0d;
 
@@ -12,6 +13,10 @@ export interface Dialect {
 export interface Row {
   /** Without the blank ones at its end. */
   cells: string[];
+  /** The count of its cells, with the blank ones at its end. */
+  width: number;
+  /** How many of them hold something, if only a pair of quotes. */
+  filled: number;
   start: number;
   afterGap: boolean;
 }
@@ -64,7 +69,10 @@ export class CsvRows {
 
   /** The latest row, with where it stands. */
   described(cells: string[]): Row {
-    return { cells: cells.slice(0, this.spanOf(cells)), start: this.start, afterGap: this.afterGap };
+    const { start, afterGap } = this;
+    const quoted = new Set(this.quoted);
+    const filled = cells.filter((cell, column) => cell || quoted.has(column)).length;
+    return { cells: cells.slice(0, this.spanOf(cells)), width: cells.length, filled, start, afterGap };
   }
 
   private row(): string[] {
@@ -105,8 +113,10 @@ export class CsvRows {
       const content = text.slice(opening + 1, closing);
       return closing === firstQuote ? content : content.replaceAll('""', '"');
     }
-    // After a space, a quote that does not enclose the cell is an ordinary character.
-    if (opening === this.position)
+    // A quote that does not enclose the cell is an ordinary character after a space. So is a pair of them between
+    // tabs, where many programs quote nothing.
+    const isPair = this.separator === TAB && closing >= 0 && !/[\t\r\n]/.test(text.slice(opening, closing));
+    if (opening === this.position && !isPair)
       this.flaw ??= { code: closing < 0 ? 'data-unclosed' : 'csv-after-quote', at: opening };
     return null;
   }

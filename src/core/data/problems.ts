@@ -9,6 +9,8 @@ type ReadingProblem =
   | 'csv-after-quote'
   | 'csv-title'
   | 'csv-second-header'
+  | 'csv-no-header'
+  | 'csv-odd-header'
   | 'csv-spaces'
   | 'csv-unnamed'
   | 'csv-short-row'

@@ -24,6 +24,10 @@ export const dataProblems = {
     'Die Tabelle beginnt in Zeile {{line}}. Was darüber steht, etwa „{{title}}“, wurde weggelassen.',
   'csv-second-header':
     'Zeile {{line}} sieht aus wie die Kopfzeile einer weiteren Tabelle. Wenn das stimmt, lösche die Zeilen darüber oder konvertiere jede Tabelle einzeln.',
+  'csv-no-header':
+    'Die Tabelle hat keine Kopfzeile, daher ist Zeile {{line}} ihr erster Datensatz. Die Spalten sind ab „{{name}}“ nummeriert.',
+  'csv-odd-header':
+    'Zeile {{line}} gilt als Kopfzeile, aber „{{header}}“ sieht aus wie ein Datensatz. Wenn das stimmt, füge darüber eine Zeile mit Spaltennamen ein.',
   'csv-spaces': 'Leerzeichen, die nur Spalten auffüllen, wurden weggelassen.',
   'csv-unnamed':
     'Zeile {{line}}: Spalte {{column}} hat in der Kopfzeile keinen Namen und heißt daher „{{name}}“.',

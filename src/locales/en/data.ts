@@ -21,6 +21,10 @@ export const dataProblems = {
   'csv-title': 'The table starts on line {{line}}. What is above it, such as “{{title}}”, was left out.',
   'csv-second-header':
     'Line {{line}} looks like the header of another table. If it is, delete the lines above it, or convert each table by itself.',
+  'csv-no-header':
+    'The table has no header, so line {{line}} is its first row. The columns are numbered from “{{name}}”.',
+  'csv-odd-header':
+    'Line {{line}} was taken as the header, but “{{header}}” looks like a row. If it is, add a line of column names above it.',
   'csv-spaces': 'Spaces that only pad the columns were left out.',
   'csv-unnamed': 'Line {{line}}: column {{column}} has no name in the header, so it is called “{{name}}”.',
   'csv-short-row':

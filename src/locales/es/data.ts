@@ -22,6 +22,10 @@ export const dataProblems = {
   'csv-title': 'La tabla empieza en la línea {{line}}. Se omitió lo que hay encima, como “{{title}}”.',
   'csv-second-header':
     'La línea {{line}} parece el encabezado de otra tabla. Si lo es, borra las líneas de encima o convierte cada tabla por separado.',
+  'csv-no-header':
+    'La tabla no tiene encabezado, así que la línea {{line}} es su primera fila. Las columnas se numeran desde “{{name}}”.',
+  'csv-odd-header':
+    'La línea {{line}} se tomó como encabezado, pero “{{header}}” parece una fila. Si lo es, añade encima una línea con los nombres de las columnas.',
   'csv-spaces': 'Se omitieron los espacios que solo alinean las columnas.',
   'csv-unnamed':
     'Línea {{line}}: la columna {{column}} no tiene nombre en el encabezado, así que se llama “{{name}}”.',

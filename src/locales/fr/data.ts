@@ -22,6 +22,10 @@ export const dataProblems = {
   'csv-title': 'Le tableau commence à la ligne {{line}}. Ce qui précède, comme « {{title}} », a été ignoré.',
   'csv-second-header':
     'La ligne {{line}} ressemble à l’en-tête d’un autre tableau. Si c’est le cas, supprimez les lignes au-dessus ou convertissez chaque tableau séparément.',
+  'csv-no-header':
+    'Le tableau n’a pas d’en-tête : la ligne {{line}} est donc sa première ligne de données. Les colonnes sont numérotées à partir de « {{name}} ».',
+  'csv-odd-header':
+    'La ligne {{line}} a servi d’en-tête, mais « {{header}} » ressemble à des données. Si c’est le cas, ajoutez au-dessus une ligne de noms de colonnes.',
   'csv-spaces': 'Les espaces servant seulement à aligner les colonnes ont été retirés.',
   'csv-unnamed':
     'Ligne {{line}} : la colonne {{column}} n’a pas de nom dans l’en-tête et s’appelle donc « {{name}} ».',

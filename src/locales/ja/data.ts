@@ -19,6 +19,10 @@ export const dataProblems = {
   'csv-title': '表は{{line}}行目から始まります。その上の「{{title}}」などは除外しました。',
   'csv-second-header':
     '{{line}}行目は別の表の見出しのようです。その場合は、上の行を削除するか、表ごとに変換してください。',
+  'csv-no-header':
+    'この表には見出しがないため、{{line}}行目を最初のデータとしました。列名は「{{name}}」からの連番です。',
+  'csv-odd-header':
+    '{{line}}行目を見出しとしましたが、「{{header}}」はデータのようです。その場合は、上に列名の行を追加してください。',
   'csv-spaces': '列をそろえるためだけの空白を除外しました。',
   'csv-unnamed': '{{line}}行目：{{column}}列目は見出しに名前がないため、「{{name}}」としました。',
   'csv-short-row':

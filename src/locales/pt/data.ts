@@ -21,6 +21,10 @@ export const dataProblems = {
   'csv-title': 'A tabela começa na linha {{line}}. O que vem acima, como “{{title}}”, ficou de fora.',
   'csv-second-header':
     'A linha {{line}} parece o cabeçalho de outra tabela. Se for, apague as linhas acima ou converta cada tabela separadamente.',
+  'csv-no-header':
+    'A tabela não tem cabeçalho, por isso a linha {{line}} é a primeira de dados. As colunas são numeradas a partir de “{{name}}”.',
+  'csv-odd-header':
+    'A linha {{line}} foi usada como cabeçalho, mas “{{header}}” parece conter dados. Se for o caso, adicione acima uma linha com os nomes das colunas.',
   'csv-spaces': 'Os espaços que só alinham as colunas foram removidos.',
   'csv-unnamed':
     'Linha {{line}}: a coluna {{column}} não tem nome no cabeçalho, por isso se chama “{{name}}”.',

@@ -15,6 +15,8 @@ export const dataProblems = {
   'csv-after-quote': '第 {{line}} 行：单元格在结束引号后仍有内容。单元格内的引号需写两次（""）。',
   'csv-title': '表格从第 {{line}} 行开始，其上方的内容（如“{{title}}”）已略去。',
   'csv-second-header': '第 {{line}} 行像是另一个表格的表头。如果是，请删除其上方的各行，或分别转换每个表格。',
+  'csv-no-header': '此表格没有表头，因此第 {{line}} 行是第一行数据。各列从“{{name}}”开始编号。',
+  'csv-odd-header': '第 {{line}} 行已用作表头，但“{{header}}”像是数据。如果是，请在其上方添加一行列名。',
   'csv-spaces': '已略去仅用于对齐各列的空格。',
   'csv-unnamed': '第 {{line}} 行：第 {{column}} 列在表头中没有名称，已命名为“{{name}}”。',
   'csv-short-row': '部分行的单元格少于表头，缺少最后几列，第一处在第 {{line}} 行。',
