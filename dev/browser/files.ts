@@ -1,4 +1,5 @@
 import { get, set } from 'idb-keyval';
+import { totalLength } from '../../src/core/device/excerpt';
 import type { Files, LocalFile } from '../../src/core/device/files';
 
 // An address is "folder/name". Results and temporary files are in the browser's private file system. A picked file
@@ -74,6 +75,12 @@ export const browserFiles: Files = {
     return {
       uri,
       write: (position, data) => stream.write({ type: 'write', position, data }),
+      async copy(position, { uri: from, ranges }) {
+        const source = pickedNow.get(from) ?? (await blobOf(from));
+        const data = new Blob(ranges.map(({ offset, length }) => source.slice(offset, offset + length)));
+        if (data.size < totalLength(ranges)) throw new Error(`${from} has become shorter.`);
+        await stream.write({ type: 'write', position, data });
+      },
       close: () => stream.close(),
     };
   },

@@ -1,10 +1,13 @@
-import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { EngineBundle } from '../../scripts/engine-bundle';
 import type { EngineFolder } from '../../src/core/link/phone-link';
 import { PHONE_PATHS } from '../../src/core/link/protocol';
+import { promised } from '../../src/core/promised';
+import { readExcerpt } from './read-excerpt';
 
+/** Each call blocks where the phone's does. */
 export function createNodeEngineFolder(folder: string, bundle: EngineBundle): EngineFolder {
   const at = (path: string) => join(folder, path);
   return {
@@ -17,14 +20,9 @@ export function createNodeEngineFolder(folder: string, bundle: EngineBundle): En
       if (!bundle.files.includes(name)) throw new Error(`The engine has no file ${name}.`);
       if (!existsSync(at(name))) await copyFile(join(bundle.folder, name), at(name));
     },
-    writeText: (path, text) => writeFile(at(path), text),
-    async writeRange(path, { uri, offset, length }) {
-      await using source = await open(uri);
-      const { buffer, bytesRead } = await source.read(Buffer.allocUnsafe(length), 0, length, offset);
-      if (bytesRead < length) throw new Error(`${uri} has become shorter.`);
-      await writeFile(at(path), buffer);
-    },
-    rename: (from, to) => rename(at(from), at(to)),
-    remove: (path) => rm(at(path), { force: true }),
+    writeText: promised((path, text) => writeFileSync(at(path), text)),
+    writeExcerpt: promised((path, excerpt) => writeFileSync(at(path), readExcerpt(excerpt))),
+    rename: promised((from, to) => renameSync(at(from), at(to))),
+    remove: promised((path) => rmSync(at(path), { force: true })),
   };
 }

@@ -3,7 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import type { Contents } from '../core/device/contents';
 import { atOffset } from './file-access';
 import { pathOf } from './file-uri';
-import { promised } from './promised';
+import { promised } from '../core/promised';
 
 export const phoneContents: Contents = {
   read: promised((uri: string, offset: number, length: number) =>

@@ -1,11 +1,12 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 import { files, page } from '../../build/engine/assets';
+import type { Excerpt } from '../core/device/excerpt';
 import type { EngineFolder } from '../core/link/phone-link';
 import { PHONE_PATHS } from '../core/link/protocol';
-import { atOffset, cacheFolder, discard } from './file-access';
-import { promised } from './promised';
+import { cacheFolder, discard, readExcerpt } from './file-access';
+import { promised } from '../core/promised';
 
 const FOLDER_NAME = 'engine';
 const folder = new Directory(Paths.cache, FOLDER_NAME);
@@ -27,12 +28,6 @@ async function copyAsset(name: string, to: File) {
   await draft.move(to, { overwrite: true });
 }
 
-function writeRange(...[path, { uri, offset, length }]: Parameters<EngineFolder['writeRange']>) {
-  const bytes = atOffset(new File(uri), FileMode.ReadOnly, offset, (handle) => handle.readBytes(length));
-  if (bytes.length < length) throw new Error('The file has become shorter.');
-  at(path).write(bytes);
-}
-
 export const engineFolder: EngineFolder = {
   async prepare() {
     // Names carry a hash, so this removes an earlier version's files, with the old page and exchange folder.
@@ -44,7 +39,7 @@ export const engineFolder: EngineFolder = {
     if (!at(name).exists) await copyAsset(name, at(name));
   },
   writeText: promised((path: string, text: string) => at(path).write(text)),
-  writeRange: promised(writeRange),
+  writeExcerpt: promised((path: string, excerpt: Excerpt) => at(path).write(readExcerpt(excerpt))),
   rename: promised((from: string, to: string) => at(from).moveSync(at(to))),
   remove: promised((path: string) => discard(at(path))),
 };

@@ -6,7 +6,7 @@ import { Failure } from '../core/problems';
 import { phoneBuild } from './build';
 import { phoneContents } from './contents';
 import { phoneFiles } from './files';
-import { promised } from './promised';
+import { promised } from '../core/promised';
 import { saveToPhotos } from './save-to-photos';
 import { iosBridge } from './system-bridge';
 

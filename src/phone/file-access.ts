@@ -1,4 +1,6 @@
-import { Directory, type File, type FileHandle, type FileMode, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import type { Bytes } from '../core/bytes';
+import { type Excerpt, gatherRanges } from '../core/device/excerpt';
 
 /** A folder in the cache. The system may empty the cache at any time, so ask for it before each use. */
 export function cacheFolder(name: string): Directory {
@@ -21,3 +23,13 @@ export function atOffset<T>(file: File, mode: FileMode, offset: number, work: (h
     handle.close();
   }
 }
+
+export const readExcerpt = ({ uri, ranges }: Excerpt): Bytes =>
+  atOffset(new File(uri), FileMode.ReadOnly, 0, (handle) =>
+    gatherRanges(ranges, (target, offset) => {
+      handle.offset = offset;
+      const bytes = handle.readBytes(target.length);
+      target.set(bytes);
+      return bytes.length;
+    }),
+  );

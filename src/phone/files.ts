@@ -1,11 +1,12 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 import BlobUtil from 'react-native-blob-util';
+import type { Excerpt } from '../core/device/excerpt';
 import type { Chunk, Files, TemporaryFile } from '../core/device/files';
 import { appFolder, namesIn } from './app-folder';
-import { atOffset, cacheFolder, discard } from './file-access';
+import { atOffset, cacheFolder, discard, readExcerpt } from './file-access';
 import { pathOf, uriOf } from './file-uri';
-import { promised } from './promised';
+import { promised } from '../core/promised';
 import { type Writable, writeChunk } from './write-chunk';
 
 export const temporaryFolder = () => cacheFolder('converting');
@@ -24,6 +25,9 @@ function createTemporary(): TemporaryFile {
   return {
     uri: file.uri,
     write: promised((position: number, chunk: Chunk) => writeChunk(writable, position, chunk)),
+    copy: promised((position: number, excerpt: Excerpt) =>
+      writeChunk(writable, position, readExcerpt(excerpt)),
+    ),
     close: () => Promise.resolve(),
   };
 }

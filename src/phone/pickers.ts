@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { Pickers } from '../core/device/pickers';
 import { keepPicked, pickedCopies } from './picked-files';
-import { promised } from './promised';
+import { promised } from '../core/promised';
 
 /** With exactly these the picker copies bytes. With any other it re-encodes, or has the system do so. */
 const ORIGINALS: ImagePicker.ImagePickerOptions = {

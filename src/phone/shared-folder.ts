@@ -5,7 +5,7 @@ import { config } from './config';
 import { discard } from './file-access';
 import { pathOf, uriOf } from './file-uri';
 import { temporaryFolder } from './files';
-import { promised } from './promised';
+import { promised } from '../core/promised';
 import { iosBridge } from './system-bridge';
 
 /** A folder in iOS's App Group. native/ios/_shared/SharedFolder.swift names the same one. */

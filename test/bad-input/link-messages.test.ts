@@ -8,9 +8,11 @@ import { mutantsOf, RUNS } from './mutants';
 
 const WRITE = { type: 'write', call: 1, output: 1, position: 0, receipt: 1 };
 const RESULT = { type: 'result', call: 1, result: { outputs: [], warnings: [] } };
+const EXCERPT = { uri: 'picked', ranges: [{ offset: 0, length: 9 }] };
 const MESSAGES = [
   { type: 'need', name: 'codec_0123456789.bin' },
-  { type: 'part', part: 'abc', uri: 'picked', offset: 0, length: 9 },
+  { type: 'part', part: 'abc', ...EXCERPT },
+  { ...WRITE, type: 'copy', ...EXCERPT },
   { type: 'release', path: 'exchange/abc.part' },
   { type: 'progress', call: 1, fraction: 0.5 },
   { type: 'failed', call: 1, problem: { code: 'damaged' } },
@@ -34,7 +36,7 @@ afterAll(() => vi.useRealTimers());
 
 /** Makes one call, during which the page posts this text and then its result. */
 async function callWith(text: string) {
-  const heard = { paths: [], ranges: [], writes: [], fractions: [] };
+  const heard = { paths: [], excerpts: [], writes: [], fractions: [] };
   const touch = async (path: string) => void heard.paths.push(path);
   const folder = {
     prepare: async () => undefined,
@@ -42,14 +44,20 @@ async function callWith(text: string) {
     writeText: touch,
     remove: touch,
     rename: (_, to: string) => touch(to),
-    writeRange: (path: string, range) => (heard.ranges.push(range), touch(path)),
+    writeExcerpt: (path: string, excerpt) => (heard.excerpts.push(excerpt), touch(path)),
   };
   let page;
   const link = createPhoneLink(folder, { load: (events) => (page ??= events), run() {} });
   await link.sourceOf({ uri: 'picked' });
-  const outputs = { write: async (...write) => heard.writes.push(write) };
+  const outputs = {
+    store: async (piece) => heard[piece.type === 'copy' ? 'excerpts' : 'writes'].push(piece),
+  };
   let outcome = 'unanswered';
-  openChannel(link)('convert', {}, { outputs, onProgress: (done) => heard.fractions.push(done) }).then(
+  openChannel(link)(
+    'convert',
+    {},
+    { outputs, sourceUris: ['picked'], onProgress: (done) => heard.fractions.push(done) },
+  ).then(
     () => (outcome = 'done'),
     (error) => (outcome = error instanceof Failure ? 'failed' : error),
   );
@@ -64,12 +72,15 @@ async function callWith(text: string) {
 test('whatever the page posts, the call ends, and only the engine’s folder and the picked file are touched', async () => {
   const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
   const property = fc.asyncProperty(garbled, async (text) => {
-    const { outcome, paths, ranges, writes, fractions } = await callWith(text);
+    const { outcome, paths, excerpts, writes, fractions } = await callWith(text);
     expect(outcome).toMatch(/^(done|failed)$/);
     for (const path of paths) expect(path).toMatch(/^(exchange\/)?[\w-]+(\.\w+)+$/);
-    for (const { uri, offset, length } of ranges)
-      expect([uri, isCount(offset), isCount(length)]).toEqual(['picked', true, true]);
-    for (const [output, position, chunk] of writes)
+    for (const { uri, ranges } of excerpts)
+      expect([uri, ranges.every(({ offset, length }) => isCount(offset) && isCount(length))]).toEqual([
+        'picked',
+        true,
+      ]);
+    for (const { output, position, chunk } of writes)
       expect([isCount(output), isCount(position), typeof chunk]).toEqual([true, true, 'string']);
     expect(fractions.every(Number.isFinite)).toBe(true);
   });

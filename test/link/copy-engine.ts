@@ -7,7 +7,16 @@ import { servePage } from '../../src/engine/page/serve';
 import { workerOf } from '../../src/engine/workers/pool';
 import script from './copy.worker.ts?worker';
 
-const WAYS = ['blocking', 'patching', 'endless', 'failing', 'requesting'];
+const WAYS = [
+  'blocking',
+  'patching',
+  'echoing',
+  'referring',
+  'gathering',
+  'endless',
+  'failing',
+  'requesting',
+];
 
 async function requestFromPage(url: string) {
   const image = Object.assign(new Image(), { src: url });

@@ -1,5 +1,6 @@
-import { Reader } from '../../src/engine/io/reader';
-import { Writer } from '../../src/engine/io/writer';
+import { Echoes } from '../../src/engine/io/echoes';
+import { Reader, readScattered } from '../../src/engine/io/reader';
+import { writeAll, Writer } from '../../src/engine/io/writer';
 import { loadBytes } from '../../src/engine/io/xhr';
 import { serveWorker } from '../../src/engine/workers/serve';
 import { Failure } from '../../src/core/problems';
@@ -31,6 +32,23 @@ serveWorker({
       writer.writeSync(reader.readSync(from, to - from));
     }
     await writer.flush();
+  },
+  async echoing(source, sink) {
+    const echoes = new Echoes();
+    const writer = new Writer(sink, echoes);
+    for await (const chunk of new Reader({ ...source, echoes }).chunks()) await writer.write(chunk);
+    await writer.flush();
+  },
+  async referring({ uri, size }, sink) {
+    const writer = new Writer(sink);
+    await writer.copy({ uri, ranges: [{ offset: 0, length: size }] });
+    await writer.flush();
+  },
+  gathering(source, sink) {
+    const ranges = [];
+    for (let offset = 0; offset < source.size; offset += 1001)
+      ranges.push({ offset, length: Math.min(1001, source.size - offset) });
+    return writeAll(sink, readScattered(source, ranges));
   },
   flood: (sink, length) => new Writer(sink).writeSync(new Uint8Array(length)),
   async endless(source, sink) {

@@ -1,4 +1,5 @@
 import type { Bytes } from '../bytes';
+import type { Excerpt } from './excerpt';
 
 /** A file that the app can read. Only `Files` and the engine link know what a `uri` looks like. */
 export interface LocalFile {
@@ -20,6 +21,8 @@ export interface TemporaryFile {
   uri: string;
   /** Appends when `position` is the file's size, and otherwise overwrites. It never leaves a gap. */
   write(position: number, chunk: Chunk): Promise<void>;
+  /** The same for bytes that lie in another file. Rejects when that no longer holds them all. */
+  copy(position: number, excerpt: Excerpt): Promise<void>;
   close(): Promise<void>;
 }
 

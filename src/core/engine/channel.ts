@@ -1,5 +1,13 @@
 import { deferred } from '../deferred';
-import type { Call, Calls, EngineLink, HostMessage, Method, PageMessage } from '../link/protocol';
+import type {
+  Call,
+  Calls,
+  EngineLink,
+  HostMessage,
+  Method,
+  OutputMessage,
+  PageMessage,
+} from '../link/protocol';
 import { HEARTBEAT_MS } from '../link/protocol';
 import { Failure } from '../problems';
 import type { IncomingOutputs } from './incoming-outputs';
@@ -52,9 +60,12 @@ export function openChannel(link: EngineLink) {
     link.restart();
   }
 
-  async function store({ call, output, position, chunk, receipt }: PageMessage & { type: 'write' }) {
+  async function store(piece: OutputMessage) {
+    const { call, receipt } = piece;
+    const { outputs, sourceUris } = open.get(call) ?? {};
     try {
-      await open.get(call)?.outputs?.write(output, position, chunk);
+      if (piece.type === 'copy' && !sourceUris?.includes(piece.uri)) throw new Failure('engine-stopped');
+      await outputs?.store(piece);
       if (ready && receipt !== undefined) link.send({ type: 'written', receipt });
     } catch (error) {
       abandon(call, error);
@@ -78,6 +89,7 @@ export function openChannel(link: EngineLink) {
       case 'progress':
         return open.get(message.call)?.onProgress?.(message.fraction);
       case 'write':
+      case 'copy':
         return void store(message);
       case 'result':
         return close(message.call)?.resolve(message.result);

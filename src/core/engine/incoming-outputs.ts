@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
-import type { Chunk, Files, TemporaryFile } from '../device/files';
+import type { Files, TemporaryFile } from '../device/files';
+import type { OutputMessage } from '../link/protocol';
 
 /** The temporary files of one conversion, written in the order in which their chunks arrive. */
 export function createIncomingOutputs(files: Files) {
@@ -32,8 +33,13 @@ export function createIncomingOutputs(files: Files) {
   }
 
   return {
-    write: (output: number, position: number, chunk: Chunk) =>
-      step(async () => (await fileOf(output)).write(position, chunk)),
+    store: (piece: OutputMessage) =>
+      step(async () => {
+        const file = await fileOf(piece.output);
+        await (piece.type === 'copy'
+          ? file.copy(piece.position, piece)
+          : file.write(piece.position, piece.chunk));
+      }),
 
     finish: (output: number) =>
       step(async () => {

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { Excerpt } from '../device/excerpt';
 import { readMessage } from './read-message';
 import { type EngineLink, type LinkListener, type PartMessage, PHONE_PATHS } from './protocol';
 
@@ -9,8 +10,8 @@ export interface EngineFolder {
   /** Copies one of the engine's files here unless it is here already. */
   unpack(name: string): Promise<void>;
   writeText(path: string, text: string): Promise<void>;
-  /** Rejects when the file no longer holds the whole range. */
-  writeRange(path: string, range: { uri: string; offset: number; length: number }): Promise<void>;
+  /** Rejects when the file no longer holds all of it. */
+  writeExcerpt(path: string, excerpt: Excerpt): Promise<void>;
   rename(from: string, to: string): Promise<void>;
   /** A file that is already gone is no error. */
   remove(path: string): Promise<void>;
@@ -56,7 +57,7 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
   async function serve(message: PartMessage) {
     if (message.type === 'release') return folder.remove(message.path);
     if (!handedOver.has(message.uri)) return;
-    await deliver(PHONE_PATHS.part(message.part), (draft) => folder.writeRange(draft, message)).catch(
+    await deliver(PHONE_PATHS.part(message.part), (draft) => folder.writeExcerpt(draft, message)).catch(
       (error: unknown) => listener.onUnreadable(message.uri, error),
     );
   }

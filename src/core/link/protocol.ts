@@ -1,3 +1,4 @@
+import type { Excerpt } from '../device/excerpt';
 import type { Chunk, LocalFile } from '../device/files';
 import type { Inspection, OutputDescription, Preview, PreviewRequest, ProbeCheck } from '../engine/contract';
 import type { Domain } from '../formats/catalogue';
@@ -35,10 +36,15 @@ export type Call = { [M in Method]: { method: M; parameters: Calls[M]['parameter
 export type HostMessage =
   | ({ type: 'call'; call: number } & Call)
   | { type: 'cancel'; call: number }
-  /** Answers a `write` that asked for a receipt, once it and all before it are on disk. */
+  /** Answers a piece that asked for a receipt, once it and all before it are on disk. */
   | { type: 'written'; receipt: number }
   /** Answers `need`. The address is `null` when the file could not be provided. */
   | { type: 'shipped'; name: string; url: string | null };
+
+/** A piece of an output: its bytes, or where one of the call's sources has them. */
+export type OutputMessage = { call: number; output: number; position: number; receipt?: number } & (
+  { type: 'write'; chunk: Chunk } | ({ type: 'copy' } & Excerpt)
+);
 
 /** From the engine page to the app. */
 export type PageMessage =
@@ -47,14 +53,12 @@ export type PageMessage =
   | { type: 'alive' }
   | { type: 'need'; name: string }
   | { type: 'progress'; call: number; fraction: number }
-  | { type: 'write'; call: number; output: number; position: number; chunk: Chunk; receipt?: number }
+  | OutputMessage
   | { type: 'result'; call: number; result: Calls[Method]['result'] }
   | { type: 'failed'; call: number; problem: Problem };
 
-/** What the page asks of a phone besides: a range of a source as a part file, and its removal. */
-export type PartMessage =
-  | { type: 'part'; part: string; uri: string; offset: number; length: number }
-  | { type: 'release'; path: string };
+/** What the page asks of a phone besides: an excerpt of a source as a part file, and its removal. */
+export type PartMessage = ({ type: 'part'; part: string } & Excerpt) | { type: 'release'; path: string };
 
 /** On a phone a `write`'s base64 follows its JSON after this, so that neither side has to scan it as JSON. */
 export const CHUNK_SEPARATOR = '\n';

@@ -1,26 +1,23 @@
 import * as v from 'valibot';
+import { LARGEST_EXCERPT, totalLength } from '../device/excerpt';
 import { CHUNK_SEPARATOR, type PageMessage, type PartMessage } from './protocol';
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const call = v.number();
 const matching = (pattern: RegExp) => v.pipe(v.string(), v.regex(pattern));
+const place = { call, output: count, position: count, receipt: v.optional(count) };
+const excerpt = {
+  uri: v.string(),
+  ranges: v.pipe(
+    v.array(v.object({ offset: count, length: count })),
+    v.check((ranges) => totalLength(ranges) <= LARGEST_EXCERPT.bytes),
+  ),
+};
 
 const MessageSchema = v.variant('type', [
-  v.object({
-    type: v.literal('write'),
-    call,
-    output: count,
-    position: count,
-    chunk: v.string(),
-    receipt: v.optional(count),
-  }),
-  v.object({
-    type: v.literal('part'),
-    part: v.pipe(v.string(), v.nanoid()),
-    uri: v.string(),
-    offset: count,
-    length: count,
-  }),
+  v.object({ type: v.literal('write'), ...place, chunk: v.string() }),
+  v.object({ type: v.literal('copy'), ...place, ...excerpt }),
+  v.object({ type: v.literal('part'), part: v.pipe(v.string(), v.nanoid()), ...excerpt }),
   v.object({ type: v.literal('release'), path: matching(/^exchange\/[\w-]+\.(part|json)$/) }),
   v.object({ type: v.literal('need'), name: matching(/^\w+\.bin$/) }),
   v.object({ type: v.literal('progress'), call, fraction: v.number() }),

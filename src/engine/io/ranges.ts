@@ -1,29 +1,26 @@
 import { nanoid } from 'nanoid/non-secure';
+import type { Range } from '../../core/device/excerpt';
 import { MiB } from '../../core/limits';
 import { PHONE_PATHS } from '../../core/link/protocol';
 import { Failure } from '../../core/problems';
 import { pause } from '../../core/time';
+import { type Bytes, joined } from './bytes';
 import { collectingEvery } from './garbage';
 import { pauseSync } from './pause-sync';
 import { page } from './services';
 import { loadBytes, loadBytesSync } from './xhr';
 
-interface Range {
-  offset: number;
-  length: number;
-}
-
-/** A source on the phone, which the host serves a range at a time. */
+/** A source on the phone, which the host serves an excerpt at a time. */
 export interface HostedFile {
   call: number;
   uri: string;
   pageUrl: string;
 }
 
-/** A range that has been asked for, and can be collected later. */
-export interface PendingRange extends Range {
-  collect(): Promise<Uint8Array>;
-  collectSync(): Uint8Array;
+/** Ranges that have been asked for. Their bytes can be collected later, laid end to end. */
+export interface Pending {
+  collect(): Promise<Bytes>;
+  collectSync(): Bytes;
   drop(): void;
 }
 
@@ -31,39 +28,40 @@ const POLL_MS = 1;
 /** A part that never comes belongs to a call that has ended. */
 const MOST_POLLS = 30_000;
 
-export function requestRange(from: Blob | HostedFile | Uint8Array, range: Range): PendingRange {
-  if (from instanceof Uint8Array) return heldRange(from, range);
-  return from instanceof Blob ? blobRange(from, range) : partRange(from, range);
+/** The ranges must fit in one excerpt. */
+export function requestRanges(from: Blob | HostedFile | Bytes, ranges: Range[]): Pending {
+  if (from instanceof Uint8Array) return fromMemory(from, ranges);
+  return from instanceof Blob ? fromBlob(from, ranges) : fromHost(from, ranges);
 }
 
-function heldRange(bytes: Uint8Array, range: Range): PendingRange {
-  const part = bytes.subarray(range.offset, range.offset + range.length);
-  return { ...range, collect: () => Promise.resolve(part), collectSync: () => part, drop: () => undefined };
+function fromMemory(whole: Bytes, ranges: Range[]): Pending {
+  const parts = ranges.map(({ offset, length }) => whole.subarray(offset, offset + length));
+  const bytes = (parts.length === 1 && parts[0]) || joined(parts);
+  return { collect: () => Promise.resolve(bytes), collectSync: () => bytes, drop: () => undefined };
 }
 
-function blobRange(blob: Blob, range: Range): PendingRange {
-  const slice = blob.slice(range.offset, range.offset + range.length);
+function fromBlob(whole: Blob, ranges: Range[]): Pending {
+  const slices = ranges.map(({ offset, length }) => whole.slice(offset, offset + length));
+  const blob = (slices.length === 1 && slices[0]) || new Blob(slices);
   return {
-    ...range,
-    collect: async () => new Uint8Array(await slice.arrayBuffer()),
-    collectSync: () => afterSyncRead(new Uint8Array(new FileReaderSync().readAsArrayBuffer(slice))),
+    collect: async () => new Uint8Array(await blob.arrayBuffer()),
+    collectSync: () => afterSyncRead(new Uint8Array(new FileReaderSync().readAsArrayBuffer(blob))),
     drop: () => undefined,
   };
 }
 
-function partRange({ call, uri, pageUrl }: HostedFile, range: Range): PendingRange {
+function fromHost({ call, uri, pageUrl }: HostedFile, ranges: Range[]): Pending {
   const part = nanoid();
   const url = new URL(PHONE_PATHS.part(part), pageUrl).href;
   const drop = () => void page.releasePart(part);
-  function take(bytes: Uint8Array | null) {
+  function take(bytes: Bytes | null) {
     drop();
     if (!bytes) throw new Failure('engine-stopped');
     return bytes;
   }
 
-  page.requestPart({ call, part, uri, ...range });
+  page.requestPart({ call, part, uri, ranges });
   return {
-    ...range,
     drop,
     async collect() {
       let bytes = await loadBytes(url);
@@ -82,7 +80,7 @@ function partRange({ call, uri, pageUrl }: HostedFile, range: Range): PendingRan
 
 const countGarbage = collectingEvery(32 * MiB);
 
-function afterSyncRead(bytes: Uint8Array): Uint8Array {
+function afterSyncRead(bytes: Bytes): Bytes {
   countGarbage(bytes.length);
   return bytes;
 }

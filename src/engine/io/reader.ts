@@ -1,24 +1,34 @@
-import { KiB, MiB } from '../../core/limits';
-import { type HostedFile, type PendingRange, requestRange } from './ranges';
+import { inExcerpts, LARGEST_EXCERPT, type Range } from '../../core/device/excerpt';
+import { KiB } from '../../core/limits';
+import { mapAhead } from '../workers/ahead';
+import type { Bytes } from './bytes';
+import type { Echoes } from './echoes';
+import { type HostedFile, type Pending, requestRanges } from './ranges';
 
 /** Bytes that any thread can read. It can be passed to a worker. */
 export interface ReadableSource {
   name: string;
   size: number;
-  from: Blob | HostedFile | Uint8Array;
+  from: Blob | HostedFile | Bytes;
+  /** The app's address for it, if it is one of the call's sources. */
+  uri?: string;
+  /** Hears of all that is read. A source that has this cannot be passed to a worker. */
+  echoes?: Echoes;
 }
 
 export const blobSource = (blob: Blob, name = ''): ReadableSource => ({ name, size: blob.size, from: blob });
 
 const FIRST_BLOCK_BYTES = 256 * KiB;
-const LARGEST_BLOCK_BYTES = 4 * MiB;
+const LARGEST_BLOCK_BYTES = LARGEST_EXCERPT.bytes;
 /** Enough for a container whose tracks lie far apart. */
 const BLOCKS_KEPT = 4;
 
 interface Block {
   offset: number;
-  bytes: Uint8Array;
+  bytes: Bytes;
 }
+
+type PendingRange = Range & Pending;
 
 const endOf = ({ offset, bytes }: Block) => offset + bytes.length;
 
@@ -67,7 +77,7 @@ export class Reader {
   }
 
   /** Yields each range that it lacks, so that one piece of logic serves both ways of waiting for it. */
-  private *fill(target: Uint8Array, start: number): Generator<PendingRange, number, Uint8Array> {
+  private *fill(target: Uint8Array, start: number): Generator<PendingRange, number, Bytes> {
     const end = Math.min(start + target.length, this.source.size);
     let at = start;
     while (at < end) {
@@ -75,8 +85,9 @@ export class Reader {
       if (!block) {
         const range = this.request(at, end - at);
         block = { offset: range.offset, bytes: yield range };
-        if (block.bytes.length !== range.length)
-          throw new Error(`${this.source.name} changed while it was read.`);
+        const { name, uri, echoes } = this.source;
+        if (block.bytes.length !== range.length) throw new Error(`${name} changed while it was read.`);
+        if (uri) echoes?.remember(uri, block.offset, block.bytes);
       }
       if (block !== this.blocks[0])
         this.blocks = [block, ...this.blocks.filter((kept) => kept !== block)].slice(0, BLOCKS_KEPT);
@@ -89,8 +100,10 @@ export class Reader {
 
   private request(start: number, wanted: number): PendingRange {
     const { from, size } = this.source;
-    const ask = (at: number, length: number) =>
-      requestRange(from, { offset: at, length: Math.min(length, LARGEST_BLOCK_BYTES, size - at) });
+    function ask(at: number, length: number) {
+      const range = { offset: at, length: Math.min(length, LARGEST_BLOCK_BYTES, size - at) };
+      return { ...range, ...requestRanges(from, [range]) };
+    }
 
     const before = this.blocks.find((block) => follows(block, start));
     const offset = before ? endOf(before) : start;
@@ -109,6 +122,18 @@ export class Reader {
 
 export function readAll(source: ReadableSource): Promise<Uint8Array<ArrayBuffer>> {
   return new Reader(source).read(0, source.size);
+}
+
+/** A source of at most this size is fetched now, in one go, so that reading it takes no more trips. */
+export async function holdUpTo(bytes: number, source: ReadableSource): Promise<ReadableSource> {
+  return source.size > bytes || source.from instanceof Uint8Array
+    ? source
+    : { ...source, from: await readAll(source) };
+}
+
+/** The bytes of many scattered ranges, laid end to end, in few trips and without what lies between them. */
+export function readScattered({ from }: ReadableSource, ranges: Iterable<Range>): AsyncGenerator<Bytes> {
+  return mapAhead(inExcerpts(ranges), 2, (group) => requestRanges(from, group).collect());
 }
 
 /** The whole source in a form that many workers, and the platform's decoders, can share without copies. */

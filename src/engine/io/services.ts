@@ -1,14 +1,20 @@
+import { type Excerpt, totalLength } from '../../core/device/excerpt';
+import type { Bytes } from './bytes';
+
 /** Where written bytes go: an output file, or a consumer on the page. It can be passed to a worker. */
 export type Sink = number & { readonly brand: 'Sink' };
 
 export type SinkConsumer = (bytes: Uint8Array<ArrayBuffer>, position: number) => void | Promise<void>;
 
-export interface PartRequest {
+/** Only an output file takes an excerpt. */
+export type Piece = Bytes | Excerpt;
+
+export const lengthOfPiece = (piece: Piece): number =>
+  'ranges' in piece ? totalLength(piece.ranges) : piece.length;
+
+export interface PartRequest extends Excerpt {
   call: number;
   part: string;
-  uri: string;
-  offset: number;
-  length: number;
 }
 
 /** What only the page can do. Workers reach it by message, so `io/` works the same on every thread. */
@@ -17,8 +23,8 @@ export interface PageServices {
   loadWasm(name: string): Promise<WebAssembly.Module>;
   requestPart(request: PartRequest): unknown;
   releasePart(part: string): unknown;
-  /** Resolves, and revokes the `gate` address, when the sink has taken the bytes. */
-  write(sink: Sink, position: number, bytes: Uint8Array<ArrayBuffer>, gate?: string): Promise<void>;
+  /** Resolves, and revokes the `gate` address, when the sink has taken the piece. */
+  write(sink: Sink, position: number, piece: Piece, gate?: string): Promise<void>;
 }
 
 /** Set once a thread, by `servePage` or `serveWorker`. */

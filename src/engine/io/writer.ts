@@ -1,7 +1,9 @@
 import { transfer } from 'comlink';
+import { type Excerpt, inExcerpts } from '../../core/device/excerpt';
 import { KiB, MiB } from '../../core/limits';
+import type { Echoes } from './echoes';
 import { pauseSync } from './pause-sync';
-import { page, type Sink } from './services';
+import { lengthOfPiece, page, type Piece, type Sink } from './services';
 import { loadBytesSync } from './xhr';
 
 const CHUNK_BYTES = 512 * KiB;
@@ -29,13 +31,18 @@ export class Writer {
   private readonly chunk = new Uint8Array(CHUNK_BYTES);
   private chunkStart = 0;
   private filled = 0;
+  private end = 0;
   private sinceMark = 0;
   /** Making an address stalls its thread on another process, so only a writer that blocks has gates. */
   private blocks = false;
   private readonly marks: Mark[] = [];
   private last: Promise<void> | undefined;
 
-  constructor(private readonly sink: Sink) {}
+  /** With `echoes`, the sink must be an output file that no other writer has. */
+  constructor(
+    private readonly sink: Sink,
+    private readonly echoes?: Echoes,
+  ) {}
 
   async write(bytes: Uint8Array): Promise<void> {
     for (const { taken } of this.take(bytes)) await taken;
@@ -50,11 +57,13 @@ export class Writer {
   /** The same, but the sink gets the bytes in one piece and uncopied, and the caller loses their buffer. */
   handOverSync(bytes: Uint8Array<ArrayBuffer>): void {
     this.blocks = true;
-    this.send();
-    const { position } = this;
-    this.position += bytes.length;
-    this.post(bytes, position);
-    passSync(this.dueMarks());
+    passSync(this.handOver(bytes));
+  }
+
+  /** Appends bytes of one of the call's sources, of any length, to an output file. They never cross the link. */
+  async copy({ uri, ranges }: Excerpt): Promise<void> {
+    for (const group of inExcerpts(ranges))
+      for (const { taken } of this.handOver({ uri, ranges: group })) await taken;
   }
 
   /** Resolves when the sink has taken everything written so far. */
@@ -78,24 +87,43 @@ export class Writer {
     }
   }
 
+  private handOver(piece: Piece): Mark[] {
+    this.send();
+    this.position = this.post(piece, this.position);
+    return this.dueMarks();
+  }
+
   private dueMarks() {
     return this.marks.splice(0, this.marks.length - 1);
   }
 
   private send() {
     if (this.filled === 0) return;
-    this.post(this.chunk.slice(0, this.filled), this.chunkStart);
+    const bytes = this.chunk.subarray(0, this.filled);
+    let position = this.chunkStart;
+    for (const piece of this.echoes && position >= this.end ? this.echoes.split(bytes) : [bytes])
+      position = this.post('ranges' in piece ? piece : piece.slice(), position);
     this.filled = 0;
   }
 
-  private post(bytes: Uint8Array<ArrayBuffer>, position: number) {
-    this.sinceMark += bytes.length;
+  /** Returns the position after the piece. */
+  private post(piece: Piece, position: number): number {
+    const length = lengthOfPiece(piece);
+    this.end = Math.max(this.end, position + length);
+    this.sinceMark += length;
     const endsWindow = this.sinceMark >= WINDOW_BYTES;
     const gate = endsWindow && this.blocks ? URL.createObjectURL(new Blob(['closed'])) : undefined;
-    this.last = page.write(this.sink, position, transfer(bytes, [bytes.buffer]), gate);
-    if (!endsWindow) return;
-    this.marks.push({ taken: this.last, gate });
-    this.sinceMark = 0;
+    this.last = page.write(
+      this.sink,
+      position,
+      'ranges' in piece ? piece : transfer(piece, [piece.buffer]),
+      gate,
+    );
+    if (endsWindow) {
+      this.marks.push({ taken: this.last, gate });
+      this.sinceMark = 0;
+    }
+    return position + length;
   }
 }
 

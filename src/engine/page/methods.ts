@@ -7,7 +7,7 @@ import { assertFileSize, KiB, LIMITS } from '../../core/limits';
 import type { Call, Calls, KnownSource, Method, Source } from '../../core/link/protocol';
 import { Failure, type Problem, problemOf } from '../../core/problems';
 import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
-import { readAll, Reader } from '../io/reader';
+import { holdUpTo, Reader } from '../io/reader';
 import type { Sink } from '../io/services';
 import { explained, explaining } from './causes';
 
@@ -33,8 +33,8 @@ const OPENED_AT_ONCE = 8;
 async function open({ uri, name, size, blob }: Source, call: number): Promise<Omit<EngineInput, 'format'>> {
   if (size === 0) throw new Failure('empty-file');
   assertFileSize(size, LIMITS.inputBytes);
-  const file = { name, size, from: blob ?? { call, uri, pageUrl: location.href } };
-  const source = size > HELD_WHOLE_BYTES ? file : { ...file, from: await readAll(file) };
+  const from = blob ?? { call, uri, pageUrl: location.href };
+  const source = await holdUpTo(HELD_WHOLE_BYTES, { name, size, uri, from });
   return { source, head: await new Reader(source).read(0, HEAD_BYTES) };
 }
 

@@ -2,9 +2,9 @@ import pLimit from 'p-limit';
 import { deferred } from '../../core/deferred';
 import { KiB, MiB } from '../../core/limits';
 import { Failure } from '../../core/problems';
-import type { Task } from '../domain';
-import type { Sink } from '../io/services';
+import { lengthOfPiece, type Piece, type Sink } from '../io/services';
 import type { Host } from './host';
+import type { PieceConsumer } from './sinks';
 
 /** The page runs at most two of these ahead of the disk. */
 const RECEIPT_EVERY_BYTES = 4 * MiB;
@@ -15,16 +15,18 @@ export function createOutgoing(host: Host) {
   const awaited = new Map<number, () => void>();
   let lastReceipt = 0;
 
-  function forCall(call: number, task: Task, freeBytes: number) {
+  function forCall(call: number, freeBytes: number, openSink: (consumer: PieceConsumer) => Sink) {
     const inOrder = pLimit(1);
     let previousReceipt: Promise<void> | undefined;
     let unreceipted = 0;
     let total = 0;
 
-    async function send(output: Sink, position: number, bytes: Uint8Array<ArrayBuffer>) {
-      unreceipted += bytes.length;
+    async function send(output: Sink, position: number, piece: Piece) {
+      unreceipted += lengthOfPiece(piece);
       const receipt = unreceipted >= RECEIPT_EVERY_BYTES ? ++lastReceipt : undefined;
-      host.post({ type: 'write', call, output, position, chunk: await host.toChunk(bytes), receipt });
+      const place = { call, output, position, receipt };
+      if ('ranges' in piece) host.post({ type: 'copy', ...place, ...piece });
+      else host.post({ type: 'write', ...place, chunk: await host.toChunk(piece) });
       if (receipt === undefined) return;
       unreceipted = 0;
       const { promise, resolve } = deferred();
@@ -35,21 +37,22 @@ export function createOutgoing(host: Host) {
 
     return function createOutput(): Sink {
       let size = 0;
-      async function append(bytes: Uint8Array<ArrayBuffer>) {
-        total += bytes.length;
+      async function append(piece: Piece) {
+        total += lengthOfPiece(piece);
         if (total > freeBytes) throw new Failure('not-enough-space');
         const position = size;
-        size += bytes.length;
-        await inOrder(send, output, position, bytes);
+        size += lengthOfPiece(piece);
+        await inOrder(send, output, position, piece);
       }
 
       // The host takes only pure appends and pure overwrites, so gaps are padded and a write across the end is split.
-      const output = task.pipe(async (bytes, position) => {
+      const output = openSink(async (piece, position) => {
         while (size < position) await append(new Uint8Array(Math.min(position - size, PADDING_BYTES)));
-        const overlap = Math.min(size - position, bytes.length);
-        if (overlap === 0) return append(bytes);
-        await inOrder(send, output, position, bytes.slice(0, overlap));
-        if (overlap < bytes.length) await append(bytes.slice(overlap));
+        if (position === size) return append(piece);
+        if ('ranges' in piece) throw new Error('An excerpt can only be appended.');
+        const overlap = Math.min(size - position, piece.length);
+        await inOrder(send, output, position, piece.slice(0, overlap));
+        if (overlap < piece.length) await append(piece.slice(overlap));
       });
       return output;
     };

@@ -7,7 +7,7 @@ import { connectHost } from './host';
 import { answer, type Domains } from './methods';
 import { createOutgoing } from './outgoing';
 import { createShippedFiles } from './shipped-files';
-import { writeToSink } from './sinks';
+import { openSink, writeToSink } from './sinks';
 import { createTask } from './task';
 
 /** Five minutes in which no call reports, writes or finishes anything mean that a worker has hung. */
@@ -50,7 +50,8 @@ export function servePage(domains: Domains): void {
       onActivity,
       lane: request.method === 'convert' ? 'conversion' : 'screen',
     });
-    const outputsWithin = (freeBytes: number) => outgoing.forCall(call, task, freeBytes);
+    const outputsWithin = (freeBytes: number) =>
+      outgoing.forCall(call, freeBytes, (consumer) => openSink(consumer, controller, onActivity));
     try {
       const work = answer(request, { call, domains, task, outputsWithin, progress: progressOf(call) });
       host.post({ type: 'result', call, result: await Promise.race([stopped.promise, work]) });

@@ -37,10 +37,14 @@ export function createTask({ call, lane, controller, onActivity }: TaskSetting):
     cores,
     memory: memory.total,
     pipe: (consumer) =>
-      openSink((bytes, position) => {
-        onActivity();
-        return consumer(bytes, position);
-      }, controller),
+      openSink(
+        (piece, position) => {
+          if ('ranges' in piece) throw new Error('A pipe takes only bytes.');
+          return consumer(piece, position);
+        },
+        controller,
+        onActivity,
+      ),
 
     async reserve(bytes) {
       if (bytes > memory.total)

@@ -3,7 +3,7 @@ import { longSideOf, scaled } from '../../core/image/geometry';
 import { MiB } from '../../core/limits';
 import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
-import { readAll } from '../io/reader';
+import { holdUpTo } from '../io/reader';
 import { showsLocation } from './location';
 import { withDocument } from './pdfium/lease';
 import { probeRead, probeWrite } from './probe';
@@ -16,7 +16,7 @@ const HELD_WHOLE_BYTES = 4 * MiB;
 
 export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
   async inspect({ source: file }, task) {
-    const source = file.size > HELD_WHOLE_BYTES ? file : { ...file, from: await readAll(file) };
+    const source = await holdUpTo(HELD_WHOLE_BYTES, file);
     const [pages, hasLocation] = await Promise.all([
       withDocument(task, source, (_, count) => count),
       showsLocation(source),

@@ -1,4 +1,4 @@
-/** Most of expo-file-system is synchronous. This turns what it returns, or throws, into a promise. */
+/** Turns what a blocking call returns, or throws, into a promise. */
 export function promised<Arguments extends unknown[], Result>(work: (...values: Arguments) => Result) {
   return (...values: Arguments) => new Promise<Result>((resolve) => resolve(work(...values)));
 }
