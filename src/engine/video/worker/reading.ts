@@ -19,6 +19,7 @@ import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import { isAmr } from '../../ffmpeg/probed';
 import type { Run } from '../../ffmpeg/run';
+import { Echoes } from '../../io/echoes';
 import { Reader } from '../../io/reader';
 import { tellsOfDamage, tellsOfNoDecoder } from '../complaints';
 import type { Feed } from '../feeds';
@@ -60,7 +61,8 @@ async function directTracks(input: Input): Promise<InputTrack[]> {
 }
 
 export async function openReading(movie: Movie, openFeed: OpenFeed) {
-  const reader = new Reader(movie.source);
+  const echoes = new Echoes();
+  const reader = new Reader({ ...movie.source, echoes });
   const inTurn = pLimit(1);
   const source = new CustomSource({
     getSize: () => movie.source.size,
@@ -73,6 +75,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
 
   const reading = {
     movie,
+    echoes,
     /** Whether anything read so far showed damage. */
     damaged: false,
     directPicture: tracks.find((track) => track.isVideoTrack()),

@@ -66,7 +66,7 @@ export async function writeMovie(
     ...job.sounds.map((sound) => soundLane(reading, sound, span)),
   ]);
 
-  const writer = new Writer(job.output);
+  const writer = new Writer(job.output, reading.echoes);
   let bytes = 0;
   function write({ data, position }: { data: Uint8Array; position: number }) {
     writer.position = position;
