@@ -1,6 +1,13 @@
+import type { Range } from '../../core/device/excerpt';
 import type { Container } from '../../core/formats/archive';
-import { type Bytes, joined, type Parts } from '../io/bytes';
+import { type Bytes, joined } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
+
+/** The entries that start in one of several equal lengths of an archive, from 0. */
+export interface Share {
+  index: number;
+  of: number;
+}
 
 /** A picked archive. It can be passed to a worker. */
 export interface Packed {
@@ -10,6 +17,8 @@ export interface Packed {
   head: Bytes;
   /** The most that it may unpack to on this phone. */
   freeBytes: number;
+  /** Only a ZIP can be shared. */
+  share?: Share;
 }
 
 export interface Entry {
@@ -29,7 +38,8 @@ export interface Entry {
 /** Takes an entry's bytes, which are valid only during the call. */
 export interface Content {
   write(bytes: Uint8Array): void;
-  end(): void;
+  /** Is told where the archive holds these bytes, and no others, as raw deflate data. */
+  end(deflated?: Range): void;
 }
 
 /** Returns nothing for an entry whose bytes are not wanted. */
@@ -47,10 +57,21 @@ export interface Archive {
   walk(visit: Visitor, onProgress: Progress): Promise<void>;
 }
 
-/** Hands on all the bytes at their end. */
-export function gather(take: (parts: Parts) => void): Content {
-  const parts: Parts = [];
-  return { write: (bytes) => void parts.push(bytes.slice()), end: () => take(parts) };
+/** Entries come one at a time, so they share this. */
+let gathered = new Uint8Array();
+
+/** Hands on all the bytes at their end. They are valid only during the call. */
+export function gather(take: (bytes: Bytes, deflated?: Range) => void): Content {
+  let length = 0;
+  return {
+    write(bytes) {
+      if (length + bytes.length > gathered.length)
+        gathered = joined([gathered, new Uint8Array(length + bytes.length)]);
+      gathered.set(bytes, length);
+      length += bytes.length;
+    },
+    end: (deflated) => take(gathered.subarray(0, length), deflated),
+  };
 }
 
 /** Holds bytes back until there are enough to choose where they should all go. */
@@ -71,9 +92,9 @@ export function sniff(headBytes: number, choose: (head: Bytes) => Content | unde
       if (held?.length === headBytes) decide(held);
       chosen?.write(bytes.subarray(lacking));
     },
-    end() {
+    end(deflated) {
       if (held) decide(held);
-      chosen?.end();
+      chosen?.end(deflated);
     },
   };
 }

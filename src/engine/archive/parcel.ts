@@ -1,20 +1,23 @@
-import { big, type Bytes, fromUtf8, joined, type Parts, toUtf8, viewOf } from '../io/bytes';
+import { big, type Bytes, fromUtf8, joined, toUtf8, viewOf } from '../io/bytes';
+import type { Match } from '../io/echoes';
 
 const LENGTH_BYTES = 4;
 
-/**
- * Bytes with a label, as one buffer. A worker that 7-Zip blocks can be held back only through a sink, which takes
- * nothing but bytes.
- */
-export function wrapParcel(label: unknown, data: Parts): Bytes {
-  const text = toUtf8(JSON.stringify(label));
-  return joined([big(LENGTH_BYTES, text.length), text, ...data]);
+export interface Parcel<Label> {
+  label: Label;
+  data: Bytes;
+  /** Where the archive holds stretches of the data as they are. */
+  origins: Match[];
 }
 
-export function openParcel<Label>(parcel: Bytes): { label: Label; data: Bytes } {
-  const end = LENGTH_BYTES + viewOf(parcel).getUint32(0);
-  return {
-    label: JSON.parse(fromUtf8(parcel.subarray(LENGTH_BYTES, end))) as Label,
-    data: parcel.subarray(end),
-  };
+/** A worker that 7-Zip blocks can be held back only through a sink, which takes nothing but bytes. */
+export function wrapParcel(label: unknown, data: Bytes, origins: Match[]): Bytes {
+  const text = toUtf8(JSON.stringify({ label, origins }));
+  return joined([big(LENGTH_BYTES, text.length), text, data]);
+}
+
+export function openParcel<Label>(bytes: Bytes): Parcel<Label> {
+  const end = LENGTH_BYTES + viewOf(bytes).getUint32(0);
+  const wrapping = JSON.parse(fromUtf8(bytes.subarray(LENGTH_BYTES, end))) as Omit<Parcel<Label>, 'data'>;
+  return { ...wrapping, data: bytes.subarray(end) };
 }

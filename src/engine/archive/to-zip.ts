@@ -1,14 +1,16 @@
 import { transfer } from 'comlink';
 import { Failure } from '../../core/problems';
 import type { Conversion, ConvertTask, Produced } from '../domain';
-import type { Bytes } from '../io/bytes';
+import { Echoes } from '../io/echoes';
 import { Writer } from '../io/writer';
 import { mapAhead } from '../workers/ahead';
 import { workerOf } from '../workers/pool';
-import { parcelsOf } from './unpack';
+import type { Parcel } from './parcel';
 import { stemOfSet } from './picked';
+import { parcelsOf } from './unpack';
 import type { UnpackApi } from './unpack.worker';
 import unpackScript from './unpack.worker.ts?worker';
+import type { Piece } from './zip/batcher';
 import type { CompressApi } from './zip/compress.worker';
 import compressScript from './zip/compress.worker.ts?worker';
 import { ZipWriter } from './zip/zip-writer';
@@ -24,14 +26,17 @@ const BATCHES_A_REPLACEMENT = 24;
 /** One worker unpacks, the others compress its batches side by side, and the page writes them in order. */
 export async function toZip(inputs: Conversion['inputs'], task: ConvertTask): Promise<Produced> {
   const output = task.createOutput();
-  const zip = new ZipWriter(new Writer(output));
+  const echoes = new Echoes();
+  const zip = new ZipWriter(new Writer(output, echoes));
   let batches = 0;
-  const compress = (parcel: Bytes) =>
-    task.withWorker(compressor, (worker) => worker.compressBatch(transfer(parcel, [parcel.buffer])), {
-      once: ++batches % BATCHES_A_REPLACEMENT === 0,
-    });
+  const compress = ({ label, data, origins }: Parcel<Piece[]>) => {
+    // The echoes still need data that has origins.
+    const lent = origins.length > 0 ? data : transfer(data, [data.buffer]);
+    const once = ++batches % BATCHES_A_REPLACEMENT === 0;
+    return task.withWorker(compressor, (worker) => worker.compressBatch(label, lent), { once });
+  };
 
-  const parcels = parcelsOf(unpacker, inputs, task);
+  const parcels = parcelsOf<Piece[]>({ kind: unpacker, inputs, echoes }, task);
   for await (const batch of mapAhead(parcels, task.cores * BATCHES_A_CORE, compress)) await zip.add(batch);
   const entries = await zip.finish();
   if (entries === 0) throw new Failure('archive-empty');

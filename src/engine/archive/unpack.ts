@@ -1,12 +1,16 @@
 import { proxy } from 'comlink';
 import { firstLacking, readVolumeName } from '../../core/archive/volumes';
+import { sumBy } from '../../core/arithmetic';
 import { MB } from '../../core/limits';
 import { Failure, problemOf } from '../../core/problems';
 import type { ConvertTask } from '../domain';
 import type { Bytes } from '../io/bytes';
+import type { Echoes } from '../io/echoes';
 import { collectingEvery } from '../io/garbage';
 import type { Sink } from '../io/services';
 import type { WorkerKind } from '../workers/pool';
+import type { Share } from './entry';
+import { openParcel, type Parcel } from './parcel';
 import { packedOf, volumeOf, type Volumes } from './picked';
 import type { UnpackTo } from './unpack-to';
 
@@ -17,24 +21,55 @@ const LARGE_BYTES = 50 * MB;
 
 const countGarbage = collectingEvery(32 * MB);
 
-/** Unpacks in a worker, which is held back while its parcels are not taken. */
-export async function* parcelsOf(kind: Unpacker, inputs: Volumes, task: ConvertTask): AsyncGenerator<Bytes> {
+interface Unpacking {
+  kind: Unpacker;
+  inputs: Volumes;
+  /** Is told where the archive holds a parcel's data as it is. */
+  echoes: Echoes;
+  /** How many workers share a ZIP's entries. */
+  lanes?: number;
+}
+
+/** Unpacks in workers, which are held back while their parcels are not taken. */
+export async function* parcelsOf<Label>(
+  unpacking: Unpacking,
+  task: ConvertTask,
+): AsyncGenerator<Parcel<Label>> {
+  const { echoes, lanes = 1 } = unpacking;
   const { readable, writable } = new TransformStream<Bytes, Bytes>();
   const [reader, writer] = [readable.getReader(), writable.getWriter()];
   // A write fails only once unpacking has, which the reader reports.
   const sink = task.pipe((parcel) => writer.write(parcel).catch(() => undefined));
-  void unpack(kind, inputs, task, sink).then(
+
+  const done = Array<number>(lanes).fill(0);
+  const runs = done.map((_, index) => {
+    function progress(fraction: number) {
+      done[index] = fraction;
+      task.progress(sumBy(done, (each) => each / lanes));
+    }
+    return unpack(unpacking, { index, of: lanes }, { ...task, progress }, sink);
+  });
+  void Promise.all(runs).then(
     () => writer.close(),
     (error: unknown) => writer.abort(error),
   );
+
   for (let next = await reader.read(); !next.done; next = await reader.read()) {
     countGarbage(next.value.length);
-    yield next.value;
+    const parcel = openParcel<Label>(next.value);
+    for (const { uri, offset, start, end } of parcel.origins)
+      echoes.remember(uri, offset, parcel.data.subarray(start, end));
+    yield parcel;
   }
 }
 
-async function unpack(kind: Unpacker, inputs: Volumes, task: ConvertTask, sink: Sink): Promise<void> {
-  const packed = packedOf(inputs, task.freeBytes);
+async function unpack(
+  { kind, inputs }: Unpacking,
+  share: Share,
+  task: ConvertTask,
+  sink: Sink,
+): Promise<void> {
+  const packed = { ...packedOf(inputs, task.freeBytes), share };
   const [first] = packed.volumes;
   const lacking = firstLacking(inputs.map(volumeOf));
   const missing = new Failure('missing-volume', { name: readVolumeName(first.name).sibling(lacking) });

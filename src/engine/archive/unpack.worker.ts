@@ -6,8 +6,8 @@ import { Repacker } from './zip/repack';
 
 const api = {
   countZipEntries,
-  unpackTo: unpackingBy(async (archive, writer, onProgress, { freeBytes }) => {
-    const batcher = new Batcher(writer);
+  unpackTo: unpackingBy(async (archive, send, onProgress, { freeBytes }) => {
+    const batcher = new Batcher(send);
     const warnings = await new Repacker(batcher, freeBytes).repack(archive, onProgress);
     batcher.send();
     return warnings;

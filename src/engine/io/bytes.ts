@@ -18,7 +18,8 @@ export function joined(parts: Parts): Bytes {
 }
 
 export const sameBytes = (a: Bytes, b: Bytes): boolean =>
-  a.length === b.length && a.every((byte, at) => byte === b[at]);
+  a.length === b.length &&
+  ((a.buffer === b.buffer && a.byteOffset === b.byteOffset) || a.every((byte, at) => byte === b[at]));
 
 /** Its reads throw past the end, which is how a parser comes to call a file damaged. */
 export const viewOf = (bytes: Bytes): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

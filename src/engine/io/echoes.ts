@@ -22,7 +22,8 @@ interface Block {
   firstStep: number;
 }
 
-interface Match {
+/** The bytes from `start` to `end` also lie at this offset of one of the app's files. */
+export interface Match {
   uri: string;
   offset: number;
   start: number;
@@ -51,17 +52,13 @@ export class Echoes {
     blocks.push({ uri, offset, view, firstStep: this.nextStep });
     for (let at = 0; at + KEY_BYTES <= bytes.length; at += STEP.index)
       this.steps[this.hash(view, at)] = this.nextStep++;
-    const oldest = this.nextStep - this.keptBytes / STEP.index;
-    blocks.splice(
-      0,
-      blocks.findLastIndex(({ firstStep }) => firstStep <= oldest),
-    );
+    blocks.splice(0, this.indexOf(this.nextStep - this.keptBytes / STEP.index));
   }
 
   /** The same bytes in order, with excerpts in place of the long stretches that were remembered. */
   *split(bytes: Bytes): Generator<Bytes | Excerpt> {
     let done = 0;
-    for (const { start, end, ...excerpt } of runsOf(this.matchesIn(viewOf(bytes)))) {
+    for (const { start, end, ...excerpt } of runsOf(this.matchesIn(bytes))) {
       if (end - start < SHORTEST.excerpt) continue;
       if (start > done) yield bytes.subarray(done, start);
       yield excerpt;
@@ -70,7 +67,8 @@ export class Echoes {
     if (done < bytes.length) yield bytes.subarray(done);
   }
 
-  private matchesIn(output: DataView): Match[] {
+  matchesIn(bytes: Bytes): Match[] {
+    const output = viewOf(bytes);
     const matches: Match[] = [];
     for (let [at, done] = [0, 0]; at + KEY_BYTES <= output.byteLength;) {
       const match = this.matchAround(output, at, done);
@@ -84,7 +82,7 @@ export class Echoes {
   /** It starts no earlier than `floor`. */
   private matchAround(output: DataView, at: number, floor: number): Match | undefined {
     const step = this.steps[this.hash(output, at)] ?? 0;
-    const block = this.blocks.findLast(({ firstStep }) => firstStep <= step);
+    const block = this.blocks[this.indexOf(step)];
     if (!block) return undefined;
     const { uri, offset, view, firstStep } = block;
     const shift = (step - firstStep) * STEP.index - at;
@@ -96,6 +94,17 @@ export class Echoes {
     while (end < last && output.getUint8(end) === view.getUint8(end + shift)) end += 1;
     while (start > first && output.getUint8(start - 1) === view.getUint8(start - 1 + shift)) start -= 1;
     return end - start < SHORTEST.range ? undefined : { uri, offset: offset + start + shift, start, end };
+  }
+
+  /** Of the block that has this step, or -1 if that is forgotten. */
+  private indexOf(step: number): number {
+    let [low, high] = [0, this.blocks.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((this.blocks[middle]?.firstStep ?? 0) <= step) low = middle + 1;
+      else high = middle;
+    }
+    return low - 1;
   }
 
   private hash(view: DataView, at: number): number {

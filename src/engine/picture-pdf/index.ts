@@ -1,23 +1,34 @@
 import type { ImageFormat } from '../../core/formats/image';
 import { type Options, removesLocation } from '../../core/formats/options';
 import { DEFAULT_PAGE_SIZE } from '../../core/formats/picture-pdf';
-import { assertPageCount } from '../../core/limits';
+import { assertPageCount, MB } from '../../core/limits';
 import { Failure, problemOf } from '../../core/problems';
 import type { Conversion, ConvertTask, EngineInput, Produced } from '../domain';
 import { type DocumentPage, readDocumentPages } from '../image/document-pages';
+import { Echoes } from '../io/echoes';
+import { holdUpTo } from '../io/reader';
 import { mapAhead } from '../workers/ahead';
-import { type About, PicturePdfWriter } from './writer';
+import { type About, type Picture, PicturePdfWriter } from './writer';
+
+/** Any phone's photo. */
+const LARGEST_ECHOED_BYTES = 12 * MB;
 
 /** A PDF that pictures of any format are added to, several at once if need be. */
 export function createPicturePdf(options: Options, task: ConvertTask) {
   const output = task.createOutput();
-  const writer = new PicturePdfWriter(output, options.pageSize ?? DEFAULT_PAGE_SIZE);
+  const echoes = new Echoes(task.cores * LARGEST_ECHOED_BYTES);
+  const writer = new PicturePdfWriter(output, echoes, options.pageSize ?? DEFAULT_PAGE_SIZE);
   // One picture's progress is not the document's.
   const pictureTask = { ...task, progress: () => undefined };
 
   return {
+    echoes,
+
     /** Resolves to the picture's pages, for `finish`. */
-    async add(picture: EngineInput<ImageFormat>, overrides?: Partial<DocumentPage>): Promise<number[]> {
+    async add(
+      picture: EngineInput<ImageFormat>,
+      adapt = (page: DocumentPage): Picture => page,
+    ): Promise<number[]> {
       const pages: number[] = [];
       let giveBack: (() => void) | undefined;
       try {
@@ -25,7 +36,7 @@ export function createPicturePdf(options: Options, task: ConvertTask) {
           keepsLocation: !removesLocation(options),
           preset: options.compressPreset,
           needs: async (bytes) => (giveBack = await task.reserve(bytes)),
-          take: async (page) => pages.push(await writer.addPage({ ...page, ...overrides })),
+          take: async (page) => pages.push(await writer.addPage(adapt(page))),
         });
         return pages;
       } catch (error) {
@@ -49,8 +60,14 @@ export async function picturesToPdf(
 ): Promise<Produced[]> {
   assertPageCount(inputs.length);
   const pdf = createPicturePdf(options, task);
+  async function add(input: EngineInput<ImageFormat>) {
+    const source = await holdUpTo(LARGEST_ECHOED_BYTES, input.source);
+    if (source.uri && source.from instanceof Uint8Array) pdf.echoes.remember(source.uri, 0, source.from);
+    return pdf.add({ ...input, source });
+  }
+
   const pages = [];
-  for await (const added of mapAhead(inputs, task.cores, (input) => pdf.add(input)))
+  for await (const added of mapAhead(inputs, task.cores, add))
     task.progress(pages.push(added) / inputs.length);
   return [await pdf.finish(pages.flat())];
 }

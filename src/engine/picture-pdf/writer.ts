@@ -4,7 +4,8 @@ import type { Options } from '../../core/formats/options';
 import { assertPageCount } from '../../core/limits';
 import type { DocumentPage } from '../image/document-pages';
 import { ascii, type Bytes, little, sameBytes } from '../io/bytes';
-import type { Sink } from '../io/services';
+import type { Echoes } from '../io/echoes';
+import type { Piece, Sink } from '../io/services';
 import { PdfFileWriter } from '../pdf/write/file-writer';
 import { hexText, pageTreeSyntax } from '../pdf/write/syntax';
 import { layOut } from './layout';
@@ -21,12 +22,17 @@ export interface About {
   readsRightToLeft?: boolean;
 }
 
+export interface Picture extends DocumentPage {
+  /** A JPEG's data as a zlib stream, which is written in its place. */
+  deflated?: Piece[] | undefined;
+}
+
 const numbers = (values: number[]) => values.map((value) => Number(value.toFixed(3))).join(' ');
 
-function imageEntries({ width, height, channels, depth, coding }: DocumentPage): string {
+function imageEntries({ width, height, channels, depth, coding, deflated }: Picture): string {
   const filter =
     coding === 'jpeg'
-      ? `/DCTDecode${channels === 4 ? INVERTED_CMYK : ''}`
+      ? `${deflated ? '[/FlateDecode/DCTDecode]' : '/DCTDecode'}${channels === 4 ? INVERTED_CMYK : ''}`
       : `/FlateDecode/DecodeParms<</Predictor 15/Colors ${channels}/BitsPerComponent ${depth}/Columns ${width}>>`;
   return `/Type/XObject/Subtype/Image/Width ${width}/Height ${height}/BitsPerComponent ${depth}/Filter${filter}`;
 }
@@ -42,14 +48,15 @@ export class PicturePdfWriter {
 
   constructor(
     sink: Sink,
+    echoes: Echoes,
     private readonly pageSize: NonNullable<Options['pageSize']>,
   ) {
-    this.file = new PdfFileWriter(sink);
+    this.file = new PdfFileWriter(sink, echoes);
     this.tree = this.file.reserve();
   }
 
   /** Resolves to a number for the page, by which `finish` knows it. */
-  addPage(picture: DocumentPage): Promise<number> {
+  addPage(picture: Picture): Promise<number> {
     const { page, matrix } = layOut(picture, this.pageSize);
     return this.inTurn(async () => {
       const image = await this.image(picture);
@@ -76,12 +83,12 @@ export class PicturePdfWriter {
     await file.finish(`/Root ${root} 0 R/Info ${info} 0 R`);
   }
 
-  private async image(picture: DocumentPage): Promise<number> {
+  private async image(picture: Picture): Promise<number> {
     const maskEntries = `${imageEntries({ ...picture, coding: 'png-rows', channels: 1, depth: 8 })}/ColorSpace/DeviceGray`;
     const mask = picture.alpha ? `/SMask ${await this.stream(maskEntries, picture.alpha)} 0 R` : '';
     return this.stream(
       `${imageEntries(picture)}/ColorSpace${await this.colourSpace(picture)}${mask}`,
-      picture.data,
+      ...(picture.deflated ?? [picture.data]),
     );
   }
 
@@ -100,9 +107,9 @@ export class PicturePdfWriter {
     return this.profile.number;
   }
 
-  private async stream(entries: string, data: Bytes): Promise<number> {
+  private async stream(entries: string, ...data: Piece[]): Promise<number> {
     const number = this.file.reserve();
-    await this.file.stream(number, entries, data);
+    await this.file.stream(number, entries, ...data);
     return number;
   }
 }

@@ -1,15 +1,11 @@
 import { MiB } from '../../../core/limits';
-import { lengthOf, type Parts } from '../../io/bytes';
-import { collectingEvery } from '../../io/garbage';
-import type { Writer } from '../../io/writer';
+import type { Bytes } from '../../io/bytes';
 import type { Content } from '../entry';
-import { wrapParcel } from '../parcel';
+import type { SendParcel } from '../unpack-to';
 import type { ZipItem } from './records';
 
 const BATCH_BYTES = MiB;
 const MOST_PIECES = 256;
-
-const countGarbage = collectingEvery(16 * MiB);
 
 /** An item's bytes, or some of them. */
 export interface Piece {
@@ -25,11 +21,11 @@ export class Batcher {
   private filled = 0;
   private pieces: Piece[] = [];
 
-  constructor(private readonly writer: Writer) {}
+  constructor(private readonly sendParcel: SendParcel<Piece[]>) {}
 
-  add(item: ZipItem, parts: Parts = []): void {
-    const content = this.open(item, lengthOf(parts));
-    for (const part of parts) content.write(part);
+  add(item: ZipItem, bytes: Bytes = new Uint8Array()): void {
+    const content = this.open(item, bytes.length);
+    content.write(bytes);
     content.end();
   }
 
@@ -57,8 +53,7 @@ export class Batcher {
 
   send(): void {
     if (this.pieces.length === 0) return;
-    this.writer.handOverSync(wrapParcel(this.pieces, [this.bytes.subarray(0, this.filled)]));
-    countGarbage(this.filled);
+    this.sendParcel(this.pieces, this.bytes.subarray(0, this.filled));
     this.pieces = [];
     this.filled = 0;
   }

@@ -5,7 +5,6 @@ import { type Bytes, joined, lengthOf, little, type Parts } from '../../io/bytes
 import { deflate, deflatePiece } from '../../io/deflate';
 import { collectingEvery } from '../../io/garbage';
 import { serveWorker } from '../../workers/serve';
-import { openParcel } from '../parcel';
 import type { Piece } from './batcher';
 import type { CompressedBatch } from './zip-writer';
 
@@ -50,13 +49,12 @@ async function compress(
 const countGarbage = collectingEvery(4 * MiB);
 
 const api = {
-  async compressBatch(parcel: Bytes): Promise<CompressedBatch> {
-    countGarbage(parcel.length);
-    const { label, data } = openParcel<Piece[]>(parcel);
+  async compressBatch(batch: Piece[], data: Bytes): Promise<CompressedBatch> {
+    countGarbage(data.length);
     const pieces = [];
     const output = [];
     let at = 0;
-    for (const piece of label) {
+    for (const piece of batch) {
       const bytes = data.subarray(at, (at += piece.length));
       // Some unpackers read a link's target only when it is stored.
       const { parts, isDeflated } =

@@ -1,6 +1,5 @@
 import { KiB, MiB } from '../../../core/limits';
 import { Failure, type Problem } from '../../../core/problems';
-import { joined } from '../../io/bytes';
 import { type Archive, type Content, type Entry, gather, type Progress } from '../entry';
 import { decodeName, encodeName } from '../names';
 import { createTally } from '../tally';
@@ -86,7 +85,7 @@ export class Repacker {
     const key = keyOf(entry.name);
     if (entry.target !== undefined) return void this.links.set(key, entry);
     if ((entry.size ?? 0) > LONGEST_TARGET_BYTES) throw new Failure('damaged');
-    return gather((target) => this.links.set(key, { ...entry, target: decodeName(joined(target)) }));
+    return gather((target) => this.links.set(key, { ...entry, target: decodeName(target) }));
   }
 
   private placeHardLink(entry: Entry, path: string) {
@@ -108,7 +107,7 @@ export class Repacker {
     const waiting = this.copies.get(index) ?? [];
     const items = waiting.splice(0, size > LARGEST_HELD_BYTES ? 1 : waiting.length);
     if (waiting.length === 0) this.copies.delete(index);
-    if (items.length > 1) return gather((parts) => items.forEach((item) => this.batcher.add(item, parts)));
+    if (items.length > 1) return gather((bytes) => items.forEach((item) => this.batcher.add(item, bytes)));
     return items[0] && this.batcher.open(items[0], size);
   }
 
@@ -129,7 +128,7 @@ export class Repacker {
     // A link that has to take another path can change where the others lead.
     const placed = keep(links).map((link) => ({ ...link, path: this.places.claim(link.path) }));
     for (const { path, entry, target } of keep(placed))
-      this.batcher.add(itemOf(entry, 'link', path), [encodeName(target).bytes]);
+      this.batcher.add(itemOf(entry, 'link', path), encodeName(target).bytes);
   }
 }
 

@@ -2,6 +2,7 @@
 import { Deflate, type DeflateOptions, deflateRaw, Z_RLE, Z_SYNC_FLUSH } from 'pako';
 import { big, type Bytes, joined, type Parts } from '../../io/bytes';
 import { deflatePiece } from '../../io/deflate';
+import { ADLER_BASE, adler32, ZLIB_HEADER } from '../../io/zlib';
 
 export interface DeflatedBand {
   data: Bytes;
@@ -10,10 +11,6 @@ export interface DeflatedBand {
   length: number;
 }
 
-const ADLER_BASE = 65_521;
-/** Bytes between reductions, few enough that the sums stay small integers. */
-const ADLER_RUN = 2000;
-const ZLIB_HEADER = big(1, 0x78, 0x9c);
 const LAST_BLOCK = big(1, 3, 0);
 const TRIAL_BYTES = 48_000;
 const RUNS_ONLY: DeflateOptions = { level: 1, strategy: Z_RLE };
@@ -34,13 +31,6 @@ function deflateRuns(rows: Bytes): Bytes {
   // A flush ends on a whole byte and leaves the stream open, so the next band can follow it.
   deflater.push(rows, Z_SYNC_FLUSH);
   return joined(deflater.chunks);
-}
-
-function adler32(bytes: Bytes): number {
-  let [low, high] = [1, 0];
-  for (let at = 0; at < bytes.length; low %= ADLER_BASE, high %= ADLER_BASE)
-    for (const end = Math.min(bytes.length, at + ADLER_RUN); at < end; at += 1) high += low += bytes[at] ?? 0;
-  return high * 0x10000 + low;
 }
 
 export function zlibStream(bands: DeflatedBand[]): Parts {

@@ -1,6 +1,8 @@
-import { ascii, big, type Bytes, joined, lengthOf, toUtf8 } from '../../io/bytes';
+import { sumBy } from '../../../core/arithmetic';
+import { ascii, big, type Bytes, joined, toUtf8 } from '../../io/bytes';
 import { deflate } from '../../io/deflate';
-import type { Sink } from '../../io/services';
+import type { Echoes } from '../../io/echoes';
+import { lengthOfPiece, type Piece, type Sink } from '../../io/services';
 import { Writer } from '../../io/writer';
 
 /** The second line tells programs that carry the file that it is not text. */
@@ -20,8 +22,8 @@ export class PdfFileWriter {
   private readonly entries = [entry(ENTRY.free)];
   private unpacked: { number: number; text: string }[] = [];
 
-  constructor(sink: Sink) {
-    this.writer = new Writer(sink);
+  constructor(sink: Sink, echoes?: Echoes) {
+    this.writer = new Writer(sink, echoes);
   }
 
   /** A number for an object, so that others can refer to it before it is written. */
@@ -34,12 +36,13 @@ export class PdfFileWriter {
   }
 
   /** `entries` are those of its dictionary, without the length. */
-  async stream(number: number, entries: string, ...data: Bytes[]): Promise<void> {
+  async stream(number: number, entries: string, ...data: Piece[]): Promise<void> {
     const { writer } = this;
     if (writer.position === 0) await writer.write(ascii(HEADER));
     this.entries[number] = entry(ENTRY.inFile, writer.position);
-    const opening = toUtf8(`${number} 0 obj\n<<${entries}/Length ${lengthOf(data)}>>\nstream\n`);
-    for (const part of [opening, ...data, toUtf8('\nendstream\nendobj\n')]) await writer.write(part);
+    const opening = toUtf8(`${number} 0 obj\n<<${entries}/Length ${sumBy(data, lengthOfPiece)}>>\nstream\n`);
+    for (const part of [opening, ...data, toUtf8('\nendstream\nendobj\n')])
+      await ('ranges' in part ? writer.copy(part) : writer.write(part));
   }
 
   async deflatedStream(number: number, entries: string, data: Bytes): Promise<void> {
