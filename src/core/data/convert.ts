@@ -5,7 +5,7 @@ import { readJson } from './read-json';
 import { readYaml } from './read-yaml';
 import { Report } from './report';
 import { type DataFormat, unwrapped } from './sniff';
-import type { Emit, Value } from './value';
+import { type Emit, isList, type Value } from './value';
 import { writeCsv } from './write-csv';
 import { writeJson } from './write-json';
 import { writeYaml } from './write-yaml';
@@ -39,12 +39,13 @@ function read({ from, to, readNumbers = false }: DataOrder, report: Report): Val
   const documents = (from === 'json' ? readJson : readYaml)(report);
   const [first] = documents;
   if (first === undefined) throw report.failure('data-empty');
-  if (documents.length === 1) return first;
+  // Writing a table takes two walks, and parsing twice would cost more than holding the list.
+  if (documents.length === 1) return to === 'csv' && isList(first) ? [...first] : first;
   report.warn('data-documents', { documents: documents.length });
   return documents;
 }
 
-/** Hands the result to `take` in pieces, each with the share of a table read so far, and returns the warnings. */
+/** Hands the result to `take` in pieces, each with the share of a list read so far, and returns the warnings. */
 export function convertData(
   given: string,
   order: DataOrder,

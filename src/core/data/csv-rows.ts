@@ -96,10 +96,8 @@ export class CsvRows {
       return content;
     }
     const start = this.padded ? first : this.position;
-    let end = first;
-    while (!this.endsCell(end)) end += 1;
-    this.position = end;
-    return this.text.slice(start, end);
+    this.position = this.cellEnd(first);
+    return this.text.slice(start, this.position);
   }
 
   private quotedCell(opening: number): string | null {
@@ -108,7 +106,7 @@ export class CsvRows {
     let closing = firstQuote;
     while (closing >= 0 && this.codeAt(closing + 1) === QUOTE) closing = text.indexOf('"', closing + 2);
     const end = this.afterSpaces(closing + 1);
-    if (closing >= 0 && this.endsCell(end)) {
+    if (closing >= 0 && this.cellEnd(end) === end) {
       this.position = end;
       const content = text.slice(opening + 1, closing);
       return closing === firstQuote ? content : content.replaceAll('""', '"');
@@ -127,9 +125,13 @@ export class CsvRows {
     return at;
   }
 
-  private endsCell(at: number): boolean {
-    const code = this.codeAt(at);
-    return code === this.separator || code === LF || code === CR;
+  private cellEnd(start: number): number {
+    const { text, separator } = this;
+    for (let at = start; at < text.length; at += 1) {
+      const code = text.charCodeAt(at);
+      if (code === separator || code === LF || code === CR) return at;
+    }
+    return text.length;
   }
 
   private codeAt(at: number): number {

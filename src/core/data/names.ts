@@ -16,14 +16,14 @@ export function distinctNames(names: string[], report: Report): string[] {
   });
 }
 
-/** Spells out a mapping's names, and only once for all the rows of a table. */
-export function nameSpeller(spell: (name: string) => string): (names: string[]) => string[] {
-  let last: string[] = [];
-  let spelled: string[] = [];
-  return (names) => {
-    if (names !== last) spelled = names.map((name) => spell(name));
-    last = names;
-    return spelled;
+/** Spells out a mapping's names, and only once for all the records at a level that share them. */
+export function nameSpeller(spell: (name: string, index: number, level: number) => string) {
+  const latestAtLevel: { names: string[]; spelled: string[] }[] = [];
+  return (names: string[], level: number): string[] => {
+    let latest = latestAtLevel[level];
+    if (latest?.names !== names)
+      latest = latestAtLevel[level] = { names, spelled: names.map((name, index) => spell(name, index, level)) };
+    return latest.spelled;
   };
 }
 

@@ -12,8 +12,9 @@ function typed(cell: string): Scalar {
 
 /** Changes each cell of the latest row that was not in quotes. */
 function mapBare<T>(rows: CsvRows, cells: string[], change: (cell: string) => T): (T | string)[] {
-  const quoted = new Set(rows.quoted);
-  return cells.map((cell, column) => (quoted.has(column) ? cell : change(cell)));
+  const changed: (T | string)[] = cells.map(change);
+  for (const column of rows.quoted) if (column < cells.length) changed[column] = cells[column] ?? '';
+  return changed;
 }
 
 function nextRow(rows: CsvRows, report: Report): string[] | null {

@@ -1,168 +1,40 @@
-import {
-  type AliasEvent,
-  type Event,
-  EVENT_ID,
-  getScalarValue,
-  type MappingEvent,
-  SCALAR_STYLE,
-  type ScalarEvent,
-  type SequenceEvent,
-} from 'js-yaml';
-import { LIMITS, MB } from '../limits';
-import { nameSharer } from './names';
 import type { Report } from './report';
-import { isList, Mapping, type Value } from './value';
-import { compactJson } from './write-json';
-import { yamlEvents } from './yaml-events';
-import { plainScalar } from './yaml-scalar';
+import { isList, type List, type Value } from './value';
+import { YamlBuilder } from './yaml-builder';
 
-/** How many characters aliases may repeat. */
-const ALIAS_ALLOWANCE = { fixed: MB, timesText: 10 };
-const TYPED_TAGS = ['!!int', '!!float', '!!bool', '!!null'];
-const HARMLESS_TAGS = [...TYPED_TAGS, '!', '!!str', '!!map', '!!seq'];
+/** The parser's events take twenty times the memory of their text, so a list is given to it in parts. */
+const PART_LENGTH = 32_000;
+const ITEM = /(?:^|\n)-[ \t\r\n]/g;
+/** What may stand above a list: comments, empty lines and the mark of a document's start. */
+const PREAMBLE_LINE = /^(?:---|\s*(?:#.*)?)\r?$/;
+/** Something at the margin that is neither an item nor a comment. */
+const OTHER_AT_MARGIN = /[\r\n](?:[^- \t\r\n#]|-[^ \t\r\n])/;
 
-type NodeEvent = ScalarEvent | SequenceEvent | MappingEvent;
-
-interface Anchored {
-  value: Value;
-  /** About how many characters it takes when written out. */
-  size: number;
-  levels: number;
+function nextItem(text: string, from: number): number {
+  ITEM.lastIndex = from;
+  return ITEM.test(text) ? ITEM.lastIndex - '- '.length : text.length;
 }
 
-class Builder {
-  private index = 0;
-  /** The offset of the latest scalar or alias. */
-  private at = 0;
-  private size = 0;
-  private deepest = 0;
-  private readonly shared = nameSharer();
-  private readonly anchors = new Map<string, Anchored>();
-
-  constructor(
-    private readonly text: string,
-    private readonly events: Event[],
-    private readonly report: Report,
-  ) {}
-
-  documents(): Value[] {
-    const documents: Value[] = [];
-    while (this.events[this.index++]) {
-      const first = this.events[this.index];
-      const isBlank = first?.type === EVENT_ID.SCALAR && first.valueStart < 0;
-      const contents = this.items(0);
-      if (!isBlank) documents.push(...contents);
-    }
-    return documents;
-  }
-
-  /** The next node of the open collection, or `null` at its end. */
-  private next(): NodeEvent | AliasEvent | null {
-    const event = this.events[this.index++];
-    return !event || event.type === EVENT_ID.POP || event.type === EVENT_ID.DOCUMENT ? null : event;
-  }
-
-  private node(event: NodeEvent | AliasEvent, level: number): Value {
-    if (event.type === EVENT_ID.ALIAS) return this.alias(event, level);
-    if (event.anchorStart < 0) return this.content(event, level);
-    const name = this.text.slice(event.anchorStart, event.anchorEnd);
-    const { size, deepest } = this;
-    this.anchors.delete(name);
-    this.deepest = level;
-    const value = this.content(event, level);
-    this.anchors.set(name, { value, size: this.size - size, levels: this.deepest - level });
-    this.reach(deepest);
-    return value;
-  }
-
-  private alias({ anchorStart, anchorEnd }: AliasEvent, level: number): Value {
-    const name = this.text.slice(anchorStart, anchorEnd);
-    const anchored = this.anchors.get(name);
-    this.at = anchorStart;
-    if (!anchored) throw this.report.failure('yaml-alias', { name }, this.at);
-    this.size += anchored.size;
-    const limit = ALIAS_ALLOWANCE.fixed + ALIAS_ALLOWANCE.timesText * this.text.length;
-    if (this.size > limit) throw this.report.failure('yaml-aliases', { limit }, this.at);
-    this.reach(level + anchored.levels);
-    return anchored.value;
-  }
-
-  private content(event: NodeEvent, level: number): Value {
-    const tag = event.tagStart < 0 ? '' : this.text.slice(event.tagStart, event.tagEnd);
-    if (tag && !HARMLESS_TAGS.includes(tag)) this.report.warn('yaml-tag', { tag }, event.tagStart);
-    this.size += 1;
-    if (event.type !== EVENT_ID.SCALAR) {
-      this.at = event.start;
-      this.reach(level + 1);
-      return event.type === EVENT_ID.SEQUENCE ? this.items(level + 1) : this.mapping(level + 1);
-    }
-    const text = this.textOf(event);
-    const isTyped = tag ? TYPED_TAGS.includes(tag) : event.style === SCALAR_STYLE.PLAIN;
-    return isTyped ? plainScalar(text, this.report, this.at) : text;
-  }
-
-  private textOf(event: ScalarEvent): string {
-    this.at = Math.max(this.at, event.valueStart);
-    this.size += event.valueEnd - event.valueStart;
-    return getScalarValue(this.text, event);
-  }
-
-  private items(level: number): Value[] {
-    const items: Value[] = [];
-    for (let event = this.next(); event; event = this.next()) items.push(this.node(event, level));
-    return items;
-  }
-
-  private mapping(level: number): Mapping {
-    const entries = new Map<string, Value>();
-    const merged = new Set<string>();
-    for (let key = this.next(); key; key = this.next()) {
-      const name = this.nameOf(key, level);
-      const { at } = this;
-      const event = this.next();
-      const value = event && this.node(event, level);
-      const isMerge = name === '<<' && key.type === EVENT_ID.SCALAR && key.style === SCALAR_STYLE.PLAIN;
-      if (isMerge && merge(value, entries, merged)) continue;
-      if (entries.has(name) && !merged.delete(name))
-        throw this.report.failure('yaml-duplicate', { name }, at);
-      entries.set(name, value);
-    }
-    return new Mapping(this.shared([...entries.keys()], level), [...entries.values()]);
-  }
-
-  /** Keys are text in JSON and CSV, so 007 and true stay as they were written. */
-  private nameOf(key: NodeEvent | AliasEvent, level: number): string {
-    if (key.type === EVENT_ID.SCALAR && key.anchorStart < 0) return this.textOf(key);
-    const value = this.node(key, level);
-    if (typeof value === 'string') return value;
-    const name = compactJson(value);
-    this.report.warn('yaml-key', { name }, this.at);
-    return name;
-  }
-
-  private reach(level: number) {
-    if (level > LIMITS.dataDepth)
-      throw this.report.failure('data-too-deep', { limit: LIMITS.dataDepth }, this.at);
-    this.deepest = Math.max(this.deepest, level);
-  }
+/** Whatever is inside an item is indented, so a dash at the margin of such a text always starts the next. */
+function isOneList(text: string): boolean {
+  const first = nextItem(text, 0);
+  if (first >= Math.min(text.length, PART_LENGTH) || OTHER_AT_MARGIN.test(text.slice(first))) return false;
+  const preamble = text.slice(0, first).split('\n');
+  return preamble.every((line) => PREAMBLE_LINE.test(line));
 }
 
-/** Adds the entries that `<<` brings and the mapping lacks. Says whether `value` was something to merge. */
-function merge(value: Value, entries: Map<string, Value>, merged: Set<string>): boolean {
-  const sources = isList(value) ? [...value] : [value];
-  if (!sources.every((source) => source instanceof Mapping)) return false;
-  for (const source of sources) {
-    source.forEach((name, inherited) => {
-      if (entries.has(name)) return;
-      entries.set(name, inherited);
-      merged.add(name);
-    });
-  }
-  return true;
-}
+const listIn = (report: Report): List => ({
+  *[Symbol.iterator]() {
+    const { text } = report;
+    const builder = new YamlBuilder(report);
+    for (let start = 0, end; start < text.length; start = end) {
+      report.reached = end = nextItem(text, start + PART_LENGTH);
+      for (const items of builder.documentsIn(report.part(start, end)).filter(isList)) yield* items;
+    }
+  },
+});
 
 /** Each document of the text, with its aliases and merges resolved. */
 export function readYaml(report: Report): Value[] {
-  const events = yamlEvents(report);
-  return new Builder(report.text, events, report).documents();
+  return isOneList(report.text) ? [listIn(report)] : new YamlBuilder(report).documentsIn(report);
 }

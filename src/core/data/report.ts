@@ -17,8 +17,9 @@ function lineAt(text: string, offset: number): number {
 
 /** One conversion's text and what there is to tell of it. `at` is an offset in the text, which the user is told as a line. */
 export class Report {
-  private readonly warned = new Map<DataProblem, Problem>();
-  /** How far into the text a table's rows have been read. */
+  private warned = new Map<DataProblem, Problem>();
+  private linesAbove = () => 0;
+  /** How far into the text a list's items have been read. */
   reached = 0;
 
   /** A reader that mends the text, and keeps its lines, puts the mended one here. */
@@ -26,6 +27,14 @@ export class Report {
 
   get warnings(): Problem[] {
     return [...this.warned.values()];
+  }
+
+  /** For whole lines of the text. It shares its warnings with this one, and counts lines as it does. */
+  part(start: number, end: number): Report {
+    const part = new Report(this.text.slice(start, end));
+    part.warned = this.warned;
+    part.linesAbove = () => lineAt(this.text, start) - 1;
+    return part;
   }
 
   /** The first of each kind stands for all, however many rows repeat it. */
@@ -42,7 +51,7 @@ export class Report {
   }
 
   private problem(code: DataProblem, given: Values = {}, at?: number): Problem {
-    const values: Values = at === undefined ? {} : { line: lineAt(this.text, at) };
+    const values: Values = at === undefined ? {} : { line: this.linesAbove() + lineAt(this.text, at) };
     for (const [name, value] of Object.entries(given))
       values[name] = typeof value === 'string' ? excerpt(value) : value;
     return { code, values };

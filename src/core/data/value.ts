@@ -15,7 +15,7 @@ export class Mapping {
   }
 }
 
-/** It can be walked more than once. A table's rows are read afresh each time, and never all held. */
+/** It can be walked more than once. A table's rows and a YAML list's items are read afresh each time, and never all held. */
 export type List = Iterable<Value>;
 
 export type Scalar = null | boolean | string | Numeral;

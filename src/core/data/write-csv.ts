@@ -3,8 +3,8 @@ import type { Report } from './report';
 import { type Emit, isEmpty, isList, isScalar, type List, Mapping, type Value } from './value';
 import { compactJson } from './write-json';
 
-/** Any of the separators, and what a reader would take for layout at either end. */
-const NEEDS_QUOTES = /[",;|\t\r\n]|^(?:\s|sep=|```)|\s$/i;
+/** With none of the separators, and nothing that a reader would take for layout at either end. */
+const NEEDS_NO_QUOTES = /^(?!\s|sep=|```)[^",;|\t\r\n]+$(?<!\s)/i;
 const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠][^])/;
 /** With any country's marks. A spreadsheet has nothing to run in it. */
 const SIGNED_NUMBER = /^ *[+-](?:\d|[.,]\d)[\d.,\u00a0\u202f]*(?:e[+-]?\d+)?%? *$/i;
@@ -14,12 +14,11 @@ const HALF_A_CHARACTER = /\p{Cs}/u;
 const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
 
 function textCell(text: string, report: Report): string {
-  if (HALF_A_CHARACTER.test(text)) report.warn('csv-broken-text');
   if (FORMULA.test(text) && !SIGNED_NUMBER.test(text)) {
     report.warn('csv-formula', { text });
     return textCell(`'${text}`, report);
   }
-  return text === '' || NEEDS_QUOTES.test(text) ? quoted(text) : text;
+  return NEEDS_NO_QUOTES.test(text) ? text : quoted(text);
 }
 
 function cellOf(value: Value | undefined, report: Report): string {
@@ -38,7 +37,11 @@ function cellOf(value: Value | undefined, report: Report): string {
 }
 
 /** A row with nothing in it gets a pair of quotes, or readers would skip it. */
-const lineOf = (cells: string[]) => `${cells.some(Boolean) ? '' : '""'}${cells.join(',')}\r\n`;
+function lineOf(cells: string[], report: Report): string {
+  const line = cells.join(',');
+  if (HALF_A_CHARACTER.test(line)) report.warn('csv-broken-text');
+  return `${cells.some(Boolean) ? '' : '""'}${line}\r\n`;
+}
 
 function every(list: List, test: (item: Value) => boolean): boolean {
   for (const item of list) if (!test(item)) return false;
@@ -67,10 +70,17 @@ function rowsOf(root: Value): List {
 class Place {
   column?: number;
   private readonly inner = new Map<string, Place>();
+  private latest?: { names: string[]; places: Place[] };
 
   constructor(readonly path: string[]) {}
 
-  at(name: string): Place {
+  /** Looked up once for all the records that share these names. */
+  placesOf(names: string[]): Place[] {
+    if (this.latest?.names !== names) this.latest = { names, places: names.map((name) => this.at(name)) };
+    return this.latest.places;
+  }
+
+  private at(name: string): Place {
     let place = this.inner.get(name);
     if (!place) this.inner.set(name, (place = new Place([...this.path, name])));
     return place;
@@ -84,7 +94,7 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
   function spread(value: Value, place: Place, cells: Value[]) {
     if (value instanceof Mapping && (place === top || !isEmpty(value))) {
       if (place !== top) report.warn('csv-nested');
-      return value.forEach((name, inner) => spread(inner, place.at(name), cells));
+      return place.placesOf(value.names).forEach((inner, index) => spread(value.values[index] ?? null, inner, cells));
     }
     place.column ??= header.push(place === top ? 'value' : place.path.join('.')) - 1;
     cells[place.column] = value;
@@ -95,11 +105,11 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
     spread(row, top, []);
     report.assertRoomFor(++count * header.length);
   }
-  emit(lineOf(distinctNames(header, report).map((name) => textCell(name, report))));
+  emit(lineOf(distinctNames(header, report).map((name) => textCell(name, report)), report));
   for (const row of rows) {
     const cells: Value[] = [];
     spread(row, top, cells);
-    emit(lineOf(header.map((_, column) => cellOf(cells[column], report))));
+    emit(lineOf(header.map((_, column) => cellOf(cells[column], report)), report));
   }
 }
 
@@ -107,5 +117,5 @@ export function writeCsv(root: Value, emit: Emit, report: Report): void {
   const rows = rowsOf(root);
   if (isEmpty(rows)) throw report.failure('data-empty');
   if (!every(rows, isList)) return writeRecords(rows, emit, report);
-  for (const row of rows as Iterable<List>) emit(lineOf(Array.from(row, (value) => cellOf(value, report))));
+  for (const row of rows as Iterable<List>) emit(lineOf(Array.from(row, (value) => cellOf(value, report)), report));
 }

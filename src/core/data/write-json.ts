@@ -15,26 +15,24 @@ function scalarJson(value: Scalar): string {
 
 /** Each item has its own line down to `indentedLevels`. Deeper ones follow each other with no spaces. */
 export function writeJson(root: Value, emit: Emit, indentedLevels: number): void {
-  const labelsOf = nameSpeller((name) => `${JSON.stringify(name)}:`);
+  const breakBefore = (level: number, depth = level) => (level < indentedLevels ? `\n${'  '.repeat(depth)}` : '');
+  const labelsOf = nameSpeller((name, index, level) => {
+    const itemBreak = breakBefore(level, level + 1);
+    // Joining makes one flat string, which is copied faster than a chain of sums.
+    return [index === 0 ? '{' : ',', itemBreak, textJson(name), itemBreak ? ': ' : ':'].join('');
+  });
 
   function write(value: Value, lead: string, level: number) {
     if (isScalar(value)) return emit(lead + scalarJson(value));
-    const isIndented = level < indentedLevels;
-    const closingBreak = isIndented ? `\n${'  '.repeat(level)}` : '';
-    const itemBreak = isIndented ? `${closingBreak}  ` : '';
-    const between = `,${itemBreak}`;
-
+    emit(lead);
     if (value instanceof Mapping) {
-      if (isEmpty(value)) return emit(`${lead}{}`);
-      labelsOf(value.names).forEach((label, index) => {
-        const before = (index === 0 ? `${lead}{${itemBreak}` : between) + label;
-        write(value.values[index] ?? null, isIndented ? `${before} ` : before, level + 1);
-      });
-      return emit(`${closingBreak}}`);
+      labelsOf(value.names, level).forEach((label, index) => write(value.values[index] ?? null, label, level + 1));
+      return emit(isEmpty(value) ? '{}' : `${breakBefore(level)}}`);
     }
+    const itemBreak = breakBefore(level, level + 1);
     let count = 0;
-    for (const item of value) write(item, count++ === 0 ? `${lead}[${itemBreak}` : between, level + 1);
-    emit(count === 0 ? `${lead}[]` : `${closingBreak}]`);
+    for (const item of value) write(item, (count++ === 0 ? '[' : ',') + itemBreak, level + 1);
+    emit(count === 0 ? '[]' : `${breakBefore(level)}]`);
   }
 
   write(root, '', 0);

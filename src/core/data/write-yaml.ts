@@ -5,7 +5,9 @@ import { textJson } from './write-json';
 /** It starts with a letter, so no reader takes it for a number, a date or syntax. */
 const PLAIN = /^[\p{L}_/][\p{L}\p{M}\p{N}\p{P}\p{S} ]*$/u;
 /** YAML 1.1, which most programs still read, has more words for true and false than 1.2. */
-const MISREAD = /^(?:y|n|yes|no|on|off|true|false|null|e[-+]?\d+)$|: | #|[: ]$/i;
+const RESERVED = /^(?:y|n|yes|no|on|off|true|false|null|e[-+]?\d+)$/i;
+/** What would end a key, start a comment or be trimmed. */
+const SYNTAX = /:(?: |$)| (?:#|$)/;
 const BLOCK = /^[^\s\p{C}](?:[^\p{C}\p{Zl}\p{Zp}]|\n)*$/u;
 /** What JSON leaves bare, and YAML refuses or takes for a line end. */
 const UNPRINTABLE = /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g;
@@ -17,7 +19,7 @@ const LONGEST_SIMPLE_KEY = 1000;
 const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 const lineOf = (text: string) =>
-  text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !MISREAD.test(text)
+  text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !RESERVED.test(text) && !SYNTAX.test(text)
     ? text
     : textJson(text).replace(UNPRINTABLE, escaped);
 
@@ -46,7 +48,7 @@ export function writeYaml(root: Value, emit: Emit): void {
     if (isEmpty(value)) return emit(`${lead}${value instanceof Mapping ? '{}' : '[]'}\n`);
     const inner = `${indent}  `;
     if (value instanceof Mapping) {
-      return keysOf(value.names).forEach((key, index) => {
+      return keysOf(value.names, indent.length).forEach((key, index) => {
         const item = value.values[index] ?? null;
         const label = key.length > LONGEST_SIMPLE_KEY ? `? ${key}\n${indent}` : key;
         const colon = isScalar(item) || isEmpty(item) ? ': ' : `:\n${inner}`;
