@@ -22,7 +22,10 @@ export function nameSpeller(spell: (name: string, index: number, level: number) 
   return (names: string[], level: number): string[] => {
     let latest = latestAtLevel[level];
     if (latest?.names !== names)
-      latest = latestAtLevel[level] = { names, spelled: names.map((name, index) => spell(name, index, level)) };
+      latest = latestAtLevel[level] = {
+        names,
+        spelled: names.map((name, index) => spell(name, index, level)),
+      };
     return latest.spelled;
   };
 }

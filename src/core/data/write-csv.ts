@@ -94,7 +94,9 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
   function spread(value: Value, place: Place, cells: Value[]) {
     if (value instanceof Mapping && (place === top || !isEmpty(value))) {
       if (place !== top) report.warn('csv-nested');
-      return place.placesOf(value.names).forEach((inner, index) => spread(value.values[index] ?? null, inner, cells));
+      return place
+        .placesOf(value.names)
+        .forEach((inner, index) => spread(value.values[index] ?? null, inner, cells));
     }
     place.column ??= header.push(place === top ? 'value' : place.path.join('.')) - 1;
     cells[place.column] = value;
@@ -105,11 +107,21 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
     spread(row, top, []);
     report.assertRoomFor(++count * header.length);
   }
-  emit(lineOf(distinctNames(header, report).map((name) => textCell(name, report)), report));
+  emit(
+    lineOf(
+      distinctNames(header, report).map((name) => textCell(name, report)),
+      report,
+    ),
+  );
   for (const row of rows) {
     const cells: Value[] = [];
     spread(row, top, cells);
-    emit(lineOf(header.map((_, column) => cellOf(cells[column], report)), report));
+    emit(
+      lineOf(
+        header.map((_, column) => cellOf(cells[column], report)),
+        report,
+      ),
+    );
   }
 }
 
@@ -117,5 +129,11 @@ export function writeCsv(root: Value, emit: Emit, report: Report): void {
   const rows = rowsOf(root);
   if (isEmpty(rows)) throw report.failure('data-empty');
   if (!every(rows, isList)) return writeRecords(rows, emit, report);
-  for (const row of rows as Iterable<List>) emit(lineOf(Array.from(row, (value) => cellOf(value, report)), report));
+  for (const row of rows as Iterable<List>)
+    emit(
+      lineOf(
+        Array.from(row, (value) => cellOf(value, report)),
+        report,
+      ),
+    );
 }

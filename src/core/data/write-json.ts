@@ -15,7 +15,8 @@ function scalarJson(value: Scalar): string {
 
 /** Each item has its own line down to `indentedLevels`. Deeper ones follow each other with no spaces. */
 export function writeJson(root: Value, emit: Emit, indentedLevels: number): void {
-  const breakBefore = (level: number, depth = level) => (level < indentedLevels ? `\n${'  '.repeat(depth)}` : '');
+  const breakBefore = (level: number, depth = level) =>
+    level < indentedLevels ? `\n${'  '.repeat(depth)}` : '';
   const labelsOf = nameSpeller((name, index, level) => {
     const itemBreak = breakBefore(level, level + 1);
     // Joining makes one flat string, which is copied faster than a chain of sums.
@@ -26,7 +27,9 @@ export function writeJson(root: Value, emit: Emit, indentedLevels: number): void
     if (isScalar(value)) return emit(lead + scalarJson(value));
     emit(lead);
     if (value instanceof Mapping) {
-      labelsOf(value.names, level).forEach((label, index) => write(value.values[index] ?? null, label, level + 1));
+      labelsOf(value.names, level).forEach((label, index) =>
+        write(value.values[index] ?? null, label, level + 1),
+      );
       return emit(isEmpty(value) ? '{}' : `${breakBefore(level)}}`);
     }
     const itemBreak = breakBefore(level, level + 1);

@@ -88,7 +88,8 @@ export class YamlBuilder {
     this.at = anchorStart;
     if (!anchored) throw this.report.failure('yaml-alias', { name }, this.at);
     this.size += anchored.size;
-    if (this.size > this.largestSize) throw this.report.failure('yaml-aliases', { limit: this.largestSize }, this.at);
+    if (this.size > this.largestSize)
+      throw this.report.failure('yaml-aliases', { limit: this.largestSize }, this.at);
     this.reach(level + anchored.levels);
     return anchored.value;
   }
@@ -139,7 +140,10 @@ export class YamlBuilder {
       else add(name, value, at);
     }
     const names = this.shared(written.names, level);
-    return new Mapping(names, names.length < offsets.length ? this.oneForEachName(written, offsets) : written.values);
+    return new Mapping(
+      names,
+      names.length < offsets.length ? this.oneForEachName(written, offsets) : written.values,
+    );
   }
 
   /** A mapping's own value beats an inherited one, and an earlier inherited one a later. */

@@ -3,6 +3,7 @@ export type AmountProblem =
   | 'amount-unfinished'
   | 'amount-ambiguous'
   | 'amount-bracketed'
+  | 'amount-range'
   | 'amount-too-long'
   | 'amount-exponent'
   | 'amount-divided-by-zero';

@@ -27,6 +27,7 @@ export const unitNames: Record<MeasureId, string> = {
   pica: 'Pica',
   rackUnit: 'Höheneinheiten|Höheneinheit|HE',
   shaku: 'Shaku (Japan)',
+  chi: 'Chi (China)',
   li: 'Li (China)',
   astronomicalUnit: 'Astronomische Einheiten|astronomische Einheit|AE',
   lightYear: 'Lichtjahre|Lichtjahr|Lichtjahren|Lj',
@@ -49,6 +50,9 @@ export const unitNames: Record<MeasureId, string> = {
   circularMil: 'Circular Mils',
   kilocircularMil: 'Tausend Circular Mils',
   tsubo: 'Tsubo (Pyeong)',
+  tatami: 'Tatami-Matten (Jō)',
+  feddan: 'Feddan (Ägypten)',
+  qirat: 'Kirat (Ägypten)',
   mu: 'Mu (China)',
   rai: 'Rai (Thailand)',
 
@@ -139,6 +143,8 @@ export const unitNames: Record<MeasureId, string> = {
   slug: 'Slugs',
   tola: 'Tola',
   jin: 'Jin (China)',
+  liang: 'Liang (China)',
+  decagram: 'Dekagramm|Deka',
   metricPound: 'Pfund (500 g)|Pfund|Pfd',
   momme: 'Momme (Japan)',
 

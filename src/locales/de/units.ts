@@ -91,6 +91,14 @@ export const units = {
   fillers:
     'umrechnen|umwandeln|rechne|konvertiere|was ist|was sind|wie viel|wie viele|wieviel|wieviele|ist|sind|ergibt|von|für|Größe|Grösse|etwa|ca.|bitte',
   and: 'und|&',
+  numbers: {
+    counts:
+      'ein=1|eine=1|einem=1|einer=1|einen=1|zwei=2|drei=3|vier=4|fünf=5|sechs=6|sieben=7|acht=8|neun=9|zehn=10|elf=11|zwölf=12|halbe=1/2|halber=1/2|halbes=1/2|eine halbe=1/2|ein halber=1/2|ein halbes=1/2|ein Viertel=1/4|eine Viertel=1/4|anderthalb=1 1/2|eineinhalb=1 1/2',
+    powers:
+      'Tausend=3|Tsd.=3|Million=6|Millionen=6|Mio.=6|Mio=6|Milliarde=9|Milliarden=9|Mrd.=9|Mrd=9|Billion=12|Billionen=12|Trillion=18',
+    andAHalf: 'einhalb',
+    minus: 'minus|unter null',
+  },
 } as const;
 
 export const thingNames: Record<Ingredient | SizeSystem | Wearer | SizeCategory, string> = {
@@ -153,6 +161,7 @@ export const unitProblems = {
     '{{text}} ist nicht eindeutig. Lass das Tausendertrennzeichen weg oder verwende das Dezimalzeichen deiner Region.',
   'amount-bracketed':
     'Klammern um eine Zahl können ein Minus bedeuten. Schreibe sie mit Minuszeichen oder ohne Klammern.',
+  'amount-range': 'Das ist ein Bereich. Gib einen einzelnen Wert ein.',
   'amount-too-long': 'Diese Zahl überschreitet das Limit von {{limit, number}} Ziffern.',
   'amount-exponent': 'Dieser Exponent überschreitet das Limit von ±{{limit, number}}.',
   'amount-divided-by-zero': 'Durch null kann man nicht teilen.',

@@ -89,9 +89,18 @@ export const units = {
   /** Words that stand between an amount and its target in a phrase, divided by "|". */
   joiners: 'to|in|into|as',
   /** Words that may stand before or after the parts of a phrase, and mean nothing to it. */
-  fillers: 'convert|what is|what’s|how much is|how many|is|are|equals|of|for|size|about|please',
+  fillers:
+    'convert|what is|what’s|how much is|how many|is|are|equals|of|for|size|about|please|there|bake at|preheat oven to|preheat the oven to|softened|, softened|melted|, melted|, sifted|, divided|warm|cold',
   /** Words between the parts of one amount, as in "5 feet and 11 inches". */
   and: 'and|&',
+  /** Words for numbers in a phrase, each with its value or its power of ten. */
+  numbers: {
+    counts:
+      'a=1|an=1|one=1|two=2|three=3|four=4|five=5|six=6|seven=7|eight=8|nine=9|ten=10|eleven=11|twelve=12|half=1/2|a half=1/2|one half=1/2|a third=1/3|one third=1/3|two thirds=2/3|quarter=1/4|a quarter=1/4|one quarter=1/4|three quarters=3/4',
+    powers: 'hundred=2|thousand=3|lakh=5|lakhs=5|million=6|crore=7|crores=7|billion=9|trillion=12',
+    andAHalf: 'and a half',
+    minus: 'minus|negative|below zero',
+  },
 } as const;
 
 /** Written like the units' names. Those of `shoes` and `clothing` are only read, never shown. */
@@ -104,21 +113,22 @@ export const thingNames: Record<Ingredient | SizeSystem | Wearer | SizeCategory,
   cornmeal: 'Cornmeal',
   sugar: 'Sugar (granulated)|sugar|granulated sugar|white sugar',
   casterSugar: 'Caster sugar|superfine sugar',
-  brownSugar: 'Brown sugar (packed)|brown sugar|packed brown sugar',
+  brownSugar:
+    'Brown sugar (packed)|brown sugar|packed brown sugar|light brown sugar|dark brown sugar|packed light brown sugar',
   icingSugar: 'Icing sugar|powdered sugar|confectioners’ sugar|confectioners sugar',
-  butter: 'Butter',
-  oil: 'Oil|vegetable oil|olive oil',
+  butter: 'Butter|unsalted butter|salted butter',
+  oil: 'Oil|vegetable oil|olive oil|canola oil|sunflower oil',
   coconutOil: 'Coconut oil',
   water: 'Water',
-  milk: 'Milk',
-  cream: 'Cream|heavy cream|double cream',
+  milk: 'Milk|whole milk',
+  cream: 'Cream|heavy cream|double cream|whipping cream|heavy whipping cream',
   sourCream: 'Sour cream',
   creamCheese: 'Cream cheese',
   gratedCheese: 'Grated cheese|shredded cheese',
   honey: 'Honey',
   mapleSyrup: 'Maple syrup',
   peanutButter: 'Peanut butter',
-  cocoa: 'Cocoa powder|cocoa',
+  cocoa: 'Cocoa powder|cocoa|unsweetened cocoa powder',
   chocolateChips: 'Chocolate chips',
   oats: 'Rolled oats|oats',
   rice: 'Rice (uncooked)|rice',
@@ -155,6 +165,7 @@ export const unitProblems = {
     '{{text}} can be read in two ways. Leave out the thousands separator, or use your own decimal mark.',
   'amount-bracketed':
     'Brackets round a number can mean a minus. Write it with a minus sign, or without brackets.',
+  'amount-range': 'This is a range. Enter one amount.',
   'amount-too-long': 'This number is over the limit of {{limit, number}} digits.',
   'amount-exponent': 'This exponent is past the limit of ±{{limit, number}}.',
   'amount-divided-by-zero': 'Nothing can be divided by zero.',

@@ -138,7 +138,7 @@ export const currencyNames = {
   TZS: 'Chelín tanzano|chelines tanzanos',
   UAH: 'Grivna ucraniana',
   UGX: 'Chelín ugandés|chelines ugandeses',
-  USD: 'Dólar estadounidense|dólares estadounidenses|dólares|dólar|dólares americanos|dólar americano',
+  USD: 'Dólar estadounidense|dólares estadounidenses|dólares|dólar|dólares americanos|dólar americano|dlls|dls',
   UYU: 'Peso uruguayo',
   UZS: 'Sum uzbeko',
   VED: 'Bolívar digital venezolano',

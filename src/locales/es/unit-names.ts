@@ -27,6 +27,7 @@ export const unitNames: Record<MeasureId, string> = {
   pica: 'Picas',
   rackUnit: 'Unidades de rack',
   shaku: 'Shaku (Japón)',
+  chi: 'Chi (China)',
   li: 'Li (China)',
   astronomicalUnit: 'Unidades astronómicas|unidad astronómica|ua',
   lightYear: 'Años luz',
@@ -49,6 +50,9 @@ export const unitNames: Record<MeasureId, string> = {
   circularMil: 'Mils circulares',
   kilocircularMil: 'Miles de mils circulares',
   tsubo: 'Tsubo (pyeong)',
+  tatami: 'Tatamis (jō)',
+  feddan: 'Feddanes (Egipto)|feddanes',
+  qirat: 'Qirats (Egipto)',
   mu: 'Mu (China)',
   rai: 'Rai (Tailandia)',
 
@@ -139,6 +143,8 @@ export const unitNames: Record<MeasureId, string> = {
   slug: 'Slugs',
   tola: 'Tolas',
   jin: 'Jin (China)',
+  liang: 'Liang (China)',
+  decagram: 'Decagramos',
   metricPound: 'Libras métricas (500 g)|libras métricas',
   momme: 'Momme (Japón)',
 
@@ -173,7 +179,7 @@ export const unitNames: Record<MeasureId, string> = {
   mach: 'Mach (nivel del mar, 15 °C)',
   lightSpeed: 'Velocidad de la luz',
 
-  litrePer100Km: 'Litros cada 100 km|litros por 100 km|litros a los 100 km',
+  litrePer100Km: 'Litros cada 100 km|litros por 100 km|litros a los 100 km|litros a los 100',
   usMpg: 'Millas por galón (EE. UU.)|millas por galón',
   ukMpg: 'Millas por galón imperial',
   kilometrePerLitre: 'Kilómetros por litro|km por litro',

@@ -90,6 +90,13 @@ export const units = {
   fillers:
     'convertir|convierte|pasar|pasa|cuánto|cuanto|cuántos|cuantos|cuántas|cuantas|es|son|equivale|equivalen|de|para|talla|número|unos|unas|por favor',
   and: 'y|con|&',
+  numbers: {
+    counts:
+      'un=1|una=1|dos=2|tres=3|cuatro=4|cinco=5|seis=6|siete=7|ocho=8|nueve=9|diez=10|once=11|doce=12|medio=1/2|media=1/2|un tercio=1/3|dos tercios=2/3|un cuarto=1/4|tres cuartos=3/4',
+    powers: 'mil=3|millón=6|millon=6|millones=6|mil millones=9|billón=12|billones=12',
+    andAHalf: 'y medio|y media',
+    minus: 'menos|bajo cero',
+  },
 } as const;
 
 export const thingNames: Record<Ingredient | SizeSystem | Wearer | SizeCategory, string> = {
@@ -152,6 +159,7 @@ export const unitProblems = {
     '{{text}} se puede leer de dos formas. Quita el separador de miles o usa el separador decimal de tu región.',
   'amount-bracketed':
     'Un número entre paréntesis puede ser negativo. Escríbelo con signo menos o sin paréntesis.',
+  'amount-range': 'Esto es un intervalo. Escribe una sola cantidad.',
   'amount-too-long': 'Este número supera el límite de {{limit, number}} cifras.',
   'amount-exponent': 'Este exponente supera el límite de ±{{limit, number}}.',
   'amount-divided-by-zero': 'No se puede dividir entre cero.',

@@ -27,6 +27,7 @@ export const unitNames: Record<MeasureId, string> = {
   pica: 'Picas',
   rackUnit: 'Unités de rack',
   shaku: 'Shaku (Japon)',
+  chi: 'Chi (Chine)',
   li: 'Li (Chine)',
   astronomicalUnit: 'Unités astronomiques|ua',
   lightYear: 'Années-lumière|al',
@@ -49,6 +50,9 @@ export const unitNames: Record<MeasureId, string> = {
   circularMil: 'Mils circulaires',
   kilocircularMil: 'Milliers de mils circulaires',
   tsubo: 'Tsubo (pyeong)',
+  tatami: 'Tatamis (jō)',
+  feddan: 'Feddans (Égypte)',
+  qirat: 'Qirats (Égypte)',
   mu: 'Mu (Chine)',
   rai: 'Rai (Thaïlande)',
 
@@ -86,8 +90,8 @@ export const unitNames: Record<MeasureId, string> = {
   cord: 'Cordes (128 pi³)',
 
   metricCup: 'Tasses (250 ml)|tasses',
-  metricTablespoon: 'Cuillères à soupe|cuillerées à soupe|c. à soupe|c. à s.|càs',
-  metricTeaspoon: 'Cuillères à café|cuillerées à café|cuillères à thé|c. à café|c. à thé|c. à c.|càc',
+  metricTablespoon: 'Cuillères à soupe|cuillerées à soupe|c. à soupe|c. à s.|càs|~cs|~CS',
+  metricTeaspoon: 'Cuillères à café|cuillerées à café|cuillères à thé|c. à café|c. à thé|c. à c.|càc|~cc|~CC',
   dessertspoon: 'Cuillères à dessert',
   australianTablespoon: 'Cuillères à soupe australiennes',
   ukCup: 'Tasses impériales',
@@ -139,6 +143,8 @@ export const unitNames: Record<MeasureId, string> = {
   slug: 'Slugs',
   tola: 'Tolas',
   jin: 'Jin (Chine)',
+  liang: 'Liang (Chine)',
+  decagram: 'Décagrammes',
   metricPound: 'Livres métriques (500 g)|livres métriques',
   momme: 'Momme (Japon)',
 

@@ -90,6 +90,13 @@ export const units = {
   fillers:
     'convertir|convertis|combien|combien font|combien fait|combien vaut|fait|font|vaut|égale|de|d’|pour|taille|environ|s’il vous plaît|s’il te plaît',
   and: 'et|&',
+  numbers: {
+    counts:
+      'un=1|une=1|deux=2|trois=3|quatre=4|cinq=5|six=6|sept=7|huit=8|neuf=9|dix=10|onze=11|douze=12|demi=1/2|un demi=1/2|une demi=1/2|un tiers=1/3|deux tiers=2/3|un quart=1/4|trois quarts=3/4',
+    powers: 'mille=3|million=6|millions=6|milliard=9|milliards=9|billion=12|billions=12|trillion=18',
+    andAHalf: 'et demi|et demie',
+    minus: 'moins|sous zéro',
+  },
 } as const;
 
 export const thingNames: Record<Ingredient | SizeSystem | Wearer | SizeCategory, string> = {
@@ -152,6 +159,7 @@ export const unitProblems = {
     '{{text}} peut se lire de deux façons. Retirez le séparateur de milliers ou utilisez le séparateur décimal de votre région.',
   'amount-bracketed':
     'Un nombre entre parenthèses peut être négatif. Écrivez-le avec un signe moins ou sans parenthèses.',
+  'amount-range': 'C’est un intervalle. Saisissez une seule quantité.',
   'amount-too-long': 'Ce nombre dépasse la limite de {{limit, number}} chiffres.',
   'amount-exponent': 'Cet exposant dépasse la limite de ±{{limit, number}}.',
   'amount-divided-by-zero': 'La division par zéro est impossible.',

@@ -87,6 +87,12 @@ export const units = {
   fillers:
     'に|へ|で|の|だと|に変換|に換算|にして|に変換して|に換算して|にすると|に直す|変換|換算|何|なん|いくら|はいくら|でいくら|いくつ|ですか|ください|約|杯|、|サイズ',
   and: 'と',
+  numbers: {
+    counts: 'ひと=1|ふた=2',
+    powers: '兆=12',
+    andAHalf: 'と半分',
+    minus: 'マイナス|氷点下|零下',
+  },
 };
 
 export const thingNames = {
@@ -146,6 +152,7 @@ export const unitProblems = {
     '{{text}}は2通りに解釈できます。桁区切りを省くか、お使いの地域の小数点を使ってください。',
   'amount-bracketed':
     '括弧付きの数値はマイナスを表すことがあります。マイナス記号を使うか、括弧を外してください。',
+  'amount-range': 'これは範囲です。数量を1つ入力してください。',
   'amount-too-long': 'この数値は上限の{{limit, number}}桁を超えています。',
   'amount-exponent': '指数が上限の±{{limit, number}}を超えています。',
   'amount-divided-by-zero': '0で割ることはできません。',

@@ -27,6 +27,7 @@ export const unitNames: Record<MeasureId, string> = {
   pica: 'Paicas',
   rackUnit: 'Unidades de rack',
   shaku: 'Shaku (Japão)',
+  chi: 'Chi (China)',
   li: 'Li (China)',
   astronomicalUnit: 'Unidades astronômicas|ua',
   lightYear: 'Anos-luz',
@@ -49,6 +50,9 @@ export const unitNames: Record<MeasureId, string> = {
   circularMil: 'Mils circulares',
   kilocircularMil: 'Milhares de mils circulares',
   tsubo: 'Tsubo (pyeong)',
+  tatami: 'Tatames (jō)|tatames',
+  feddan: 'Feddans (Egito)',
+  qirat: 'Qirats (Egito)',
   mu: 'Mu (China)',
   rai: 'Rai (Tailândia)',
 
@@ -139,6 +143,8 @@ export const unitNames: Record<MeasureId, string> = {
   slug: 'Slugs',
   tola: 'Tolas',
   jin: 'Jin (China)',
+  liang: 'Liang (China)',
+  decagram: 'Decagramas',
   metricPound: 'Libras métricas (500 g)|libras métricas',
   momme: 'Momme (Japão)',
 

@@ -89,6 +89,13 @@ export const units = {
   joiners: 'em|para|pra|são|tem|tem em',
   fillers: 'converter|converta|quanto|quantos|quantas|é|são|dá|de|tamanho|número|cerca de|por favor',
   and: 'e|&',
+  numbers: {
+    counts:
+      'um=1|uma=1|duas=2|dois=2|três=3|quatro=4|cinco=5|seis=6|sete=7|oito=8|nove=9|dez=10|onze=11|doze=12|meio=1/2|meia=1/2|um terço=1/3|dois terços=2/3|um quarto=1/4|três quartos=3/4',
+    powers: 'mil=3|milhão=6|milhões=6|mil milhões=9|bilhão=9|bilhões=9',
+    andAHalf: 'e meio|e meia',
+    minus: 'menos|abaixo de zero|negativos',
+  },
 } as const;
 
 export const thingNames: Record<Ingredient | SizeSystem | Wearer | SizeCategory, string> = {
@@ -151,6 +158,7 @@ export const unitProblems = {
     '{{text}} pode ser lido de duas formas. Tire o separador de milhar ou use o separador decimal da sua região.',
   'amount-bracketed':
     'Um número entre parênteses pode ser negativo. Escreva com sinal de menos ou sem parênteses.',
+  'amount-range': 'Isto é um intervalo. Digite uma só quantidade.',
   'amount-too-long': 'Este número passa do limite de {{limit, number}} dígitos.',
   'amount-exponent': 'Este expoente passa do limite de ±{{limit, number}}.',
   'amount-divided-by-zero': 'Não é possível dividir por zero.',

@@ -87,6 +87,12 @@ export const units = {
     '转|转为|转成|转换为|转换成|换|换成|换算|换算为|换算成|兑|兑换|兑换成|折合|合|等于|相当于|是|有|到|多少|几',
   fillers: '请|请问|帮我|把|将|换算|转换|是|等于|多少|有|的|个|大约|呢|多少钱|尺码',
   and: '又',
+  numbers: {
+    counts: '俩=2|三分之一=1/3|四分之一=1/4',
+    powers: '万亿=12',
+    andAHalf: '又二分之一',
+    minus: '负|零下',
+  },
 };
 
 export const thingNames = {
@@ -144,6 +150,7 @@ export const unitProblems = {
   'amount-unfinished': '数值尚未输入完整。',
   'amount-ambiguous': '{{text}} 有两种读法。请去掉千位分隔符，或使用你所在地区的小数点。',
   'amount-bracketed': '数字加括号可能表示负数。请使用负号，或去掉括号。',
+  'amount-range': '这是一个范围。请输入单个数量。',
   'amount-too-long': '此数值超出了 {{limit, number}} 位的上限。',
   'amount-exponent': '指数超出了 ±{{limit, number}} 的范围。',
   'amount-divided-by-zero': '除数不能为零。',

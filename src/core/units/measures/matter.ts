@@ -32,6 +32,8 @@ export const OTHER_MASS = {
   slug: unit('', SLUG),
   tola: unit('', GRAIN.mul(180)),
   jin: unit('', 0.5),
+  liang: unit('', 0.05),
+  decagram: unit('dag|dkg', 0.01),
   metricPound: unit('', 0.5),
   momme: unit('', 3.75e-3),
 };

@@ -4,6 +4,8 @@ import { unit } from './measure';
 
 const ASTRONOMICAL_UNIT = exact(149_597_870_700);
 const CIRCULAR_MIL = INCH.div(2000).pow(2).mul(PI);
+/** A third of a thousand square qasaba. */
+const FEDDAN = exact(3.55).pow(2).mul(1000).div(3);
 
 /** In metres. */
 export const LENGTH = {
@@ -33,6 +35,7 @@ export const LENGTH = {
   pica: unit('', INCH.div(6)),
   rackUnit: unit('U', INCH.mul('1.75')),
   shaku: unit('', SHAKU),
+  chi: unit('', exact(1).div(3)),
   li: unit('', 500),
   astronomicalUnit: unit('au', ASTRONOMICAL_UNIT),
   lightYear: unit('ly', LIGHT_SPEED.mul(JULIAN_YEAR)),
@@ -58,6 +61,9 @@ export const AREA = {
   circularMil: unit('cmil', CIRCULAR_MIL),
   kilocircularMil: unit('kcmil|MCM', CIRCULAR_MIL.mul(1000)),
   tsubo: unit('', SHAKU.mul(6).pow(2)),
+  tatami: unit('', 1.62),
   mu: unit('', exact(1e4).div(15)),
   rai: unit('', 1600),
+  feddan: unit('', FEDDAN),
+  qirat: unit('', FEDDAN.div(24)),
 };

@@ -8,7 +8,8 @@ import { measureOf, MEASURES, MINOR_UNITS } from '../measures';
 import { isWeight } from '../scales';
 import type { Dialect } from './dialect';
 import { plainHanAmount } from './han-amount';
-import type { Match, Vocabulary } from './vocabulary';
+import { plainPrice } from './price';
+import type { Match } from './vocabulary';
 
 export interface Amount {
   amount: Fraction;
@@ -31,21 +32,15 @@ const UNRAISED_POWER = /( ft|(?<![a-z])m|(?<=\d ?)\u0645|(?<=\d\d ?)米)([23])(?
 /** On a drawing, 5'-11" is five feet and eleven inches. */
 const FEET_DASH = /('|ft(?=-)) ?- ?(?=(?:1[01]|\d)(?!\d)[\d ./,-]{0,12}(?:"|in\b|$))/gi;
 
+/** "2-3 cups" is no subtraction. */
+const RANGE = /^\d[\d.,/ ]*-[\d.,/ ]+[^\d.,/ ]\D*$/;
+
 /** Whether amounts of the two can be added. */
 function addsUp(category: Category, first: string, next: string): boolean {
   const isLinear = (id: string) => MEASURES.has(id) && !measureOf(id).reciprocal;
   return (
     category !== 'temperature' && isLinear(first) && isLinear(next) && isWeight(first) === isWeight(next)
   );
-}
-
-/** "$10" becomes "10 $", and "$10 CAD" becomes "10 CAD". */
-function withSignLast(text: string, currencies: Vocabulary): string {
-  const start = text.startsWith('-') ? 1 : 0;
-  const sign = currencies.at(text, start);
-  if (!sign) return text;
-  const [written, rest] = [text.slice(start, sign.end), text.slice(0, start) + text.slice(sign.end).trim()];
-  return written === '$' && /\d ?[A-Z]{2}D$/.test(rest) ? rest : `${rest} ${written}`;
 }
 
 /** Reads a value that may name units of its category: "1 3/4", "5 ft 11 in". `unit` is that of a bare number. */
@@ -55,7 +50,7 @@ export function readAmount(typed: string, category: Category, dialect: Dialect, 
     .replace(UNRAISED_POWER, '$1^$2')
     .replace(FEET_DASH, '$1 ');
   const plain = plainHanAmount(written);
-  const text = category === 'currency' ? withSignLast(plain, dialect.units(category)) : plain;
+  const text = category === 'currency' ? plainPrice(plain, dialect.units(category)) : plain;
   let named: Match | undefined;
 
   function readUnit(start: number): WrittenUnit | null {
@@ -71,5 +66,6 @@ export function readAmount(typed: string, category: Category, dialect: Dialect, 
   const amount = evaluate(text, dialect.notation, readUnit);
   const colons = /:\d+:/.test(text) ? 2 : Number(text.includes(':'));
   if (colons > (COLONS[named?.id ?? unit ?? ''] ?? 0)) throw new Failure('amount-invalid');
+  if (amount.lt(0) && RANGE.test(text)) throw new Failure('amount-range');
   return { amount, named };
 }

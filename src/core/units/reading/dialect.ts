@@ -3,6 +3,7 @@ import type { Notation } from '../../numbers/notation';
 import { type Category, symbolOf, unitsOf, variantsOf } from '../categories';
 import { MEASURES } from '../measures';
 import { CHARTS } from '../sizes/charts';
+import { createNumberWords, type NumberWording } from './number-words';
 import { regionalTerms } from './regions';
 import { createSmallWords, type SmallWords } from './small-words';
 import { createVocabulary, type Term, type Vocabulary } from './vocabulary';
@@ -14,11 +15,18 @@ export interface Wording {
   joiners: string;
   fillers: string;
   and: string;
+  numbers: NumberWording;
 }
 
 /** How one user writes amounts and units. */
 export interface Dialect extends SmallWords {
   notation: Notation;
+  /** The scale of degrees that name none. */
+  thermometer: 'celsius' | 'fahrenheit';
+  /** Writes an amount's number words as digits. */
+  inDigits(text: string): string;
+  /** The unit that this shorthand stands for beside an ingredient. */
+  recipeUnit(letters: string): string | undefined;
   nameOf(id: string): string;
   /** Every symbol and name that is read as it. */
   termsOf(id: string): string[];
@@ -31,6 +39,8 @@ export interface Dialect extends SmallWords {
 const LOCAL_SYMBOL = /^=/;
 /** Marks a symbol or English name that the language must not read: a French "décade" is ten days. */
 const FALSE_FRIEND = '!';
+/** Marks shorthand that is read only beside an ingredient, and only in its own language: "~T" is a tablespoon. */
+const RECIPE_SHORTHAND = '~';
 const unmarked = (name: string) => name.replace(LOCAL_SYMBOL, '');
 
 function spellingsOf(id: string): string[] {
@@ -49,7 +59,9 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
   const writtenFor = (id: string) => listed(({ names }) => names[id]);
   const readable = (id: string, terms: string[]) =>
     terms.filter(
-      (term) => !term.startsWith(FALSE_FRIEND) && !writtenFor(id).includes(FALSE_FRIEND + term.toLowerCase()),
+      (term) =>
+        ![FALSE_FRIEND, RECIPE_SHORTHAND].includes(term.charAt(0)) &&
+        !writtenFor(id).includes(FALSE_FRIEND + term.toLowerCase()),
     );
   const namesOf = (id: string) => readable(id, writtenFor(id)).map(unmarked);
   const symbolsOf = (id: string) => readable(id, spellingsOf(id));
@@ -73,13 +85,21 @@ export function createDialect(wordings: Wording[], notation: Notation, region: s
     return found;
   }
 
+  const smallWords = createSmallWords(
+    listed(({ joiners }) => joiners),
+    listed(({ fillers }) => fillers),
+    listed(({ and }) => and),
+  );
+
   return {
-    ...createSmallWords(
-      listed(({ joiners }) => joiners),
-      listed(({ fillers }) => fillers),
-      listed(({ and }) => and),
-    ),
+    ...smallWords,
     notation,
+    thermometer: region === 'US' ? 'fahrenheit' : 'celsius',
+    inDigits: createNumberWords((kind) => listed(({ numbers }) => numbers[kind]), smallWords.trim),
+    recipeUnit: (letters) =>
+      unitsOf({ category: 'cooking' }).find((id) =>
+        wordings[0]?.names[id]?.split('|').includes(RECIPE_SHORTHAND + letters),
+      ),
     nameOf: (id) => namesOf(id)[0] ?? id,
     termsOf: (id) => [...symbolsOf(id), ...namesOf(id)],
     units: (category) => vocabulary(category, unitsOf({ category })),

@@ -1,4 +1,5 @@
 import { exact } from '../../numbers/exact';
+import { withHanNumeralInDigits } from './han-numeral';
 
 const POWERS: Partial<Record<string, number>> = { 百: 2, 千: 3, 万: 4, 百万: 6, 千万: 7, 億: 8, 亿: 8 };
 
@@ -13,7 +14,11 @@ const CLIPPED = /\D\d{1,2}$/;
 /** 華氏350度, 時速100キロ and 大さじ2 put their unit, or a part of it, first. */
 const UNIT_FIRST = /^([\u3040-\u30ff\u4e00-\u9fff]+) ?(-?\d[\d.,/ ]*)/;
 const HALF = /^半(?=\D+$)/;
-const AND_A_HALF = /^(\d+)(\D+)半$/;
+const AND_A_HALF = /^(\d+)(?:(\D+)半|个半(\D+))$/;
+const MIXED_NUMBER = /(?<=\d)[と又](?=\d+\/)/;
+/** Fuel economy is said with what it is measured by first: 百公里8升, リッター15キロ. */
+const LITRES_FOR_100_KM = /^百公里(?:油耗)?([\d.]+)[升L]$/i;
+const KM_FOR_A_LITRE = /^リッター([\d.]+)(?:キロ|km)$/i;
 /** A height of 1米8 is 1.8 m, and never 1 m and 8 cm. */
 const METRES_AND_TENTHS = /(\d) ?米 ?(\d)$/;
 
@@ -29,10 +34,13 @@ function inDigits(numeral: string): string {
 
 /** Rewrites a Japanese or Chinese amount as digits and then a unit. What is unclear stays, and so is not read. */
 export const plainHanAmount = (text: string): string =>
-  text
+  withHanNumeralInDigits(text)
+    .replace(MIXED_NUMBER, ' ')
     .replace(MYRIADS, inDigits)
     .replace(THOUSANDS_OF_MONEY, inDigits)
+    .replace(LITRES_FOR_100_KM, '$1 L/100 km')
+    .replace(KM_FOR_A_LITRE, '$1 km/L')
     .replace(UNIT_FIRST, '$2$1')
     .replace(HALF, '0.5')
-    .replace(AND_A_HALF, '$1.5$2')
+    .replace(AND_A_HALF, '$1.5$2$3')
     .replace(METRES_AND_TENTHS, '$1.$2米');

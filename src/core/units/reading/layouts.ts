@@ -10,15 +10,23 @@ export interface Layout {
 /** The most words that a target can have where no "to" marks its start. */
 const TARGET_WORDS = 3;
 
-/** Likeliest first: "5 mi to km", then "5 ft 11 in", then "km in 5 mi", then "5 mi km". */
+/** Likeliest first: "5 mi to km", then "5 ft 11 in", then "km in 5 mi", those with number words, and then "5 mi km". */
 export function layoutsOf(text: string, dialect: Dialect): Layout[] {
   const cuts = dialect.cuts(text);
   const words = text.split(' ');
   const lengths = Array.from({ length: Math.min(TARGET_WORDS, words.length - 1) }, (_, index) => index + 1);
-  return [
+  const marked: Layout[] = [
     ...cuts.map(([given, target]) => ({ given, target })),
     { given: text },
     ...cuts.map(([target, given]) => ({ given, target })),
+  ];
+  const inDigits = marked.flatMap((layout) => {
+    const given = dialect.inDigits(layout.given);
+    return given === layout.given ? [] : [{ ...layout, given }];
+  });
+  return [
+    ...marked,
+    ...inDigits,
     ...lengths.map((count) => ({
       given: words.slice(0, -count).join(' '),
       target: words.slice(-count).join(' '),

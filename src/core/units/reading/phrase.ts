@@ -23,6 +23,11 @@ const LONGEST_WORDING = 200;
 /** "Kam" cannot be a filler, which goes from both ends: anywhere but at the start it is also "km". */
 const ARABIC_HOW_MANY = /^\u0643\u0645 /;
 
+/** The same amount again, as in "1 cup (225 g) butter". */
+const RESTATED = /(?<=[^\d\s*/+(-]) ?\(\d[^()]*\)/;
+const ANGLE_SYMBOL = /(?:°|deg)$/;
+const LETTERS_AFTER_NUMBER = /(?<=\d ?)([a-z]{1,2})\b\.?/i;
+
 /** Text that is no amount of this category may be one of the next. A fault in the number itself ends the search. */
 function amountIn(category: Category, text: string, dialect: Dialect): Amount | undefined {
   const { value, problem } = attempt(() => readAmount(text, category, dialect));
@@ -38,13 +43,22 @@ function fieldValue(given: string, { amount }: Amount, category: Category, diale
   return attempt(() => evaluate(rest, dialect.notation)).value?.equals(amount) ? rest : given;
 }
 
-function readLayout({ given, target }: Layout, categories: Category[], dialect: Dialect, variant?: string) {
+function readLayout(
+  { given, target }: Layout,
+  categories: Category[],
+  dialect: Dialect,
+  variant?: string,
+) {
   const readings = categories.flatMap((category) => {
     const to = target === undefined ? null : dialect.units(category).idOf(target);
     const amount = to === undefined ? undefined : amountIn(category, given, dialect);
     return amount?.named ? [{ category, to, amount, unit: amount.named }] : [];
   });
-  const best = readings.find(({ unit }) => unit.isExact) ?? readings[0];
+  // "8 L/100" could also be a hundredth of 8 litres.
+  const best =
+    readings.find(({ category }) => category === 'fuelEconomy') ??
+    readings.find(({ unit }) => unit.isExact) ??
+    readings[0];
   if (!best) return undefined;
   const { category, amount, unit } = best;
   const to = best.to ?? likelyTarget(category, unit.id, variant);
@@ -61,18 +75,36 @@ function readCounted(text: string, categories: Category[], dialect: Dialect, var
 
 function readRecipeLine(text: string, dialect: Dialect) {
   const { id, rest } = extract(text, dialect.variants('cooking'), dialect);
-  return id === undefined ? undefined : readCounted(rest, ['cooking'], dialect, id);
+  if (id === undefined) return undefined;
+  const spelledOut = rest.replace(RESTATED, '').replace(LETTERS_AFTER_NUMBER, (written, letters: string) => {
+    const unit = dialect.recipeUnit(letters);
+    return unit ? dialect.nameOf(unit) : written;
+  });
+  return readCounted(rest, ['cooking'], dialect, id) ?? readCounted(spelledOut, ['cooking'], dialect, id);
 }
 
-/** Degrees that name no scale are in the other one: "180 degrees to Fahrenheit". */
+/** Degrees that name no scale are in the other one: "180 degrees to Fahrenheit". Alone, they are in the region's. */
 function readBareDegrees(text: string, dialect: Dialect): UnitEntry | undefined {
-  const [given = '', target = ''] = dialect.cuts(text)[0] ?? [];
-  const to = dialect.units('temperature').idOf(target);
+  const [worded = text, target] = dialect.cuts(text)[0] ?? [];
+  if (target === undefined && ANGLE_SYMBOL.test(text)) return undefined;
+  const to = target ? dialect.units('temperature').idOf(target) : likelyTarget('temperature', dialect.thermometer);
   if (to !== 'celsius' && to !== 'fahrenheit') return undefined;
+  const given = dialect.inDigits(worded);
   const amount = amountIn('angle', given, dialect);
   if (amount?.named?.id !== 'degree') return undefined;
   const value = fieldValue(given, amount, 'angle', dialect);
-  return { category: 'temperature', value, from: likelyTarget('temperature', to), to };
+  // A value that keeps its units has minutes too, and is an angle.
+  return value === given ? undefined : { category: 'temperature', value, from: likelyTarget('temperature', to), to };
+}
+
+/** "usd to eur" and "cup of flour" ask for one. A lone word is no phrase. */
+function readOne(text: string, dialect: Dialect) {
+  if (/\d/.test(text)) return undefined;
+  const hasTarget = dialect.cuts(text).some((sides) => sides.every(Boolean));
+  return (
+    readRecipeLine(`1 ${text}`, dialect) ??
+    (hasTarget ? readCounted(`1 ${text}`, COUNTED, dialect) : undefined)
+  );
 }
 
 function whyUnread(text: string, dialect: Dialect): Failure {
@@ -97,9 +129,10 @@ export function readPhrase(typed: string, dialect: Dialect): Outcome<UnitEntry> 
     const text = dialect.trim(start.replace(ARABIC_HOW_MANY, ''));
     const entry =
       readRecipeLine(text, dialect) ??
-      readCounted(text, COUNTED, dialect) ??
       readBareDegrees(text, dialect) ??
-      readSizePhrase(text, dialect);
+      readCounted(text, COUNTED, dialect) ??
+      readSizePhrase(text, dialect) ??
+      readOne(text, dialect);
     if (!entry) throw whyUnread(text, dialect);
     return entry;
   });

@@ -12,7 +12,7 @@ export interface SmallWords {
 }
 
 const ARROWS = ['->', '=>', '→', '=', '>'];
-const PUNCTUATION = ['?', '¿', '\u061f', '!', '='];
+const PUNCTUATION = ['?', '¿', '\u061f', '!', '=', '~', '≈'];
 
 /** No phrase has more, and trying every one of a long text would be slow. */
 const MOST_CUTS = 4;
@@ -23,7 +23,8 @@ function patternOf(word: string): string {
   return before + word.replace(/[.*+?^${}()|[\]\\]/g, '\\$&') + after;
 }
 
-const anyOf = (words: string[]) =>
+/** A pattern for any of the words, whole, with the longest first. */
+export const anyOf = (words: string[]) =>
   words
     .map((word) => normalise(word))
     .filter(Boolean)

@@ -26,6 +26,9 @@ const LONGEST_TERM = 60;
 /** Milli or mega: a guess at these would be wrong a billion times over. */
 const NEEDS_ITS_CAPITALS = /^(?:M[mgs]|m(?:Pa|Wh|Hz|eV|w|j|n))$/;
 
+/** A symbol with a point inside it may have one at its end too. */
+const DOTTED = /\..\.$/;
+
 const splitsWord = (text: string, position: number) =>
   LETTER.test(text[position - 1] ?? '') && LETTER.test(text[position] ?? '');
 
@@ -47,15 +50,17 @@ export function createVocabulary(symbols: Term[], names: Term[]): Vocabulary {
   const exact = firstWins(symbols, normalise);
   const loose = firstWins([...symbols, ...names], spellingKey);
 
+  const symbolIdOf = (text: string) =>
+    exact.get(text) ?? (DOTTED.test(text) ? exact.get(text.slice(0, -1)) : undefined);
   const idOf = (text: string) =>
-    exact.get(text) ?? (NEEDS_ITS_CAPITALS.test(text) ? undefined : loose.get(spellingKey(text)));
+    symbolIdOf(text) ?? (NEEDS_ITS_CAPITALS.test(text) ? undefined : loose.get(spellingKey(text)));
 
   function at(text: string, start: number): Match | null {
     if (!canStartTerm(text, start)) return null;
     for (let end = Math.min(text.length, start + LONGEST_TERM); end > start; end--) {
       const term = text.slice(start, end);
       const id = canEndTerm(text, start, end) && idOf(term);
-      if (id) return { id, start, end, isExact: exact.has(term) };
+      if (id) return { id, start, end, isExact: symbolIdOf(term) !== undefined };
     }
     return null;
   }
