@@ -18,6 +18,8 @@ type UnitReader = (start: number) => WrittenUnit | null;
 export const LONGEST_AMOUNT = 1.5 * LIMITS.numberDigits;
 const DEEPEST_BRACKETS = 50;
 const LARGEST = powerOfTen(LIMITS.numberDigits + LIMITS.numberExponent);
+/** A sum or product of fractions multiplies their parts, and Hermes's BigInt ends at 65,536 bits, or 19,728 digits. */
+const LARGEST_OF_TWO = powerOfTen(8000);
 
 const NUMERAL = /(\d+(?:[ ']\d{3}(?![\d"]))*(?:[.,]\d+)*[.,]?|[.,]\d+)(?:e([+-]?\d+))?/iy;
 /** "1 3/4", or "1-3/4" as the building trades write it. */
@@ -30,8 +32,12 @@ const TIMES = /\*|(?<!\b0)x(?= ?[\d(])/iy;
 const LONE_BRACKETS = /^\([\d.,' ]+\)\D*$/;
 const UNFINISHED = /(?:[-+*/^(]|^[.,]|\de|\d \d+|:\d?)$/i;
 
-function bounded(value: Fraction): Fraction {
-  if (value.n > LARGEST || value.d > LARGEST) throw tooLong();
+const exceeds = ({ n, d }: Fraction, size: bigint) => n > size || d > size;
+
+function combined(first: Fraction, operation: 'add' | 'mul', second: Fraction): Fraction {
+  if (exceeds(first, LARGEST_OF_TWO) && exceeds(second, LARGEST_OF_TWO)) throw tooLong();
+  const value = first[operation](second);
+  if (exceeds(value, LARGEST)) throw tooLong();
   return value;
 }
 
@@ -65,7 +71,7 @@ class Expression {
 
   private sum(): Fraction {
     let value = this.product();
-    while (this.take(/(?=[+-])/y)) value = bounded(value.add(this.product()));
+    while (this.take(/(?=[+-])/y)) value = combined(value, 'add', this.product());
     return value;
   }
 
@@ -74,7 +80,7 @@ class Expression {
     let value = this.measure();
     while (this.take(TIMES)) {
       const factor = this.unitsRead > before ? this.withoutUnit(() => this.measure()) : this.measure();
-      value = bounded(value.mul(factor));
+      value = combined(value, 'mul', factor);
     }
     return value;
   }
@@ -93,9 +99,9 @@ class Expression {
     if (!this.take(/(?=\d)/y)) return value;
     const part = this.fraction();
     const next = this.unit();
-    if (next) return next.size.lt(unit.size) ? value.add(this.compound(part, next)) : this.fail();
+    if (next) return next.size.lt(unit.size) ? combined(value, 'add', this.compound(part, next)) : this.fail();
     const rest = unit.minor?.mul(part);
-    return rest?.lt(unit.size) ? value.add(rest) : this.fail();
+    return rest?.lt(unit.size) ? combined(value, 'add', rest) : this.fail();
   }
 
   /** Only a proper fraction is a part: the 11/2 of 5'11/2 halves the whole. */
@@ -111,7 +117,7 @@ class Expression {
   private divided(dividend: Fraction): Fraction {
     let value = dividend;
     while (this.take(/\//y)) {
-      value = bounded(value.mul(this.sign()).mul(inverse(this.withoutUnit(() => this.power()))));
+      value = combined(value.mul(this.sign()), 'mul', inverse(this.withoutUnit(() => this.power())));
     }
     return value;
   }

@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 import type { RateTable } from '../currency/rate-table';
+import { ONE } from '../numbers/exact';
 import { attempt, type Outcome } from '../outcome';
 import { Failure } from '../problems';
 import { chartOf, isSized, type UnitEntry } from './categories';
@@ -17,6 +18,8 @@ export interface Conversion {
   namesUnits: boolean;
   amount: Value;
   result: Value;
+  /** What one unit of a currency gives. */
+  rate?: Fraction;
   /** Throws a `Failure` where the amount has no value in that unit. */
   inUnit(unit: string): Value;
 }
@@ -33,7 +36,8 @@ function readCounted(chosen: UnitEntry, dialect: Dialect, table: RateTable): Omi
   const from = named?.id ?? chosen.from;
   const entry = { ...chosen, from, to: from === chosen.to ? chosen.from : chosen.to };
   const inUnit = (to: string) => convertAmount(amount, { ...entry, to }, table);
-  return { entry, namesUnits: named !== undefined, amount, inUnit };
+  const rate = entry.category === 'currency' ? convertAmount(ONE, entry, table) : undefined;
+  return { entry, namesUnits: named !== undefined, amount, rate, inUnit };
 }
 
 export function convert(entry: UnitEntry, dialect: Dialect, table: RateTable): Outcome<Conversion> {

@@ -57,12 +57,9 @@ function asSpoken(result: Fraction, { category, to }: Conversion['entry'], notat
 }
 
 /** The result put another way, where that helps: in feet and inches, as an exchange rate, or with more digits. */
-export function restate({ entry, amount, result }: Conversion, notation: Notation): string | undefined {
-  if (typeof result === 'string' || typeof amount === 'string') return undefined;
-  if (entry.category === 'currency') {
-    if (amount.equals(0)) return undefined;
-    return `1 ${entry.from} = ${asShown(toPlain(result.div(amount), PRECISION.list), notation)} ${entry.to}`;
-  }
+export function restate({ entry, rate, result }: Conversion, notation: Notation): string | undefined {
+  if (typeof result === 'string') return undefined;
+  if (rate) return `1 ${entry.from} = ${asShown(toPlain(rate, PRECISION.list), notation)} ${entry.to}`;
   const spoken = asSpoken(result, entry, notation);
   const full = toPlain(result, PRECISION.full);
   if (spoken ?? full === toPlain(result, PRECISION.result)) return spoken;

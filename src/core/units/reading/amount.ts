@@ -1,7 +1,8 @@
 import type Fraction from 'fraction.js';
 import { ONE } from '../../numbers/exact';
-import { evaluate, type WrittenUnit } from '../../numbers/expression';
+import { evaluate, LONGEST_AMOUNT, type WrittenUnit } from '../../numbers/expression';
 import { normalise } from '../../numbers/notation';
+import { tooLong } from '../../numbers/numeral';
 import { Failure } from '../../problems';
 import type { Category } from '../categories';
 import { measureOf, MEASURES, MINOR_UNITS } from '../measures';
@@ -45,6 +46,7 @@ function addsUp(category: Category, first: string, next: string): boolean {
 
 /** Reads a value that may name units of its category: "1 3/4", "5 ft 11 in". `unit` is that of a bare number. */
 export function readAmount(typed: string, category: Category, dialect: Dialect, unit?: string): Amount {
+  if (typed.length > LONGEST_AMOUNT) throw tooLong();
   const written = dialect
     .withoutAnd(normalise(typed, dialect.notation.decimal))
     .replace(UNRAISED_POWER, '$1^$2')
