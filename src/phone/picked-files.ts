@@ -2,15 +2,18 @@ import { File, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 import pLimit from 'p-limit';
 import type { LocalFile } from '../core/device/files';
+import type { PickedFile } from '../core/device/pickers';
+import { RESERVED_BYTES } from '../core/engine/file-failure';
 import { isExpired } from '../core/expiry';
 import { cacheFolder, discard } from './file-access';
-import { copyName, isWorthCopying } from './picked-rules';
+import { copyName, isWorthCopying, problemUncopied } from './picked-rules';
 
 const pickedFolder = () => cacheFolder('picked');
 
-async function keep(handed: LocalFile): Promise<LocalFile> {
+async function keep(handed: LocalFile): Promise<PickedFile> {
   const { uri, name } = handed;
-  if (uri.startsWith('content:') && !isWorthCopying(handed, Paths.availableDiskSpace)) return handed;
+  const tooLarge = { ...handed, problem: problemUncopied(handed) };
+  if (uri.startsWith('content:') && !isWorthCopying(handed, Paths.availableDiskSpace)) return tooLarge;
 
   const kept = new File(pickedFolder(), copyName(name, Date.now(), nanoid()));
   try {
@@ -19,14 +22,15 @@ async function keep(handed: LocalFile): Promise<LocalFile> {
     // A provider may state no size, or that of another version of the file.
     return { uri: kept.uri, name, size: kept.size };
   } catch {
-    // Inspecting it fails this one file with its cause, and spares the rest of the pick.
+    const isFull = Paths.availableDiskSpace < RESERVED_BYTES;
     discard(kept);
-    return handed;
+    // Inspecting it fails this one file with its cause, and spares the rest of the pick.
+    return isFull ? tooLarge : handed;
   }
 }
 
 /** Takes what the system hands over into the app's cache, since it lends each file only for a short time. */
-export const keepPicked = (handed: LocalFile[]): Promise<LocalFile[]> => pLimit(1).map(handed, keep);
+export const keepPicked = (handed: LocalFile[]): Promise<PickedFile[]> => pLimit(1).map(handed, keep);
 
 export const pickedCopies = (): string[] =>
   pickedFolder()

@@ -2,10 +2,11 @@ import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { isExpired } from '../../src/core/expiry';
+import { inspectAll } from '../../src/core/engine/inspect-all';
 import { safeName } from '../../src/core/formats/file-name';
 import { GB } from '../../src/core/limits';
 import { isSameFile, pathOf, uriOf } from '../../src/phone/file-uri';
-import { copyName, isWorthCopying } from '../../src/phone/picked-rules';
+import { copyName, isWorthCopying, problemUncopied } from '../../src/phone/picked-rules';
 import { shareRequest } from '../../src/phone/share-request';
 import { writeChunk } from '../../src/phone/write-chunk';
 
@@ -57,6 +58,17 @@ describe('picked files', () => {
   test('what cannot be read in place is copied whenever it fits', () => {
     const shared = { uri: 'content://media/external/video/media/7', size: 3 * GB };
     expect([5 * GB, 2 * GB].map((free) => isWorthCopying(shared, free))).toEqual([true, false]);
+  });
+
+  test('what was too large to copy is set aside with that cause, unless it can be read in place', async () => {
+    const handed = [
+      { uri: 'content://media/external/video/media/7', size: 3 * GB },
+      { uri: 'content://media/external/video/media/8', size: 17 * GB },
+      { uri: 'content://com.android.providers.media.documents/document/video%3A7', size: 3 * GB },
+    ].map((file) => ({ ...file, problem: problemUncopied(file) }));
+    const { inputs, rejected } = await inspectAll({ inspect: async () => ({}) }, handed);
+    expect(rejected.map(({ problem }) => problem.code)).toEqual(['not-enough-space', 'file-too-large']);
+    expect(inputs.map(({ file }) => file)).toEqual([handed[2]]);
   });
 });
 

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { LocalFile } from '../device/files';
+import type { PickedFile } from '../device/pickers';
 import type { Input } from '../formats/types';
 import { type Problem, problemOf } from '../problems';
 import type { Engine } from './contract';
@@ -14,13 +15,15 @@ export interface Rejected {
 /** Inspects picked files, in order. One that cannot be used is set aside with its cause. */
 export async function inspectAll(
   engine: Engine,
-  files: LocalFile[],
+  files: PickedFile[],
 ): Promise<{ inputs: Input[]; rejected: Rejected[] }> {
   const results = await pLimit(AT_ONCE).map(files, (file) =>
-    engine.inspect(file).then(
-      (info): Input => ({ file, info }),
-      (error: unknown): Rejected => ({ file, problem: problemOf(error) }),
-    ),
+    file.problem
+      ? { file, problem: file.problem }
+      : engine.inspect(file).then(
+          (info): Input => ({ file, info }),
+          (error: unknown): Rejected => ({ file, problem: problemOf(error) }),
+        ),
   );
   return {
     inputs: results.filter((result) => 'info' in result),

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { App } from '../app';
 import { createBench } from '../bench/bench';
-import type { LocalFile } from '../device/files';
+import type { PickedFile } from '../device/pickers';
 import type { Job } from '../jobs/job';
 import type { Runner } from '../jobs/runner';
 import type { Recipe } from '../recipes/recipe';
@@ -9,7 +9,7 @@ import type { Handover, Work } from './handover';
 
 /** The system's side of one share. */
 export interface ShareHost {
-  files(): Promise<LocalFile[]>;
+  files(): Promise<PickedFile[]>;
   /** Returns to the other app. */
   close(): void;
   /** Only where the sheet is a process of its own, and cannot do all that the app can. */
