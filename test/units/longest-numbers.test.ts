@@ -18,7 +18,8 @@ beforeAll(() => {
       const { n, d } = given[0] instanceof Fraction ? given[0] : new Fraction(...given);
       const products = name === 'mul' ? [this.n * n] : [this.n * d, this.d * n];
       if (['add', 'sub', 'mul', 'mod'].includes(name)) products.push(this.d * d);
-      if (products.some((product) => product > HERMES_CAP)) throw new RangeError('Maximum BigInt size exceeded');
+      if (products.some((product) => product > HERMES_CAP))
+        throw new RangeError('Maximum BigInt size exceeded');
       return real.apply(this, given);
     });
   }

@@ -99,7 +99,8 @@ class Expression {
     if (!this.take(/(?=\d)/y)) return value;
     const part = this.fraction();
     const next = this.unit();
-    if (next) return next.size.lt(unit.size) ? combined(value, 'add', this.compound(part, next)) : this.fail();
+    if (next)
+      return next.size.lt(unit.size) ? combined(value, 'add', this.compound(part, next)) : this.fail();
     const rest = unit.minor?.mul(part);
     return rest?.lt(unit.size) ? combined(value, 'add', rest) : this.fail();
   }

@@ -43,12 +43,7 @@ function fieldValue(given: string, { amount }: Amount, category: Category, diale
   return attempt(() => evaluate(rest, dialect.notation)).value?.equals(amount) ? rest : given;
 }
 
-function readLayout(
-  { given, target }: Layout,
-  categories: Category[],
-  dialect: Dialect,
-  variant?: string,
-) {
+function readLayout({ given, target }: Layout, categories: Category[], dialect: Dialect, variant?: string) {
   const readings = categories.flatMap((category) => {
     const to = target === undefined ? null : dialect.units(category).idOf(target);
     const amount = to === undefined ? undefined : amountIn(category, given, dialect);
@@ -87,14 +82,18 @@ function readRecipeLine(text: string, dialect: Dialect) {
 function readBareDegrees(text: string, dialect: Dialect): UnitEntry | undefined {
   const [worded = text, target] = dialect.cuts(text)[0] ?? [];
   if (target === undefined && ANGLE_SYMBOL.test(text)) return undefined;
-  const to = target ? dialect.units('temperature').idOf(target) : likelyTarget('temperature', dialect.thermometer);
+  const to = target
+    ? dialect.units('temperature').idOf(target)
+    : likelyTarget('temperature', dialect.thermometer);
   if (to !== 'celsius' && to !== 'fahrenheit') return undefined;
   const given = dialect.inDigits(worded);
   const amount = amountIn('angle', given, dialect);
   if (amount?.named?.id !== 'degree') return undefined;
   const value = fieldValue(given, amount, 'angle', dialect);
   // A value that keeps its units has minutes too, and is an angle.
-  return value === given ? undefined : { category: 'temperature', value, from: likelyTarget('temperature', to), to };
+  return value === given
+    ? undefined
+    : { category: 'temperature', value, from: likelyTarget('temperature', to), to };
 }
 
 /** "usd to eur" and "cup of flour" ask for one. A lone word is no phrase. */
