@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { loadAll, YAML11_SCHEMA } from 'js-yaml';
+import { describe, expect, test } from 'vitest';
 import YAML from 'yaml';
 import { decodeText } from '../../src/core/data/convert';
 import { recognise } from '../../src/core/formats/catalogue';
@@ -28,6 +29,7 @@ test.each([
   ['yaml', 'a: !!str 5\nb: !!int "5"', '{"a":"5","b":5}'],
   ['yaml', 'a: &x {b: 1, c: 2}\nd:\n  <<: *x\n  c: 3', '{"a":{"b":1,"c":2},"d":{"b":1,"c":3}}'],
   ['yaml', 'a: |\r  x\r  \u00a0y\r', '{"a":"x\\n\u00a0y\\n"}'],
+  ['yaml', 'c: 3\n<<: [{b: 1, c: 2}, {b: 4}]', '{"c":3,"b":1}'],
   ['yaml', '[007, .inf]', '["007",".inf"]', 'yaml-kept-as-text'],
   ['yaml', '[0xFF, +1.50, .5, 5.]', '[255,1.50,0.5,5]', 'yaml-respelled'],
   ['yaml', 'a: 1 # one', '{"a":1}', 'data-comments'],
@@ -63,6 +65,29 @@ test.each([
   ['yaml', `a: &x ${nested(199)}\nb: [*x]`, 'data-too-deep', 2],
 ])('names the cause and the line of %s fault %#', (from, text, code, line) => {
   expect(failureOf(() => convert(text, from, 'json'))).toMatchObject({ code, values: { line } });
+});
+
+describe('a YAML list that is read in parts', () => {
+  const items = (count: number) =>
+    '- <<: *base\n  note: |+\n    - kept\n\n# aside\n-\n  - [1, 2]\n'.repeat(count);
+  const list = `# Stock\n---\n- &base {note: none, size: 1}\n${items(2000)}`;
+  const lines = list.split('\n').length;
+
+  test.each([
+    ['by itself', list],
+    ['with CRLF', list.replaceAll('\n', '\r\n')],
+    ['before another document', `${list}---\n- last\n`],
+  ])('means what it does to another library, %s', (_, yaml) => {
+    const documents = loadAll(yaml, { schema: YAML11_SCHEMA });
+    const expected = documents.length > 1 ? documents : documents[0];
+    expect(convert(yaml, 'yaml', 'json').text).toBe(`${JSON.stringify(expected, null, 2)}\n`);
+  });
+
+  test('names lines as the whole text has them', () => {
+    const values = { line: lines + 1 };
+    expect(failureOf(() => convert(`${list}- a: 1\n  a: 2`, 'yaml', 'csv'))).toMatchObject({ values });
+    expect(convert(`${list}- 1\n- 007`, 'yaml', 'json').warnings.at(-1)).toMatchObject({ values });
+  });
 });
 
 test('a value of many megabytes is written whole', () => {

@@ -19,7 +19,8 @@ export interface DataOrder {
 
 /** A longer input is for programs, not people: its JSON has a line for each record, and is a third smaller. */
 const LONGEST_INDENTED = MB;
-const PIECE_LENGTH = 64_000;
+/** V8 takes fresh memory from the system for each string of over 128 KiB. */
+const PIECE_LENGTH = 16_000;
 
 /** Text in any other encoding is refused, since a guess at it could garble every accent. */
 export function decodeText(bytes: Uint8Array): string {

@@ -5,9 +5,7 @@ import { textJson } from './write-json';
 /** It starts with a letter, so no reader takes it for a number, a date or syntax. */
 const PLAIN = /^[\p{L}_/][\p{L}\p{M}\p{N}\p{P}\p{S} ]*$/u;
 /** YAML 1.1, which most programs still read, has more words for true and false than 1.2. */
-const RESERVED = /^(?:y|n|yes|no|on|off|true|false|null|e[-+]?\d+)$/i;
-/** What would end a key, start a comment or be trimmed. */
-const SYNTAX = /:(?: |$)| (?:#|$)/;
+const MISREAD = /^(?:y|n|yes|no|on|off|true|false|null|e[-+]?\d+)$|: | #|[: ]$/i;
 const BLOCK = /^[^\s\p{C}](?:[^\p{C}\p{Zl}\p{Zp}]|\n)*$/u;
 /** What JSON leaves bare, and YAML refuses or takes for a line end. */
 const UNPRINTABLE = /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g;
@@ -18,10 +16,11 @@ const LONGEST_SIMPLE_KEY = 1000;
 
 const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-const lineOf = (text: string) =>
-  text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !RESERVED.test(text) && !SYNTAX.test(text)
-    ? text
-    : textJson(text).replace(UNPRINTABLE, escaped);
+function lineOf(text: string): string {
+  if (text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !MISREAD.test(text)) return text;
+  // Looking costs far less than a replacement that finds nothing.
+  return text.search(UNPRINTABLE) < 0 ? textJson(text) : textJson(text).replace(UNPRINTABLE, escaped);
+}
 
 function textOf(text: string, indent: string): string {
   const isBlock =
