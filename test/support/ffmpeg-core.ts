@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { largeStackFor } from '../../src/engine/ffmpeg/stack';
 
 const load = createRequire(__filename);
-const STACK_BYTES = 4 << 20;
 let compiled: WebAssembly.Module;
 
 /** FFmpeg in Node, with none of the engine around it. An instance is good for one run. */
@@ -12,6 +12,6 @@ export async function plainCore() {
   const core = await load('@ffmpeg/core')({
     instantiateWasm: (imports, done) => WebAssembly.instantiate(compiled, imports).then(done),
   });
-  core.asm.Ea((core._malloc(STACK_BYTES) + STACK_BYTES) & ~15);
+  largeStackFor(core)();
   return core;
 }

@@ -66,6 +66,8 @@ const LIMITS: Record<AudioTarget, Limits> = {
   alac: {},
 };
 
+export const isLossy = (target: AudioTarget): boolean => LIMITS[target].kbps !== undefined;
+
 /** Of two that are as near, the higher. */
 export const nearest = (values: number[], wanted: number): number =>
   values.reduce((best, value) => (Math.abs(value - wanted) <= Math.abs(best - wanted) ? value : best));
@@ -111,7 +113,7 @@ export function passesThrough(
   options: Options,
 ): boolean {
   const { bitrateKbps, trimStart, trimEnd } = options;
-  const sameCodec = LIMITS[target].kbps !== undefined && source.codec === audioTargets[target].label;
+  const sameCodec = isLossy(target) && source.codec === audioTargets[target].label;
   const sameRate = rateFor(target, source.sampleRateHz, options) === source.sampleRateHz;
   return sameCodec && sameRate && !bitrateKbps && !trimStart && !trimEnd;
 }

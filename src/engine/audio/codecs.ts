@@ -21,6 +21,9 @@ const atBitrate = (encoder: string, { bitrateKbps }: Encoding) => [
 export const usesFastAacCoder = ({ bitrateKbps = 0, channels }: Encoding): boolean =>
   bitrateKbps / channels >= 64;
 
+/** At those bitrates, the tools that save bits by standing noise in for a band, or one channel for both, only harm. */
+const FAST_AAC = ['-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'];
+
 /** Windows and many car stereos cannot read ID3v2.4. */
 const ID3_VERSION = ['-id3v2_version', '3'];
 /** About 160 kbps for stereo at 44.1 kHz. */
@@ -32,11 +35,7 @@ const m4a = ({ sampleRateHz }: Signal) => ['-f', 'ipod', '-movie_timescale', Str
 export const CODECS: Record<AudioTarget, Codec> = {
   mp3: { encoder: (setting) => atBitrate('libmp3lame', setting), muxer: () => ['-f', 'mp3', ...ID3_VERSION] },
   aac: {
-    encoder: (setting) => [
-      ...atBitrate('aac', setting),
-      '-aac_coder',
-      usesFastAacCoder(setting) ? 'fast' : 'twoloop',
-    ],
+    encoder: (setting) => [...atBitrate('aac', setting), ...(usesFastAacCoder(setting) ? FAST_AAC : [])],
     muxer: m4a,
   },
   opus: { encoder: (setting) => atBitrate('libopus', setting), muxer: () => ['-f', 'opus'] },

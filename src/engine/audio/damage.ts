@@ -1,16 +1,11 @@
 // FFmpeg decodes what it can and reports success, so damage has to be read from what it said and how far it got.
-import { says } from '../ffmpeg/log';
 import type { Run } from '../ffmpeg/run';
+import { says } from '../ffmpeg/signs';
 import { endsInsidePage } from './ogg';
 import type { Passage } from './passage';
-import { ESTIMATED_LENGTH, type Sound } from './sound';
+import type { Sound } from './sound';
 
 type Damage = 'cut-short' | 'damaged';
-
-const ENDS_INSIDE_PACKET = /Packet corrupt|partial file|prematurely/;
-const UNREADABLE_PART = /Error while decoding|CRC mismatch/;
-/** A WAV that was written to a pipe, and so could not be given its length. */
-const OPEN_ENDED = /Ignoring maximum wav data size/;
 
 /** The containers whose statement of a track's length can be trusted. */
 const STATE_THEIR_LENGTH = ['wav', 'aiff', 'flac', 'mp3', 'ogg', 'mov'];
@@ -31,8 +26,8 @@ function fallsShort(
 async function endsAbruptly({ container, source }: Sound, { log }: Run): Promise<boolean> {
   if (container === 'ogg') return endsInsidePage(source);
   // FFmpeg disregards a WAV's stated length when the file is too small for it.
-  if (container === 'wav' && says(log, ESTIMATED_LENGTH)) return !says(log, OPEN_ENDED);
-  return says(log, ENDS_INSIDE_PACKET);
+  if (container === 'wav' && says(log, 'lengthEstimated')) return !says(log, 'lengthUnstated');
+  return says(log, 'endsInsidePacket');
 }
 
 /** Errors from elsewhere are about a cover or a tag, and no reason to doubt the sound. */
@@ -41,13 +36,13 @@ function complains({ stream: { codec_name = '' } }: Sound, { log }: Run): boolea
   const errors = log.filter(
     ({ level, text }) => level === 'error' && !/ID3|BOM|tag|picture|mimetype|skipped/i.test(text),
   );
-  return errors.some(({ from }) => aboutSound(from)) || says(errors, UNREADABLE_PART);
+  return errors.some(({ from }) => aboutSound(from)) || says(errors, 'checksumFails');
 }
 
 /** What a run that decoded the passage to `outputHz` shows to be wrong with it. */
 export async function damageOf(passage: Passage, run: Run, outputHz: number): Promise<Damage | undefined> {
   const { sound, end } = passage;
   if (end === undefined && (await endsAbruptly(sound, run))) return 'cut-short';
-  if (complains(sound, run)) return 'damaged';
+  if (run.lostPackets || complains(sound, run)) return 'damaged';
   return run.finished && fallsShort(passage, run.samples / outputHz, outputHz) ? 'cut-short' : undefined;
 }

@@ -1,12 +1,11 @@
-import { proxy } from 'comlink';
 import type { ConvertTask } from '../domain';
 import type { Run } from '../ffmpeg/run';
 import type { Sink } from '../io/services';
 import { CODECS } from './codecs';
+import { decode } from './decode';
 import type { Plan } from './plan';
 import { type Sleeve, withSleeve } from './sleeve';
 import { appendId3 } from './wav-id3';
-import { audioWorker } from './worker';
 
 /** An output, and the run that decoded its sound. */
 export interface Written {
@@ -23,10 +22,9 @@ async function write(
 ): Promise<Written> {
   const output = task.createOutput();
   const { args, inputs } = withSleeve(sleeve, sound);
-  const command = { filters: plan.filters, args: [...args, ...ending], inputs, outputs: { output } };
-  const onTime = proxy((seconds: number) => task.progress(seconds / plan.seconds));
-  const run = await task.withWorker(audioWorker, (worker) => worker.decode(plan.passage, command, onTime));
-  return { output, run };
+  const command = { args: [...args, ...ending], inputs, outputs: { output } };
+  const onTime = (seconds: number) => task.progress(seconds / plan.seconds);
+  return { output, run: await decode(task, plan, command, { onTime }) };
 }
 
 /** Decodes and encodes in one run, on one core. */

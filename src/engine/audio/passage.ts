@@ -16,6 +16,17 @@ const SETTLING_SEC = 2;
 export const seekOf = ({ start }: Passage): number =>
   start > DECODED_LEAD_IN_SEC ? Math.floor(start) - SETTLING_SEC : 0;
 
+/** A whole sound as up to `most` passages that are worth decoding side by side. They meet on whole seconds. */
+export function stretchesOf(sound: Sound, most: number): Passage[] {
+  const seconds = Math.max(Math.ceil(sound.durationSec / most), DECODED_LEAD_IN_SEC + 1);
+  const count = Math.max(1, Math.round(sound.durationSec / seconds));
+  return Array.from({ length: count }, (_, i) => ({
+    sound,
+    start: i * seconds,
+    end: i + 1 < count ? (i + 1) * seconds : undefined,
+  }));
+}
+
 /** These give each packet a time, so their sound can start late or have gaps. */
 const TIMED_CONTAINERS = ['mov', 'matroska', 'flv', 'avi'];
 /** Puts silence where the times jump by more than a tenth of a second, and otherwise changes no sample. */

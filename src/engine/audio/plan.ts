@@ -1,4 +1,4 @@
-import { type Encoding, encodingFor } from '../../core/audio/encoding';
+import { type Encoding, encodingFor, isLossy } from '../../core/audio/encoding';
 import { type AudioTarget, audioTargets } from '../../core/formats/audio';
 import type { Options } from '../../core/formats/options';
 import { GB } from '../../core/limits';
@@ -53,8 +53,9 @@ export function planFor(sound: Sound, target: AudioTarget, options: Options, war
   if (((end - start) * sampleRateHz * channels * bitsOf(depth)) / 8 > limit)
     throw new Failure('sound-too-long', { format: audioTargets[target].label, limit });
 
-  // Twice the default length of filter, which keeps the treble flat to 20 kHz.
-  const resample = sampleRateHz === sound.sampleRateHz ? [] : [`aresample=${sampleRateHz}:filter_size=64`];
+  // Twice the default length of filter keeps the treble flat to 20 kHz, which a lossy target cuts off anyway.
+  const filter = isLossy(target) ? '' : ':filter_size=64';
+  const resample = sampleRateHz === sound.sampleRateHz ? [] : [`aresample=${sampleRateHz}${filter}`];
   return {
     ...encoding,
     target,

@@ -8,10 +8,11 @@ import { toDataUrl } from '../io/data-url';
 import type { ReadableSource } from '../io/reader';
 import { CODECS } from './codecs';
 import { coversOf } from './covers';
+import { decodedBytes } from './decode';
 import type { Passage } from './passage';
 import { openRecording } from './sound';
 import { MIX_TO_STEREO } from './speakers';
-import { audioWorker, decodedBytes } from './worker';
+import { peaksOf } from './waveform';
 
 /** LAME's quickest setting, and no header that would need going back for. */
 const QUICK_MP3 = ['-compression_level', '9', '-write_xing', '0', '-f', 'mp3'];
@@ -39,8 +40,5 @@ export async function previewSound(
   if (request.kind === 'picture') return coverPreview(source, request, task);
   const [sound] = (await openRecording(source, task)).sounds;
   if (request.kind === 'sound') return { sound: await excerptOf({ sound, ...request }, task) };
-  if (request.kind !== 'waveform') return {};
-  return {
-    peaks: await task.withWorker(audioWorker, (worker) => worker.peaks({ sound, start: 0 }, request.bars)),
-  };
+  return request.kind === 'waveform' ? { peaks: await peaksOf(sound, request.bars, task) } : {};
 }

@@ -5,6 +5,7 @@ import { ffmpegBytes } from '../ffmpeg';
 import { blobSource } from '../io/reader';
 import { loadFile } from '../io/shipped';
 import { CODECS, rawArgs } from './codecs';
+import { decodedBytes } from './decode';
 import aiff from './samples/tone.aiff?file';
 import amr from './samples/tone.amr?file';
 import flac from './samples/tone.flac?file';
@@ -15,7 +16,6 @@ import opus from './samples/tone.opus?file';
 import wav from './samples/tone.wav?file';
 import alac from './samples/tone-lossless.m4a?file';
 import { openRecording } from './sound';
-import { decodedBytes } from './worker';
 
 /** Each is the same tone. */
 const SAMPLES: Partial<Record<string, string>> = {

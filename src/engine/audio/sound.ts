@@ -2,9 +2,10 @@ import type { Signal } from '../../core/audio/encoding';
 import { Failure } from '../../core/problems';
 import type { Task } from '../domain';
 import { ffmpeg, ffprobe } from '../ffmpeg';
-import { says } from '../ffmpeg/log';
 import { type Probed, type ProbedStream, soundStreams } from '../ffmpeg/probed';
-import type { ReadableSource } from '../io/reader';
+import { says } from '../ffmpeg/signs';
+import { type ReadableSource, readAll } from '../io/reader';
+import { walkAmr } from './amr';
 import { soundCodecName } from './codec-names';
 
 /** How a sample is stored, in FFmpeg's words. */
@@ -32,8 +33,9 @@ export interface Recording {
   undecodable: ProbedStream[];
 }
 
-export const ESTIMATED_LENGTH = /Estimating duration from bitrate/;
-const ENDS_EARLY = /moov atom not found|End of file|prematurely/;
+/** To describe a video, FFmpeg would otherwise decode its first frames. */
+export const NO_PICTURES = ['-skip_frame:v', 'all'];
+
 /** The sample entries of FairPlay, Audible and Common Encryption. */
 const PROTECTED_TAGS = ['drms', 'aavd', 'enca'];
 
@@ -51,7 +53,8 @@ function depthOf({ codec_name = '', bits_per_raw_sample, bits_per_sample = 0 }: 
 async function durationOf(source: ReadableSource, { format, log }: Probed, stream: ProbedStream, task: Task) {
   const lateBy = Number(stream.start_time) - Number(format?.start_time) || 0;
   const stated = lateBy + Number(stream.duration) || Number(format?.duration);
-  if (stated && !says(log, ESTIMATED_LENGTH)) return stated;
+  if (stated && !says(log, 'lengthEstimated')) return stated;
+  if (format?.format_name === 'amr') return walkAmr(await readAll(source)).seconds;
   const args = ['-i', 'input', '-map', `0:${stream.index}`, '-c', 'copy', '-f', 'null', '-'];
   return (await ffmpeg(task, { args, inputs: { input: source } }, { light: true })).seconds;
 }
@@ -59,7 +62,7 @@ async function durationOf(source: ReadableSource, { format, log }: Probed, strea
 function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[]): Failure {
   if (format && !stream) return new Failure('no-sound');
   if (stream && !stream.sample_fmt) return new Failure('no-decoder', { codec: soundCodecName(stream) });
-  return new Failure(says(log, ENDS_EARLY) ? 'truncated' : 'damaged');
+  return new Failure(says(log, 'endsInsideHeader') ? 'truncated' : 'damaged');
 }
 
 export async function openRecording(source: ReadableSource, task: Task, known?: Probed): Promise<Recording> {

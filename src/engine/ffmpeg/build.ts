@@ -5,9 +5,9 @@
 // in a core that was configured without `--enable-gpl`.
 import glue from '@ffmpeg/core/dist/umd/ffmpeg-core.js?file';
 import wasm from '@ffmpeg/core/dist/umd/ffmpeg-core.wasm?file';
-import { MiB } from '../../core/limits';
 import { settingFor } from '../io/emscripten';
 import type { Program } from '../io/mounts';
+import { type Internals, largeStackFor } from './stack';
 
 export interface Core extends Program {
   /** Returns the exit status. */
@@ -17,31 +17,20 @@ export interface Core extends Program {
   setLogger(logger: (line: { type: 'stdout' | 'stderr'; message: string }) => void): void;
   /** `time` is how much has been written, in microseconds. */
   setProgress(handler: (progress: { time: number | bigint }) => void): void;
+  HEAP8: Int8Array;
   FS: Program['FS'] & { stat(path: string): { size: number }; unlink(path: string): void };
-}
-
-interface Internals {
-  _malloc(bytes: number): number;
-  /** `Ea` is this version's minified name for Emscripten's `stackRestore`. */
-  asm: { Ea(stackPointer: number): void };
 }
 
 declare const createFFmpegCore: (setting: object) => Promise<Core & Internals>;
 
-/** The Opus and Vorbis encoders overflow the build's own stack of 64 KiB. */
-const STACK_BYTES = 4 * MiB;
-const STACK_ALIGNMENT = 16;
-
-/** FFmpeg's globals carry a run's options, and its failure, into the next. So an instance serves one command. */
 export async function createCore(): Promise<Core> {
   const setting = await settingFor(wasm, glue);
   const core = await createFFmpegCore(setting);
-  const top = core._malloc(STACK_BYTES) + STACK_BYTES;
-  // A run ends by aborting, which does not unwind the stack. Off its alignment, numbers are printed wrong.
+  const restartStack = largeStackFor(core);
   const onLargeStack =
     <T>(main: (...args: string[]) => T) =>
     (...args: string[]) => {
-      core.asm.Ea(top - (top % STACK_ALIGNMENT));
+      restartStack();
       return main(...args);
     };
   return Object.assign(core, { exec: onLargeStack(core.exec), ffprobe: onLargeStack(core.ffprobe) });

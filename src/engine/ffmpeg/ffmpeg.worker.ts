@@ -1,7 +1,16 @@
+import { transfer } from 'comlink';
+import type { Bytes } from '../io/bytes';
 import { serveWorker } from '../workers/serve';
-import { capture, probe, run } from './run';
+import { probe } from './probe';
+import { capture, run } from './run';
 
-const api = { run, capture, probe };
+/** `capture` for an input that is lent: it is transferred here, and back for its buffer to be filled again. */
+async function captureFrom(input: Bytes, args: string[]) {
+  const captured = await capture({ args, inputs: { input: { name: '', size: input.length, from: input } } });
+  return transfer({ ...captured, input }, [captured.output.buffer, input.buffer]);
+}
+
+const api = { run, capture, captureFrom, probe };
 
 export type FfmpegApi = typeof api;
 serveWorker(api);

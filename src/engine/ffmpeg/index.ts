@@ -1,4 +1,5 @@
 // FFmpeg for the page. A worker that has more to do with the bytes calls `./run` itself.
+import { proxy, transfer } from 'comlink';
 import type { LeaseOptions, Task } from '../domain';
 import type { Bytes } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
@@ -7,12 +8,16 @@ import type { FfmpegApi } from './ffmpeg.worker';
 import script from './ffmpeg.worker.ts?worker';
 import { errorsOf } from './log';
 import type { Probed } from './probed';
-import type { Command, Run } from './run';
+import type { Command, OnTime, Run } from './run';
 
 const ffmpegWorker = workerOf<FfmpegApi>(script);
 
-export function ffmpeg(task: Task, command: Command, lease?: LeaseOptions): Promise<Run> {
-  return task.withWorker(ffmpegWorker, (worker) => worker.run(command), lease);
+export interface RunOptions extends LeaseOptions {
+  onTime?: OnTime;
+}
+
+export function ffmpeg(task: Task, command: Command, { onTime, ...lease }: RunOptions = {}): Promise<Run> {
+  return task.withWorker(ffmpegWorker, (worker) => worker.run(command, onTime && proxy(onTime)), lease);
 }
 
 /** It takes no core, since it is over in milliseconds and should not wait behind an encoder. */
@@ -32,4 +37,16 @@ export async function ffmpegBytes(task: Task, command: Omit<Command, 'outputs'>)
   });
   assertFinished(run);
   return output;
+}
+
+/** The packets that `args` write of "input". Its buffer is transferred away, and comes back as `spent`. */
+export async function ffmpegPackets(task: Task, input: Bytes, args: string[]) {
+  // With this, each write is one packet.
+  const line = [...args, '-flush_packets', '1', 'output'];
+  const run = await task.withWorker(ffmpegWorker, (worker) =>
+    worker.captureFrom(transfer(input, [input.buffer]), line),
+  );
+  assertFinished(run);
+  let at = 0;
+  return { packets: run.lengths.map((length) => run.output.subarray(at, (at += length))), spent: run.input };
 }

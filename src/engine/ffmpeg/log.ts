@@ -33,5 +33,3 @@ export class Log {
 /** What went wrong, in FFmpeg's words, for an error's detail. */
 export const errorsOf = (log: LogLine[]): string =>
   [...new Set(log.filter(({ level }) => level === 'error').map(({ text }) => text))].slice(0, 3).join(' ');
-
-export const says = (log: LogLine[], pattern: RegExp): boolean => log.some(({ text }) => pattern.test(text));

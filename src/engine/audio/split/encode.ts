@@ -1,23 +1,20 @@
 // One decoder feeds overlapping parts to an encoder a core, and their packets are joined in order.
-import { transfer } from 'comlink';
 import type { AudioTarget } from '../../../core/formats/audio';
 import { MiB } from '../../../core/limits';
 import type { ConvertTask } from '../../domain';
+import { ffmpegPackets } from '../../ffmpeg';
 import type { Bytes } from '../../io/bytes';
 import { collectingEvery } from '../../io/garbage';
-import { workerOf } from '../../workers/pool';
 import { CODECS, rawArgs } from '../codecs';
+import { decodeTo } from '../decode';
 import type { Written } from '../encode';
 import type { Plan } from '../plan';
 import type { Sleeve } from '../sleeve';
 import { bitsOf, type Depth } from '../sound';
-import { decodeTo } from '../worker';
 import { aacSplicer } from './aac';
 import { Joiner } from './joiner';
 import { mp3Splicer } from './mp3';
 import { opusSplicer } from './opus';
-import type { PartApi } from './part.worker';
-import script from './part.worker.ts?worker';
 import { PartCutter } from './parts';
 import type { Muxer, Splicer } from './splicer';
 
@@ -48,21 +45,6 @@ const countGarbage = collectingEvery(8 * MiB);
 const rawDepthOf = ({ filters, passage }: Plan): Depth =>
   filters.length === 0 && passage.sound.stream.sample_fmt?.startsWith('s16') ? 's16' : 'f32';
 
-async function encodePart(
-  samples: Bytes,
-  packetArgs: string[],
-  plan: Plan,
-  task: ConvertTask,
-): Promise<Bytes[]> {
-  const input = [...rawArgs(rawDepthOf(plan), plan), '-i', 'input', '-map', '0'];
-  const args = [...input, ...CODECS[plan.target].encoder(plan), ...packetArgs];
-  const { coded, lengths } = await task.withWorker(workerOf<PartApi>(script), (worker) =>
-    worker.encode(transfer(samples, [samples.buffer]), args),
-  );
-  let at = 0;
-  return lengths.map((length) => coded.subarray(at, (at += length)));
-}
-
 /** Resolves to the decoder's run, or to `undefined` if two parts could not be joined. */
 async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: ConvertTask) {
   const joiner = new Joiner(splicer, plan);
@@ -70,11 +52,19 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
   const frameBytes = (splicer.frameSamples * plan.channels * bitsOf(depth)) / 8;
   const cutter = new PartCutter(joiner.stride * frameBytes, joiner.overlap * frameBytes);
 
+  async function encode(samples: Bytes, isFirst: boolean) {
+    const input = [...rawArgs(depth, plan), '-i', 'input', '-map', '0'];
+    const args = [...input, ...CODECS[plan.target].encoder(plan), ...splicer.packetArgs(isFirst)];
+    const { packets, spent } = await ffmpegPackets(task, samples, args);
+    cutter.recycle(spent);
+    return packets;
+  }
+
   /** For each part, whether it and all before it have been joined and written. */
   const written: Promise<boolean>[] = [];
   const underWay = new Set<Promise<Bytes[]>>();
   async function write(samples: Bytes, index: number, isLast: boolean) {
-    const coding = encodePart(samples, splicer.packetArgs(index === 0), plan, task);
+    const coding = encode(samples, index === 0);
     underWay.add(coding);
     const coded = coding.finally(() => underWay.delete(coding));
     const [packets, whole = true] = await Promise.all([coded, written[index - 1]]);

@@ -4,6 +4,7 @@ import type { Bytes } from '../../io/bytes';
 export class PartCutter {
   private part: Bytes;
   private filled = 0;
+  private readonly spare: Bytes[] = [];
 
   constructor(
     private readonly strideBytes: number,
@@ -27,9 +28,14 @@ export class PartCutter {
     return this.part.subarray(0, this.filled);
   }
 
+  /** Takes back a part that is no longer needed, since fresh memory is slow to touch. */
+  recycle({ buffer }: Bytes): void {
+    this.spare.push(new Uint8Array(buffer));
+  }
+
   private next(): Bytes {
     const full = this.part;
-    this.part = new Uint8Array(full.length);
+    this.part = this.spare.pop() ?? new Uint8Array(full.length);
     this.part.set(full.subarray(this.strideBytes));
     this.filled = this.overlapBytes;
     return full;
