@@ -22,8 +22,7 @@ interface SoundOrder {
   label: string;
   target: AudioTarget;
   options: Options;
-  /** Saves asking ffprobe again. */
-  probed?: Probed;
+  probed: Probed;
 }
 
 /** Everything is streamed, so it does not depend on the length. */

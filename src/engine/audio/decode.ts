@@ -21,6 +21,8 @@ function inputOptions(passage: Passage): string[] {
   const seek = seekOf(passage);
   return [
     ...NO_PICTURES,
+    // FFmpeg would count from the first track that it is shown.
+    ...(passage.sound.startsAtZero ? ['-seek_timestamp', '1'] : []),
     // Only FLAC's checksums are checked: some MP3 encoders wrote wrong ones.
     ...(codec_name === 'flac' ? ['-err_detect', 'crccheck'] : []),
     // ffprobe has already searched it for DTS that poses as PCM.

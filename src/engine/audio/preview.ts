@@ -1,7 +1,6 @@
 import { encodingFor } from '../../core/audio/encoding';
 import type { Preview, PreviewRequest } from '../../core/engine/contract';
 import type { Task } from '../domain';
-import { ffprobe } from '../ffmpeg';
 import { imageEngine } from '../image';
 import { inputInMemory } from '../input-in-memory';
 import { toDataUrl } from '../io/data-url';
@@ -10,7 +9,7 @@ import { CODECS } from './codecs';
 import { coversOf } from './covers';
 import { decodedBytes } from './decode';
 import type { Passage } from './passage';
-import { openRecording } from './sound';
+import { openRecording, probeSound } from './sound';
 import { MIX_TO_STEREO } from './speakers';
 import { peaksOf } from './waveform';
 
@@ -27,7 +26,7 @@ async function excerptOf(passage: Passage, task: Task): Promise<string> {
 }
 
 async function coverPreview(source: ReadableSource, request: PreviewRequest, task: Task): Promise<Preview> {
-  const [cover] = await coversOf({ source, probed: await ffprobe(task, source) }, 1, task);
+  const [cover] = await coversOf({ source, probed: await probeSound(source, task) }, 1, task);
   if (!cover) return {};
   return (await imageEngine.preview?.(inputInMemory(cover.bytes, cover.format), request, task)) ?? {};
 }

@@ -23,6 +23,8 @@ export interface Sound extends Signal {
   depth: Depth;
   /** From the start of the file, which in a video can come before the start of the sound. */
   durationSec: number;
+  /** Whether the file's clock does. */
+  startsAtZero: boolean;
 }
 
 /** A file with sound in it, which may be a video. */
@@ -35,6 +37,9 @@ export interface Recording {
 
 /** To describe a video, FFmpeg would otherwise decode its first frames. */
 export const NO_PICTURES = ['-skip_frame:v', 'all'];
+
+export const probeSound = (source: ReadableSource, task: Task): Promise<Probed> =>
+  ffprobe(task, source, NO_PICTURES);
 
 /** The sample entries of FairPlay, Audible and Common Encryption. */
 const PROTECTED_TAGS = ['drms', 'aavd', 'enca'];
@@ -55,7 +60,7 @@ async function durationOf(source: ReadableSource, { format, log }: Probed, strea
   const stated = lateBy + Number(stream.duration) || Number(format?.duration);
   if (stated && !says(log, 'lengthEstimated')) return stated;
   if (format?.format_name === 'amr') return walkAmr(await readAll(source)).seconds;
-  const args = ['-i', 'input', '-map', `0:${stream.index}`, '-c', 'copy', '-f', 'null', '-'];
+  const args = [...NO_PICTURES, '-i', 'input', '-map', `0:${stream.index}`, '-c', 'copy', '-f', 'null', '-'];
   return (await ffmpeg(task, { args, inputs: { input: source } }, { light: true })).seconds;
 }
 
@@ -66,7 +71,7 @@ function whyNoSound({ format, log }: Probed, [stream]: ProbedStream[]): Failure 
 }
 
 export async function openRecording(source: ReadableSource, task: Task, known?: Probed): Promise<Recording> {
-  const probed = known ?? (await ffprobe(task, source));
+  const probed = known ?? (await probeSound(source, task));
   const streams = soundStreams(probed);
   if (streams.some(({ codec_tag_string = '' }) => PROTECTED_TAGS.includes(codec_tag_string)))
     throw new Failure('sound-protected');
@@ -79,6 +84,7 @@ export async function openRecording(source: ReadableSource, task: Task, known?: 
     channels: Number(stream.channels),
     depth: depthOf(stream),
     durationSec: await durationOf(source, probed, stream, task),
+    startsAtZero: Number(probed.format?.start_time) === 0,
   });
   const [first, ...rest] = await Promise.all(streams.filter(isDecodable).map(open));
   if (!first) throw whyNoSound(probed, streams);

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
-import type { Range } from '../../core/device/excerpt';
+import { inExcerpts, type Range } from '../../core/device/excerpt';
 import { MiB } from '../../core/limits';
 import { PHONE_PATHS } from '../../core/link/protocol';
 import { Failure } from '../../core/problems';
@@ -8,6 +8,7 @@ import { type Bytes, joined } from './bytes';
 import { collectingEvery } from './garbage';
 import { pauseSync } from './pause-sync';
 import { page } from './services';
+import { sliceOf, type Spliced } from './spliced';
 import { loadBytes, loadBytesSync } from './xhr';
 
 /** A source on the phone, which the host serves an excerpt at a time. */
@@ -16,6 +17,8 @@ export interface HostedFile {
   uri: string;
   pageUrl: string;
 }
+
+export type Origin = Blob | HostedFile | Bytes | Spliced;
 
 /** Ranges that have been asked for. Their bytes can be collected later, laid end to end. */
 export interface Pending {
@@ -29,9 +32,23 @@ const POLL_MS = 1;
 const MOST_POLLS = 30_000;
 
 /** The ranges must fit in one excerpt. */
-export function requestRanges(from: Blob | HostedFile | Bytes, ranges: Range[]): Pending {
+export function requestRanges(from: Origin, ranges: Range[]): Pending {
   if (from instanceof Uint8Array) return fromMemory(from, ranges);
-  return from instanceof Blob ? fromBlob(from, ranges) : fromHost(from, ranges);
+  if (from instanceof Blob) return fromBlob(from, ranges);
+  return 'base' in from ? fromSpliced(from, ranges) : fromHost(from, ranges);
+}
+
+function fromSpliced(whole: Spliced, wanted: Range[]): Pending {
+  const pieces = wanted.flatMap((range) => {
+    const { head, base, ranges } = sliceOf(whole, range);
+    const excerpts = Array.from(inExcerpts(ranges), (excerpt) => requestRanges(base, excerpt));
+    return [fromMemory(head, [{ offset: 0, length: head.length }]), ...excerpts];
+  });
+  return {
+    collect: async () => joined(await Promise.all(pieces.map((piece) => piece.collect()))),
+    collectSync: () => joined(pieces.map((piece) => piece.collectSync())),
+    drop: () => pieces.forEach((piece) => piece.drop()),
+  };
 }
 
 function fromMemory(whole: Bytes, ranges: Range[]): Pending {

@@ -3,13 +3,13 @@ import { KiB } from '../../core/limits';
 import { mapAhead } from '../workers/ahead';
 import type { Bytes } from './bytes';
 import type { Echoes } from './echoes';
-import { type HostedFile, type Pending, requestRanges } from './ranges';
+import { type Origin, type Pending, requestRanges } from './ranges';
 
 /** Bytes that any thread can read. It can be passed to a worker. */
 export interface ReadableSource {
   name: string;
   size: number;
-  from: Blob | HostedFile | Bytes;
+  from: Origin;
   /** The app's address for it, if it is one of the call's sources. */
   uri?: string;
   /** Hears of all that is read. A source that has this cannot be passed to a worker. */
