@@ -44,6 +44,8 @@ export function stateOf({ items }: Job): JobState {
   return items.some(({ state }) => state === 'failed') ? 'failed' : 'cancelled';
 }
 
+/** A cancelled item is neither work done nor work left. */
 export function progressOf(items: JobItem[]): number {
-  return sumBy(items, (item) => (isActive(item) ? item.progress : 1)) / items.length;
+  const wanted = items.filter(({ state }) => state !== 'cancelled');
+  return sumBy(wanted, (item) => (isActive(item) ? item.progress : 1)) / Math.max(1, wanted.length);
 }
