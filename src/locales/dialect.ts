@@ -5,6 +5,7 @@ import { createDialect, type Dialect, type Wording } from '../core/units/reading
 /** The phone's regional settings, as expo-localization gives them. They choose the number pad's decimal key too. */
 export interface Region {
   regionCode: string | null;
+  currencyCode?: string | null;
   decimalSeparator: string | null;
   digitGroupingSeparator: string | null;
 }
@@ -23,5 +24,6 @@ function wordingOf(t: TFunction, lng?: string): Wording {
 /** Reads the app's language and English, with the phone's way of writing numbers. */
 export function dialectOf(t: TFunction, region: Region): Dialect {
   const notation = notationOf(region.decimalSeparator, region.digitGroupingSeparator);
-  return createDialect([wordingOf(t), wordingOf(t, 'en')], notation, region.regionCode);
+  const dialect = createDialect([wordingOf(t), wordingOf(t, 'en')], notation, region.regionCode);
+  return { ...dialect, currency: region.currencyCode };
 }

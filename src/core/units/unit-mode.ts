@@ -7,11 +7,12 @@ import { createTypingRecorder } from '../history/typing-recorder';
 import type { Observable } from '../observable';
 import type { Database } from '../storage/database';
 import { openDocument } from '../storage/document';
-import { CATEGORIES, type Category, FIRST_PAIRS, type UnitEntry } from './categories';
+import { CATEGORIES, type Category, type UnitEntry } from './categories';
 import { convert } from './conversion';
 import { detailsOf } from './details';
 import { withKnownUnits } from './edits';
 import type { Dialect } from './reading/dialect';
+import { firstPair } from './reading/likely-target';
 
 const RECENT_UNITS = 5;
 
@@ -36,7 +37,7 @@ interface UnitMode {
   memory: Observable<v.InferOutput<typeof MemorySchema>>;
   show(shown: boolean): void;
   /** A category as it was left. */
-  entryFor(category: Category): UnitEntry;
+  entryFor(category: Category, dialect?: Dialect): UnitEntry;
   /** Shows an entry without adding it to History. */
   load(entry: UnitEntry): void;
   /** Shows an entry, and saves its result to History once no other follows. */
@@ -57,8 +58,8 @@ export async function openUnitMode({ db, bench, history, rates }: Dependencies):
   const memory = await openDocument(db, 'units', MemorySchema, { category: 'length', pairs: {}, recent: {} });
   const values = new Map<Category, string>();
 
-  function entryFor(category: Category): UnitEntry {
-    const pair = memory.state.getState().pairs[category] ?? FIRST_PAIRS[category];
+  function entryFor(category: Category, dialect?: Dialect): UnitEntry {
+    const pair = memory.state.getState().pairs[category] ?? firstPair(category, dialect?.currency);
     return withKnownUnits({ category, ...pair, value: values.get(category) ?? '' });
   }
 

@@ -10,11 +10,13 @@ import { ModalSheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useDialect } from './use-dialect';
 
 /** A line of categories, and a button that lays all of them out. */
 export function CategoryBar({ category }: { category: Category }) {
   const { t } = useTranslation();
   const { units } = useApp();
+  const dialect = useDialect();
   const styles = useStyles();
   const [listing, setListing] = useState(false);
   const chips = {
@@ -23,7 +25,7 @@ export function CategoryBar({ category }: { category: Category }) {
     value: category,
     onChange(chosen: Category) {
       setListing(false);
-      units.load(units.entryFor(chosen));
+      units.load(units.entryFor(chosen, dialect));
     },
   };
   return (

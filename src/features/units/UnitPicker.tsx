@@ -29,7 +29,7 @@ export function UnitPicker({ view, side, onClose }: Props) {
 
   const elsewhere = (query: string) =>
     searchElsewhere(all, query, dialect).map(({ id, category }): PickerItem => {
-      const there = { entry: units.entryFor(category), conversion: undefined };
+      const there = { entry: units.entryFor(category, dialect), conversion: undefined };
       return {
         ...item(id),
         detail: t(`units.categories.${category}`),

@@ -21,6 +21,8 @@ export interface Wording {
 /** How one user writes amounts and units. */
 export interface Dialect extends SmallWords {
   notation: Notation;
+  /** The user's own currency, where the phone tells it. */
+  currency?: string | null;
   /** The scale of degrees that name none. */
   thermometer: 'celsius' | 'fahrenheit';
   /** Writes an amount's number words as digits. */

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '../../currency/currencies';
 import { type Category, FIRST_PAIRS } from '../categories';
 import type { MeasureId } from '../measures';
 import { isWeight } from '../scales';
@@ -36,12 +37,24 @@ const COUNTERPARTS: Partial<Record<string, MeasureId>> = {
   kilopascal: 'psi',
 };
 
+/** The units that a category starts with. Money goes into the user's own currency. */
+export function firstPair(category: Category, ownCurrency?: string | null): (typeof FIRST_PAIRS)[Category] {
+  const first = FIRST_PAIRS[category];
+  if (category !== 'currency' || !ownCurrency || !CURRENCIES.includes(ownCurrency)) return first;
+  return { from: ownCurrency === first.from ? first.to : first.from, to: ownCurrency };
+}
+
 /** What someone who names no target most likely wants. */
-export function likelyTarget(category: Category, from: string, variant?: string): string {
+export function likelyTarget(
+  category: Category,
+  from: string,
+  variant?: string,
+  ownCurrency?: string | null,
+): string {
   if (category === 'cooking') {
     if (!variant) return 'millilitre';
     return isWeight(from) ? 'usCup' : 'gram';
   }
-  const first = FIRST_PAIRS[category];
+  const first = firstPair(category, ownCurrency);
   return COUNTERPARTS[from] ?? (from === first.to ? first.from : first.to);
 }

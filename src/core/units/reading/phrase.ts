@@ -56,7 +56,7 @@ function readLayout({ given, target }: Layout, categories: Category[], dialect: 
     readings[0];
   if (!best) return undefined;
   const { category, amount, unit } = best;
-  const to = best.to ?? likelyTarget(category, unit.id, variant);
+  const to = best.to ?? likelyTarget(category, unit.id, variant, dialect.currency);
   return { category, variant, value: fieldValue(given, amount, category, dialect), from: unit.id, to };
 }
 
