@@ -12,12 +12,13 @@ const LOOSE_ACCENTS: Partial<Record<string, string>> = {
   ˇ: '\u030c',
   '¸': '\u0327',
 };
+const FIRST_MARK = 0x300;
 /** How far from its letter, in the order of drawing, an accent may come. */
 const ACCENT_REACH = 200;
 /** Ligatures with a character of their own, which PDFium itself takes apart in the right order. */
 const IN_ORDER = /^(ل[اأإآ]|ا?لله)$/;
 
-/** Joins the characters of one ligature, and accents to their letters, so that no reordering parts them. */
+/** Joins the characters of one ligature, and accents to their letters, so that no reordering parts them. Uses the glyphs up. */
 export function lettersOf(glyphs: Glyph[]): Glyph[] {
   const all = joinLigatures(glyphs);
   return all.filter((glyph, at) => {
@@ -28,7 +29,7 @@ export function lettersOf(glyphs: Glyph[]): Glyph[] {
   });
 }
 
-const isMark = ({ text }: Glyph) => /^\p{M}+$/u.test(text);
+const isMark = ({ text }: Glyph) => text.charCodeAt(0) >= FIRST_MARK && /^\p{M}+$/u.test(text);
 
 function joinLigatures(glyphs: Glyph[]): Glyph[] {
   const joined: Glyph[] = [];
@@ -36,7 +37,7 @@ function joinLigatures(glyphs: Glyph[]): Glyph[] {
     const last = joined.at(-1);
     if (last?.left === glyph.left && last.right === glyph.right && last.top === glyph.top)
       last.text += glyph.text;
-    else joined.push({ ...glyph });
+    else joined.push(glyph);
   }
   // PDFium turns right-to-left text round a character at a time, within a ligature too.
   for (const glyph of joined)

@@ -39,7 +39,10 @@ function runsDownwards(glyphs: Glyph[]): boolean {
   return below.length > glyphs.length / 2;
 }
 
+const hasRightToLeft = (glyphs: Glyph[]) => RIGHT_TO_LEFT.test(glyphs.map(({ text }) => text).join(''));
+
 function isMostlyRightToLeft(glyphs: Glyph[]): boolean {
+  if (!hasRightToLeft(glyphs)) return false;
   const letters = glyphs.filter(({ text }) => /\p{L}/u.test(text));
   return letters.filter(({ text }) => RIGHT_TO_LEFT.test(text)).length > letters.length / 2;
 }
@@ -60,23 +63,33 @@ function startsBlock([phrase]: Line, [above]: Line = []): boolean {
 }
 
 function textOfLine(line: Line): string {
-  const drawn = line.toSorted((a, b) => a.left - b.left).flatMap(({ glyphs }) => glyphs);
-  const read = drawn.some(({ text }) => RIGHT_TO_LEFT.test(text)) ? inLogicalOrder(drawn) : spaced(drawn);
-  return read.join('').replace(/ +/g, ' ').trim();
+  const drawn = ([] as Glyph[]).concat(
+    ...line.toSorted((a, b) => a.left - b.left).map(({ glyphs }) => glyphs),
+  );
+  const seen = spaced(drawn).join('');
+  return (RIGHT_TO_LEFT.test(seen) ? inLogicalOrder(drawn).join('') : seen).replace(/ {2,}/g, ' ').trim();
 }
 
 /** Most PDFs draw no spaces, and only leave room for them. */
-const spaced = (glyphs: Glyph[]) =>
-  glyphs.flatMap((glyph, at) => (isSetApart(glyph, glyphs[at - 1]) ? [' ', glyph.text] : [glyph.text]));
+function spaced(glyphs: Glyph[]): string[] {
+  const texts = [];
+  let before: Glyph | undefined;
+  for (const glyph of glyphs) {
+    if (before && isSetApart(glyph, before)) texts.push(' ');
+    texts.push(glyph.text);
+    before = glyph;
+  }
+  return texts;
+}
 
-function isSetApart(glyph: Glyph, before: Glyph | undefined): boolean {
-  if (!before) return false;
+function isSetApart(glyph: Glyph, before: Glyph): boolean {
   const gap = (glyph.left - before.right) / Math.max(heightOf(glyph), heightOf(before));
-  if (IDEOGRAPHIC.test(glyph.text) && IDEOGRAPHIC.test(before.text)) return gap > GAP.wide;
+  if (gap > GAP.wide) return true;
+  if (glyph.startsWord === false || (IDEOGRAPHIC.test(glyph.text) && IDEOGRAPHIC.test(before.text)))
+    return false;
   if (glyph.startsWord === undefined) return gap > GAP.word;
   // Slanted letters reach over a space, which PDFium allows for. It also sees spaces beside accents and between letters that touch.
-  const isDoubtful = Math.abs(gap) < GAP.none || (gap < GAP.word && /\p{M}/u.test(before.text + glyph.text));
-  return gap > GAP.wide || (glyph.startsWord && !isDoubtful);
+  return Math.abs(gap) >= GAP.none && (gap >= GAP.word || !/\p{M}/u.test(before.text + glyph.text));
 }
 
 function inLogicalOrder(drawn: Glyph[]): string[] {

@@ -23,9 +23,14 @@ export function phrasesOf(glyphs: Glyph[]): Phrase[] {
     if (glyph.text === ' ') {
       if (phrase && glyph.right > glyph.left && continues(phrase, glyph)) phrase.glyphs.push(glyph);
     } else if (phrase && continues(phrase, glyph)) extend(phrase, glyph);
-    else phrases.push({ ...glyph, glyphs: [glyph], index: phrases.length });
+    else phrases.push(phraseOf(glyph, phrases.length));
   }
   return phrases;
+}
+
+function phraseOf(glyph: Glyph, index: number): Phrase {
+  const { left, top, right, bottom } = glyph;
+  return { left, top, right, bottom, glyphs: [glyph], index };
 }
 
 function continues(phrase: Phrase, glyph: Glyph): boolean {
@@ -38,6 +43,6 @@ function extend(phrase: Phrase, glyph: Glyph) {
   phrase.glyphs.push(glyph);
   phrase.left = Math.min(phrase.left, glyph.left);
   phrase.right = Math.max(phrase.right, glyph.right);
-  if (/\p{L}/u.test(glyph.text) && (phrase.glyphs.length === 2 || heightOf(glyph) > heightOf(phrase)))
+  if ((phrase.glyphs.length === 2 || heightOf(glyph) > heightOf(phrase)) && /\p{L}/u.test(glyph.text))
     [phrase.top, phrase.bottom] = [glyph.top, glyph.bottom];
 }

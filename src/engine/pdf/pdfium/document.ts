@@ -3,8 +3,7 @@ import { assertFileSize, assertPageCount, GB, KiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import { textAt } from '../../io/bytes';
 import { type ReadableSource, Reader } from '../../io/reader';
-import { damagedPdf } from '../failures';
-import { allocateStruct, floatsFrom, type Pdfium } from './library';
+import { allocateStruct, type Pdfium, withFloats } from './library';
 
 /** FPDF_ERR_PASSWORD, and FPDF_ERR_SECURITY for a file that is locked by a certificate. */
 const LOCKED = [4, 5];
@@ -39,7 +38,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
   if (!isSound && !hasEnding(reader, source.size)) throw new Failure('truncated');
 
   const pageCount = handle && lib.FPDF_GetPageCount(handle);
-  if (pageCount < 1) throw damagedPdf();
+  if (pageCount < 1) throw new Failure('damaged');
   assertPageCount(pageCount);
 
   const formInfo = lib.PDFiumExt_OpenFormFillInfo();
@@ -61,9 +60,11 @@ function hasEnding(reader: Reader, size: number): boolean {
 
 /** In points, as displayed. Pages count from 1. */
 export function pageSize({ lib, handle }: OpenDocument, page: number): Size {
-  const [width, height] = floatsFrom(lib, 2, (size) => lib.FPDF_GetPageSizeByIndexF(handle, page - 1, size));
-  if (!width || !height) throw damagedPdf();
-  return { width, height };
+  return withFloats(lib, 2, (size, floatAt) => {
+    if (!lib.FPDF_GetPageSizeByIndexF(handle, page - 1, size) || !floatAt(0) || !floatAt(1))
+      throw new Failure('damaged');
+    return { width: floatAt(0), height: floatAt(1) };
+  });
 }
 
 export function withPage<T>(
@@ -72,7 +73,7 @@ export function withPage<T>(
   work: (handle: number) => T,
 ): T {
   const loaded = lib.FPDF_LoadPage(handle, page - 1);
-  if (!loaded) throw damagedPdf();
+  if (!loaded) throw new Failure('damaged');
   if (form) lib.FORM_OnAfterLoadPage(loaded, form);
   try {
     return work(loaded);

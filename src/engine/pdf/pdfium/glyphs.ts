@@ -1,9 +1,10 @@
 import { type OpenDocument, withPage } from './document';
-import { floatsFrom, type Pdfium } from './library';
+import { type Pdfium, withFloats } from './library';
 
 /** What PDFium gives for a hyphen at the end of a line. */
 const BREAKING_HYPHEN = 2;
 const AS_DISPLAYED = 0;
+const RECT = { left: 0, top: 1, right: 2, bottom: 3, floats: 4 };
 
 /** In points, with y going down. */
 export interface Box {
@@ -15,6 +16,8 @@ export interface Box {
 
 export interface Glyph extends Box {
   text: string;
+  /** Its font does not say what it stands for. */
+  isUnknown: boolean;
   /** Quarter turns clockwise. */
   turns: number;
   /** PDFium's view, which knows the font's own spacing. It holds only in PDFium's order. */
@@ -28,15 +31,11 @@ export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
   if (document.form) withPage(document, page, (handle) => lib.FPDFPage_Flatten(handle, AS_DISPLAYED));
   return withPage(document, page, (handle) => {
     const textPage = lib.FPDFText_LoadPage(handle);
-    const all = Array.from({ length: lib.FPDFText_CountChars(textPage) }, (_, index) => index);
-    const drawn = all.filter((index) => !lib.FPDFText_IsGenerated(textPage, index));
-    const unknown = new Set(drawn.filter((index) => lib.FPDFText_HasUnicodeMapError(textPage, index)));
-    const glyphs = drawn.flatMap((index) => {
-      const glyph = glyphAt(lib, textPage, index);
-      return glyph.text && !isJunk(glyph.text, index, unknown) ? [glyph] : [];
-    });
+    const glyphs = glyphsOf(lib, textPage);
     lib.FPDFText_ClosePage(textPage);
-    return unknown.size > drawn.length / 2 ? [] : glyphs;
+    const unknown = glyphs.filter(({ isUnknown }) => isUnknown).length;
+    if (unknown > glyphs.length / 2) return [];
+    return glyphs.filter(({ text }, at) => text && !(unknown > 0 && isJunk(text, at, glyphs)));
   });
 }
 
@@ -44,29 +43,40 @@ export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
  * Of an unknown character PDFium gives the font's own code, which can be right only if it is ASCII. In right-to-left
  * text it forgets that one is unknown where that code is a symbol's.
  */
-function isJunk(text: string, index: number, unknown: Set<number>): boolean {
-  if (unknown.size === 0 || /[ -~]/.test(text)) return false;
+function isJunk(text: string, at: number, glyphs: Glyph[]): boolean {
+  if (/[ -~]/.test(text)) return false;
   const suspects = /\p{S}/u.test(text) ? [-2, -1, 0, 1, 2] : [0];
-  return suspects.some((offset) => unknown.has(index + offset));
+  return suspects.some((offset) => glyphs[at + offset]?.isUnknown);
 }
 
-function glyphAt(lib: Pdfium, textPage: number, index: number): Glyph {
-  const code = lib.FPDFText_GetUnicode(textPage, index);
-  const [left = 0, top = 0, right = 0, bottom = 0] = floatsFrom(lib, 4, (box) =>
-    lib.FPDFText_GetLooseCharBox(textPage, index, box),
-  );
-  return {
-    text:
-      code === BREAKING_HYPHEN
-        ? '-'
-        : String.fromCodePoint(code)
-            .replace(/[\t\n\r\p{Zs}]/u, ' ')
-            .replace(/[\p{Cc}\ufeff\ufffe]/u, ''),
-    startsWord: lib.FPDFText_IsGenerated(textPage, index - 1) === 1,
-    turns: Math.round(lib.FPDFText_GetCharAngle(textPage, index) / (Math.PI / 2)) & 3,
-    left,
-    right,
-    top: -top,
-    bottom: -bottom,
-  };
+/** Leaves out the spaces and line ends that PDFium itself puts in. */
+function glyphsOf(lib: Pdfium, textPage: number): Glyph[] {
+  const calls = lib.pdfium.wasmExports;
+  const count = lib.FPDFText_CountChars(textPage);
+  return withFloats(lib, RECT.floats, (box, side) => {
+    const glyphs: Glyph[] = [];
+    let lastGenerated = -Infinity;
+    for (let index = 0; index < count; index += 1) {
+      if (calls.FPDFText_IsGenerated(textPage, index)) lastGenerated = index;
+      else if (calls.FPDFText_GetLooseCharBox(textPage, index, box))
+        glyphs.push({
+          text: textOf(calls.FPDFText_GetUnicode(textPage, index)),
+          isUnknown: calls.FPDFText_HasUnicodeMapError(textPage, index) !== 0,
+          startsWord: lastGenerated === index - 1,
+          turns: Math.round(calls.FPDFText_GetCharAngle(textPage, index) / (Math.PI / 2)) & 3,
+          left: side(RECT.left),
+          right: side(RECT.right),
+          top: -side(RECT.top),
+          bottom: -side(RECT.bottom),
+        });
+    }
+    return glyphs;
+  });
 }
+
+const texts: Partial<Record<number, string>> = { [BREAKING_HYPHEN]: '-' };
+
+const textOf = (code: number) =>
+  (texts[code] ??= String.fromCodePoint(code)
+    .replace(/[\t\n\r\p{Zs}]/u, ' ')
+    .replace(/[\p{Cc}\ufeff\ufffe]/u, ''));

@@ -3,11 +3,19 @@ import wasm from '@embedpdf/pdfium/dist/pdfium.wasm?file';
 import type { Bytes } from '../../io/bytes';
 import { settingFor } from '../../io/emscripten';
 
+type CharacterCall =
+  `FPDFText_${'GetUnicode' | 'IsGenerated' | 'HasUnicodeMapError' | 'GetLooseCharBox' | 'GetCharAngle'}`;
+
 /** What we use of Emscripten's runtime. The package's own types for it need globals that the engine lacks. */
 interface Runtime {
   /** Replaced whenever the memory grows, so a view of it must not be kept across a call. */
   HEAPU8: Bytes;
-  wasmExports: { malloc(bytes: number): number; free(pointer: number): void };
+  HEAPF32: Float32Array;
+  /** The package's wrappers take several times as long as what these do for one character. */
+  wasmExports: Pick<WrappedPdfiumModule, CharacterCall> & {
+    malloc(bytes: number): number;
+    free(pointer: number): void;
+  };
   addFunction(callback: (...parameters: number[]) => number, signature: string): number;
   removeFunction(pointer: number): void;
 }
@@ -27,10 +35,16 @@ export function allocateStruct({ pdfium }: Pdfium, fields: number[]): number {
   return pointer;
 }
 
-/** Calls a function that answers through a pointer to floats. */
-export function floatsFrom({ pdfium }: Pdfium, count: number, call: (pointer: number) => unknown): number[] {
-  const pointer = pdfium.wasmExports.malloc(count * Float32Array.BYTES_PER_ELEMENT);
-  const values = call(pointer) ? [...new Float32Array(pdfium.HEAPU8.buffer, pointer, count)] : [];
-  pdfium.wasmExports.free(pointer);
-  return values;
+/** Lends room for the floats through which a function answers. */
+export function withFloats<T>(
+  { pdfium }: Pdfium,
+  count: number,
+  work: (pointer: number, floatAt: (index: number) => number) => T,
+): T {
+  const pointer = pdfium.wasmExports.malloc(count * Float32Array.BYTES_PER_ELEMENT) >>> 0;
+  try {
+    return work(pointer, (index) => pdfium.HEAPF32[pointer / Float32Array.BYTES_PER_ELEMENT + index] ?? 0);
+  } finally {
+    pdfium.wasmExports.free(pointer);
+  }
 }
