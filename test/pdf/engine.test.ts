@@ -57,6 +57,19 @@ test('what cannot be done is refused with its cause', async () => {
   expect(await errorOf(app.write('long.txt', 'a\n'.repeat(500_000)), 'pdf')).toMatch(/10,000 pages/);
 });
 
+test('a damaged page is named by every tool, and the other pages can still be had', async () => {
+  const bytes = Buffer.from(await (await report('Torn')).save());
+  const second = at((await PDFDocument.load(bytes)).getPage(1).node, 'Contents', 0).contents;
+  bytes[bytes.indexOf(second) + (second.length >> 1)] ^= 1;
+  const torn = app.write('torn.pdf', bytes);
+  const error = 'Page 2 of torn.pdf is damaged. Use another copy of the file, or leave that page out.';
+  for (const target of ['jpeg', 'txt'])
+    expect(await app.convert(torn, target)).toMatchObject({ error, outputs: [] });
+  expect(await app.convert([THREE_PAGES, torn], 'pdf', { merge: true })).toMatchObject({ error });
+  expect(await textOf(torn, { pages: '1,3' })).toBe('Torn 1\n\f\nTorn 3\n');
+  expect((await app.convert(torn, 'pdf', { split: '1,3' })).outputs).toHaveLength(2);
+});
+
 test('chosen pages become pictures at the chosen resolution', async () => {
   const { outputs } = await app.convert(THREE_PAGES, 'png', { pages: '3, 1', dpi: 100 });
   expect(outputs.map((path) => basename(path))).toEqual(['three-pages-1.png', 'three-pages-3.png']);
@@ -171,6 +184,38 @@ describe('compress', () => {
     expect(pictures.map(({ width }) => width)).toEqual([300, 300]);
     expect((await sharp(pictures[0].data).stats()).channels[1].mean).toBeCloseTo(90, -1);
     expect((await asRead(output)).texts).toEqual(['Holiday', 'Holiday']);
+  });
+
+  test('a photo shrinks as its page shows it: unturned, inverted if the PDF says so, and as if on A4', async () => {
+    const noise = { type: 'gaussian', mean: 60, sigma: 10 } as const;
+    const photo = await sharp({
+      create: { width: 1200, height: 500, channels: 3, background: 'grey', noise },
+    })
+      .extend({ bottom: 500, background: 'white' })
+      .withMetadata({ orientation: 3 })
+      .jpeg()
+      .toBuffer();
+    const pdf = await PDFDocument.create();
+    for (const levels of [
+      [0, 1],
+      [1, 0],
+    ]) {
+      const picture = await pdf.embedJpg(new Uint8Array(photo));
+      await picture.embed();
+      pdf.context
+        .lookup(picture.ref)
+        .dict.set(PDFName.of('Decode'), pdf.context.obj([levels, levels, levels].flat()));
+      pdf.addPage([1200, 1000]).drawImage(picture);
+    }
+    const [output] = (await app.convert(await saved('photos.pdf', pdf), 'pdf', { compressPreset: 'small' }))
+      .outputs;
+    const pictures = await picturesIn(output);
+    expect(pictures.map(({ width }) => width)).toEqual([992, 992]);
+    const [plain, inverted] = await Promise.all(
+      pictures.map(({ data }) => sharp(data).resize(8).raw().toBuffer()),
+    );
+    expect(plain[0]).toBeCloseTo(60, -1);
+    expect(inverted[0]).toBeCloseTo(195, -1);
   });
 
   test('a named size is met closely', async () => {

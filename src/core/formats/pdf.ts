@@ -7,6 +7,7 @@ export type PdfProblem =
   | 'bad-page-range'
   | 'no-such-page'
   | 'page-too-large'
+  | 'page-damaged'
   | 'links-dropped'
   | 'signature-dropped'
   | 'restrictions-dropped'

@@ -1,22 +1,19 @@
 import type { PdfTarget } from '../../core/formats/pdf';
 import { longSideOf, scaled } from '../../core/image/geometry';
-import { MiB } from '../../core/limits';
 import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
 import { holdUpTo } from '../io/reader';
 import { showsLocation } from './location';
+import { COPIED_WHOLE_BYTES } from './page-work';
 import { withDocument } from './pdfium/lease';
 import { probeRead, probeWrite } from './probe';
 import { pagesToImages } from './to-images';
 import { editPdf } from './to-pdf';
 import { pagesToText } from './to-text';
 
-/** One trip for all of such a file is quicker than one for each place at which PDFium looks. */
-const HELD_WHOLE_BYTES = 4 * MiB;
-
 export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
   async inspect({ source: file }, task) {
-    const source = await holdUpTo(HELD_WHOLE_BYTES, file);
+    const source = await holdUpTo(COPIED_WHOLE_BYTES, file);
     const [pages, hasLocation] = await Promise.all([
       withDocument(task, source, (_, count) => count),
       showsLocation(source),

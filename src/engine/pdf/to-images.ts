@@ -7,8 +7,8 @@ import { POINTS_AN_INCH } from '../../core/pdf/paper';
 import type { ConvertTask, Produced } from '../domain';
 import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
-import { reserveLanes } from './lanes';
-import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
+import { acrossWorkers, reserveLanes, sharedSource, unlessDamaged } from './page-work';
+import { VIEWER_BYTES, withDocument } from './pdfium/lease';
 import type { PictureSetting } from './pdfium/pdfium.worker';
 
 /** PDFium's bitmap, and the encoder's two copies of it. */
@@ -31,11 +31,12 @@ export async function pagesToImages(
 
   const lanes = await reserveLanes(task, pictures.length, VIEWER_BYTES + pixels * BYTES_A_PIXEL);
   let done = 0;
-  return acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
+  const drawing = acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
     const output = task.createOutput();
     await writeAll(output, [await viewer.picture(page, size, { target, quality, dpi })]);
     task.progress(++done / pictures.length);
     const suffix = count > 1 ? suffixOf({ first: page, last: page }, count) : undefined;
     return { output, suffix, expect: { format: target, ...size } };
   });
+  return unlessDamaged(task, source, chosenPages(pages, count), drawing);
 }

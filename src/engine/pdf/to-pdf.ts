@@ -1,4 +1,4 @@
-import { proxy, type Remote } from 'comlink';
+import { proxy } from 'comlink';
 import { totalBytes } from '../../core/arithmetic';
 import { compresses, type Options, removesLocation } from '../../core/formats/options';
 import { assertFileSize, KB, LIMITS, MB } from '../../core/limits';
@@ -8,10 +8,8 @@ import type { ConvertTask, Produced } from '../domain';
 import { xmpWithoutLocation } from '../image/metadata/xmp';
 import { type ReadableSource, Reader } from '../io/reader';
 import { writeAll } from '../io/writer';
-import { workerOf } from '../workers/pool';
 import { recodePictures } from './compress/recode';
-import type { EditorApi } from './edit/editor.worker';
-import script from './edit/editor.worker.ts?worker';
+import { type RemoteEditor, withEditor } from './edit/lease';
 import { showsLocation } from './location';
 import { VIEWER_BYTES } from './pdfium/lease';
 
@@ -29,8 +27,8 @@ export async function editPdf(sources: Sources, options: Options, task: ConvertT
   await task.reserve(
     bytes * MEMORY.timesInput + MEMORY.editor + (compresses(options) ? task.cores * VIEWER_BYTES : 0),
   );
-  return task.withWorker(
-    workerOf<EditorApi>(script),
+  return withEditor(
+    task,
     async (editor) => {
       const produced = await writeParts(editor, sources, options, task);
       await editor.close();
@@ -40,7 +38,7 @@ export async function editPdf(sources: Sources, options: Options, task: ConvertT
   );
 }
 
-async function writeParts(editor: Remote<EditorApi>, sources: Sources, options: Options, task: ConvertTask) {
+async function writeParts(editor: RemoteEditor, sources: Sources, options: Options, task: ConvertTask) {
   const { parts, pageCount, losses, hadLocation } = await editor.open(
     sources,
     options,

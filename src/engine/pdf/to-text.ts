@@ -6,9 +6,9 @@ import type { ConvertTask, Produced } from '../domain';
 import { toUtf8 } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
-import { reserveLanes } from './lanes';
 import { readScan, RECOGNISER_BYTES } from './ocr/read-scan';
-import { acrossWorkers, sharedSource, VIEWER_BYTES, withDocument } from './pdfium/lease';
+import { acrossWorkers, reserveLanes, sharedSource, unlessDamaged } from './page-work';
+import { VIEWER_BYTES, withDocument } from './pdfium/lease';
 
 /** A form feed, as other programs that turn PDFs into text write between pages. */
 const PAGE_BREAK = '\n\f\n';
@@ -26,12 +26,13 @@ export async function pagesToText(
   const numbers = await withDocument(task, source, (_, count) => chosenPages(options.pages, count));
   const lanes = Math.min(task.cores, Math.ceil(numbers.length / PAGES_A_LANE));
   let [work, done] = [numbers.length, 0];
-  const pages = await acrossWorkers({ task, source, lanes }, numbers, async (viewer, number) => {
+  const reading = acrossWorkers({ task, source, lanes }, numbers, async (viewer, number) => {
     const text = await viewer.text(number);
     if (!text) work += RECOGNITION_COST;
     task.progress(++done / work);
     return { number, text, isSure: true };
   });
+  const pages = await unlessDamaged(task, source, numbers, reading);
 
   const scans = pages.filter(({ text }) => !text);
   if (scans.length > 0) {

@@ -85,6 +85,7 @@ export const pdfProblems = {
   'no-such-page_few': 'لا توجد صفحة رقمها {{page}}. في هذا الملف {{count, number}} صفحات.',
   'no-such-page_many': 'لا توجد صفحة رقمها {{page}}. في هذا الملف {{count, number}} صفحة.',
   'no-such-page_other': 'لا توجد صفحة رقمها {{page}}. في هذا الملف {{count, number}} صفحة.',
+  'page-damaged': 'الصفحة {{page}} من {{name}} تالفة. استخدم نسخة أخرى من الملف أو استبعد هذه الصفحة.',
   'page-too-large': 'الصفحة {{page}} أكبر مما يسعه JPEG بهذه الدقة. اختر دقة أقل أو PNG.',
   'links-dropped_zero': 'تم استبعاد {{count, number}} رابط إلى صفحات في أجزاء أخرى.',
   'links-dropped_one': 'تم استبعاد رابط واحد إلى صفحة في جزء آخر.',

@@ -75,6 +75,8 @@ export const pdfProblems = {
   'bad-page-range': '„{{range}}“ ist kein Seitenbereich. Schreibe z. B. 1-3, 5, 8-.',
   'no-such-page_one': 'Seite {{page}} gibt es nicht. Dieses PDF hat {{count, number}} Seite.',
   'no-such-page_other': 'Seite {{page}} gibt es nicht. Dieses PDF hat {{count, number}} Seiten.',
+  'page-damaged':
+    'Seite {{page}} von {{name}} ist beschädigt. Verwende eine andere Kopie der Datei oder lass diese Seite weg.',
   'page-too-large':
     'Seite {{page}} ist bei dieser Auflösung zu groß für JPEG. Wähle eine niedrigere oder PNG.',
   'links-dropped_one':

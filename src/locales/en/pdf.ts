@@ -74,6 +74,8 @@ export const pdfProblems = {
   'bad-page-range': '“{{range}}” is not a range of pages. Write them like 1-3, 5, 8-.',
   'no-such-page_one': 'There is no page {{page}}. This PDF has {{count, number}} page.',
   'no-such-page_other': 'There is no page {{page}}. This PDF has {{count, number}} pages.',
+  'page-damaged':
+    'Page {{page}} of {{name}} is damaged. Use another copy of the file, or leave that page out.',
   'page-too-large': 'Page {{page}} is too large for a JPEG at this resolution. Choose a lower one, or PNG.',
   'links-dropped_one': '{{count, number}} link led to a page in another part, and was left out.',
   'links-dropped_other': '{{count, number}} links led to pages in other parts, and were left out.',

@@ -76,6 +76,8 @@ export const pdfProblems = {
   'no-such-page_one': 'La página {{page}} no existe. Este PDF tiene {{count, number}} página.',
   'no-such-page_many': 'La página {{page}} no existe. Este PDF tiene {{count, number}} de páginas.',
   'no-such-page_other': 'La página {{page}} no existe. Este PDF tiene {{count, number}} páginas.',
+  'page-damaged':
+    'La página {{page}} de {{name}} está dañada. Usa otra copia del archivo u omite esa página.',
   'page-too-large':
     'La página {{page}} es demasiado grande para un JPEG con esta resolución. Elige una menor o PNG.',
   'links-dropped_one': '{{count, number}} enlace llevaba a una página de otra parte y se omitió.',

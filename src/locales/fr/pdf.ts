@@ -76,6 +76,8 @@ export const pdfProblems = {
   'no-such-page_one': 'La page {{page}} n’existe pas. Ce PDF compte {{count, number}} page.',
   'no-such-page_many': 'La page {{page}} n’existe pas. Ce PDF compte {{count, number}} de pages.',
   'no-such-page_other': 'La page {{page}} n’existe pas. Ce PDF compte {{count, number}} pages.',
+  'page-damaged':
+    'La page {{page}} de {{name}} est endommagée. Utilisez une autre copie du fichier ou excluez cette page.',
   'page-too-large':
     'La page {{page}} est trop grande pour un JPEG à cette résolution. Baissez la résolution ou choisissez PNG.',
   'links-dropped_one': '{{count, number}} lien menait à une page d’une autre partie et a été retiré.',

@@ -76,6 +76,8 @@ export const pdfProblems = {
   'too-many-pages': '上限の{{limit, number}}ページを超えます。ページを減らしてください。',
   'bad-page-range': '「{{range}}」はページ範囲ではありません。「1-3, 5, 8-」のように入力してください。',
   'no-such-page_other': '{{page}}ページ目はありません。このPDFは全{{count, number}}ページです。',
+  'page-damaged':
+    '{{name}}の{{page}}ページ目は破損しています。ファイルの別のコピーを使うか、そのページを除いてください。',
   'page-too-large':
     '{{page}}ページ目は、この解像度のJPEGには大きすぎます。解像度を下げるか、PNGを選択してください。',
   'links-dropped_other': '別のパートのページへのリンク{{count, number}}件を除外しました。',

@@ -76,6 +76,8 @@ export const pdfProblems = {
   'no-such-page_one': 'A página {{page}} não existe. Este PDF tem {{count, number}} página.',
   'no-such-page_many': 'A página {{page}} não existe. Este PDF tem {{count, number}} de páginas.',
   'no-such-page_other': 'A página {{page}} não existe. Este PDF tem {{count, number}} páginas.',
+  'page-damaged':
+    'A página {{page}} de {{name}} está danificada. Use outra cópia do arquivo ou deixe essa página de fora.',
   'page-too-large':
     'A página {{page}} é grande demais para um JPEG nesta resolução. Escolha uma menor ou PNG.',
   'links-dropped_one': '{{count, number}} link levava a uma página de outra parte e foi removido.',

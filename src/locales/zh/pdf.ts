@@ -75,6 +75,7 @@ export const pdfProblems = {
   'too-many-pages': '总页数超出了 {{limit, number}} 页的上限。请只使用其中一部分。',
   'bad-page-range': '“{{range}}”不是页面范围。请写成 1-3, 5, 8- 的形式。',
   'no-such-page_other': '没有第 {{page}} 页。此 PDF 共 {{count, number}} 页。',
+  'page-damaged': '{{name}} 的第 {{page}} 页已损坏。请使用该文件的其他副本，或略过这一页。',
   'page-too-large': '第 {{page}} 页在此分辨率下过大，无法存为 JPEG。请降低分辨率或选择 PNG。',
   'links-dropped_other': '有 {{count, number}} 个链接指向其他部分的页面，已略去。',
   'signature-dropped': '数字签名只对签署的原文件有效，新 PDF 不含签名。',

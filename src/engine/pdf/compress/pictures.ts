@@ -1,7 +1,8 @@
 import type { Size } from '../../../core/image/geometry';
 import { KiB } from '../../../core/limits';
+import type { ShownPicture } from '../../../core/pdf/compression';
 import { ascii, type Bytes } from '../../io/bytes';
-import { pictureFilterOf } from '../objects/filters';
+import { pictureFilterOf, unpacked } from '../objects/filters';
 import { Dict, dictOf, indirect, isDict, withData } from '../objects/values';
 import type { Edition } from '../write/write-objects';
 import { shownSizes } from './placements';
@@ -10,16 +11,17 @@ import { shownSizes } from './placements';
 const WORTH_RECODING_BYTES = 8 * KiB;
 
 /** A picture in a PDF that can be coded afresh. */
-export interface PictureFacts extends Size {
+export interface PictureFacts extends ShownPicture {
   bytes: number;
   isLossless: boolean;
-  /** In points. */
-  shown: Size;
 }
 
 export interface Recoded extends Size {
   jpeg: Bytes;
 }
+
+/** By a picture's place among its part's. Without an entry, one stays as it is. */
+export type Recoding = (Recoded | undefined)[];
 
 export function picturesOn(pages: Dict[]): Map<Dict, PictureFacts> {
   const found = [...shownSizes(pages)].map(([picture, shown]): [Dict, PictureFacts] => [
@@ -53,6 +55,16 @@ function suitsJpeg(picture: Dict): boolean {
 function hasRgbProfile(picture: Dict): boolean {
   const [family, profile] = picture.list('ColorSpace');
   return family === 'ICCBased' && isDict(profile) && profile.number('N') === 3;
+}
+
+/** The picture's JPEG file, where the PDF adds nothing to how that is read. */
+export function photoOf(picture: Dict): Bytes | undefined {
+  const space = picture.get('ColorSpace');
+  const isPlain =
+    (space === 'DeviceRGB' || space === 'DeviceGray' || hasRgbProfile(picture)) &&
+    picture.list('Decode').every((level, at) => level === at % 2) &&
+    !picture.dicts('DecodeParms').some((parameters) => parameters.has('ColorTransform'));
+  return isPlain && pictureFilterOf(picture) === 'DCTDecode' ? unpacked(picture) : undefined;
 }
 
 /** A PDF whose one page is the picture. Rendering it decodes any filter and colour space, and scales in one step. */

@@ -1,14 +1,19 @@
+import { transfer } from 'comlink';
+import { totalBytes } from '../../../core/arithmetic';
 import { compresses, type Options, removesLocation } from '../../../core/formats/options';
 import type { PdfProblem } from '../../../core/formats/pdf';
 import { assertPageCount } from '../../../core/limits';
-import { type PageRange, splitParts } from '../../../core/pdf/page-ranges';
+import { type PageRange, pagesIn, splitParts } from '../../../core/pdf/page-ranges';
 import { turnsOf } from '../../../core/pdf/turns';
+import { Failure } from '../../../core/problems';
+import { Echoes } from '../../io/echoes';
 import { type ReadableSource, readAll } from '../../io/reader';
 import type { Sink } from '../../io/services';
-import { pictureAsPage, picturesOn, type Recoded, recodedPicture } from '../compress/pictures';
+import { photoOf, pictureAsPage, picturesOn, type Recoding, recodedPicture } from '../compress/pictures';
 import type { Dict } from '../objects/values';
 import { writeEdition } from '../write/write-objects';
 import { createAssembler, wholeEdition } from './assemble';
+import { assertSoundPages } from './damage';
 import { dropWhatCannotHold } from './losses';
 import { type Original, readOriginal } from './original';
 import { removeLocation, type XmpCleaner } from './remove-location';
@@ -19,7 +24,8 @@ const DISPENSABLE = ['Thumb', 'PieceInfo'];
 
 /** Reads the sources whole and makes the changes that all outputs share. */
 export async function openEditor(sources: ReadableSource[], options: Options, cleanXmp: XmpCleaner) {
-  const originals = await Promise.all(sources.map(async (source) => readOriginal(await readAll(source))));
+  const echoes = new Echoes(totalBytes(sources));
+  const originals = await Promise.all(sources.map((source) => readWhole(source, echoes)));
   const pages = originals.flatMap((original) => original.pages);
   assertPageCount(pages.length);
   const parts =
@@ -27,6 +33,8 @@ export async function openEditor(sources: ReadableSource[], options: Options, cl
       ? [{ first: 1, last: pages.length }]
       : splitParts(options.split, pages.length);
   const whole = originals.length === 1 && options.split === undefined ? originals[0] : undefined;
+  const used = new Set(parts.flatMap(pagesIn).map((number) => pages[number - 1]));
+  for (const original of originals) assertSoundPages(original, (page) => used.has(page));
 
   turn(pages, options);
   const losses: PdfProblem[] = originals.flatMap((original) => dropWhatCannotHold(original, !whole));
@@ -40,6 +48,16 @@ export async function openEditor(sources: ReadableSource[], options: Options, cl
 
   /** Those of the part in hand. The page refers to them by their place here. */
   let pictures: Dict[] = [];
+
+  async function write(range: PageRange, recoded: Recoding, sink: Sink, copied?: Echoes) {
+    const { trailer, resolve, linksDropped } = assemble(range);
+    const standIns = new Map(
+      pictures.map((picture, at) => [picture, recoded[at] && recodedPicture(picture, recoded[at])]),
+    );
+    const edition = { trailer, resolve: (dict: Dict) => standIns.get(dict) ?? resolve(dict) };
+    return { size: await writeEdition(edition, sink, copied), linksDropped };
+  }
+
   return {
     plan: { parts, pageCount: pages.length, losses, hadLocation },
 
@@ -49,26 +67,31 @@ export async function openEditor(sources: ReadableSource[], options: Options, cl
       return [...found.values()];
     },
 
+    photo(index: number) {
+      const jpeg = pictures[index] && photoOf(pictures[index])?.slice();
+      return jpeg && transfer(jpeg, [jpeg.buffer]);
+    },
+
     async writePicture(index: number, sink: Sink) {
       const picture = pictures[index];
       if (picture) await writeEdition(pictureAsPage(picture), sink);
     },
 
-    async writePart(range: PageRange, recoded: (Recoded | undefined)[], sink: Sink) {
-      const { trailer, resolve, linksDropped } = assemble(range);
-      const standIns = new Map(
-        pictures.map((picture, at) => [picture, recoded[at] && recodedPicture(picture, recoded[at])]),
-      );
-      const size = await writeEdition(
-        { trailer, resolve: (dict) => standIns.get(dict) ?? resolve(dict) },
-        sink,
-      );
-      return { size, linksDropped };
-    },
+    writePart: (range: PageRange, recoded: Recoding, output: Sink) => write(range, recoded, output, echoes),
+    /** With its pictures as they are. */
+    measurePart: async (range: PageRange, drain: Sink) => (await write(range, [], drain)).size,
   };
 }
 
 export type Editor = Awaited<ReturnType<typeof openEditor>>;
+
+async function readWhole(source: ReadableSource, echoes: Echoes): Promise<Original> {
+  const bytes = await readAll(source);
+  if (source.uri) echoes.remember(source.uri, 0, bytes);
+  const original = await readOriginal(source.name, bytes);
+  if (!original) throw new Failure('damaged');
+  return original;
+}
 
 function turn(pages: Dict[], options: Options) {
   for (const [at, degrees] of turnsOf(options, pages.length).entries()) {

@@ -1,5 +1,8 @@
+import { type ReadableSource, readAll } from '../../io/reader';
 import { serveWorker } from '../../workers/serve';
+import { assertSoundPages } from './damage';
 import { type Editor, openEditor } from './editor';
+import { readOriginal } from './original';
 
 /** A worker is lent to one call at a time. */
 let editor: Editor | undefined;
@@ -10,9 +13,18 @@ function opened(): Editor {
 }
 
 const api = {
+  /** For pages that PDFium reads. It alone judges a file that cannot be parsed here. */
+  async checkPages(source: ReadableSource, pages: number[]) {
+    const original = await readOriginal(source.name, await readAll(source));
+    const chosen = new Set(pages);
+    if (original) assertSoundPages(original, (_, at) => chosen.has(at + 1));
+  },
+
   open: async (...request: Parameters<typeof openEditor>) => (editor = await openEditor(...request)).plan,
   close: () => void (editor = undefined),
   findPictures: (...request: Parameters<Editor['findPictures']>) => opened().findPictures(...request),
+  photo: (index: number) => opened().photo(index),
+  measurePart: (...request: Parameters<Editor['measurePart']>) => opened().measurePart(...request),
   writePicture: (...request: Parameters<Editor['writePicture']>) => opened().writePicture(...request),
   writePart: (...request: Parameters<Editor['writePart']>) => opened().writePart(...request),
 };

@@ -1,7 +1,6 @@
 import { signatureOffset } from '../../../core/formats/pdf';
 import { MiB } from '../../../core/limits';
 import { ascii, type Bytes, joined, textAt } from '../../io/bytes';
-import { damagedPdf } from '../failures';
 import { type ParsedPdf, parsePdf } from '../objects/parse';
 import { descend, kidsOf } from '../objects/trees';
 import { type Dict, indirect } from '../objects/values';
@@ -14,6 +13,7 @@ const TRAILER_REACH = MiB;
 
 /** An input, read whole. */
 export interface Original extends ParsedPdf {
+  name: string;
   catalog: Dict;
   /** Each holds what it would inherit, so that it can stand anywhere. */
   pages: Dict[];
@@ -21,34 +21,36 @@ export interface Original extends ParsedPdf {
   pageTree: Dict[];
 }
 
-export async function readOriginal(file: Bytes): Promise<Original> {
+type Reading = Omit<Original, 'name'>;
+
+/** Nothing where the file, or any of its pages, is lost. */
+export async function readOriginal(name: string, file: Bytes): Promise<Original | undefined> {
   // Offsets count from the signature.
   const bytes = file.subarray(signatureOffset(file));
-  const original = (await tryReading(bytes)) ?? (await tryRepairing(bytes));
-  if (!original) throw damagedPdf();
-  return original;
+  const asItIs = await tryReading(bytes);
+  const reading = asItIs?.holed.size === 0 ? asItIs : ((await tryRepairing(bytes)) ?? asItIs);
+  return reading && { ...reading, name };
 }
 
 /** A search finds objects but not the key to encrypted ones. */
-async function tryRepairing(bytes: Bytes): Promise<Original | undefined> {
+async function tryRepairing(bytes: Bytes): Promise<Reading | undefined> {
   const isEncrypted = [bytes.subarray(0, TRAILER_REACH), bytes.subarray(-TRAILER_REACH)].some((end) =>
     textAt(end).includes('/Encrypt'),
   );
   return isEncrypted ? undefined : tryReading(joined([bytes, LOST_INDEX]));
 }
 
-async function tryReading(bytes: Bytes): Promise<Original | undefined> {
+async function tryReading(bytes: Bytes): Promise<Reading | undefined> {
   const parsed = await parsePdf(bytes).catch(() => undefined);
   const catalog = parsed?.trailer.dict('Root');
-  if (!parsed || parsed.hasHoles || !catalog) return undefined;
+  if (!parsed || !catalog) return undefined;
   const pageTree = pageTreeOf(catalog);
   const pages = pageTree.filter((node) => !node.has('Kids') && node.get('Type') !== 'Pages');
-  const isWhole = pages.length >= (pageTree[0]?.number('Count') || 1) && !pageTree.some(isUncounted);
+  // Without its count, nothing shows whether damage has taken some of a node's pages.
+  const mayLackPages = (node: Dict) => node.has('Kids') && (!node.has('Count') || parsed.holed.has(node));
+  const isWhole = pages.length >= (pageTree[0]?.number('Count') || 1) && !pageTree.some(mayLackPages);
   return isWhole ? { ...parsed, catalog, pageTree, pages } : undefined;
 }
-
-/** Without its count, nothing shows whether damage has taken some of a node's pages. */
-const isUncounted = (node: Dict) => node.has('Kids') && !node.has('Count');
 
 function pageTreeOf(catalog: Dict): Dict[] {
   const listed = new Set<Dict>();

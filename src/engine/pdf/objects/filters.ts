@@ -1,6 +1,6 @@
 import { PdfName, PdfStream } from '@libpdf/core';
-import { unzlibSync } from 'fflate';
 import type { Bytes } from '../../io/bytes';
+import { inflate } from './inflate';
 import type { Dict, Value } from './values';
 
 const PICTURE_FILTERS: Value[] = ['DCTDecode', 'JPXDecode'];
@@ -15,18 +15,21 @@ export function unpacked(stream: Dict): Bytes | undefined {
     .dicts('DecodeParms')
     .some((parameters) => (parameters.number('Predictor') ?? 1) > 1);
   if (!stream.data || isPredicted) return undefined;
-  const filters = stream
-    .list('Filter')
-    .filter((filter): filter is string => !PICTURE_FILTERS.includes(filter));
   try {
-    return filters.reduce(undo, stream.data);
+    return undoFilters(stream, stream.data);
   } catch {
     return undefined;
   }
 }
 
+/** The same, but it throws, and leaves a predictor as it is. */
+export const undoFilters = (stream: Dict, data: Bytes): Bytes =>
+  stream
+    .list('Filter')
+    .filter((filter): filter is string => !PICTURE_FILTERS.includes(filter))
+    .reduce(undo, data);
+
 function undo(data: Bytes, filter: string): Bytes {
-  // libpdf answers a flawed deflate stream with a part of it, and no error.
-  if (filter === 'FlateDecode') return unzlibSync(data);
+  if (filter === 'FlateDecode') return inflate(data);
   return PdfStream.fromDict({ Filter: PdfName.of(filter) }, data).getDecodedData() as Bytes;
 }

@@ -11,12 +11,13 @@ export interface ParsedPdf {
   version: string;
   /** Every dictionary and stream that is in use. */
   dicts: Dict[];
-  /** Whether something that a page needs could not be read. */
-  hasHoles: boolean;
+  /** Those that refer to something that a page needs, and that could not be read. */
+  holed: Set<Dict>;
 }
 
 export async function parsePdf(bytes: Bytes): Promise<ParsedPdf> {
   const pdf = await keepingNames(() => PDF.load(bytes));
+  if (!pdf.isAuthenticated) throw new Error('It could not be decrypted.');
   return keepingNames(() => convertAll(pdf));
 }
 
@@ -35,20 +36,25 @@ function keepingNames<T>(parse: () => T): T {
 }
 
 function convertAll(pdf: PDF): ParsedPdf {
-  const parsed: ParsedPdf = { trailer: new Dict(), version: pdf.version, dicts: [], hasHoles: false };
+  const parsed: ParsedPdf = { trailer: new Dict(), version: pdf.version, dicts: [], holed: new Set() };
   const known = new Map<number, Value>();
   // Chains of references, as among bookmarks, can be longer than the stack is deep.
   const unfilled: [PdfDict, Dict][] = [[pdf.context.info.trailer, parsed.trailer]];
 
+  const lost = new Set<number>();
+  let holder = parsed.trailer;
+
   function follow(ref: PdfRef, key: string): Value {
-    let value = known.get(ref.objectNumber);
-    if (value !== undefined) return value;
-    known.set(ref.objectNumber, null);
-    const object = pdf.getObject(ref);
-    parsed.hasHoles ||= !object && VITAL_KEYS.has(key);
-    value = object && convert(object, key);
-    known.set(ref.objectNumber, value);
-    return typeof value === 'object' && value ? indirect(value) : value;
+    const number = ref.objectNumber;
+    if (!known.has(number)) {
+      known.set(number, null);
+      const object = pdf.getObject(ref);
+      if (!object) lost.add(number);
+      const value = object && convert(object, key);
+      known.set(number, typeof value === 'object' && value ? indirect(value) : value);
+    }
+    if (lost.has(number) && VITAL_KEYS.has(key)) parsed.holed.add(holder);
+    return known.get(number) ?? null;
   }
 
   function convert(object: PdfObject, key: string): Value {
@@ -65,8 +71,10 @@ function convertAll(pdf: PDF): ParsedPdf {
     return 'value' in object ? object.value : null;
   }
 
-  for (const [from, dict] of unfilled)
+  for (const [from, dict] of unfilled) {
+    holder = dict;
     for (const [{ value: key }, object] of from)
       if (key !== 'Length' || !dict.data) dict.set(key, convert(object, key));
+  }
   return parsed;
 }

@@ -1,5 +1,5 @@
 import { sumBy } from '../../../core/arithmetic';
-import { ascii, big, type Bytes, joined, toUtf8 } from '../../io/bytes';
+import { ascii, type Bytes, toUtf8 } from '../../io/bytes';
 import { deflate } from '../../io/deflate';
 import type { Echoes } from '../../io/echoes';
 import { lengthOfPiece, type Piece, type Sink } from '../../io/services';
@@ -12,8 +12,20 @@ const OBJECTS_A_PACK = 250;
 const ENTRY = { free: 0, inFile: 1, inPack: 2 };
 const WIDTH = { kind: 1, where: 5, index: 1 };
 
-const entry = (kind: number, where = 0, index = 0) =>
-  joined([big(WIDTH.kind, kind), big(WIDTH.where, where), big(WIDTH.index, index)]);
+const STREAM_END = ascii('\nendstream\nendobj\n');
+
+const entry = (kind: number, where = 0, index = 0) => ({ kind, where, index });
+
+function tableOf(entries: ReturnType<typeof entry>[]): Bytes {
+  const table = new Uint8Array(entries.length * (WIDTH.kind + WIDTH.where + WIDTH.index));
+  let at = 0;
+  for (const { kind, where, index } of entries) {
+    table[at++] = kind;
+    for (let byte = WIDTH.where - 1; byte >= 0; byte -= 1) table[at++] = where / 256 ** byte;
+    table[at++] = index;
+  }
+  return table;
+}
 
 /** Writes a PDF an object at a time, in flat memory. Texts are PDF syntax in ASCII. Await each call before the next. */
 export class PdfFileWriter {
@@ -41,7 +53,7 @@ export class PdfFileWriter {
     if (writer.position === 0) await writer.write(ascii(HEADER));
     this.entries[number] = entry(ENTRY.inFile, writer.position);
     const opening = toUtf8(`${number} 0 obj\n<<${entries}/Length ${sumBy(data, lengthOfPiece)}>>\nstream\n`);
-    for (const part of [opening, ...data, toUtf8('\nendstream\nendobj\n')])
+    for (const part of [opening, ...data, STREAM_END])
       await ('ranges' in part ? writer.copy(part) : writer.write(part));
   }
 
@@ -70,7 +82,7 @@ export class PdfFileWriter {
     const start = writer.position;
     const number = entries.push(entry(ENTRY.inFile, start)) - 1;
     const layout = `/Type/XRef/Size ${entries.length}/W[${WIDTH.kind} ${WIDTH.where} ${WIDTH.index}]`;
-    await this.deflatedStream(number, layout + trailer, joined(entries));
+    await this.deflatedStream(number, layout + trailer, tableOf(entries));
     await writer.write(toUtf8(`startxref\n${start}\n%%EOF\n`));
     await writer.flush();
     return writer.position;

@@ -1,4 +1,5 @@
 import { sameBytes } from '../../io/bytes';
+import type { Echoes } from '../../io/echoes';
 import type { Sink } from '../../io/services';
 import { type Dict, isDict, isIndirect, type Value } from '../objects/values';
 import { PdfFileWriter } from './file-writer';
@@ -17,8 +18,8 @@ export interface Edition {
 }
 
 /** Resolves to the file's size. */
-export function writeEdition(edition: Edition, sink: Sink): Promise<number> {
-  return new ObjectWriter(new PdfFileWriter(sink), edition).write();
+export function writeEdition(edition: Edition, sink: Sink, echoes?: Echoes): Promise<number> {
+  return new ObjectWriter(new PdfFileWriter(sink, echoes), edition).write();
 }
 
 class ObjectWriter {

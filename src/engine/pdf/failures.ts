@@ -1,3 +1,0 @@
-import { Failure } from '../../core/problems';
-
-export const damagedPdf = (): Failure => new Failure('damaged');
