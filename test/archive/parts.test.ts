@@ -11,13 +11,16 @@ import { readTar } from '../../src/engine/archive/read/tar';
 import { createTally } from '../../src/engine/archive/tally';
 import { joinCrcs } from '../../src/engine/archive/zip/crc';
 import { linkCheck, pathInside } from '../../src/engine/archive/zip/paths';
+import { HeaderParser } from '../../src/engine/archive/read/seven-zip-header';
+import { Repacker } from '../../src/engine/archive/zip/repack';
 import { ZipWriter } from '../../src/engine/archive/zip/zip-writer';
+import { packed } from './judges';
 import { tar } from './make';
 
 function untar(bytes: Uint8Array, step = bytes.length, freeBytes = Infinity) {
   const found = [];
   const content = readTar({ container: 'tar', freeBytes }, ({ name }) =>
-    gather((parts) => found.push({ name, data: new Uint8Array(Buffer.concat(parts)) })),
+    gather((data) => found.push({ name, data: new Uint8Array(Buffer.from(data)) })),
   );
   for (let at = 0; at < bytes.length; at += step) content.write(bytes.subarray(at, at + step));
   content.end();
@@ -150,6 +153,27 @@ test('sizes, offsets and counts past the old limits are written as ZIP64', async
     .getEntriesGenerator({ onprogress: (_, total) => (count = total) })
     .next();
   expect([count, value.filename, value.uncompressedSize, value.offset]).toEqual([66_001, 'large', 6e9, GAP]);
+});
+
+test.each(['-ms=on', '-ms=off', '-ms=7f', '-mf=BCJ', '-m0=Copy'])(
+  'a 7z packed with %s tells its count',
+  async (way) => {
+    const files = Object.fromEntries(Array.from({ length: 150 }, (_, at) => [`f${at}`, 'x'.repeat(at * 9)]));
+    const [archive] = await packed('a.7z', files, '-mhc=off', '-mx=1', way);
+    expect(new HeaderParser(archive.subarray(32 + archive.readUInt32LE(12))).entryCount()).toBe(150);
+  },
+);
+
+test('a tar that heads for the limit is counted first, and then loses and repeats no entry', async () => {
+  const names = Array.from({ length: 30_000 }, (_, at) => `f${at}`);
+  const [written, afterWalks] = [[], []];
+  async function walk(visit) {
+    for (const name of names) visit({ name, kind: 'file' });
+    afterWalks.push(written.length);
+  }
+  await new Repacker({ open: ({ path }) => written.push(path) }, Infinity).repack({ walk });
+  expect(afterWalks).toEqual([25_000, 30_000]);
+  expect(written).toEqual(names);
 });
 
 test('volumes are grouped as people really have them named', () => {

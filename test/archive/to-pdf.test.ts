@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+import { gzipSync, inflateSync } from 'node:zlib';
 import exifr from 'exifr';
 import { zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
@@ -42,6 +42,27 @@ describe('a comic', () => {
     'rar-inside.CBZ': (files: object) => rar5(itemsOf(files))[0],
     'gzipped.cbt': (files: object) => gzipSync(tar(itemsOf(files))),
   };
+
+  test('a large ZIP gives its JPEGs whole and in order, whether it stores or deflates them, but no location', async () => {
+    const noise = { type: 'gaussian', sigma: 60 } as const;
+    const grainy = await sharp({ create: { width: 900, height: 900, channels: 3, noise } })
+      .jpeg({ quality: 100 })
+      .toBuffer();
+    const pages = [await jpeg(64), ...Array(Math.ceil(17e6 / grainy.length)).fill(grainy), await jpeg(32)];
+    const files = Object.fromEntries(
+      pages.map((page, at) => [`p${at}.jpg`, [page, { level: at % 5 ? 0 : 1 }]]).reverse(),
+    );
+    const { path } = await pdfOf({
+      'large.cbz': zipSync({ 'q.jpg': await located(quartered()).jpeg().toBuffer(), ...files }),
+    });
+
+    const found = (await pagesIn(path)).map(({ bytes, entries }) =>
+      entries.includes('Flate') ? inflateSync(bytes) : bytes,
+    );
+    expect(await exifr.gps(found.pop())).toBeUndefined();
+    expect(found.map((bytes, at) => bytes.equals(pages[at]))).toEqual(pages.map(() => true));
+    expect(await quartersOf(path, 0)).toEqual(QUARTERS);
+  });
 
   test.each(Object.entries(MAKERS))(
     '%s has its JPEGs as they are, in natural order across folders',

@@ -1,8 +1,8 @@
 // None of these files holds what it declares, so only a refusal before the work can name the limit.
-import { appendFileSync, truncateSync } from 'node:fs';
+import { appendFileSync, readFileSync, truncateSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { centralHeader, endRecords } from '../../src/engine/archive/zip/records';
-import { paxHeader, tarHeader } from '../archive/make';
+import { paxHeader, rar4, rar5, tarHeader } from '../archive/make';
 import { SAMPLES } from './mutants';
 
 /** A screen of this size, on which each frame is one pixel. */
@@ -24,6 +24,12 @@ function zipDirectory(entries: number) {
   });
   const directory = Buffer.alloc(entries * header.length, header);
   return Buffer.concat([Buffer.from('PK\x03\x04'), directory, endRecords(entries, 4, 4 + directory.length)]);
+}
+
+function crowdedRar(make: typeof rar5, openingBytes: number, closingBytes: number) {
+  const [one] = make([{ name: 'a' }]);
+  const entry = one.subarray(openingBytes, -closingBytes);
+  return Buffer.concat([one.subarray(0, openingBytes), Buffer.alloc(500_001 * entry.length, entry)]);
 }
 
 const pdf = (pages: number) => `%PDF-1.4
@@ -51,6 +57,9 @@ export function limitCases({ convert, write }) {
     ['long.gif', 'webp', 'limit of 2,000 megapixels', () => gif(1000, 1000, 2001)],
     ['large.gif', 'avif', 'of memory, and this phone can spare', () => gif(15_800, 15_800)],
     ['many.zip', 'zip', '500,000', () => zipDirectory(500_001)],
+    ['many.7z', 'zip', '500,000', () => readFileSync('test/bad-input/declares-500001-entries.7z')],
+    ['many-4.rar', 'zip', '500,000', () => crowdedRar(rar4, 20, 7)],
+    ['many-5.rar', 'zip', '500,000', () => crowdedRar(rar5, 16, 8)],
     [
       'large.tar',
       'zip',

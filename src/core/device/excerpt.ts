@@ -35,12 +35,15 @@ export function* inExcerpts(ranges: Iterable<Range>): Generator<Range[]> {
 }
 
 /** `readInto` returns how many bytes the file had for it. */
-export function gatherRanges(ranges: Range[], readInto: (target: Bytes, offset: number) => number): Bytes {
-  const bytes = new Uint8Array(totalLength(ranges));
+export function gatherRanges(
+  ranges: Range[],
+  readInto: (target: Bytes, offset: number) => number,
+  bytes = new Uint8Array(totalLength(ranges)),
+): Bytes {
   let filled = 0;
   for (const { offset, length } of ranges) {
     const target = bytes.subarray(filled, (filled += length));
     if (readInto(target, offset) < length) throw new Error('The file has become shorter.');
   }
-  return bytes;
+  return bytes.subarray(0, filled);
 }

@@ -21,7 +21,7 @@ interface Supervisor {
 export type UnpackTo = (packed: Packed, sink: Sink, supervisor: Supervisor) => Promise<Problem[]>;
 
 /** Blocks while the page is behind. It copies the data. */
-export type SendParcel<Label> = (label: Label, data?: Bytes) => void;
+export type SendParcel<Label> = (label: Label, data?: Bytes, mayBeStored?: boolean) => void;
 
 /** Blocks that are read ahead, parcels on their way, and the output's window. */
 const WORKING_BYTES = 100 * MB;
@@ -47,8 +47,8 @@ export function unpackingBy<Label>(
     await supervisor.reserve(archive.memoryBytes + WORKING_BYTES);
 
     const writer = new Writer(sink);
-    const send: SendParcel<Label> = (label, data = new Uint8Array()) => {
-      writer.handOverSync(wrapParcel(label, data, echoes.matchesIn(data)));
+    const send: SendParcel<Label> = (label, data = new Uint8Array(), mayBeStored = true) => {
+      writer.handOverSync(wrapParcel(label, data, mayBeStored ? echoes.matchesIn(data) : []));
       countGarbage(data.length);
     };
     const onProgress = inSteps(PROGRESS_STEP, (fraction) => supervisor.progress(fraction));

@@ -70,7 +70,11 @@ async function sendFiles(archive: Archive, send: SendParcel<ComicFile>, onProgre
     if (kind === 'hard-link' && !isLeftover(name)) return void send({ name, format: kind, target });
     if (isComicInfo(name) && size <= LARGEST.comicInfo)
       return gather((data) => send({ name, format: 'comic-info' }, data));
-    return ifPicture(entry, send, () => isNamedAsPage(name) && send({ name, format: 'other' }));
+    return ifPicture(
+      entry,
+      (picture, data) => send(picture, data, !picture.deflated),
+      () => isNamedAsPage(name) && send({ name, format: 'other' }),
+    );
   }, onProgress);
   return [];
 }

@@ -3,9 +3,9 @@ import { KiB, MiB } from '../../core/limits';
 import { type Bytes, viewOf } from './bytes';
 
 /** Sources are indexed, and output is looked up, at steps with no common factor: they meet within their product. */
-const STEP = { index: 64, lookUp: 63 };
+const STEP = { index: 128, lookUp: 63 };
 /** Just after a match every byte is looked up, since the next may be a short one: a frame of sound. */
-const CLOSE_LOOK_BYTES = 4 * STEP.index;
+const CLOSE_LOOK_BYTES = 3 * STEP.index;
 const WORD_BYTES = 4;
 const KEY_BYTES = 3 * WORD_BYTES;
 const HASH_MULTIPLIER = 0x9e3779b1;
@@ -36,22 +36,26 @@ export interface Match {
  */
 export class Echoes {
   private readonly blocks: Block[] = [];
-  /** For each hash, the last step that had it. */
-  private readonly steps: Uint32Array;
+  /** Pairs of a hash and the last step that had it. */
+  private readonly table: Int32Array;
   private nextStep = 0;
 
   /** It keeps the last `keptBytes` that it was told of. */
   constructor(private readonly keptBytes = RECENT_BYTES) {
-    this.steps = new Uint32Array(Math.ceil(keptBytes / STEP.index));
+    this.table = new Int32Array(2 * Math.ceil(keptBytes / STEP.index));
   }
 
   /** These bytes lie at this offset of one of the app's files. They must not change afterwards. */
   remember(uri: string, offset: number, bytes: Bytes): void {
-    const { blocks } = this;
+    const { blocks, table } = this;
     const view = viewOf(bytes);
     blocks.push({ uri, offset, view, firstStep: this.nextStep });
-    for (let at = 0; at + KEY_BYTES <= bytes.length; at += STEP.index)
-      this.steps[this.hash(view, at)] = this.nextStep++;
+    for (let at = 0; at + KEY_BYTES <= bytes.length; at += STEP.index) {
+      const hash = hashAt(view, at);
+      const slot = this.slotOf(hash);
+      table[slot] = hash;
+      table[slot + 1] = this.nextStep++;
+    }
     blocks.splice(0, this.indexOf(this.nextStep - this.keptBytes / STEP.index));
   }
 
@@ -81,7 +85,10 @@ export class Echoes {
 
   /** It starts no earlier than `floor`. */
   private matchAround(output: DataView, at: number, floor: number): Match | undefined {
-    const step = this.steps[this.hash(output, at)] ?? 0;
+    const hash = hashAt(output, at);
+    const slot = this.slotOf(hash);
+    if (this.table[slot] !== hash) return undefined;
+    const step = this.table[slot + 1] ?? 0;
     const block = this.blocks[this.indexOf(step)];
     if (!block) return undefined;
     const { uri, offset, view, firstStep } = block;
@@ -107,12 +114,16 @@ export class Echoes {
     return low - 1;
   }
 
-  private hash(view: DataView, at: number): number {
-    let hash = 0;
-    for (let word = at; word < at + KEY_BYTES; word += WORD_BYTES)
-      hash = Math.imul(hash ^ view.getInt32(word, true), HASH_MULTIPLIER);
-    return (hash >>> 1) % this.steps.length;
+  private slotOf(hash: number): number {
+    return ((hash >>> 1) % this.table.length) & ~1;
   }
+}
+
+function hashAt(view: DataView, at: number): number {
+  let hash = 0;
+  for (let word = at; word < at + KEY_BYTES; word += WORD_BYTES)
+    hash = Math.imul(hash ^ (hash >>> 15) ^ view.getInt32(word, true), HASH_MULTIPLIER);
+  return hash;
 }
 
 /** Joins the matches that follow each other without a gap, and come from one file. */

@@ -1,4 +1,4 @@
-import { MiB } from '../../core/limits';
+import { KiB, MiB } from '../../core/limits';
 
 const BALLAST_BYTES = 128 * MiB;
 
@@ -14,3 +14,6 @@ export function collectingEvery(limit: number): (dropped: number) => void {
     if (uncollected >= limit) uncollected = new ArrayBuffer(BALLAST_BYTES).byteLength - BALLAST_BYTES;
   };
 }
+
+/** Chromium recycles buffers up to a little over this size. A larger one is fresh memory, which is slow to touch. */
+export const RECYCLED_BYTES = 896 * KiB;

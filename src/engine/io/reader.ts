@@ -52,6 +52,12 @@ export class Reader {
     return target;
   }
 
+  /** The same, but without a copy where it has the bytes at hand. They must not be changed. */
+  async view(offset: number, length: number): Promise<Bytes> {
+    const block = this.blocks.find((kept) => offset >= kept.offset && offset + length <= endOf(kept));
+    return block?.bytes.subarray(offset - block.offset).subarray(0, length) ?? this.read(offset, length);
+  }
+
   /** Workers only. */
   readSync(offset: number, length: number): Uint8Array<ArrayBuffer> {
     const target = this.room(offset, length);

@@ -1,18 +1,19 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { sumBy } from '../../../core/arithmetic';
 import { Failure } from '../../../core/problems';
-import { viewOf } from '../../io/bytes';
-import { Reader } from '../../io/reader';
 import type { Archive, Entry, Packed, Visitor } from '../entry';
+import { createTally } from '../tally';
 import { isLinkMode } from '../unix-mode';
 import { listArchive } from './listing';
 import { feed, type Parser } from './parser';
-import { isRar4, readRar4Modes } from './rar-headers';
+import { countRarEntries, isRar4, readRar4Modes } from './rar-headers';
 import { failureOf, runSevenZip } from './seven-zip';
+import { countSevenZipEntries } from './seven-zip-count';
 
 /** 7-Zip unpacks all entries into one stream, which the sizes in its listing cut apart again. */
 export async function openListed(packed: Packed): Promise<Archive> {
-  if (packed.container === '7z' && hasEncryptedHeader(packed)) throw new Failure('archive-password');
+  // Listing as many entries as the limit takes a quarter of a minute.
+  const declared = packed.container === '7z' ? await countSevenZipEntries(packed) : countRarEntries(packed);
+  createTally(Infinity)({ entries: declared });
   const { entries: listed, memoryBytes } = await listArchive(packed);
   const entries = isRar4(packed) ? withModes(listed, readRar4Modes(packed.volumes)) : listed;
   const total = sumBy(entries, ({ size = 0 }) => size);
@@ -39,18 +40,6 @@ export async function openListed(packed: Packed): Promise<Archive> {
       if (unpacked !== total) throw new Failure('damaged');
     },
   };
-}
-
-const SEVEN_ZIP_HEADER = { sizeAt: 20, longestPacked: 256, packedMark: 0x17, aesCoder: '06f10701' };
-
-/** A 7z ends with how its header is packed. 7-Zip decrypts that with no password, and then calls it damaged. */
-function hasEncryptedHeader({ head, volumes }: Packed): boolean {
-  const { sizeAt, longestPacked, packedMark, aesCoder } = SEVEN_ZIP_HEADER;
-  const last = volumes.at(-1) ?? volumes[0];
-  const size = head.length < sizeAt + 4 ? 0 : viewOf(head).getUint32(sizeAt, true);
-  if (size > Math.min(longestPacked, last.size)) return false;
-  const header = new Reader(last).readSync(last.size - size, size);
-  return header[0] === packedMark && bytesToHex(header).includes(aesCoder);
 }
 
 function* cutApart(entries: Entry[], visit: Visitor): Parser {

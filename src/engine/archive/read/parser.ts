@@ -33,8 +33,7 @@ export function feed(parser: Parser): (bytes: Uint8Array) => void {
   };
 }
 
-export function* take(length: number): Parser<Bytes> {
-  const bytes = new Uint8Array(length);
+export function* take(length: number, bytes = new Uint8Array(length)): Parser<Bytes> {
   let filled = 0;
   function write(piece: Uint8Array) {
     bytes.set(piece, filled);

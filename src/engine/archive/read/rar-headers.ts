@@ -1,3 +1,5 @@
+import { totalBytes } from '../../../core/arithmetic';
+import { LIMITS } from '../../../core/limits';
 import { type Bytes, viewOf } from '../../io/bytes';
 import { type ReadableSource, Reader } from '../../io/reader';
 import type { Packed } from '../entry';
@@ -21,7 +23,19 @@ const RAR4 = {
   endType: 0x7b,
   unixHost: 3,
 };
-const RAR5 = { firstSizeAt: 12, encryptionType: 4, hasExtra: 0x01, volume: 0x01, hasVolumeNumber: 0x02 };
+const RAR5 = {
+  firstBlockAt: 8,
+  sizeAt: 4,
+  leadingBytes: 48,
+  fileType: 2,
+  encryptionType: 4,
+  endType: 5,
+  hasExtra: 0x01,
+  hasData: 0x02,
+  continued: 0x08,
+  volume: 0x01,
+  hasVolumeNumber: 0x02,
+};
 
 export const isRar4 = ({ container, head }: Packed): boolean => container === 'rar' && head[VERSION_AT] === 0;
 
@@ -41,19 +55,25 @@ function rar4Head(head: Bytes): RarHead {
   };
 }
 
-function rar5Head(head: Bytes): RarHead {
-  let at = RAR5.firstSizeAt;
+/** What every block starts with, and the function that reads on. */
+function rar5Block(bytes: Bytes) {
+  let at = RAR5.sizeAt;
   /** Seven bits a byte, the low ones first. */
   function next(): number {
     for (let value = 0, weight = 1; ; weight *= 0x80) {
-      const byte = head[at++] ?? 0;
+      const byte = bytes[at++] ?? 0;
       value += (byte & 0x7f) * weight;
       if (byte < 0x80) return value;
     }
   }
 
-  const [, type, blockFlags] = [next(), next(), next()];
-  if (blockFlags & RAR5.hasExtra) next();
+  const [headerSize, start, type, flags] = [next(), at, next(), next()];
+  if (flags & RAR5.hasExtra) next();
+  return { type, flags, next, size: start + headerSize + (flags & RAR5.hasData ? next() : 0) };
+}
+
+function rar5Head(head: Bytes): RarHead {
+  const { type, next } = rar5Block(head.subarray(RAR5.firstBlockAt));
   const flags = next();
   return {
     version: 5,
@@ -68,21 +88,45 @@ function rar5Head(head: Bytes): RarHead {
 export function readRar4Modes(volumes: ReadableSource[]): number[] {
   const modes = [];
   for (const volume of volumes) {
-    for (const header of rar4FileHeaders(new Reader(volume))) {
+    for (const { header } of rar4Entries(new Reader(volume))) {
       if (header.getUint8(RAR4.file.hostAt) !== RAR4.unixHost) return [];
-      if (!(header.getUint16(RAR4.block.flagsAt, true) & RAR4.file.continued))
-        modes.push(header.getUint32(RAR4.file.modeAt, true));
+      modes.push(header.getUint32(RAR4.file.modeAt, true));
     }
   }
   return modes;
 }
 
-function* rar4FileHeaders(reader: Reader): Generator<DataView> {
+/** It stops counting once the entries lie too far apart to make even a tenth of the limit. */
+export function countRarEntries(packed: Packed): number {
+  const total = totalBytes(packed.volumes);
+  let [count, before] = [0, 0];
+  for (const volume of packed.container === 'rar' ? packed.volumes : []) {
+    for (const { end } of (isRar4(packed) ? rar4Entries : rar5Entries)(new Reader(volume))) {
+      const likely = (++count * total) / (before + end);
+      if (count > LIMITS.archiveEntries || likely < LIMITS.archiveEntries / 10) return count;
+    }
+    before += volume.size;
+  }
+  return count;
+}
+
+function* rar5Entries(reader: Reader) {
+  const bytes = new Uint8Array(RAR5.leadingBytes);
+  for (let at = RAR5.firstBlockAt; reader.readIntoSync(bytes.fill(0), at) > 0;) {
+    const { type, flags, size } = rar5Block(bytes);
+    if (type === 0 || type >= RAR5.endType) return;
+    at += size;
+    if (type === RAR5.fileType && !(flags & RAR5.continued)) yield { end: at };
+  }
+}
+
+/** A header is valid until the next. */
+function* rar4Entries(reader: Reader) {
   const { block, file } = RAR4;
+  const bytes = new Uint8Array(file.bytes);
+  const header = viewOf(bytes);
   for (let at = RAR4.firstBlockAt; ;) {
-    const bytes = new Uint8Array(file.bytes);
-    reader.readIntoSync(bytes, at);
-    const header = viewOf(bytes);
+    reader.readIntoSync(bytes.fill(0), at);
     const [type, flags, size] = [
       header.getUint8(block.typeAt),
       header.getUint16(block.flagsAt, true),
@@ -92,6 +136,6 @@ function* rar4FileHeaders(reader: Reader): Generator<DataView> {
     at += size + (type === file.type || flags & block.hasData ? header.getUint32(block.dataSizeAt, true) : 0);
     if (type !== file.type) continue;
     if (flags & file.large) at += header.getUint32(file.highDataSizeAt, true) * 2 ** 32;
-    yield header;
+    if (!(flags & file.continued)) yield { header, end: at };
   }
 }

@@ -22,6 +22,9 @@ interface SevenZipProgram extends Program {
 
 declare const SevenZip: (setting: object) => Promise<SevenZipProgram>;
 
+/** Bare LZMA is how a 7z packs its header. */
+type Input = Pick<Packed, 'head' | 'volumes'> & { container: Container | 'lzma' };
+
 interface Command {
   args: string[];
   onOutput: (bytes: Uint8Array) => void;
@@ -31,7 +34,7 @@ interface Command {
 
 /** Runs one command on a new instance. Resolves to nothing on success, and otherwise to what 7-Zip complained of. */
 export async function runSevenZip(
-  packed: Packed,
+  packed: Input,
   { args, onOutput, onProgress }: Command,
 ): Promise<string[] | undefined> {
   const setting = await settingFor(wasm, glue);
@@ -62,10 +65,10 @@ export async function runSevenZip(
   }
 }
 
-const TYPES: Partial<Record<Container, string>> = { gz: 'gzip', bz2: 'bzip2' };
+const TYPES: Partial<Record<Input['container'], string>> = { gz: 'gzip', bz2: 'bzip2' };
 
 /** 7-Zip finds further volumes by name, so they get the names that it expects, whatever the user's are. */
-function layoutOf({ container, head, volumes }: Packed) {
+function layoutOf({ container, head, volumes }: Input) {
   const named = (type: string, first: string) => ({ type, nameOf: readVolumeName(first).sibling });
   if (container === 'rar') {
     const { version, hasLetteredVolumes } = readRarHead(head);

@@ -1,5 +1,5 @@
 import { Failure } from '../../../core/problems';
-import type { Bytes } from '../../io/bytes';
+import { ascii, type Bytes, sameBytes } from '../../io/bytes';
 import { decodeName } from '../names';
 
 /** The start and end of each field. */
@@ -14,13 +14,15 @@ const FIELDS = {
   prefix: [345, 500],
 } as const;
 
+const POSIX_MAGIC = ascii('ustar\0');
+
 export function parseTarHeader(block: Bytes) {
   const field = (name: keyof typeof FIELDS) => block.subarray(...FIELDS[name]);
   // GNU tar, whose magic ends in a space, keeps other things where POSIX has the prefix.
-  const prefix = textOf(field('magic')) === 'ustar' ? textOf(field('prefix')) : '';
+  const prefix = sameBytes(field('magic'), POSIX_MAGIC) ? textOf(field('prefix')) : '';
   return {
     name: (prefix && `${prefix}/`) + textOf(field('name')),
-    type: textOf(field('type')),
+    type: String.fromCharCode(...field('type')),
     target: textOf(field('target')),
     mode: numberOf(field('mode')),
     size: sizeOf(numberOf(field('size'))),

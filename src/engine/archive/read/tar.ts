@@ -62,8 +62,9 @@ export function readTar({ container, freeBytes }: Packed, visit: Visitor): Conte
   };
 
   function* parse(): Parser {
+    const block = new Uint8Array(TAR_BLOCK_BYTES);
     for (let strayBlocks = 0; ;) {
-      const block = yield* take(TAR_BLOCK_BYTES);
+      yield* take(TAR_BLOCK_BYTES, block);
       if (block.every((byte) => byte === 0)) state = 'ended';
       else if (isTarHeader(block) && strayBlocks === 0) {
         state = 'inside';

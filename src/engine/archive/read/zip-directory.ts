@@ -6,11 +6,11 @@ import {
   Reader as ZipSource,
   ZipReader,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
-import { MiB } from '../../../core/limits';
 import { Failure, type ProblemCode } from '../../../core/problems';
+import { RECYCLED_BYTES } from '../../io/garbage';
 import { type ReadableSource, Reader } from '../../io/reader';
 
-configure({ useWebWorkers: false, chunkSize: MiB });
+configure({ useWebWorkers: false, chunkSize: RECYCLED_BYTES });
 
 class SourceReader extends ZipSource<ReadableSource> {
   private readonly reader: Reader;
@@ -22,7 +22,7 @@ class SourceReader extends ZipSource<ReadableSource> {
   }
 
   override readUint8Array(offset: number, length: number) {
-    return this.reader.read(offset, length);
+    return this.reader.view(offset, length);
   }
 }
 

@@ -1,10 +1,10 @@
-import { MiB } from '../../../core/limits';
 import type { Bytes } from '../../io/bytes';
+import { RECYCLED_BYTES } from '../../io/garbage';
 import type { Content } from '../entry';
 import type { SendParcel } from '../unpack-to';
 import type { ZipItem } from './records';
 
-const BATCH_BYTES = MiB;
+const BATCH_BYTES = RECYCLED_BYTES;
 const MOST_PIECES = 256;
 
 /** An item's bytes, or some of them. */

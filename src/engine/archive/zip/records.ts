@@ -1,7 +1,7 @@
 // The records of PKWARE's APPNOTE.TXT, section 4.3.
 import { clamp, sumBy } from '../../../core/arithmetic';
 import { Failure } from '../../../core/problems';
-import { type Bytes, joined, lengthOf, viewOf } from '../../io/bytes';
+import { type Bytes, joined, lengthOf } from '../../io/bytes';
 import { encodeName } from '../names';
 import { MODE } from '../unix-mode';
 
@@ -46,19 +46,17 @@ const FULL = { 16: 0xffff, 32: 0xffffffff };
 
 type Value = [bytes: 1 | 2 | 4 | 8, value: number];
 
+const widthOf = (values: Value[]) => sumBy(values, ([width]) => width);
+
 function record(...values: Value[]): Bytes {
-  const bytes = new Uint8Array(sumBy(values, ([width]) => width));
+  const bytes = new Uint8Array(widthOf(values));
   let at = 0;
   for (const [width, value] of values)
     for (let i = 0, rest = value; i < width; i += 1, rest = Math.floor(rest / 256)) bytes[at++] = rest;
   return bytes;
 }
 
-function field(id: number, ...values: Value[]): Bytes {
-  const bytes = record([2, id], [2, 0], ...values);
-  viewOf(bytes).setUint16(2, bytes.length - 4, true);
-  return bytes;
-}
+const field = (id: number, ...values: Value[]) => record([2, id], [2, widthOf(values)], ...values);
 
 const zip64Field = (values: number[]) => field(FIELD.zip64, ...values.map((value): Value => [8, value]));
 

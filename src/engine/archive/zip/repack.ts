@@ -1,4 +1,4 @@
-import { KiB, MiB } from '../../../core/limits';
+import { KiB, LIMITS, MiB } from '../../../core/limits';
 import { Failure, type Problem } from '../../../core/problems';
 import { type Archive, type Content, type Entry, gather, type Progress } from '../entry';
 import { decodeName, encodeName } from '../names';
@@ -11,6 +11,9 @@ import type { ZipItem } from './records';
 const LONGEST_TARGET_BYTES = 4 * KiB;
 /** A file up to this size is held while its copies are made. A larger one takes a walk for each. */
 const LARGEST_HELD_BYTES = 32 * MiB;
+
+/** Of the limit. Fewer entries say little about the rest. */
+const TELLING_SHARE = 0.05;
 
 /** A file in the ZIP, and the entry that its bytes come from. */
 interface Placed {
@@ -42,14 +45,27 @@ export class Repacker {
 
   /** Resolves to the warnings. */
   async repack(archive: Archive, onProgress: Progress): Promise<Problem[]> {
-    let index = 0;
-    await archive.walk((entry) => this.place(entry, index++), onProgress);
+    await this.placeAll(archive, onProgress);
     while (this.copies.size > 0) {
-      index = 0;
+      let index = 0;
       await archive.walk((entry) => this.copy(entry, index++), onProgress);
     }
     this.writeLinks();
     return this.places.warnings;
+  }
+
+  /** A tar does not declare its entries. Where it heads for the limit, the rest are counted first, which is quicker. */
+  private async placeAll(archive: Archive, onProgress: Progress) {
+    let [seen, placed, done] = [0, 0, 0];
+    const headsForLimit = () =>
+      !archive.names && seen > LIMITS.archiveEntries * Math.max(done / 2, TELLING_SHARE);
+    await archive.walk(
+      (entry) => (seen++ > placed || headsForLimit() ? undefined : this.place(entry, placed++)),
+      (fraction) => seen === placed && onProgress((done = fraction)),
+    );
+    if (placed === seen) return;
+    seen = 0;
+    await archive.walk((entry) => (seen++ < placed ? undefined : this.place(entry, placed++)), onProgress);
   }
 
   private place(entry: Entry, index: number): Content | undefined {

@@ -43,10 +43,14 @@ export class ZipWriter {
   private async addPiece({ item, length, crc, isDeflated, isLast }: CompressedPiece, bytes: Bytes) {
     const { writer } = this;
     if (item) {
-      const sizes = { offset: writer.position, size: length, packedSize: bytes.length };
+      // Named one by one, since V8 gives an object that starts with a spread a shape of its own: a kilobyte an entry.
       this.open = {
-        ...item,
-        ...sizes,
+        path: item.path,
+        kind: item.kind,
+        mode: item.mode,
+        offset: writer.position,
+        size: length,
+        packedSize: bytes.length,
         modified: item.modified ?? this.now,
         crc,
         isDeflated,
