@@ -20,6 +20,10 @@ export async function referenceOf(path: string, folder: string): Promise<string>
     await judge('ffmpeg', '-v', 'error', '-y', '-i', path, `${copy}.png`);
     return `${copy}.png`;
   }
+  if (/\.jxl$/i.test(path)) {
+    await judge('djxl', path, `${copy}.ppm`);
+    return asTiff(`${copy}.ppm`);
+  }
   // ImageMagick 6 reads a HEIF's colours, but not its transparency.
   if (/alpha.*\.heif$/i.test(path)) {
     await judge('heif-convert', path, `${copy}.png`);
