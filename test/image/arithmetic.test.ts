@@ -92,8 +92,8 @@ test('the size search takes at most 8 passes, and fits whenever the lowest quali
   );
 });
 
-function resizeInBands(from, to, bandPixels: number) {
-  const bands = bandsOf(to, bandPixels).map((band) => ({ from, to, band }));
+function resizeInBands(from, to, bandPixels: number, isOpaque = false) {
+  const bands = bandsOf(to, bandPixels).map((band) => ({ from, to, band, isOpaque }));
   return Buffer.concat(bands.map((resizing) => resized(cropped(from, sourceOf(resizing)), resizing).data));
 }
 
@@ -124,6 +124,20 @@ test('a resize agrees with the Lanczos filter of libvips, and hidden colours do 
   expect([...resizeInBands(blueBesideClearRed, wholeOf({ width: 1, height: 1 }), 1)]).toEqual([
     0, 0, 255, 128,
   ]);
+});
+
+test('the quick blend of opaque pixels stays close to the exact one, even at the sharpest edges', () => {
+  fc.assert(
+    fc.property(sizes(60), sizes(60), fc.nat(), ({ width, height }, to, seed) => {
+      const data = noise(width, height, 4, seed).data.map((level, at) =>
+        at % 4 === 3 || level > 127 ? 255 : 0,
+      );
+      const [quick, exact] = [true, false].map((isOpaque) =>
+        resizeInBands({ width, height, data }, to, 500, isOpaque),
+      );
+      expect(quick.every((level, at) => Math.abs(level - exact[at]) <= 8)).toBe(true);
+    }),
+  );
 });
 
 // ITU-R BT.2408 puts an 18% grey card at 26 nits, which is 38% of either signal and level 100 under a white of 203.

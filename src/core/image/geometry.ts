@@ -46,6 +46,14 @@ export function clipped({ x, y, width, height }: Rect, size: Size): Rect {
   return { x, y, width: Math.min(width, size.width - x), height: Math.min(height, size.height - y) };
 }
 
+/** Row by row. Those at the right and at the bottom are cut short. */
+export function tilesOf(size: Size, { width, height }: Size): Rect[] {
+  const columns = Math.ceil(size.width / width);
+  return Array.from({ length: columns * Math.ceil(size.height / height) }, (_, i) =>
+    clipped({ x: (i % columns) * width, y: Math.floor(i / columns) * height, width, height }, size),
+  );
+}
+
 export function thenTurned({ mirrored, turns }: Orientation, quarters: number): Orientation {
   return { mirrored, turns: (turns + quarters) & 3 };
 }

@@ -12,6 +12,7 @@ import type { Page } from './containers/description';
 import { jpegHasLocation, writeJpeg } from './containers/jpeg';
 import { parseJpeg } from './containers/jpeg-segments';
 import { storedPngRows } from './containers/png';
+import { finished } from './draft';
 import { pngRows } from './encode/lossless';
 import { type Commission, warnOfLosses } from './encode/plan';
 import { preparePage } from './encode/prepare';
@@ -160,7 +161,7 @@ async function encodePage(
   const rowsOf = async (picture: Picture, layout: RowLayout) => joined(await pngRows(picture, layout, task));
 
   if (!prepared.isOpaque) {
-    const pixels = intoPixels(prepared.picture);
+    const pixels = intoPixels(await finished(prepared, task));
     const alpha = await rowsOf(alphaAsGrey(pixels), GREY);
     return { ...common, ...RGB, coding: 'png-rows', alpha, data: await rowsOf(pixels, RGB) };
   }
@@ -169,8 +170,9 @@ async function encodePage(
     const parts = await encodeStill({ ...prepared, metadata: { exif } }, 'jpeg', quality, task);
     return { ...common, ...RGB, coding: 'jpeg', data: joined(parts) };
   }
-  const layout = layoutOf(prepared.picture, true, { palette: true, grey: !icc });
-  return { ...common, ...layout, coding: 'png-rows', data: await rowsOf(prepared.picture, layout) };
+  const picture = await finished(prepared, task);
+  const layout = layoutOf(picture, true, { palette: true, grey: !icc });
+  return { ...common, ...layout, coding: 'png-rows', data: await rowsOf(picture, layout) };
 }
 
 /** Grey is read from the first of a pixel's four bytes, so this moves each opacity there. */

@@ -9,7 +9,7 @@ import { parseJpeg } from './containers/jpeg-segments';
 import { writePng } from './containers/png';
 import { pngChunk } from './containers/png-chunks';
 import type { Metadata } from './metadata/metadata';
-import { canvasOf, drawnPixels, encodeCanvas, releaseCanvas } from './pixels/canvas';
+import { drawnPixels, encodeCanvas, paint, withCanvas } from './pixels/canvas';
 import { isPixels, type Pixels, transparencyOf } from './pixels/pixels';
 
 /** The picture must be opaque. */
@@ -18,9 +18,10 @@ export async function encodeJpeg(
   quality = defaultQuality('jpeg'),
   metadata: Metadata = {},
 ): Promise<Bytes> {
-  const canvas = isPixels(picture) ? canvasOf(picture) : picture;
-  const bytes = await encodeCanvas(canvas, 'image/jpeg', quality);
-  if (canvas !== picture) releaseCanvas(canvas);
+  const encode = (canvas: OffscreenCanvas) => encodeCanvas(canvas, 'image/jpeg', quality);
+  const bytes = await (isPixels(picture)
+    ? withCanvas(picture, (context) => encode(paint(context, picture)))
+    : encode(picture));
   return joined(writeJpeg(parseJpeg(bytes), metadata));
 }
 

@@ -1,26 +1,21 @@
 import { transfer } from 'comlink';
 import type { ImageFormat } from '../../core/formats/image';
-import type { Orientation, Size } from '../../core/image/geometry';
+import type { Size } from '../../core/image/geometry';
 import type { Bytes } from '../io/bytes';
 import { serveWorker } from '../workers/serve';
 import { decodeFile, decodeManaged, type FileToDecode } from './codecs/decode-file';
-import { type BandEdit, editBand } from './codecs/edit-band';
+import { type Band, editBand } from './codecs/edit-band';
 import { encodeFile } from './codecs/encode-file';
-import { openHeic, type OpenHeic } from './codecs/libheif';
+import { jpegOfBands, jpegOfTiles } from './codecs/jpeg-strips';
+import { openHeic, type OpenHeic, type Tile } from './codecs/libheif';
 import { decodeFrames, decodeWithMagick, describeFrames } from './codecs/magick';
+import { recodeStrip } from './codecs/recode';
 import { deflatePngBand, deflateTiffStrip, type RowLayout } from './codecs/rows';
 import { thumbnailOf } from './codecs/thumbnail';
-import { intoPixels } from './pixels/canvas';
 import { exposed, type LinearBand } from './pixels/exposure';
-import { oriented } from './pixels/orient';
-import { moved, moving, type Picture, type Pixels, release } from './pixels/pixels';
+import { moved, moving, type Pixels, release } from './pixels/pixels';
 
 let heic: OpenHeic;
-
-function usingUp<T>(picture: Picture, use: (pixels: Pixels) => Promise<T>): Promise<T> {
-  const pixels = intoPixels(picture);
-  return use(pixels).finally(() => release(pixels));
-}
 
 /** One kind of worker does every step, so that a warm one suits whatever comes next. Each codec loads on first use. */
 const api = {
@@ -48,19 +43,22 @@ const api = {
 
   openHeic: async (bytes: Bytes, itemId?: number) => void (heic = await openHeic(bytes, itemId)),
   wholeHeic: () => moved(heic.upright()),
-  heicTile: (column: number, row: number, size: Size, orientation: Orientation) =>
-    moved(oriented(heic.tile(column, row, size), orientation)),
+  heicTile: (tile: Tile, room: Bytes) => moved(heic.tile(tile, room)),
   closeHeic: () => heic.close(),
 
   expose: (band: LinearBand, white: number) => moved(exposed(band, white)),
-  editBand: async (band: Picture, edit: BandEdit) => moved(await editBand(band, edit)),
+  editBand: async (band: Band) => moved(await editBand(band)),
 
-  async pngBand(band: Picture, firstRow: number, layout: RowLayout) {
-    const deflated = await usingUp(band, (pixels) => deflatePngBand(pixels, firstRow, layout));
+  jpegOfBands,
+  jpegOfTiles: (tiles: Tile[], size: Size, quality: number) => jpegOfTiles(heic, tiles, size, quality),
+  recodeStrip,
+
+  async pngBand(band: Pixels, firstRow: number, layout: RowLayout) {
+    const deflated = await deflatePngBand(band, firstRow, layout).finally(() => release(band));
     return transfer(deflated, [deflated.data.buffer]);
   },
-  async tiffStrip(band: Picture, layout: RowLayout) {
-    const strip = await usingUp(band, (pixels) => deflateTiffStrip(pixels, layout));
+  async tiffStrip(band: Pixels, layout: RowLayout) {
+    const strip = await deflateTiffStrip(band, layout).finally(() => release(band));
     return transfer(strip, [strip.buffer]);
   },
 };

@@ -7,6 +7,8 @@ import pictureScript from './picture.worker.ts?worker';
 import type { RawApi } from './raw.worker';
 import rawScript from './raw.worker.ts?worker';
 
+export type PictureWorker = Remote<PictureApi>;
+
 /** A worker whose WebAssembly has held more than this is ended, since that memory never shrinks. */
 const MOST_PIXELS_LEFT_IDLE = 4_000_000;
 
@@ -15,7 +17,7 @@ const after = (held?: Size) => ({ once: !!held && areaOf(held) > MOST_PIXELS_LEF
 /** `held` is the picture that WebAssembly may hold whole during the work. */
 export function withPictureWorker<T>(
   task: Task,
-  work: (worker: Remote<PictureApi>) => Promise<T>,
+  work: (worker: PictureWorker) => Promise<T>,
   held?: Size,
 ): Promise<T> {
   return task.withWorker(workerOf<PictureApi>(pictureScript), work, after(held));
@@ -29,12 +31,30 @@ export function withRawWorker<T>(
   return task.withWorker(workerOf<RawApi>(rawScript), work, after(held));
 }
 
-const BAND_PIXELS = { fewest: 250_000, most: 1_200_000 };
+/** With fewer, a worker that took two at once could leave another without any. */
+const FEW_ITEMS_A_CORE = 4;
 
-/** How many bands to cut so many pixels into: as many for each core, each small in memory and worth its message. */
-export function bandCount(pixels: number, { cores }: Task): number {
-  return Math.min(
-    Math.ceil(pixels / BAND_PIXELS.fewest),
-    cores * Math.ceil(pixels / BAND_PIXELS.most / cores),
+/** How a worker is lent to take its share. */
+type Lease = (takeShare: (worker: PictureWorker) => Promise<unknown>) => Promise<unknown>;
+
+/** Maps many small pieces of work over all cores. Each worker takes the next as it comes free. */
+export async function shareOut<Item, Result>(
+  task: Task,
+  items: Item[],
+  work: (worker: PictureWorker, item: Item) => Promise<Result>,
+  lease: Lease = (takeShare) => withPictureWorker(task, takeShare),
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const waiting = items.entries();
+  async function takeItems(worker: PictureWorker) {
+    for (const [i, item] of waiting) results[i] = await work(worker, item);
+  }
+  // With a second item asked for, a worker never waits for the page.
+  const atOnce = items.length > FEW_ITEMS_A_CORE * task.cores ? 2 : 1;
+  await times(Math.min(task.cores, items.length), () =>
+    lease((worker) => times(atOnce, () => takeItems(worker))),
   );
+  return results;
 }
+
+const times = (length: number, start: () => Promise<unknown>) => Promise.all(Array.from({ length }, start));

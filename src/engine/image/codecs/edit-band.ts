@@ -1,10 +1,9 @@
 import type { Orientation } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 import type { Hdr } from '../metadata/colour';
-import { intoPixels } from '../pixels/canvas';
 import { flatten } from '../pixels/flatten';
 import { oriented } from '../pixels/orient';
-import type { Picture, Pixels, Transparency } from '../pixels/pixels';
+import type { Pixels, Transparency } from '../pixels/pixels';
 import { resized, type Resizing } from '../pixels/resize';
 import { toneMap } from '../pixels/tone-map';
 import { toSrgb } from './magick';
@@ -17,19 +16,20 @@ export interface Recolouring {
   flattenTo?: Transparency | undefined;
 }
 
-export interface BandEdit extends Recolouring {
-  resizing?: Resizing | undefined;
+/** A part of a picture and what is to be done to it, in this order: turning, resizing, recolouring. */
+export interface Band extends Recolouring {
+  picture: Pixels;
   orientation: Orientation;
+  resizing?: Resizing | undefined;
 }
 
 /** Uses the band up. */
-export async function editBand(
-  band: Picture,
-  { resizing, hdr, fromProfile, flattenTo, orientation }: BandEdit,
-): Promise<Pixels> {
-  const pixels = resizing ? resized(intoPixels(band), resizing) : intoPixels(band);
+export async function editBand(band: Band): Promise<Pixels> {
+  const { picture, orientation, resizing, hdr, fromProfile, flattenTo } = band;
+  const turned = oriented(picture, orientation);
+  const pixels = resizing ? resized(turned, resizing) : turned;
   if (hdr) toneMap(pixels, hdr);
   if (fromProfile) await toSrgb(pixels, fromProfile);
   if (flattenTo) flatten(pixels, flattenTo);
-  return oriented(pixels, orientation);
+  return pixels;
 }

@@ -1,11 +1,12 @@
 import type { MainModule } from 'libheif-js/libheif-wasm/libheif';
 import script from 'libheif-js/libheif-wasm/libheif.js?file';
 import wasm from 'libheif-js/libheif-wasm/libheif.wasm?file';
-import type { Size } from '../../../core/image/geometry';
+import { type Orientation, orientedSize, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import type { Bytes } from '../../io/bytes';
 import { loadScript, loadWasm } from '../../io/shipped';
-import { blankPixels, type Pixels } from '../pixels/pixels';
+import { copyOriented } from '../pixels/orient';
+import { cropped, PIXEL_BYTES, type Pixels } from '../pixels/pixels';
 
 // From libheif's heif_image.h and heif_decoding.h.
 const COLOURSPACE_RGB = 1;
@@ -29,13 +30,21 @@ async function start(): Promise<MainModule> {
 
 let starting: Promise<MainModule> | undefined;
 
+export interface Tile {
+  column: number;
+  row: number;
+  orientation: Orientation;
+  /** In the upright picture, and so without the padding of a tile at its edge. */
+  place: Rect;
+}
+
 export type OpenHeic = Awaited<ReturnType<typeof openHeic>>;
 
 /** The main picture, or the item with that id. Tiles are only in libheif's C interface, so all of this uses it. */
 export async function openHeic(bytes: Bytes, itemId?: number) {
   const heif = await (starting ??= start());
   // The heap's views are replaced whenever it grows.
-  const heap = () => heif.HEAPU8 as Uint8Array;
+  const heap = () => heif.HEAPU8 as Bytes;
   const numberAt = (pointer: number) => new DataView(heap().buffer).getUint32(pointer, true);
   const scratch = heif._malloc(SCRATCH.bytes + bytes.length);
   const [file, value] = [scratch + SCRATCH.bytes, scratch + SCRATCH.valueAt];
@@ -56,32 +65,28 @@ export async function openHeic(bytes: Bytes, itemId?: number) {
       : heif._heif_context_get_image_handle(error, context, itemId, value),
   );
 
-  function take(image: number, within?: Size): Pixels {
-    const rows = heif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, value);
+  /** Lends a decoded image where it lies. Each of its rows runs on past the picture's width. */
+  function using(image: number, use: (rows: Pixels, size: Size) => Pixels): Pixels {
+    const start = heif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, value);
+    const width = heif._heif_image_get_width(image, CHANNEL_INTERLEAVED);
+    const height = heif._heif_image_get_height(image, CHANNEL_INTERLEAVED);
     const stride = numberAt(value);
-    const width = Math.min(heif._heif_image_get_width(image, CHANNEL_INTERLEAVED), within?.width ?? Infinity);
-    const height = Math.min(
-      heif._heif_image_get_height(image, CHANNEL_INTERLEAVED),
-      within?.height ?? Infinity,
-    );
-    const pixels = blankPixels({ width, height });
-    for (let y = 0; y < height; y += 1)
-      pixels.data.set(heap().subarray(rows + y * stride, rows + y * stride + 4 * width), 4 * y * width);
+    const data = heap().subarray(start, start + stride * height);
+    const result = use({ width: stride / PIXEL_BYTES, height, data }, { width, height });
     heif._heif_image_release(image);
-    return pixels;
+    return result;
   }
 
   return {
     upright(): Pixels {
-      return take(
-        checked((error) =>
-          heif._heif_decode_image(error, handle, value, COLOURSPACE_RGB, CHROMA_RGBA, options),
-        ),
-      );
+      const decode = (error: number) =>
+        heif._heif_decode_image(error, handle, value, COLOURSPACE_RGB, CHROMA_RGBA, options);
+      return using(checked(decode), (rows, size) => cropped(rows, wholeOf(size)));
     },
 
-    /** As it is stored, without the padding past `size`. */
-    tile(column: number, row: number, size: Size): Pixels {
+    /** Upright, in memory that the caller lends. */
+    tile({ column, row, orientation, place }: Tile, room: Bytes): Pixels {
+      const target = { width: place.width, height: place.height, data: room };
       heap()[options + OPTION.ignoreTransformationsAt] = 1;
       const decode = (error: number) =>
         heif._heif_image_handle_decode_image_tile(
@@ -94,7 +99,12 @@ export async function openHeic(bytes: Bytes, itemId?: number) {
           column,
           row,
         );
-      return take(checked(decode), size);
+      return using(checked(decode), (rows, size) => {
+        const { width, height } = orientedSize(size, orientation);
+        if (width < target.width || height < target.height) throw new Failure('damaged');
+        copyOriented(rows, orientation, target);
+        return target;
+      });
     },
 
     close(): void {

@@ -3,7 +3,7 @@ import type { Bytes } from '../../io/bytes';
 import { encodeJpeg, encodePng } from '../encode-here';
 import { imageDataOf, intoPixels, newContext, readCanvas } from '../pixels/canvas';
 import { isPixels, type Picture, type Pixels, release, transparencyOf } from '../pixels/pixels';
-import { type BandEdit, editBand } from './edit-band';
+import { type Band, editBand } from './edit-band';
 
 const QUALITY = 88;
 
@@ -11,7 +11,7 @@ const QUALITY = 88;
 export async function thumbnailOf(
   picture: Picture,
   size: Size,
-  edit: BandEdit,
+  edit: Omit<Band, 'picture'>,
   icc: Bytes | undefined,
 ): Promise<Blob> {
   const bitmap = isPixels(picture) ? await createImageBitmap(imageDataOf(picture)) : picture;
@@ -19,7 +19,7 @@ export async function thumbnailOf(
   const context = newContext(size);
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, size.width, size.height);
-  const pixels = await editBand(readCanvas(context), edit);
+  const pixels = await editBand({ ...edit, picture: readCanvas(context) });
   release(bitmap);
 
   const blob = await fileOf(pixels, icc);

@@ -69,9 +69,16 @@ export async function describeHeif(file: PictureFile): Promise<Description> {
       ...(countPictures(items) > 1 ? (['other-pictures-dropped'] as const) : []),
       ...(hasClip ? (['motion-dropped'] as const) : []),
     ],
-    tile: firstTile && !hasAlpha && sameSize(size, codedSize(primary)) ? codedSize(firstTile) : undefined,
+    tile: firstTile && !hasAlpha ? tileOf(primary, codedSize(firstTile)) : undefined,
     thumbnails: about('thmb').map((item) => ({ id: item.id, ...visibleSize(item) })),
   };
+}
+
+/** Only where tiles of that size make up all of the picture, and no more. */
+function tileOf(grid: Item, tile: Size): Size | undefined {
+  const size = codedSize(grid);
+  const count = Math.ceil(size.width / tile.width) * Math.ceil(size.height / tile.height);
+  return count === grid.references.dimg?.length && sameSize(size, visibleSize(grid)) ? tile : undefined;
 }
 
 function codedSize(item: Item): Size {

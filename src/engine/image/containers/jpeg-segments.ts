@@ -1,5 +1,5 @@
 import { Failure } from '../../../core/problems';
-import { ascii, big, type Bytes, joined, textAt, viewOf } from '../../io/bytes';
+import { ascii, big, type Bytes, joined, lengthOf, type Parts, textAt, viewOf } from '../../io/bytes';
 import { EXIF_PREFIX } from '../metadata/exif';
 import type { Description } from './description';
 import { requireRange } from './picture-file';
@@ -7,14 +7,19 @@ import { requireRange } from './picture-file';
 export const START_OF_IMAGE = ascii('\xff\xd8');
 export const END_OF_IMAGE = ascii('\xff\xd9');
 export const MARKER = {
-  firstFrame: 0xc0,
+  baselineFrame: 0xc0,
+  progressiveFrame: 0xc2,
+  huffmanTables: 0xc4,
   firstRestart: 0xd0,
   start: 0xd8,
   end: 0xd9,
   scan: 0xda,
+  quantisation: 0xdb,
+  restartInterval: 0xdd,
   app0: 0xe0,
   comment: 0xfe,
 };
+export const FRAME = { depthAt: 0, heightAt: 1, widthAt: 3, componentsAt: 5 };
 const LONGEST_PAYLOAD = 0xffff - 2;
 
 /** Application segments: the marker of each, and the name that starts it. */
@@ -47,9 +52,12 @@ export interface Jpeg {
   suspicion?: Description['suspicion'];
 }
 
+export const plainSegment = (marker: number, ...data: Parts): Bytes =>
+  joined([big(1, 0xff, marker), big(2, 2 + lengthOf(data)), ...data]);
+
 export function applicationSegment(application: Application, data: Bytes): Bytes {
   const [marker, name] = APPLICATIONS[application];
-  return joined([big(1, 0xff, marker), big(2, 2 + name.length + data.length), ascii(name), data]);
+  return plainSegment(marker, ascii(name), data);
 }
 
 export const fitsSegment = (application: Application, data: Bytes): boolean =>
@@ -60,7 +68,7 @@ export function parseJpeg(bytes: Bytes): Jpeg {
   for (let at = nextMarker(bytes, START_OF_IMAGE.length); ;) {
     const marker = bytes[at + 1];
     if (marker === MARKER.end) return { segments, trailer: bytes.subarray(at + END_OF_IMAGE.length) };
-    if (marker === undefined || marker < MARKER.firstFrame || marker === MARKER.start) {
+    if (marker === undefined || marker < MARKER.baselineFrame || marker === MARKER.start) {
       const suspicion = marker === undefined ? 'truncated' : 'damaged';
       // Some cameras leave out the end marker of a picture that is whole.
       if (segments.at(-1)?.marker === MARKER.scan)

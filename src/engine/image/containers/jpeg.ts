@@ -10,6 +10,7 @@ import {
   applicationSegment,
   END_OF_IMAGE,
   fitsSegment,
+  FRAME,
   type Jpeg,
   MARKER,
   parseJpeg,
@@ -20,8 +21,6 @@ import { fileInMemory, type PictureFile } from './picture-file';
 import { statesPosition } from '../../io/position';
 
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
-const PROGRESSIVE = 0xc2;
-const FRAME = { depthAt: 0, heightAt: 1, widthAt: 3, componentsAt: 5 };
 const JFIF = { bytes: 9, unitAt: 2, xAt: 3, yAt: 5, units: [undefined, 'inch', 'centimetre'] } as const;
 const MODELS: Partial<Record<number, Description['model']>> = { 1: 'grey', 4: 'cmyk' };
 const ICC_PIECE_BYTES = 65_000;
@@ -34,7 +33,7 @@ export async function describeJpeg(file: PictureFile): Promise<Description> {
   const frame = jpeg.segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
   if (!frame) throw new Failure('damaged');
   // Cut between two of its scans, a progressive picture decodes without complaint.
-  if (jpeg.suspicion && frame.marker === PROGRESSIVE) throw new Failure(jpeg.suspicion);
+  if (jpeg.suspicion && frame.marker === MARKER.progressiveFrame) throw new Failure(jpeg.suspicion);
 
   const header = viewOf(frame.data);
   const metadata = await jpegMetadata(jpeg);
@@ -44,7 +43,7 @@ export async function describeJpeg(file: PictureFile): Promise<Description> {
     orientation: orientationOf(metadata.exif),
     hasAlpha: false,
     bitDepth: header.getUint8(FRAME.depthAt),
-    isCommonJpeg: frame.marker <= PROGRESSIVE && header.getUint8(FRAME.depthAt) === 8,
+    isCommonJpeg: frame.marker <= MARKER.progressiveFrame && header.getUint8(FRAME.depthAt) === 8,
     model: MODELS[header.getUint8(FRAME.componentsAt)],
     metadata,
     hidesLocation: await hidesLocation(jpeg),

@@ -1,4 +1,5 @@
 import { type Orientation, UPRIGHT } from '../../../core/image/geometry';
+import type { Bytes } from '../../io/bytes';
 import type { DecodedFile } from '../codecs/decode-file';
 import type { Page } from '../containers/description';
 import { isRgbProfile } from '../metadata/colour';
@@ -16,8 +17,11 @@ export interface DecodeRequest {
   progress?: (fraction: number) => void;
 }
 
+export const rgbProfileOf = ({ metadata: { icc } }: Page): Bytes | undefined =>
+  icc && isRgbProfile(icc) ? icc : undefined;
+
 /** For a decoder that has turned the page's pixels, and left their colours as they were. */
-export function uprightPixels(picture: Pixels, { hasAlpha, metadata: { icc } }: Page): Decoded {
-  const transparency = hasAlpha ? transparencyOf(picture) : 'none';
-  return { picture, orientation: UPRIGHT, transparency, icc: icc && isRgbProfile(icc) ? icc : undefined };
+export function uprightPixels(picture: Pixels, page: Page): Decoded {
+  const transparency = page.hasAlpha ? transparencyOf(picture) : 'none';
+  return { picture, orientation: UPRIGHT, transparency, icc: rgbProfileOf(page) };
 }

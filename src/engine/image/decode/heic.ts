@@ -1,22 +1,21 @@
+import { transfer } from 'comlink';
 import {
-  areaOf,
-  clipped,
   longSideOf,
   orientedRect,
   orientedSize,
   type Size,
+  tilesOf,
+  wholeOf,
 } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
-import { blankPixels, paste, type Pixels } from '../pixels/pixels';
+import type { Tile } from '../codecs/libheif';
+import type { Page } from '../containers/description';
+import { blankPixels, copyPixels, moved, type Pixels } from '../pixels/pixels';
 import type { Subject } from '../subject';
-import { withPictureWorker } from '../workers';
+import { type PictureWorker, shareOut, withPictureWorker } from '../workers';
 import type { DecodeRequest } from './decoded';
 
-/** With fewer, a worker that took two at once could leave another without any. */
-const FEW_TILES_A_CORE = 4;
-/** Past this the workers end with their tiles, to make room for the encoder's copy of the picture. */
-const LARGE_PIXELS = 30_000_000;
 const SHAPE_TOLERANCE = 0.02;
 
 /** Upright. Phones code a photo as a grid of tiles, which the cores share. */
@@ -26,37 +25,33 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
   if (!tile) return decodeItem(bytes, subject, task);
 
   const picture = blankPixels(orientedSize(subject, orientation));
-  const columns = Math.ceil(subject.width / tile.width);
-  const count = columns * Math.ceil(subject.height / tile.height);
-  let taken = 0;
+  const tiles = heicTiles(subject, tile);
+  // A tile's memory goes back and forth, since fresh memory is slow.
+  const spare: Bytes[] = [];
+  let done = 0;
 
-  const decodeTiles = () =>
-    withPictureWorker(
-      task,
-      async (worker) => {
-        if (taken === count) return;
-        await worker.openHeic(bytes);
-        const takeTiles = async () => {
-          while (taken < count) {
-            const [column, row] = [taken % columns, Math.floor(taken++ / columns)];
-            const rect = clipped({ x: column * tile.width, y: row * tile.height, ...tile }, subject);
-            paste(
-              await worker.heicTile(column, row, rect, orientation),
-              picture,
-              orientedRect(rect, subject, orientation),
-            );
-            progress?.(taken / count);
-          }
-        };
-        // With a second tile asked for, a worker never waits for the page.
-        await Promise.all(count > FEW_TILES_A_CORE * task.cores ? [takeTiles(), takeTiles()] : [takeTiles()]);
-        await worker.closeHeic();
-      },
-      areaOf(subject) > LARGE_PIXELS ? subject : undefined,
-    );
-  await Promise.all(Array.from({ length: Math.min(task.cores, count) }, decodeTiles));
+  async function gather(worker: PictureWorker, wanted: Tile, room: Bytes) {
+    const pixels = await worker.heicTile(wanted, transfer(room, [room.buffer]));
+    copyPixels(pixels, wholeOf(pixels), picture, wanted.place);
+    spare.push(pixels.data);
+    progress?.(++done / tiles.length);
+  }
+  await shareOut(
+    task,
+    tiles,
+    (worker, wanted) => gather(worker, wanted, spare.pop() ?? blankPixels(tile).data),
+    (takeShare) => withHeic(bytes, tile, task, takeShare),
+  );
   return picture;
 }
+
+export const heicTiles = (page: Page, tile: Size): Tile[] =>
+  tilesOf(page, tile).map((rect) => ({
+    column: rect.x / tile.width,
+    row: rect.y / tile.height,
+    orientation: page.orientation,
+    place: orientedRect(rect, page, page.orientation),
+  }));
 
 /** The smallest embedded thumbnail whose longer side reaches `side`, unless it has another shape than the picture. */
 export async function decodeHeicThumbnail(
@@ -74,15 +69,21 @@ export async function decodeHeicThumbnail(
     : undefined;
 }
 
-function decodeItem(bytes: Bytes, item: Size & { id?: number }, task: Task): Promise<Pixels> {
-  return withPictureWorker(
-    task,
-    async (worker) => {
-      await worker.openHeic(bytes, item.id);
-      const pixels = await worker.wholeHeic();
-      await worker.closeHeic();
-      return pixels;
-    },
-    item,
-  );
+const decodeItem = (bytes: Bytes, item: Size & { id?: number }, task: Task): Promise<Pixels> =>
+  withHeic(bytes, item, task, (worker) => worker.wholeHeic());
+
+/** Lends a worker that has opened the item with that id, or else the main picture, and decodes so much at once. */
+export function withHeic<T>(
+  bytes: Bytes,
+  { id, ...size }: Size & { id?: number },
+  task: Task,
+  work: (worker: PictureWorker) => Promise<T>,
+): Promise<T> {
+  async function opened(worker: PictureWorker) {
+    await worker.openHeic(bytes, id);
+    const result = await work(worker);
+    await worker.closeHeic();
+    return result;
+  }
+  return withPictureWorker(task, opened, size);
 }

@@ -70,7 +70,7 @@ async function develop(
   if (halfSize || areaOf(subject) < FEWEST_SHARED_PIXELS) return whole();
 
   const { bandPixels, workers } = shareOut(subject, task.cores);
-  const rects = bandsOf(subject, bandPixels);
+  const rects = bandsOf(subject, bandPixels + subject.width);
   let done = 0;
   const limit = pLimit(workers);
   const developBand = (rect: Rect, keepsStatedScale = false) =>

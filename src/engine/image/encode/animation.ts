@@ -9,6 +9,7 @@ import { animatedGif } from '../containers/gif';
 import { pngAnimationChunks, writePng } from '../containers/png';
 import { animatedWebp } from '../containers/webp';
 import { decodeFrames } from '../decode/animation';
+import { asDraft, finished } from '../draft';
 import { pagesAtOnce } from '../memory';
 import { intoPixels } from '../pixels/canvas';
 import { changedRect, clearUnchanged } from '../pixels/frames';
@@ -37,15 +38,15 @@ export async function encodeAnimation(
   const { subject, target, task } = commission;
   const layout = trueColourLayout(!subject.hasAlpha);
   const ahead = pagesAtOnce(subject, task);
-  const whole = mapAhead(decodeFrames(subject, animation, task, ahead), ahead, async (frame) => ({
-    ...(await prepareDecoded(commission, subject, frame, shrink)),
-    delayMs: frame.delayMs,
-  }));
+  const whole = mapAhead(decodeFrames(subject, animation, task, ahead), ahead, async (frame) => {
+    const prepared = prepareDecoded(commission, subject, frame, shrink);
+    return { ...prepared, ...asDraft(await finished(prepared, task)), delayMs: frame.delayMs };
+  });
   const encoded = mapAhead(changesIn(whole, commission), ahead, async (patch) => ({
     ...patch,
     still: await (target === 'gif' || target === 'webp'
       ? encodeStill(patch, target, quality, task)
-      : pngRows(patch.picture, layout, task)),
+      : pngRows(patch.source, layout, task)),
   }));
 
   const frames: (Prepared & StoredFrame)[] = [];
@@ -68,7 +69,7 @@ async function* changesIn(
 ): AsyncGenerator<Prepared & FramePlacing> {
   let before: Pixels | undefined;
   for await (const frame of frames) {
-    const pixels = intoPixels(frame.picture);
+    const pixels = intoPixels(frame.source);
     const rect = before ? changedRect(before, pixels) : wholeOf(pixels);
     const picture = hasAlpha ? pixels : cropped(pixels, rect);
     if (before && target === 'gif') clearUnchanged(picture, cropped(before, rect));
@@ -76,7 +77,7 @@ async function* changesIn(
     if (!hasAlpha) before = pixels;
     yield {
       ...frame,
-      picture,
+      ...asDraft(picture),
       rect,
       blends: false,
       disposal: hasAlpha && target === 'gif' ? 'clear' : 'keep',

@@ -43,7 +43,7 @@ const roomIn = ({ targetKB = Infinity }: Options) => METADATA_SHARE * targetKB *
 export function planColours(
   { target, options, task }: Commission,
   page: Page,
-  { icc, transparency }: Decoded,
+  { icc, transparency }: Pick<Decoded, 'icc' | 'transparency'>,
 ) {
   const traits = TRAITS[target];
   const hdr = page.hdr ?? hdrOfProfile(icc);

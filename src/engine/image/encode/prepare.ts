@@ -6,9 +6,8 @@ import type { Page } from '../containers/description';
 import { type Decoded, uprightPixels } from '../decode/decoded';
 import { decodePage } from '../decode/page';
 import { drawSvg } from '../decode/svg';
-import { editPicture } from '../edit';
+import { type Draft, draftOf } from '../draft';
 import type { Metadata } from '../metadata/metadata';
-import type { Picture } from '../pixels/pixels';
 import { frameCountOf, requireWithinLimits } from '../subject';
 import { type Commission, planColours, planMetadata } from './plan';
 import { TRAITS } from './targets';
@@ -17,10 +16,7 @@ import { TRAITS } from './targets';
 const DECODED_SHARE = 0.6;
 
 /** A picture that is ready for its encoder. */
-export interface Prepared {
-  picture: Picture;
-  /** The picture's, which a bitmap forgets once it is used up. */
-  size: Size;
+export interface Prepared extends Draft {
   isOpaque: boolean;
   metadata: Metadata;
 }
@@ -62,7 +58,7 @@ export function prepareDecoded(
   page: Page,
   decoded: Decoded,
   shrink: number,
-): Promise<Prepared> {
+): Prepared {
   return prepare(
     commission,
     page,
@@ -71,21 +67,11 @@ export function prepareDecoded(
   );
 }
 
-async function prepare(
-  commission: Commission,
-  page: Page,
-  decoded: Decoded,
-  framing: Framing,
-): Promise<Prepared> {
+function prepare(commission: Commission, page: Page, decoded: Decoded, framing: Framing): Prepared {
   const { recolouring, icc, isOpaque } = planColours(commission, page, decoded);
   const metadata = {
     ...planMetadata(commission, page, framing, !!(recolouring.hdr ?? recolouring.fromProfile)),
     icc,
   };
-  return {
-    picture: await editPicture(decoded, framing, recolouring, commission.task),
-    size: framing.size,
-    isOpaque,
-    metadata,
-  };
+  return { ...draftOf(decoded, framing, recolouring), isOpaque, metadata };
 }

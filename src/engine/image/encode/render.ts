@@ -1,6 +1,6 @@
 import type { Expectation } from '../../../core/engine/contract';
 import { targetOf } from '../../../core/formats/catalogue';
-import { areaOf, type Size } from '../../../core/image/geometry';
+import { areaOf, orientedSize, type Size } from '../../../core/image/geometry';
 import { defaultQuality } from '../../../core/image/quality';
 import { SEARCHED_QUALITY, searchQuality } from '../../../core/image/size-search';
 import { KB } from '../../../core/limits';
@@ -11,6 +11,7 @@ import type { Page } from '../containers/description';
 import { type TiffPage, writeTiff } from '../containers/tiff';
 import { pagesAtOnce } from '../memory';
 import { encodeAnimation, staysAnimated } from './animation';
+import { heicStraightToJpeg } from './heic-to-jpeg';
 import { encodeTiffPage } from './lossless';
 import type { Commission } from './plan';
 import { preparePage } from './prepare';
@@ -65,6 +66,10 @@ async function attempt(commission: Commission, page: Page, shrink: number): Prom
       : searchQuality(quality, { encode, bytesOf: ({ parts }) => lengthOf(parts) }));
     return { ...result, expect: { frames: animation.frameCount } };
   }
+
+  const straight =
+    target === 'jpeg' && typeof quality === 'number' && (await heicStraightToJpeg(commission, quality));
+  if (straight) return { parts: straight, size: orientedSize(page, page.orientation) };
 
   const prepared = await preparePage(commission, page, shrink);
   return { size: prepared.size, parts: await encodeStill(prepared, target, quality, task) };

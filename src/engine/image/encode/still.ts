@@ -5,10 +5,12 @@ import type { Encoding } from '../codecs/encode-file';
 import { writeJpeg } from '../containers/jpeg';
 import { parseJpeg } from '../containers/jpeg-segments';
 import { writeWebp } from '../containers/webp';
+import { finished } from '../draft';
 import { EXIF_PREFIX, writeExif } from '../metadata/exif';
 import type { Metadata } from '../metadata/metadata';
 import { moved } from '../pixels/pixels';
 import { withPictureWorker } from '../workers';
+import { encodeJpegFile } from './jpeg';
 import { encodePngFile } from './lossless';
 import { metadataBytes } from './plan';
 import type { Prepared } from './prepare';
@@ -20,20 +22,30 @@ export async function encodeStill(
   quality: Encoding['quality'],
   task: Task,
 ): Promise<Parts> {
-  if (target === 'png') return encodePngFile(prepared, task);
-  const { picture, size, isOpaque, metadata } = prepared;
-  const encoding: Encoding = { target, quality, isOpaque };
-  if (target === 'avif') encoding.profiles = profilesOf(metadata);
-  else if (typeof quality !== 'number')
-    encoding.quality = { ...quality, maxBytes: quality.maxBytes - metadataBytes(metadata) };
+  const { size, isOpaque, metadata } = prepared;
+  const forPixels =
+    typeof quality === 'number'
+      ? quality
+      : { ...quality, maxBytes: quality.maxBytes - metadataBytes(metadata) };
+  async function inOnePiece(encoding: Omit<Encoding, 'isOpaque'>) {
+    const picture = await finished(prepared, task);
+    return withPictureWorker(
+      task,
+      (worker) => worker.encodeFile(moved(picture), { ...encoding, isOpaque }),
+      size,
+    );
+  }
 
-  const bytes = await withPictureWorker(
-    task,
-    (worker) => worker.encodeFile(moved(picture), encoding),
-    target === 'jpeg' ? undefined : size,
-  );
-  if (target === 'jpeg') return writeJpeg(parseJpeg(bytes), metadata);
-  return target === 'webp' ? writeWebp(bytes, metadata) : [bytes];
+  switch (target) {
+    case 'jpeg':
+      return writeJpeg(parseJpeg(await encodeJpegFile(prepared, forPixels, task)), metadata);
+    case 'png':
+      return encodePngFile(prepared, task);
+    case 'webp':
+      return writeWebp(await inOnePiece({ target, quality: forPixels }), metadata);
+    default:
+      return [await inOnePiece({ target, quality, profiles: profilesOf(metadata) })];
+  }
 }
 
 function profilesOf({ icc, exif, xmp }: Metadata) {

@@ -1,11 +1,23 @@
-import { areaOf, longSideOf, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
+import { areaOf, longSideOf, type Rect, sameSize, type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
-import { bandsOf, blankPixels, cropped, isPixels, paste, type Picture, type Pixels, release } from './pixels';
+import {
+  bandsOf,
+  blankPixels,
+  cropped,
+  isPixels,
+  paste,
+  type Picture,
+  PIXEL_BYTES,
+  type Pixels,
+  release,
+} from './pixels';
 
 /** Older iPhones refuse a larger canvas. */
 const SAFE_CANVAS_PIXELS = 4096 * 4096;
 const SAFE_CANVAS_SIDE = 16_384;
 const STRIP_PIXELS = 1_500_000;
+/** What a thread's spare canvases may add up to: the two heights of a photo's bands. */
+const SPARE = { pixels: 4_200_000, count: 4 };
 
 type Context = OffscreenCanvasRenderingContext2D;
 
@@ -19,8 +31,28 @@ export function newContext({ width, height }: Size, colorSpace: PredefinedColorS
   return context;
 }
 
-export function releaseCanvas(canvas: OffscreenCanvas): void {
+function releaseCanvas(canvas: OffscreenCanvas): void {
   canvas.width = 0;
+}
+
+/** Latest first. Making a band's canvas takes as long as encoding it. */
+const spareContexts: Context[] = [];
+
+/** It may still show what it was last used for, which any drawing replaces. */
+function borrowContext(size: Size): Context {
+  const at = spareContexts.findIndex(({ canvas }) => sameSize(canvas, size));
+  const [context = newContext(size)] = at < 0 ? [] : spareContexts.splice(at, 1);
+  context.globalCompositeOperation = 'copy';
+  return context;
+}
+
+function giveBack(context: Context): void {
+  let pixels = 0;
+  for (const spare of [context, ...spareContexts.splice(0)]) {
+    pixels += areaOf(spare.canvas);
+    if (pixels <= SPARE.pixels && spareContexts.length < SPARE.count) spareContexts.push(spare);
+    else releaseCanvas(spare.canvas);
+  }
 }
 
 /** A canvas that is too large fails silently: it draws nothing. */
@@ -38,7 +70,11 @@ export function canvasHolds(size: Size): boolean {
 }
 
 export function imageDataOf({ data, width, height }: Pixels): ImageData {
-  return new ImageData(new Uint8ClampedArray(data.buffer, data.byteOffset, data.length), width, height);
+  return new ImageData(
+    new Uint8ClampedArray(data.buffer, data.byteOffset, PIXEL_BYTES * width * height),
+    width,
+    height,
+  );
 }
 
 export function readCanvas(context: Context, { width, height }: Size = context.canvas): Pixels {
@@ -52,7 +88,8 @@ export function drawnPixels(
   colorSpace?: PredefinedColorSpace,
 ): Pixels {
   const strips = bandsOf(rect, STRIP_PIXELS);
-  const context = newContext(strips[0] ?? rect, colorSpace);
+  const size = strips[0] ?? rect;
+  const context = colorSpace ? newContext(size, colorSpace) : borrowContext(size);
   context.globalCompositeOperation = 'copy';
   function read(strip: Rect) {
     context.drawImage(source, -rect.x, -rect.y - strip.y);
@@ -61,19 +98,14 @@ export function drawnPixels(
 
   const pixels = strips.length > 1 ? blankPixels(rect) : read(wholeOf(rect));
   if (strips.length > 1) for (const strip of strips) paste(read(strip), pixels, strip);
-  releaseCanvas(context.canvas);
+  if (colorSpace) releaseCanvas(context.canvas);
+  else giveBack(context);
   return pixels;
 }
 
 /** A copy of a part of a picture. */
 export const pixelsIn = (picture: Picture, rect: Rect): Pixels =>
   isPixels(picture) ? cropped(picture, rect) : drawnPixels(picture, rect);
-
-/** A copy of a part of a picture, left in its form: cheap enough for the page's thread. */
-export const partOf = async (picture: Picture, rect: Rect): Promise<Picture> =>
-  isPixels(picture)
-    ? cropped(picture, rect)
-    : createImageBitmap(picture, rect.x, rect.y, rect.width, rect.height);
 
 /** Uses the picture up. */
 export function intoPixels(picture: Picture): Pixels {
@@ -83,10 +115,15 @@ export function intoPixels(picture: Picture): Pixels {
   return pixels;
 }
 
-export function canvasOf(picture: Picture): OffscreenCanvas {
-  const context = newContext(picture);
-  if (isPixels(picture)) context.putImageData(imageDataOf(picture), 0, 0);
-  else context.drawImage(picture, 0, 0);
+/** Lends a canvas, all of which is to be painted. */
+export async function withCanvas<T>(size: Size, use: (context: Context) => Promise<T>): Promise<T> {
+  const context = borrowContext(size);
+  return use(context).finally(() => giveBack(context));
+}
+
+export function paint(context: Context, picture: Picture, { x, y } = { x: 0, y: 0 }): OffscreenCanvas {
+  if (isPixels(picture)) context.putImageData(imageDataOf(picture), x, y);
+  else context.drawImage(picture, x, y);
   return context.canvas;
 }
 

@@ -1,5 +1,5 @@
 import { transfer } from 'comlink';
-import { areaOf, clipped, type Rect, type Size, wholeOf } from '../../../core/image/geometry';
+import { areaOf, clipped, type Rect, type Size, tilesOf, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 
 /** Rows of red, green, blue and alpha bytes, not premultiplied. */
@@ -85,13 +85,14 @@ export function transparencyOf({ data }: Pixels): Transparency {
   return found;
 }
 
-/** Whole rows of a picture, from the top, in parts of about `pixels` each. */
-export function bandsOf({ width, height }: Size, pixels: number): Rect[] {
-  const rows = Math.ceil(pixels / width);
-  return Array.from({ length: Math.ceil(height / rows) }, (_, i) => ({
-    x: 0,
-    y: i * rows,
-    width,
-    height: Math.min(rows, height - i * rows),
-  }));
+/**
+ * The size of a band that passes between threads. Chromium reuses freed buffers of up to 960 KiB, and takes larger ones
+ * fresh from the system, where touching them costs more than most work on their pixels.
+ */
+export const BAND_PIXELS = 240_000;
+
+/** Whole rows of a picture, from the top, in parts of at most `pixels` each, or else of one `step` of rows. */
+export function bandsOf(size: Size, pixels: number, step = 1): Rect[] {
+  const { width } = size;
+  return tilesOf(size, { width, height: step * Math.max(1, Math.floor(pixels / width / step)) });
 }

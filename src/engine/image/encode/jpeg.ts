@@ -1,0 +1,58 @@
+import { areaOf, type Rect, type Size, tilesOf, wholeOf } from '../../../core/image/geometry';
+import type { Task } from '../../domain';
+import type { Bytes, Parts } from '../../io/bytes';
+import type { Encoding } from '../codecs/encode-file';
+import { joinJpegs, JPEG_STRIP_STEP } from '../codecs/join-jpegs';
+import { encodeWithin } from '../codecs/size-goal';
+import { asDraft, bandOf, type Draft, finished, shrinks } from '../draft';
+import { canvasHolds } from '../pixels/canvas';
+import { BAND_PIXELS, bandsOf, moved, moving, release } from '../pixels/pixels';
+import { type PictureWorker, shareOut, withPictureWorker } from '../workers';
+
+/** A canvas takes a few milliseconds to hand over each file, so a strip is several bands. */
+const STRIP_PIXELS = { fewest: 500_000, most: 1_100_000 };
+
+/** A JPEG without metadata, encoded in strips over all cores. Uses the draft up. */
+export async function encodeJpegFile(draft: Draft, quality: Encoding['quality'], task: Task): Promise<Bytes> {
+  if (typeof quality !== 'number')
+    return encodeWithin(quality, await finished(draft, task), (picture, use) =>
+      use((tried) => encodeInStrips(asDraft(picture), tried, task)).finally(() => release(picture)),
+    );
+  // One strip of a shrinking picture could take most of the source.
+  const ready = shrinks(draft) ? asDraft(await finished(draft, task)) : draft;
+  return encodeInStrips(ready, quality, task).finally(() => release(ready.source));
+}
+
+async function encodeInStrips(draft: Draft, quality: number, task: Task): Promise<Bytes> {
+  function encodeStrip(worker: PictureWorker, strip: Rect) {
+    const bands = bandsOf(strip, BAND_PIXELS).map((rows) => bandOf(draft, { ...rows, y: strip.y + rows.y }));
+    return worker.jpegOfBands(moving(bands, ...bands.map(({ picture }) => picture)), strip, quality);
+  }
+  async function encodeWhole(worker: PictureWorker) {
+    const pixels = await worker.editBand(bandOf(draft, wholeOf(draft.size)));
+    return worker.encodeFile(moved(pixels), { target: 'jpeg', quality, isOpaque: true });
+  }
+
+  const strips = stripsOf(draft.size, task);
+  const files = strips.every(canvasHolds) ? await shareOut(task, strips, encodeStrip) : [];
+  return (await joinOverCores(files, task)) ?? withPictureWorker(task, encodeWhole, draft.size);
+}
+
+/** As many for each core. */
+function stripsOf(size: Size, { cores }: Task): Rect[] {
+  const area = areaOf(size);
+  const count = Math.min(
+    Math.ceil(area / STRIP_PIXELS.fewest),
+    cores * Math.ceil(area / STRIP_PIXELS.most / cores),
+  );
+  return tilesOf(size, {
+    ...size,
+    height: JPEG_STRIP_STEP * Math.ceil(size.height / count / JPEG_STRIP_STEP),
+  });
+}
+
+export function joinOverCores(files: Parts, task: Task): Promise<Bytes | undefined> {
+  return joinJpegs(files, async (strips, layout, tables) =>
+    (await shareOut(task, strips, (worker, strip) => worker.recodeStrip(strip, layout, tables))).flat(),
+  );
+}
