@@ -31,7 +31,7 @@ export function newContext({ width, height }: Size, colorSpace: PredefinedColorS
   return context;
 }
 
-function releaseCanvas(canvas: OffscreenCanvas): void {
+export function releaseCanvas(canvas: OffscreenCanvas): void {
   canvas.width = 0;
 }
 
