@@ -20,8 +20,12 @@ interface Manifest extends Omit<EngineBundle, 'folder'> {
 const sha256 = (content: string | Uint8Array) => createHash('sha256').update(content);
 const modified = (path: string) => statSync(resolve(ROOT, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
+/** No policy covers WebRTC, which only the page's own thread has. */
+const NO_WEBRTC = 'delete self.RTCPeerConnection;delete self.webkitRTCPeerConnection;';
+
 /** The policy leaves the page, and the workers that inherit it, no way to reach a network. */
-function pageHtml(script: string): string {
+function pageHtml(engine: string): string {
+  const script = `${engine};${NO_WEBRTC}`;
   const policy = [
     "default-src 'none'",
     // Emscripten's bindings build functions from text.

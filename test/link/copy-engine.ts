@@ -1,11 +1,11 @@
-// An engine page whose one domain copies a file, in the way that the first word of its name says.
+// An engine page that copies a picture in the way that the first word of its name says, and a sound twice.
 import { MiB } from '../../src/core/limits';
 import { HEARTBEAT_MS } from '../../src/core/link/protocol';
 import { pause } from '../../src/core/time';
-import { loadBytes } from '../../src/engine/io/xhr';
 import { servePage } from '../../src/engine/page/serve';
 import { workerOf } from '../../src/engine/workers/pool';
 import script from './copy.worker.ts?worker';
+import { requestFromPage } from './requests';
 
 const WAYS = [
   'blocking',
@@ -17,12 +17,6 @@ const WAYS = [
   'failing',
   'requesting',
 ];
-
-async function requestFromPage(url: string) {
-  const image = Object.assign(new Image(), { src: url });
-  navigator.sendBeacon(url);
-  await Promise.allSettled([loadBytes(url), fetch(url), image.decode(), import(url)]);
-}
 
 /** Fails with how far ahead of a slow sink a blocking writer was when its write returned. */
 async function flood(task) {
@@ -47,11 +41,20 @@ async function outwait(task, worker, spells: number[]) {
 }
 
 servePage({
+  audio: {
+    inspect: async () => ({}),
+    async convert({ inputs: [{ source }] }, task) {
+      const copies = ['-1', '-2'].map((suffix) => ({ output: task.createOutput(), suffix, expect: {} }));
+      for (const { output } of copies)
+        await task.withWorker(workerOf(script), (worker) => worker.stream(source, output));
+      return copies;
+    },
+  },
   image: {
     inspect: async ({ source }) => ({ width: source.size }),
     async convert({ inputs: [{ source, head }] }, task) {
       const way = WAYS.find((word) => source.name.startsWith(word)) ?? 'stream';
-      if (way === 'requesting') await requestFromPage(new TextDecoder().decode(head.subarray(8)));
+      if (way === 'requesting') await requestFromPage(new TextDecoder().decode(head.subarray(8)).split(' '));
       if (source.name.startsWith('flooding')) await flood(task);
       const spells = { 'hung.png': [5.1], 'slow.png': [4.9, 4.9] }[source.name];
       if (spells)

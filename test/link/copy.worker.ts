@@ -1,9 +1,9 @@
 import { Echoes } from '../../src/engine/io/echoes';
 import { Reader, readScattered } from '../../src/engine/io/reader';
 import { writeAll, Writer } from '../../src/engine/io/writer';
-import { loadBytes } from '../../src/engine/io/xhr';
 import { serveWorker } from '../../src/engine/workers/serve';
 import { Failure } from '../../src/core/problems';
+import { requestFromWorker } from './requests';
 
 serveWorker({
   async stream(source, sink) {
@@ -65,7 +65,7 @@ serveWorker({
     throw new Failure('damaged', { format: 'PNG' });
   },
   async requesting(source, sink) {
-    await loadBytes(new TextDecoder().decode(new Reader(source).readSync(8, source.size)));
+    await requestFromWorker(new TextDecoder().decode(new Reader(source).readSync(8, source.size)).split(' '));
     await this.stream(source, sink);
   },
 });

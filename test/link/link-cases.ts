@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
 import type { OpenView } from '../../dev/convert/phone';
 import { filesUnder, scratchFolder, testPhone } from '../support/phone';
 import { buildCopyEngine, copyable } from './copying';
@@ -14,6 +14,15 @@ function descendants(root: number, command: RegExp): number[] {
   const under = (parent: string) =>
     rows.filter((row) => row[2] === parent).flatMap((row) => [row, ...under(row[1])]);
   return under(String(root)).flatMap(([, pid, , args]) => (command.test(args) ? Number(pid) : []));
+}
+
+async function listen() {
+  const heard = { url: '', connections: 0, requests: 0 };
+  const server = createServer((_, response) => response.end('hello'));
+  server.on('connection', () => (heard.connections += 1)).on('request', () => (heard.requests += 1));
+  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
+  onTestFinished(() => void server.close());
+  return Object.assign(heard, { url: `http://127.0.0.1:${server.address().port}/` });
 }
 
 /** What the phone link must do in any browser. `pageProcess` matches the process that runs the page. */
@@ -88,25 +97,22 @@ export function testPhoneLink(openView: OpenView, pageProcess: RegExp) {
   });
 
   test('a page that dies fails its item and is replaced', async () => {
+    const entries = () => link.phone.history.list({ filter: 'all', limit: 100 });
+    const before = await entries();
     const report = link.convert(link.write('endless.png', copyable(10)), 'png');
     await untilWriting();
     for (const pid of descendants(process.pid, pageProcess)) process.kill(pid, 'SIGKILL');
     expect((await report).error).toContain('The converter stopped');
+    expect(await entries()).toEqual(before);
   });
 
   test('neither the page nor a worker can reach a server', async () => {
-    let connections = 0;
-    const server = createServer((_, response) => response.end('hello')).on(
-      'connection',
-      () => (connections += 1),
-    );
-    await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
-    const url = `http://127.0.0.1:${server.address().port}/`;
-
-    const { state, outputs } = await link.convert(link.write('requesting.png', copyable(url)), 'png');
-    expect([state, connections]).toEqual(['done', 0]);
-    expect(await (await fetch(url)).text()).toBe('hello');
-    server.close();
+    const servers = await Promise.all([listen(), listen()]);
+    const urls = servers.map(({ url }) => url).join(' ');
+    const { state, outputs } = await link.convert(link.write('requesting.png', copyable(urls)), 'png');
     rmSync(outputs[0]);
+    // Chromium connects for a frame before the policy refuses it, so a frame has a server of its own.
+    expect([state, servers[0].connections, servers[1].requests]).toEqual(['done', 0, 0]);
+    for (const { url } of servers) expect(await (await fetch(url)).text()).toBe('hello');
   });
 }
