@@ -7,14 +7,17 @@ import { openPhoneDevice } from '../../dev/convert/phone';
 import { deferred } from '../../src/core/deferred';
 import { whenEnded } from '../../src/core/jobs/runner';
 import { openWorkshop } from '../../src/core/jobs/workshop';
+import { problemOf } from '../../src/core/problems';
 import { openDatabase } from '../../src/core/storage/database';
 import { filesUnder, scratchFolder } from '../support/phone';
 import { buildCopyEngine, copyable } from './copying';
 
 const folder = scratchFolder();
 const outputFolder = join(folder, 'out');
-const original = copyable(600_000);
+const original = copyable(1000);
 const photo = join(folder, 'photo.png');
+const sound = Buffer.from('fLaC\0 and some sound');
+const recording = join(folder, 'recording.flac');
 let phone, sqlite, listener;
 
 beforeAll(async () => {
@@ -30,18 +33,23 @@ beforeEach(wipe);
 
 function wipe() {
   sqlite = openNodeSqlite();
+  writeFileSync(recording, sound);
   rmSync(outputFolder, { recursive: true });
   mkdirSync(outputFolder);
 }
 
 /** Launches the app on the real files, database and engine. `before` runs ahead of each call to the first two. */
-async function launch({ before = (step: string): unknown => step, owner = 'app', deaf = () => false } = {}) {
+async function launch({
+  before = (step: string, ...given): unknown => given,
+  owner = 'app',
+  deaf = () => false,
+} = {}) {
   let opened = false;
   const watch = (part) =>
     Object.fromEntries(
       Object.entries(part).map(([name, member]) => {
         const watched = async (...args) => {
-          const result = (opened && (await before(name))) || undefined;
+          const result = (opened && (await before(name, ...args))) || undefined;
           return (
             result?.answer ??
             member(...args).then((value) => (name === 'createTemporary' ? watch(value) : value))
@@ -65,23 +73,29 @@ async function launch({ before = (step: string): unknown => step, owner = 'app',
   return { ...workshop, device };
 }
 
+/** A job that counts against the day's allowance, and has two outputs. */
 const order = {
   inputs: [
     {
-      file: { uri: photo, name: 'photo.png', size: original.length },
-      info: { domain: 'image', format: 'png' },
+      file: { uri: recording, name: 'recording.flac', size: sound.length },
+      info: { domain: 'audio', format: 'flac' },
     },
   ],
-  target: 'png',
+  target: 'flac',
   options: {},
 };
+const run = async ({ runner }) =>
+  (await whenEnded(runner, (await runner.start('audio', order)).job.id)).items[0];
 const itemOf = ({ runner }) => runner.jobs.getState()[0]?.items[0];
 const entriesOf = ({ history }) => history.list({ filter: 'all', limit: 10 });
 
-/** The item left its file and its History entry, or neither. The original is intact, and the next job runs. */
+/** The item left its files, its count and its History entry, or none. The original is intact, and the next job runs. */
 async function expectAllOrNothing(app, done: boolean) {
-  await expect.poll(() => filesUnder(outputFolder)).toEqual(done ? ['photo.png'] : []);
-  expect(await entriesOf(app)).toHaveLength(done ? 1 : 0);
+  const names = done ? ['recording-1.flac', 'recording-2.flac'] : [];
+  await expect.poll(() => filesUnder(outputFolder), { interval: 5 }).toEqual(names);
+  for (const path of [recording, ...names.map((name) => join(outputFolder, name))])
+    expect(readFileSync(path)).toEqual(sound);
+  expect([(await entriesOf(app)).length, app.usage.today().audio]).toEqual(done ? [1, 1] : [0, 0]);
   const [next] = await convertFiles(app, [photo], 'png');
   expect(readFileSync(next.outputs[0]).equals(original)).toBe(true);
 }
@@ -104,10 +118,7 @@ test('killed at any step, the item is either whole or Interrupted', { timeout: 1
     let dead = false;
     const before = () => (dead ||= isNow()) && new Promise(() => stopped.resolve());
     const first = await launch({ before, deaf: () => dead });
-    void first.runner
-      .start('image', order)
-      .then(({ job }) => whenEnded(first.runner, job.id))
-      .then(stopped.resolve);
+    void run(first).then(stopped.resolve);
     await stopped.promise;
     dead = true;
     // A killed process loses its open transaction and its engine's work.
@@ -142,8 +153,7 @@ test('cancelled at any step, the item is either whole or leaves nothing', { time
   atEveryStep(async (isNow) => {
     let running = true;
     const app = await launch({ before: () => running && isNow() && app.runner.cancel([itemOf(app).id]) });
-    const { job } = await app.runner.start('image', order);
-    const [{ state }] = (await whenEnded(app.runner, job.id)).items;
+    const { state } = await run(app);
     running = false;
     expect(['done', 'cancelled']).toContain(state);
     await expectAllOrNothing(app, state === 'done');
@@ -154,7 +164,7 @@ test('cancelled at any step, the item is either whole or leaves nothing', { time
 test('an interrupted item can be retried, and another process does not interrupt it', async () => {
   const stopped = deferred();
   const first = await launch({ before: (step) => step === 'size' && new Promise(() => stopped.resolve()) });
-  const { job } = await first.runner.start('image', order);
+  const { job } = await first.runner.start('audio', order);
   await stopped.promise;
   expect(itemOf(await launch({ owner: 'share' }))).toBeUndefined();
 
@@ -164,24 +174,36 @@ test('an interrupted item can be retried, and another process does not interrupt
   await expectAllOrNothing(second, true);
 });
 
-test.each(['createTemporary', 'write', 'close', 'publish'])(
-  'a disk that fills at %s gives "Not enough space"',
-  async (at) => {
-    let full: boolean | undefined = false;
+test('a disk that fills at any step gives "Not enough space"', { timeout: 180_000 }, () =>
+  atEveryStep(async (isNow) => {
+    let [full, running] = [false, true];
     const app = await launch({
-      before(step) {
-        if (step === at && full !== undefined) {
-          full = true;
+      before(step, sql) {
+        if (!running || !(full ||= isNow())) return;
+        if (/^(createTemporary|write|close|publish)$/.test(step) || /^(insert|update|commit)/.test(sql))
           throw new Error('Auf dem Gerät ist kein Speicherplatz mehr verfügbar');
-        }
-        return full && step === 'freeSpace' && { answer: 0 };
+        return step === 'freeSpace' && { answer: 0 };
       },
     });
-    expect((await convertFiles(app, [photo], 'png'))[0].error).toBe('Not enough space');
-    full = undefined;
-    await expectAllOrNothing(app, false);
-  },
+    const { error } = await run(app).catch((thrown) => ({ error: problemOf(thrown) }));
+    running = false;
+    if (error) expect(error).toEqual({ code: 'not-enough-space' });
+    await expectAllOrNothing(app, !error);
+    return !error;
+  }),
 );
+
+test.each([
+  ['vanishes', () => rmSync(recording)],
+  ['is cut short', () => writeFileSync(recording, sound.subarray(0, 9))],
+  ['grows', () => writeFileSync(recording, 'more', { flag: 'a' })],
+])('an input that %s while it waits on the Bench is named', async (_, change) => {
+  const app = await launch();
+  change();
+  expect((await run(app)).error).toEqual({ code: 'source-missing', values: { name: 'recording.flac' } });
+  writeFileSync(recording, sound);
+  await expectAllOrNothing(app, false);
+});
 
 test('outputs that race for one name each get their own, and odd names survive', async () => {
   const names = [
@@ -221,7 +243,7 @@ test('a page that stops answering fails its item and is replaced', async () => {
   const asked = deferred();
   let hung = true;
   const app = await launch({ deaf: () => (asked.resolve(), hung) });
-  const { job } = await app.runner.start('image', order);
+  const { job } = await app.runner.start('audio', order);
   await asked.promise;
   vi.advanceTimersByTime(30_000);
   vi.useRealTimers();

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import { totalBytes } from '../arithmetic';
 import type { Files, OutputFile } from '../device/files';
+import { rethrowWithCause } from '../engine/file-failure';
 import type { FileDetails } from '../history/entry';
 import { writeEntry } from '../history/history';
 import { dailyAllowanceOf } from '../plan/free-limits';
@@ -90,21 +91,24 @@ export function createJobRecords({ db, files, now, owner }: Dependencies) {
 
     /** Leaves a job or an item that is there already as it is. */
     insert: ({ items, options, ...job }: Job) =>
-      db.transaction().execute(async (within) => {
-        await within
-          .insertInto('jobs')
-          .orIgnore()
-          .values({ ...job, owner, options: JSON.stringify(options) })
-          .execute();
-        const rows = items.map((item, position) => ({
-          ...outcomeOf(item),
-          id: item.id,
-          jobId: job.id,
-          position,
-          inputs: JSON.stringify(item.inputs),
-        }));
-        for (const row of rows) await within.insertInto('jobItems').orIgnore().values(row).execute();
-      }),
+      db
+        .transaction()
+        .execute(async (within) => {
+          await within
+            .insertInto('jobs')
+            .orIgnore()
+            .values({ ...job, owner, options: JSON.stringify(options) })
+            .execute();
+          const rows = items.map((item, position) => ({
+            ...outcomeOf(item),
+            id: item.id,
+            jobId: job.id,
+            position,
+            inputs: JSON.stringify(item.inputs),
+          }));
+          for (const row of rows) await within.insertInto('jobItems').orIgnore().values(row).execute();
+        })
+        .catch((error: unknown) => rethrowWithCause(error, files, [])),
 
     /** The item, the day's count and the History entry change together, and only once. */
     complete: (job: Job, item: JobItem) =>
