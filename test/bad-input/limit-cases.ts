@@ -39,6 +39,10 @@ const pdf = (pages: number) => `%PDF-1.4
 trailer <</Root 1 0 R>>
 %%EOF`;
 
+/** Each line repeats the one above it twice. */
+const doubling = (lines: number) =>
+  Array.from({ length: lines }, (_, at) => `- &a${at} [${at ? `*a${at - 1}, *a${at - 1}` : 'x'}]`).join('\n');
+
 export function limitCases({ convert, write }) {
   test.each([
     ['clip.mp4', SAMPLES['clip.mp4'], 'mov', 16e9, '16 GB'],
@@ -66,6 +70,9 @@ export function limitCases({ convert, write }) {
       'limit of 64 GB',
       () => Buffer.concat([paxHeader({ size: 64e9 + 1 }), tarHeader('disk', '0', 0)]),
     ],
+    ['deep.json', 'yaml', 'limit of 200 levels', () => '['.repeat(201) + ']'.repeat(201)],
+    ['deep.yaml', 'json', 'limit of 200 levels', () => `${'- '.repeat(201)}a`],
+    ['repeats.yaml', 'json', 'aliases would expand', () => doubling(60)],
     ['long.pdf', 'txt', '10,000 pages', () => pdf(10_001)],
     ['long.cbz', 'pdf', '10,000 pages', () => zipDirectory(10_001)],
   ])('%s to %s is refused: %s', async (name, target, limit, make) => {
