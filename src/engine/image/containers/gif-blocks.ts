@@ -63,11 +63,3 @@ export function withOwnPalette({ descriptor, palette, coded }: Image): Parts {
   const interlaced = (descriptor[IMAGE.flagsAt] ?? 0) & IMAGE.interlaced;
   return [little(1, interlaced | paletteFlags(palette)), palette, coded];
 }
-
-/** A GIF's frames as they are, fit to follow those of another. */
-export const portableFrames = (gif: Bytes): Parts =>
-  imagesOf(blocksOf(gif)).flatMap((image) => [
-    image.control,
-    image.descriptor.subarray(0, IMAGE.flagsAt),
-    ...withOwnPalette(image),
-  ]);
