@@ -1,23 +1,13 @@
-// The fixtures show a white top left corner on red, green, blue and yellow, a second each, and beep at 2 s.
-import { readFileSync, statSync } from 'node:fs';
-import { basename, join } from 'node:path';
-import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { describe, expect, test, vi } from 'vitest';
 import { video } from '../../src/core/formats/video';
-import { filesUnder, testPhone } from '../support/phone';
-import { beepAt, colourRuns, cornersOf, ffmpeg, nameOf, probe } from './judge';
+import { filesUnder } from '../support/phone';
+import { CLIP, fixture, videoPhone, WHOLE } from './clips';
+import { beepAt, colourRuns, cornersOf, ffmpeg } from './judge';
 
-const app = testPhone();
-const fixture = (name: string) => join(__dirname, '../fixtures/video', name);
-const CLIP = fixture('clip.mp4');
-const WHOLE = '10 red, 10 green, 10 blue, 10 yellow';
-const made = async (name: string, line: string) => app.write(name, await ffmpeg(`${line} output`, CLIP));
-
-async function convert(path: string, target: string, options = {}) {
-  const { error, outputs, warnings } = await app.convert(path, target, options);
-  expect(error).toBeNull();
-  return { output: outputs[0], outputs, warnings, ...(await probe(outputs[0])) };
-}
+vi.stubEnv('ENGINE_LOG', '1');
+const { app, made, convert } = videoPhone();
 
 /** Adds the other's sample description to an MP4 that has one track, and its index at the end. */
 function withSetupOf(other: Buffer, mp4: Buffer) {
@@ -79,17 +69,59 @@ describe('containers', () => {
     const mp4 = withSetupOf(await clip('-profile:v baseline -f mp4'), await clip('-f mp4'));
     for (const joined of [flv, mp4])
       expect(await colourRuns((await convert(app.write('joined', joined), 'mov')).output)).toBe(WHOLE);
+    const { output } = await convert(app.write('joined', flv), 'mov', { trimStart: 1.5 });
+    expect(await colourRuns(output)).toBe('5 green, 10 blue, 10 yellow');
   });
 
-  test('frames that an edit list hides at the end stay hidden', async () => {
-    const trimmed = await ffmpeg(
-      '-i input -an -c:v libx264 -b_strategy 0 -sc_threshold 0 -f mp4 output',
-      CLIP,
-    );
-    trimmed.writeUInt32BE(1500, trimmed.lastIndexOf('elst') + 12);
+  test.each([
+    ['', 0, 1500, '10 red, 5 green'],
+    ['', 2.5, 1500, '5 blue, 10 yellow'],
+    ['', 0.1, 3900, WHOLE.replace('10', '9')],
+    [' -color_trc arib-std-b67', 0, 1500, undefined],
+  ])('frames that an edit list hides are not in the file (%s, from %d s)', async (hdr, start, ms, frames) => {
+    const line = `-i input -an -c:v libx264 -b_strategy 0 -sc_threshold 0${hdr} -video_track_timescale 1000`;
+    const trimmed = await ffmpeg(`${line} -f mp4 output`, CLIP);
+    const editAt = trimmed.lastIndexOf('elst') + 12;
+    trimmed.writeUInt32BE(ms, editAt);
+    trimmed.writeUInt32BE(trimmed.readUInt32BE(editAt + 4) + 1000 * start, editAt + 4);
     const { output } = await convert(app.write('trimmed.mp4', trimmed), 'mov');
-    expect(await colourRuns(output)).toBe('10 red, 5 green');
+    expect(await cornersOf(output)).toHaveLength(ms / 100);
+    if (!hdr) expect(await colourRuns(output)).toBe(frames);
   });
+
+  test.each([
+    ['libx264', 'matroska', 'the platform, at times that overlap'],
+    ['libx264', 'mp4', 'the platform, since a copy would not play'],
+    ['mpeg4', 'matroska', 'FFmpeg'],
+  ])('%s in %s that changes shape is decoded by %s, whole and unstretched', async (codec, container) => {
+    const part = (options: string) =>
+      ffmpeg(`-i input -an -c:v ${codec} -b:v 400k ${options} -f mpegts output`, CLIP);
+    const offset = container === 'mp4' ? 2.2 : 2;
+    const parts = [
+      await part('-t 2'),
+      await part(`-ss 2 -vf scale=96:160,setsar=1 -output_ts_offset ${offset}`),
+    ];
+    const turning = await ffmpeg(`-i input -c copy -f ${container} output`, Buffer.concat(parts));
+    const { output, warnings } = await convert(app.write('turning', turning), 'mov');
+    expect(warnings).toEqual([]);
+    expect(await colourRuns(output, 'middle')).toBe(WHOLE);
+    expect(await colourRuns(output)).toBe('10 red, 10 green, 20 black');
+  });
+
+  test('an AVI with B-frames keeps its last frames', async () => {
+    const { output } = await convert(await made('reordered.avi', '-i input -an -c:v libx264 -f avi'), 'mp4');
+    expect(await colourRuns(output)).toBe(WHOLE);
+  });
+
+  test.each(['libx264', 'mpeg4'])(
+    'a long video from %s has each frame once, across its stretches',
+    async (codec) => {
+      const long = await made('long.mkv', `-stream_loop 2 -i input -an -c:v ${codec} -g 7 -bf 2 -f matroska`);
+      const { output, picture } = await convert(long, 'mp4', { trimStart: 1.1 });
+      expect(await colourRuns(output)).toBe(`9 green, 10 blue, 10 yellow, ${WHOLE}, ${WHOLE}`);
+      expect(picture).toMatchObject({ r_frame_rate: '10/1', duration: '10.900000' });
+    },
+  );
 
   test('a clock that starts late, and sound that starts after the picture, stay in sync', async () => {
     const late = await made(
@@ -180,119 +212,6 @@ describe('what is kept', () => {
   });
 });
 
-describe('tools', () => {
-  test.each([
-    ['clip.mp4', 1.5, 3.2, '5 green, 10 blue, 2 yellow'],
-    ['clip.mp4', 0, 2.3, '10 red, 10 green, 3 blue'],
-    ['clip.mp4', 2, 60, '10 blue, 10 yellow'],
-    ['wide-pixels.avi', 1.9, 3, '1 green, 10 blue'],
-  ])('%s from %d to %d holds those frames and no others', async (name, trimStart, trimEnd, frames) => {
-    const { output, sounds } = await convert(fixture(name), 'mp4', { trimStart, trimEnd });
-    expect(await colourRuns(output)).toBe(frames);
-    expect(await beepAt(output)).toBeCloseTo((await beepAt(fixture(name))) - trimStart, 1.6);
-    expect(Number(sounds[0].duration)).toBeCloseTo(Math.min(trimEnd, 4) - trimStart, 2);
-  });
-
-  test('resizing fits the box, and muting leaves no sound', async () => {
-    const { output, streams } = await convert(fixture('rotated.mov'), 'mp4', {
-      width: 100,
-      height: 80,
-      mute: true,
-    });
-    expect(streams).toMatchObject([{ width: 80, height: 48 }]);
-    expect(await colourRuns(output, 'bottomLeft')).toBe(WHOLE);
-  });
-
-  test('the soundtrack comes out alone, without the location', async () => {
-    const { output, streams } = await convert(CLIP, 'mp3', { trimStart: 1 });
-    expect(streams).toMatchObject([{ codec_name: 'mp3' }]);
-    expect(await beepAt(output)).toBeCloseTo(1, 1.6);
-    expect(readFileSync(output).includes('48.857')).toBe(false);
-  });
-
-  test('a GIF has the width, the rate and the length that were asked for, and loops', async () => {
-    const { output } = await convert(CLIP, 'gif', { width: 80, framesPerSecond: 12, trimStart: 0.5 });
-    const { width, height, loop, delay } = await sharp(output).metadata();
-    expect({ width, height, loop, ms: delay.reduce((sum, ms) => sum + ms) }).toEqual({
-      width: 80,
-      height: 48,
-      loop: 0,
-      ms: 3500,
-    });
-    expect(await colourRuns(output)).toBe('6 red, 12 green, 12 blue, 12 yellow');
-  });
-
-  test('every frame of a GIF of many colours is close to the video, across its runs', async () => {
-    const moving = await made(
-      'moving.mp4',
-      '-f lavfi -i gradients=96x64:r=5:d=5:speed=0.02:seed=1:n=3 -pix_fmt yuv420p -f mp4',
-    );
-    const { output } = await convert(moving, 'gif', { framesPerSecond: 5 });
-    const shown = await sharp(output, { animated: true }).flatten().raw().toBuffer();
-    const meant = await ffmpeg('-i input -pix_fmt rgb24 -f rawvideo output', moving);
-    expect(shown).toHaveLength(meant.length);
-    expect(shown.filter((value, at) => Math.abs(value - meant[at]) > 32)).toHaveLength(0);
-  });
-
-  test('a picture that starts after its sound still has a first frame', async () => {
-    const late = await made('late.mp4', '-itsoffset 0.5 -i input -i input -map 0:v -map 1:a -c copy -f mp4');
-    expect((await convert(late, 'frames')).picture).toMatchObject({ codec_name: 'mjpeg', width: 160 });
-  });
-
-  test.each(['rotated.mov', 'wide-pixels.avi'])(
-    'frames of %s are those on screen at each time',
-    async (name) => {
-      const shown = async (options: object) => {
-        const { outputs } = await convert(fixture(name), 'frames', options);
-        return Promise.all(
-          outputs.map(async (path) => nameOf([...(await sharp(path).raw().toBuffer()).subarray(-3)])),
-        );
-      };
-      expect(await shown({ frameEvery: 1 })).toEqual(['red', 'green', 'blue', 'yellow']);
-      expect(await shown({ frameAt: 1.99 })).toEqual(['green']);
-      expect(await shown({ frameAt: 4 })).toEqual(['yellow']);
-      expect((await app.convert(fixture(name), 'frames', { frameAt: 9 })).error).toMatch(/only 4.* s long/);
-    },
-  );
-});
-
-describe('compressing', () => {
-  let busy: string;
-  beforeAll(async () => {
-    busy = await made(
-      'busy.avi',
-      '-f lavfi -i testsrc2=480x270:60:d=3 -f lavfi -i sine=d=3 -q:v 2 -c:a pcm_s16le -f avi',
-    );
-  });
-
-  test('a preset halves 60 frames a second', async () => {
-    const { output, picture } = await convert(busy, 'mp4', { compressPreset: 'small' });
-    expect(picture.nb_frames).toBe('90');
-    expect(statSync(output).size).toBeLessThan(statSync(busy).size / 4);
-  });
-
-  test.each([200, 30])('a named size of %d KB is used and not passed', async (targetKB) => {
-    const { output, sounds } = await convert(busy, 'mp4', { targetKB });
-    expect(sounds).toHaveLength(1);
-    expect(statSync(output).size).toBeLessThanOrEqual(targetKB * 1000);
-    expect(statSync(output).size).toBeGreaterThan(targetKB * 600);
-  });
-
-  test('a size out of reach gives the smallest result, and says so', async () => {
-    const { warnings } = await convert(
-      await made('long.avi', '-i input -f lavfi -i anoisesrc=d=16:r=8000 -map 0:v -map 1 -c:a pcm_u8 -f avi'),
-      'mp4',
-      { targetKB: 10 },
-    );
-    expect(warnings.join()).toMatch(/over 10 KB/);
-  });
-
-  test('a tiny video never grows', async () => {
-    const { output } = await convert(CLIP, 'mp4', { compressPreset: 'high' });
-    expect(statSync(output).size).toBeLessThanOrEqual(statSync(CLIP).size);
-  });
-});
-
 describe('bad input', () => {
   test('a codec without a decoder is named, and nothing is written', async () => {
     const before = filesUnder(app.outputFolder);
@@ -336,11 +255,13 @@ describe('bad input', () => {
   });
 });
 
-test('the probe passes every container, codec and picture target', async () => {
+test('the probe passes every container, codec and picture target, without complaining of any', async () => {
+  const printed = vi.spyOn(console, 'error');
   const check = (direction: 'read' | 'write') => (format: string) =>
     app.phone.engine.probe({ domain: 'video', direction, format });
   for (const format of Object.keys({ ...video.inputs, ...video.codecs }))
     await expect(check('read')(format), format).resolves.toBeUndefined();
   for (const format of ['mp4', 'mov', '3gp', 'gif', 'frames'])
     await expect(check('write')(format), format).resolves.toBeUndefined();
+  expect(printed.mock.calls.join()).not.toMatch(/codec/);
 });

@@ -31,9 +31,10 @@ const CORNERS = {
   topRight: GRID - 1,
   bottomLeft: GRID * (GRID - 1),
   bottomRight: GRID * GRID - 1,
+  middle: (GRID * GRID + GRID) / 2,
 };
 
-/** The red, green and blue in each corner of every frame in the file, upright. Hidden frames count too. */
+/** The red, green and blue in each corner and the middle of every frame in the file, upright. Hidden frames count too. */
 export async function cornersOf(media: Media) {
   const hidden = bytesOf(media).indexOf('ftyp') === 4 ? '-ignore_editlist 1 ' : '';
   const filters = `format=rgb24,scale=${GRID}:${GRID}:flags=area`;
@@ -52,6 +53,7 @@ const COLOURS = {
   green: [0, 255, 0],
   blue: [0, 0, 255],
   yellow: [255, 255, 0],
+  black: [0, 0, 0],
   white: [255, 255, 255],
 };
 

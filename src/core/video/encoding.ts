@@ -33,6 +33,9 @@ interface Encoding {
   sounds: SoundEncoding[];
 }
 
+/** Far enough apart to cost few bits, and near enough to seek by. */
+export const KEY_FRAME_SECONDS = 4;
+
 /** A `grade` is a picture quality, as the kbps that it takes at 720p and 30 frames a second. */
 const PRESETS = {
   small: { shortSide: 480, mostFrames: 30, grade: 1300, channelKbps: 32 },

@@ -4,10 +4,10 @@ export const COMPONENTS = {
   protocol: ['file'],
   demuxer: [
     'aac', 'aiff', 'amr', 'avi', 'ffmetadata', 'flac', 'flv', 'image_jpeg_pipe', 'image_png_pipe',
-    'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'rawvideo', 'wav',
+    'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'wav',
   ],
   muxer: [
-    'adts', 'aiff', 'data', 'flac', 'gif', 'ipod', 'mov', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav',
+    'adts', 'aiff', 'data', 'flac', 'ipod', 'mov', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav',
   ],
   decoder: [
     'aac', 'ac3', 'adpcm_*', 'alac', 'amrnb', 'amrwb', 'dca', 'dvvideo', 'eac3', 'flac', 'flv', 'gsm_ms',
@@ -15,14 +15,14 @@ export const COMPONENTS = {
     'nellymoser', 'opus', 'pcm_*', 'png', 'prores', 'rawvideo', 'speex', 'theora', 'vorbis', 'vp6f', 'vp8',
     'vp9',
   ],
-  encoder: ['aac', 'alac', 'flac', 'gif', 'libmp3lame', 'libopus', 'libvorbis', 'pcm_*', 'rawvideo'],
+  encoder: ['aac', 'alac', 'flac', 'libmp3lame', 'libopus', 'libvorbis', 'pcm_*', 'rawvideo'],
   parser: [
     'aac', 'ac3', 'flac', 'h263', 'h264', 'hevc', 'mjpeg', 'mpeg4video', 'mpegaudio', 'mpegvideo', 'opus',
     'vorbis', 'vp8', 'vp9',
   ],
   bsf: ['aac_adtstoasc', 'setts'],
   filter: [
-    'aformat', 'apad', 'aresample', 'asetpts', 'atrim', 'channelmap', 'format', 'palettegen', 'paletteuse',
-    'scale', 'split', 'trim', 'yadif',
+    'aformat', 'apad', 'aresample', 'asetpts', 'atrim', 'channelmap', 'format', 'pad',
+    'scale', 'trim', 'yadif',
   ],
 };

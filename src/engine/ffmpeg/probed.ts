@@ -10,6 +10,7 @@ export interface ProbedStream {
   codec_long_name?: string;
   codec_tag_string?: string;
   profile?: string;
+  time_base?: string;
   start_time?: string;
   duration?: string;
   bit_rate?: string;

@@ -9,7 +9,7 @@ import { type Attempt, bestAttempt, type Way } from '../../core/video/attempts';
 import { planEncoding } from '../../core/video/encoding';
 import type { ConvertTask, Produced } from '../domain';
 import { hasHoles } from './holes';
-import { memoryFor, withVideoWorker } from './lease';
+import { roomFor, withVideoWorker } from './lease';
 import { warnOfLeftOut } from './left-out';
 import type { Movie, MovieTrack } from './movie';
 import { tagsToKeep } from './tags';
@@ -22,6 +22,8 @@ interface MovieOrder {
   target: MovieTarget;
   options: Options;
 }
+
+type Written = Attempt & { job: MovieJob; damaged: boolean };
 
 const EIGHT_BIT = ['yuv420p', 'yuvj420p'];
 const SURROUND_CHANNELS = 6;
@@ -40,7 +42,10 @@ function playsAsItIs(
   return codec_name === 'hevc' && target !== '3gp' && [...EIGHT_BIT, 'yuv420p10le'].includes(pix_fmt);
 }
 
-function jobFor({ movie, original, target, options }: MovieOrder, way: Way): Omit<MovieJob, 'output'> {
+function jobFor(
+  { movie, original, target, options }: MovieOrder,
+  way: Way,
+): Omit<MovieJob, 'output' | 'atOnce'> {
   const { start, end } = keptRange(options, movie.info.durationSec);
   const footage = { bytes: movie.source.size, info: movie.info };
   const asItIs = { ...options, compressPreset: undefined, targetKB: undefined };
@@ -80,18 +85,24 @@ function checkSounds({ sounds }: Movie, warn: ConvertTask['warn']) {
 export async function convertMovie(order: MovieOrder, task: ConvertTask): Promise<Produced[]> {
   const { movie, original, target, options } = order;
   if (!options.mute) checkSounds(movie, task.warn);
-  await task.reserve(memoryFor(movie));
+  const { memory, stretches } = roomFor(movie, task);
+  await task.reserve(memory);
 
-  async function attempt(way: Way): Promise<(Attempt & { job: MovieJob; damaged: boolean }) | undefined> {
-    const job = { ...jobFor(order, way), output: task.createOutput() };
-    const written = await withVideoWorker(movie, task, (worker, open) =>
-      worker.write(movie, open, job, proxy(way.onProgress)),
-    ).catch((error: unknown) => {
-      // The muxer refuses packets with disordered times, which can still be decoded.
-      if (!way.copy || task.signal.aborted || problemOf(error).code !== 'unexpected') throw error;
-      return undefined;
-    });
-    return written && { ...written, job };
+  async function attempt(way: Way, atOnce = stretches): Promise<Written | undefined> {
+    const job = { ...jobFor(order, way), atOnce, output: task.createOutput() };
+    try {
+      const written = await withVideoWorker(movie, task, (worker, open) =>
+        worker.write(movie, open, job, proxy(way.onProgress)),
+      );
+      return written && { ...written, job };
+    } catch (error) {
+      if (task.signal.aborted || problemOf(error).code !== 'unexpected') throw error;
+      // Packets that cannot be copied, such as those with disordered times, can still be decoded.
+      if (way.copy) return undefined;
+      // A phone may have only one encoder to give.
+      if (atOnce > 1) return attempt(way, 1);
+      throw error;
+    }
   }
 
   const resized = fitInside(movie.picture, options).width < movie.picture.width;

@@ -82,6 +82,7 @@ export async function describe({ source, format, head }: EngineInput<VideoFormat
       hdr,
       dolbyVisionProfile,
       framesPerSecond,
+      tick: ratio(stream.time_base) ?? 1 / framesPerSecond,
     },
     sounds: sounds.map((sound) => ({
       stream: sound,

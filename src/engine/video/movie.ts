@@ -8,6 +8,9 @@ import type { ReadableSource } from '../io/reader';
 /** In seconds on the file's own clock, which need not start at zero. */
 export type Span = Range;
 
+/** Times this close are the same: Matroska and FLV count in milliseconds. */
+export const INSTANT = 0.0006;
+
 export interface MovieTrack {
   stream: ProbedStream;
   /** The name that people know. */
@@ -24,6 +27,8 @@ export interface Picture extends MovieTrack, Size {
   hdr: boolean;
   dolbyVisionProfile?: number;
   framesPerSecond: number;
+  /** The step of its clock, in seconds. An AVI's is a whole frame. */
+  tick: number;
 }
 
 /** All that is known of a video file before any of it is converted. It can be passed to a worker. */

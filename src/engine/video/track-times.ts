@@ -3,7 +3,7 @@ import { Failure } from '../../core/problems';
 import type { Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
 import type { ProbedStream } from '../ffmpeg/probed';
-import { tellsOfCut } from './complaints';
+import { says } from '../ffmpeg/signs';
 import type { Movie, Span } from './movie';
 
 type File = Pick<Movie, 'source' | 'format' | 'probed'>;
@@ -21,7 +21,7 @@ async function measuredEnds({ source, probed }: File, frameSeconds: number, task
   const from = Number(probed.format?.duration ?? 0) - TAIL_SECONDS;
   const tail = from > 0 ? ['-read_intervals', `${from}%`] : [];
   const { packets = [], log } = await ffprobe(task, source, [...PACKET_TIMES, ...tail]);
-  if (log.some(tellsOfCut)) throw new Failure('truncated');
+  if (says(log, 'endsInsidePacket')) throw new Failure('truncated');
 
   const ends = new Map<number, number>();
   for (const { stream_index, pts_time, dts_time, duration_time } of packets) {

@@ -1,4 +1,10 @@
+import type { VideoSample } from 'mediabunny';
 import type { Size } from '../../../core/image/geometry';
+import type { ProbedStream } from '../../ffmpeg/probed';
+import { imageDataOf, readCanvas } from '../../image/pixels/canvas';
+import { toneMap } from '../../image/pixels/tone-map';
+import { transferOf } from './colours';
+import { placed } from './planes';
 
 /** An sRGB canvas. Drawing an HDR frame on it is the platform's tone mapping. */
 export function createCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -6,4 +12,31 @@ export function createCanvas({ width, height }: Size): OffscreenCanvasRenderingC
   if (!context) throw new Error('The platform gave no canvas.');
   context.imageSmoothingQuality = 'high';
   return context;
+}
+
+/** Ways to pass a frame, unturned, through a canvas of this size. Each uses the frame up. */
+export function createRedrawer(size: Size) {
+  let context: OffscreenCanvasRenderingContext2D | undefined;
+  function draw(frame: VideoSample, fit: 'fill' | 'contain') {
+    context ??= createCanvas(size);
+    if (fit === 'contain') context.clearRect(0, 0, size.width, size.height);
+    frame.drawWithFit(context, { fit, rotation: 0, flip: false });
+    frame.close();
+    return context;
+  }
+
+  return {
+    /** In standard range, by the platform's mapping. */
+    drawn: (frame: VideoSample) => placed(draw(frame, 'fill').canvas, frame),
+    /** Whole and in its own shape, between black bars. */
+    boxed: (frame: VideoSample) => placed(draw(frame, 'contain').canvas, frame),
+    /** In standard range, from HDR that the platform draws unmapped. */
+    toneMapped(frame: VideoSample, stream: ProbedStream) {
+      const drawn = draw(frame, 'fill');
+      const pixels = readCanvas(drawn);
+      toneMap(pixels, { transfer: transferOf(stream), gamut: 'Rec. 2020' });
+      drawn.putImageData(imageDataOf(pixels), 0, 0);
+      return placed(drawn.canvas, frame);
+    },
+  };
 }

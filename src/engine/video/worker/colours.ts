@@ -1,4 +1,3 @@
-import type { InputVideoTrack } from 'mediabunny';
 import type { ProbedStream } from '../../ffmpeg/probed';
 
 const SMALLEST_HD_SIDE = 1280;
@@ -17,18 +16,11 @@ export const standardColours = (matrix: VideoMatrixCoefficients, fullRange = fal
   fullRange,
 });
 
-export const isPq = ({ color_transfer }: ProbedStream): boolean => color_transfer === 'smpte2084';
+export const transferOf = ({ color_transfer }: ProbedStream) =>
+  color_transfer === 'smpte2084' ? 'pq' : 'hlg';
 
 export function hdrColours(stream: ProbedStream): VideoColorSpaceInit {
-  const transfer = isPq(stream) ? 'pq' : 'hlg';
+  const transfer = transferOf(stream);
   // TypeScript's names for colour spaces lack these.
   return { primaries: 'bt2020', transfer, matrix: 'bt2020-ncl', fullRange: false } as object;
-}
-
-/** mediabunny tells the decoder that every untagged video is BT.709, which shifts the colours of a small one. */
-export function withUsualColours(track: InputVideoTrack, stream: ProbedStream): InputVideoTrack {
-  if (stream.color_space ?? stream.color_transfer) return track;
-  const colorSpace = standardColours(matrixOf(stream), stream.color_range === 'pc');
-  const getDecoderConfig = async () => ({ ...(await track.getDecoderConfig()), colorSpace });
-  return Object.assign(Object.create(track) as InputVideoTrack, { getDecoderConfig });
 }

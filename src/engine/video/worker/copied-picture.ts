@@ -5,22 +5,23 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { isIso } from '../../../core/formats/video';
-import type { Movie, Span } from '../movie';
-import { INSTANT } from './frames';
+import { INSTANT, type Span } from '../movie';
 import type { Lane } from './lane';
 import { nalUnitsFor } from './nal-units';
-import type { Packets, Reading } from './reading';
+import { type Packets, type Reading, turnOf } from './reading';
 
 /** How far apart H.264 and HEVC let the orders of storing and showing frames be. */
 const MOST_REORDERED_FRAMES = 16;
 const TIMES_ONLY = { metadataOnly: true };
 
-/** The key frame at this very time, if no frame that is stored after it is shown before it. */
+/** The frame that is on screen at this time, if all that follow can do without any that came before it. */
 async function cleanStart(sink: EncodedPacketSink, time: number): Promise<EncodedPacket | null> {
-  const key = await sink.getKeyPacket(time + INSTANT, { verifyKeyPackets: true });
-  if (!key || key.timestamp < time - INSTANT) return null;
-  const next = await sink.getNextPacket(key, TIMES_ONLY);
-  return next && next.timestamp < key.timestamp ? null : key;
+  const shown = await sink.getPacket(time + INSTANT, { verifyKeyPackets: true });
+  if (!shown) return sink.getFirstKeyPacket();
+  // Frames that are shown first can be stored after the first key frame.
+  if (!(await sink.getPacket(shown.timestamp - INSTANT, TIMES_ONLY))) return sink.getFirstKeyPacket();
+  const next = await sink.getNextPacket(shown, TIMES_ONLY);
+  return shown.type === 'key' && !(next && next.timestamp < shown.timestamp) ? shown : null;
 }
 
 /** The first packet that is not needed, and whether all that come before it are shown before this time. */
@@ -35,24 +36,18 @@ async function endAt(sink: EncodedPacketSink, time: number) {
   return { stop, clean };
 }
 
-/** Nothing when a cut falls where a copy would have to bring along frames that the user cut. */
-async function directPackets(
-  track: InputVideoTrack,
-  span: Span,
-  { span: whole, picture }: Movie,
-): Promise<Packets | undefined> {
+/** Nothing when a copy would have to bring along frames that were cut, by a trim or by the input's edit list. */
+async function directPackets(track: InputVideoTrack, span: Span): Promise<Packets | undefined> {
   const sink = new EncodedPacketSink(track);
-  const first = await (span.start > whole.start ? cleanStart(sink, span.start) : sink.getFirstKeyPacket());
+  const first = await cleanStart(sink, span.start);
+  if (!first) return undefined;
   const { stop, clean } = await endAt(sink, span.end);
-  // An edit list can hide a last frame that others need. To show it harms less than to lose HDR.
-  return first && (clean || (picture.hdr && span.end >= whole.end))
-    ? { track, packets: sink.packets(first, stop) }
-    : undefined;
+  return clean ? { track, packets: sink.packets(first, stop) } : undefined;
 }
 
 function packetsOf(reading: Reading, span: Span): Promise<Packets | undefined> | undefined {
   const { directPicture, movie } = reading;
-  if (directPicture) return directPackets(directPicture, span, movie);
+  if (directPicture) return directPackets(directPicture, span);
   // An MP4 that mediabunny did not open has an edit list, which a copy would lose.
   const trimmed = span.start > movie.span.start || span.end < movie.span.end;
   if (trimmed || isIso(movie.format)) return undefined;
@@ -70,14 +65,16 @@ export async function copiedPicture(
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
   const nalUnits = decoderConfig && nalUnitsFor(decoderConfig);
   if (!codec || !nalUnits) return undefined;
-  const turn = { rotation: await track.getRotation(), flip: await track.getFlip() };
+  const turn = await turnOf(track);
   const source = new EncodedVideoPacketSource(codec);
-  const { split, withoutPrivateMessages } = nalUnits;
+  const { split, bringNewSetup, withoutPrivateMessages } = nalUnits;
 
   async function* steps(meta: EncodedVideoChunkMetadata) {
     for await (const packet of packets) {
       const units = split(packet.data);
       reading.damaged ||= !units;
+      if (units && bringNewSetup(units))
+        throw new Error('Phones do not play a picture that changes its setup.');
       const data = keepsLocation ? undefined : withoutPrivateMessages(units ?? []);
       const timestamp = packet.timestamp - span.start;
       await source.add(packet.clone({ timestamp, data }), meta);

@@ -1,46 +1,85 @@
-import { VideoSample, type VideoTrackMetadata } from 'mediabunny';
-import type { PictureEncoding } from '../../../core/video/encoding';
-import { type Span, storedSize } from '../movie';
-import { createCanvas } from './canvas';
-import { createEncoder } from './encoder';
-import { framesDuring, INSTANT } from './frames';
+import { EncodedPacketSink, EncodedVideoPacketSource, type VideoSample } from 'mediabunny';
+import { KEY_FRAME_SECONDS, type PictureEncoding } from '../../../core/video/encoding';
+import { INSTANT, type Span, storedSize } from '../movie';
+import { createRedrawer } from './canvas';
+import { type Coded, encoded } from './encoder';
+import { encoderConfigFor, isSupported } from './encoder-config';
+import { framesDuring } from './frames';
 import type { Lane } from './lane';
 import type { Reading } from './reading';
+import { sideBySide } from './side-by-side';
+
+/** Divides a span at key frames, so that no frame is decoded twice. Without an index of them it stays whole. */
+async function* stretchesOf({ directPicture }: Reading, span: Span): AsyncGenerator<Span> {
+  const sink = directPicture && new EncodedPacketSink(directPicture);
+  let { start } = span;
+  for (let time = start + KEY_FRAME_SECONDS; sink && time < span.end - 1; time += 1) {
+    const key = await sink.getKeyPacket(time + INSTANT, { metadataOnly: true });
+    if (key && key.timestamp + INSTANT >= start + KEY_FRAME_SECONDS)
+      yield { start, end: (start = key.timestamp) };
+  }
+  yield { start, end: span.end };
+}
+
+async function* framesToEncode(
+  reading: Reading,
+  span: Span,
+  encoding: PictureEncoding,
+): AsyncGenerator<VideoSample> {
+  const { picture } = reading.movie;
+  const redrawer = createRedrawer(storedSize(picture, encoding));
+  const thinned = encoding.framesPerSecond < picture.framesPerSecond;
+  const leastGap = thinned ? 1 / encoding.framesPerSecond - 0.5 / picture.framesPerSecond : 0;
+  for await (const frame of framesDuring(reading, span, encoding, leastGap))
+    yield picture.hdr ? redrawer.drawn(frame.clone()) : frame.clone();
+}
+
+/** FFmpeg decodes on one core. The platform's codecs in software keep about three busy, and hardware needs none. */
+async function mostOfUse(reading: Reading, config: VideoEncoderConfig): Promise<number> {
+  if (!(await reading.platformTrack())) return Infinity;
+  return (await isSupported({ ...config, hardwareAcceleration: 'prefer-hardware' })) ? 1 : 2;
+}
+
+function setupOf(meta: Coded['meta']): string | undefined {
+  const description = meta?.decoderConfig?.description;
+  return description && new TextDecoder('latin1').decode(description);
+}
 
 /** Decodes a span of the picture and encodes it as H.264, in square pixels and in standard range. */
-export async function encodedPicture(reading: Reading, span: Span, encoding: PictureEncoding): Promise<Lane> {
+export async function encodedPicture(
+  reading: Reading,
+  span: Span,
+  encoding: PictureEncoding,
+  atOnce: number,
+): Promise<Lane> {
   const { picture } = reading.movie;
-  const size = storedSize(picture, encoding);
-  const encoder = await createEncoder({ ...encoding, ...size });
-  const context = picture.hdr ? createCanvas(size) : undefined;
+  const config = await encoderConfigFor({ ...encoding, ...storedSize(picture, encoding) });
+  const shown = { ...span, end: picture.end > span.start ? Math.min(picture.end, span.end) : span.end };
+  const count = Math.min(atOnce, await mostOfUse(reading, config));
+  const packets = sideBySide(count > 1 ? stretchesOf(reading, shown) : [shown], count, (stretch) =>
+    encoded(framesToEncode(reading, stretch, encoding), config),
+  );
+  const first = await packets.next();
+  const opening = first.done ? undefined : first.value;
+  const source = new EncodedVideoPacketSource('avc');
 
-  function inStandardRange(frame: VideoSample) {
-    if (!context) return frame.clone();
-    frame.drawWithFit(context, { fit: 'fill', rotation: 0, flip: false });
-    return new VideoSample(context.canvas, { timestamp: frame.timestamp, duration: frame.duration });
-  }
-
-  const thinned = encoding.framesPerSecond < picture.framesPerSecond;
-  const leastGap = thinned ? 1 / encoding.framesPerSecond - 0.5 / picture.framesPerSecond : INSTANT;
-  const end = picture.end > span.start ? Math.min(picture.end, span.end) : span.end;
-  const frames = framesDuring(reading, { ...span, end }, encoding, leastGap);
-  const first = await frames.next();
-  const turn: VideoTrackMetadata = first.done
-    ? {}
-    : { rotation: first.value.rotation, flip: first.value.flip };
-
-  async function* steps() {
+  async function* steps(next: IteratorResult<Coded>) {
     try {
-      for (let next = first; !next.done; next = await frames.next()) {
-        const frame = inStandardRange(next.value);
-        frame.setTimestamp(frame.timestamp - span.start);
-        await encoder.add(frame).finally(() => frame.close());
-        yield frame.timestamp;
+      for (; !next.done; next = await packets.next()) {
+        const { packet, meta } = next.value;
+        if (count > 1 && setupOf(meta) && setupOf(meta) !== setupOf(opening?.meta))
+          throw new Error('Encoders that ran side by side were set up differently.');
+        const timestamp = packet.timestamp - span.start;
+        await source.add(packet.clone({ timestamp }), meta);
+        yield timestamp;
       }
-      encoder.close();
+      source.close();
     } finally {
-      await frames.return(undefined);
+      await packets.return(undefined);
     }
   }
-  return { addTo: (output) => output.addVideoTrack(encoder, turn), steps: steps() };
+  return {
+    addTo: (output) => output.addVideoTrack(source, opening?.turn),
+    steps: steps(first),
+  };
 }

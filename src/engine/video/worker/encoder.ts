@@ -1,53 +1,93 @@
-import { Quality, VideoSampleSource } from 'mediabunny';
-import { Failure } from '../../../core/problems';
-import type { PictureEncoding } from '../../../core/video/encoding';
+// mediabunny's own encoder must have its frames' size, and scales through a canvas. The platform's scales much faster.
+import { EncodedPacket, type VideoSample } from 'mediabunny';
+import { deferred } from '../../../core/deferred';
+import { KEY_FRAME_SECONDS } from '../../../core/video/encoding';
+import type { Turn } from './reading';
 
-const KEY_FRAME_SECONDS = 4;
-/** High, Main and Baseline, best first. Android promises only the last. */
-const PROFILES = ['avc1.6400', 'avc1.4d00', 'avc1.4200'];
-const MACROBLOCK_SIDE = 16;
-/** From table A-1 of H.264, in macroblocks. */
-const LEVELS = [
-  { id: '1f', frame: 3600, second: 108_000 },
-  { id: '28', frame: 8192, second: 245_760 },
-  { id: '2a', frame: 8704, second: 522_240 },
-  { id: '33', frame: 36_864, second: 983_040 },
-];
-const HIGHEST_LEVEL = '34';
+const MOST_QUEUED_FRAMES = 4;
 
-/** The lowest level that holds the picture, since a phone refuses a level that is above its own. */
-function levelFor({ width, height, framesPerSecond }: PictureEncoding): string {
-  const blocks = Math.ceil(width / MACROBLOCK_SIDE) * Math.ceil(height / MACROBLOCK_SIDE);
-  const level = LEVELS.find(({ frame, second }) => blocks <= frame && blocks * framesPerSecond <= second);
-  return level?.id ?? HIGHEST_LEVEL;
+export interface Coded {
+  packet: EncodedPacket;
+  meta: EncodedVideoChunkMetadata | undefined;
+  turn: Turn;
 }
 
-async function supportedConfig(encoding: PictureEncoding) {
-  const { width, height, framesPerSecond: framerate, kbps } = encoding;
-  const size = { width, height, displayWidth: width, displayHeight: height };
-  for (const profile of PROFILES) {
-    const config = {
-      ...size,
-      framerate,
-      bitrate: Math.round(kbps * 1000),
-      codec: profile + levelFor(encoding),
-    };
-    const { supported } = await VideoEncoder.isConfigSupported(config).catch(() => ({ supported: false }));
-    if (supported) return config;
-  }
-  throw new Failure('cannot-encode-size', { width, height });
-}
-
-/** The platform's H.264 encoder. It takes frames of any size. */
-export async function createEncoder(encoding: PictureEncoding): Promise<VideoSampleSource> {
-  const config = await supportedConfig(encoding);
-  return new VideoSampleSource({
-    codec: 'avc',
-    quality: new Quality({ bitrate: config.bitrate }),
-    keyFrameInterval: KEY_FRAME_SECONDS,
-    sizeChangeBehavior: 'passThrough',
-    // An encoder scales the frames that it is given, much faster than mediabunny does through a canvas.
-    // mediabunny has no option for that, but uses the configuration that it shows here.
-    onEncoderConfig: (shown) => Object.assign(shown, config),
+class Encoder {
+  readonly ready: Coded[] = [];
+  failure: DOMException | undefined;
+  private lastKeyTime = -Infinity;
+  private started = false;
+  private stirred = deferred();
+  /** WebCodecs counts in whole microseconds and may forget durations, so the frames keep their times. */
+  private readonly waiting: VideoSample[] = [];
+  private readonly codec = new VideoEncoder({
+    output: (chunk, meta) => this.take(chunk, meta),
+    error: (error) => {
+      this.failure = error;
+      this.stirred.resolve();
+    },
   });
+
+  constructor(config: VideoEncoderConfig) {
+    this.codec.ondequeue = () => this.stirred.resolve();
+    this.codec.configure(config);
+  }
+
+  async add(sample: VideoSample) {
+    if (this.failure) throw this.failure;
+    const keyFrame = sample.timestamp >= this.lastKeyTime + KEY_FRAME_SECONDS;
+    if (keyFrame) this.lastKeyTime = sample.timestamp;
+    const frame = sample.toVideoFrame();
+    this.waiting.push(sample);
+    this.codec.encode(frame, { keyFrame });
+    frame.close();
+    while (!this.failure && this.codec.encodeQueueSize >= MOST_QUEUED_FRAMES)
+      await (this.stirred = deferred()).promise;
+  }
+
+  async flush() {
+    if (!this.failure) await this.codec.flush();
+    if (this.failure) throw this.failure;
+  }
+
+  close() {
+    if (this.codec.state !== 'closed') this.codec.close();
+  }
+
+  private take(chunk: EncodedVideoChunk, meta: Coded['meta']) {
+    const at = this.waiting.findIndex((sample) => sample.microsecondTimestamp === chunk.timestamp);
+    const [{ timestamp, duration, rotation = 0, flip = false } = {}] = this.waiting.splice(
+      Math.max(0, at),
+      1,
+    );
+    // Safari can call its first packet a delta.
+    const type = this.started ? chunk.type : 'key';
+    this.started = true;
+    const packet = EncodedPacket.fromEncodedChunk(chunk).clone({ type, timestamp, duration });
+    this.ready.push({ packet, meta, turn: { rotation, flip } });
+  }
+}
+
+/** Encodes frames of any size, and closes them. */
+export async function* encoded(
+  frames: AsyncIterable<VideoSample>,
+  config: VideoEncoderConfig,
+): AsyncGenerator<Coded> {
+  let encoder = new Encoder(config);
+  try {
+    for await (const frame of frames) {
+      try {
+        yield* encoder.ready.splice(0);
+        // A browser takes back an encoder that has stood idle in the background.
+        if (encoder.failure?.name === 'QuotaExceededError') encoder = new Encoder(config);
+        await encoder.add(frame);
+      } finally {
+        frame.close();
+      }
+    }
+    await encoder.flush();
+    yield* encoder.ready;
+  } finally {
+    encoder.close();
+  }
 }

@@ -5,15 +5,27 @@ interface Syntax {
   /** Where the configuration record gives the size of a length, less one, in two bits. */
   lengthSizeAt: number;
   headerBytes: number;
-  /** Whether a unit that starts with this byte is a message (SEI) rather than a part of the picture. */
-  isMessage(header: number): boolean;
+  /** From a unit's first byte. */
+  typeOf(header: number): number;
+  /** The types of messages (SEI), which are no part of the picture. */
+  messages: number[];
+  /** The type that gives the picture's size and coding (SPS). */
+  setup: number;
 }
 
-const H264: Syntax = { lengthSizeAt: 4, headerBytes: 1, isMessage: (header) => (header & 0x1f) === 6 };
+const H264: Syntax = {
+  lengthSizeAt: 4,
+  headerBytes: 1,
+  typeOf: (header) => header & 0x1f,
+  messages: [6],
+  setup: 7,
+};
 const HEVC: Syntax = {
   lengthSizeAt: 21,
   headerBytes: 2,
-  isMessage: (header) => [39, 40].includes(header >> 1),
+  typeOf: (header) => header >> 1,
+  messages: [39, 40],
+  setup: 33,
 };
 
 /** The type of a message that only its maker understands. Camcorders and dashcams write their position in these. */
@@ -45,12 +57,13 @@ function messageTypes(escaped: Bytes): number[] {
 }
 
 export function nalUnitsFor({ codec, description }: VideoDecoderConfig) {
-  const { lengthSizeAt, headerBytes, isMessage } = codec.startsWith('avc') ? H264 : HEVC;
+  const { lengthSizeAt, headerBytes, typeOf, messages, setup } = codec.startsWith('avc') ? H264 : HEVC;
   if (!(description instanceof Uint8Array)) return undefined;
   const lengthBytes = ((description[lengthSizeAt] ?? 0) & 0b11) + 1;
+  let firstSetups: string | undefined;
 
   const isPrivate = (unit: Bytes) =>
-    isMessage(unit[lengthBytes] ?? 0) &&
+    messages.includes(typeOf(unit[lengthBytes] ?? 0)) &&
     messageTypes(unit.subarray(lengthBytes + headerBytes)).includes(PRIVATE_MESSAGE) &&
     !ENCODER_BANNER.test(textAt(unit));
 
@@ -66,6 +79,14 @@ export function nalUnitsFor({ codec, description }: VideoDecoderConfig) {
         units.push(packet.subarray(at, (at += lengthBytes + length)) as Bytes);
       }
       return units.length > 0 && at <= packet.length ? units : undefined;
+    },
+    /** Whether a packet's units differ in their setup from the track's own and its first packet's. */
+    bringNewSetup(units: Parts): boolean {
+      const setups = units
+        .filter((unit) => typeOf(unit[lengthBytes] ?? 0) === setup)
+        .map((unit) => textAt(unit, lengthBytes).replace(/\0+$/, ''));
+      const known = (firstSetups ??= textAt(description as Bytes) + setups.join());
+      return setups.some((text) => !known.includes(text));
     },
     /** Nothing when there is none to remove. */
     withoutPrivateMessages: (units: Parts): Bytes | undefined =>

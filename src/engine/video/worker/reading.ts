@@ -6,11 +6,14 @@ import {
   EncodedPacketSink,
   Input,
   type InputTrack,
+  type InputVideoTrack,
   Logging,
+  LogLevel,
   MATROSKA,
   MP4,
   QTFF,
   ReadableStreamSource,
+  type VideoSample,
   WEBM,
 } from 'mediabunny';
 import pLimit from 'p-limit';
@@ -19,11 +22,11 @@ import { MiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
 import { isAmr } from '../../ffmpeg/probed';
 import type { Run } from '../../ffmpeg/run';
+import { says, tellsOfDamage } from '../../ffmpeg/signs';
 import { Echoes } from '../../io/echoes';
 import { Reader } from '../../io/reader';
-import { tellsOfDamage, tellsOfNoDecoder } from '../complaints';
 import type { Feed } from '../feeds';
-import type { Movie, MovieTrack } from '../movie';
+import { INSTANT, type Movie, type MovieTrack } from '../movie';
 
 export type OpenFeed = (args: string[]) => Promise<Feed>;
 
@@ -46,8 +49,24 @@ const FRAGMENT_BYTES = MiB / 4;
 const FRAGMENTED = `-f mov -movflags delay_moov+default_base_moof+skip_trailer -frag_size ${FRAGMENT_BYTES}`;
 const ONE_TRACK = '-map_metadata -1 -map_chapters -1 -write_tmcd 0 -seekable 0';
 
+export type Turn = Pick<VideoSample, 'rotation' | 'flip'>;
+
+export async function turnOf(track: InputTrack): Promise<Turn> {
+  if (!track.isVideoTrack()) throw new Failure('damaged');
+  return { rotation: await track.getRotation(), flip: await track.getFlip() };
+}
+
+// It would print a warning for each codec that it leaves to FFmpeg. Listeners still hear them.
+Logging.level = LogLevel.Errors;
+
+/** A seek in an FLV passes over its changes of setup. */
+function seekArgs({ span, format, changesSetup }: Movie, time: number): string[] {
+  const seeks = time > span.start + INSTANT && !(format === 'flv' && changesSetup);
+  return seeks ? ['-ss', time.toFixed(6)] : [];
+}
+
 function failureOf({ finished, log }: Run, { codec }: MovieTrack) {
-  if (log.some(tellsOfNoDecoder)) return new Failure('no-decoder', { codec });
+  if (says(log, 'noDecoder')) return new Failure('no-decoder', { codec });
   return finished ? undefined : new Failure('damaged');
 }
 
@@ -82,9 +101,14 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
     directSounds: tracks.filter((track) => track.isAudioTrack()),
     close: () => file.dispose(),
 
+    /** The picture, if the platform has a decoder for it. */
+    async platformTrack(): Promise<InputVideoTrack | undefined> {
+      const track = movie.picture.interlaced ? undefined : reading.directPicture;
+      return (await track?.canDecode().catch(() => false)) ? track : undefined;
+    },
+
     async feed(of: MovieTrack, { from, args, packetBytes = 0 }: FeedRequest): Promise<Packets> {
-      const seek = from > movie.span.start ? ['-ss', from.toFixed(6)] : [];
-      const input = [...KEEP_CLOCK, ...seek, '-i', 'input', '-map', `0:${of.stream.index}`];
+      const input = [...KEEP_CLOCK, ...seekArgs(movie, from), '-i', 'input', '-map', `0:${of.stream.index}`];
       const feed = await openFeed([...input, ...args, ...`${FRAGMENTED} ${ONE_TRACK} output`.split(' ')]);
       let failure: Failure | undefined;
       const bytes = new ReadableStream<Uint8Array>({
@@ -93,7 +117,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
           if (next instanceof Uint8Array) return controller.enqueue(next);
           failure = failureOf(next, of);
           // FFmpeg takes AMR's frames of silence for errors.
-          if (!isAmr(of.stream)) reading.damaged ||= next.log.some(tellsOfDamage);
+          if (!isAmr(of.stream)) reading.damaged ||= next.lostPackets || tellsOfDamage(next.log);
           controller.close();
         },
       });

@@ -1,8 +1,10 @@
 import type { Stills } from '../../../core/video/stills';
 import { encodeCanvas, readCanvas } from '../../image/pixels/canvas';
 import type { Bytes } from '../../io/bytes';
+import { INSTANT, storedSize } from '../movie';
 import { createCanvas } from './canvas';
-import { framesDuring, INSTANT } from './frames';
+import { framesDuring } from './frames';
+import { Planes } from './planes';
 import type { Reading } from './reading';
 
 export interface StillsJob extends Stills {
@@ -25,12 +27,15 @@ function runsOf(times: number[]): number[][] {
 export async function* stillsOf(reading: Reading, { times, size, form }: StillsJob): AsyncGenerator<Bytes> {
   const { span, picture } = reading.movie;
   const context = createCanvas(size);
+  const planes = new Planes();
   for (const run of runsOf(times.map((time) => Math.min(span.start + time, picture.end)))) {
     const during = { start: run[0] ?? 0, end: (run.at(-1) ?? 0) + 3 * INSTANT };
     let taken = 0;
     for await (const frame of framesDuring(reading, during, size)) {
       for (; (run[taken] ?? Infinity) + INSTANT < frame.timestamp + frame.duration; taken += 1) {
-        frame.drawWithFit(context, { fit: 'fill' });
+        const reduced = await planes.reduced(frame.clone(), storedSize(picture, size));
+        reduced.drawWithFit(context, { fit: 'fill' });
+        reduced.close();
         yield form === 'rgba'
           ? readCanvas(context).data
           : await encodeCanvas(context.canvas, 'image/jpeg', JPEG_QUALITY);

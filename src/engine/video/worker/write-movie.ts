@@ -30,6 +30,8 @@ export interface MovieJob {
   output: Sink;
   /** The work stops as soon as it has written more. */
   mostBytes: number;
+  /** How many stretches of the picture there are cores and memory to encode at once. */
+  atOnce: number;
 }
 
 const BRANDS_AT = 8;
@@ -59,7 +61,7 @@ export async function writeMovie(
   const picture =
     job.picture === 'copy'
       ? await copiedPicture(reading, span, job.keepsLocation)
-      : encodedPicture(reading, span, job.picture);
+      : encodedPicture(reading, span, job.picture, job.atOnce);
   if (!picture) return undefined;
   const lanes = await Promise.all([
     Promise.resolve(picture),
