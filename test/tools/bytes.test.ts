@@ -100,6 +100,8 @@ describe('hashes', () => {
         .toString('hex')
         .replace(/..(?!$)/g, '$&:'),
     ],
+    ['sha256', digest('sha256').toString('hex').replace(/.{40}/, '$&\n')],
+    ['sha256', digest('sha256').toString('hex').replace(/.{4}/g, '$& ')],
     ['sha256', `SHA256 (a.iso) = ${digest('sha256').toString('hex')}`],
     ['sha256', `${'0'.repeat(64)}  a.iso\n${digest('sha256').toString('hex')} *b.iso`],
     ['sha256', `sha256-${digest('sha256').toString('base64')}`],

@@ -36,7 +36,47 @@ test.each([
   'Wed, 31 Jan 2024 19:30:00 GMT',
   'Wed Jan 31 19:30:00 UTC 2024',
   'Wed Jan 31 2024 20:30:00 GMT+0100 (Central European Standard Time)',
+  '"2024-01-31T20:30:00+01:00[Europe/Berlin]"',
+  '2024-01-31 19:30:00 +0000 UTC',
+  '31/Jan/2024:21:30:00 +0200',
+  '2024:01:31 14:30:00',
+  '20240131_143000',
+  '19:30 31-01-2024 UTC',
+  '14:30 31st of January 2024',
+  'Mi., 31. Jan. 2024 um 14.30 Uhr',
+  '31 janvier 2024 à 14h30',
+  '2024年1月31日(水) 14時30分',
+  '@1706729400',
 ])('reads %s', (text) => expect(convert(text)).toMatchObject({ seconds: '1706729400', warnings: [] }));
+
+test.each(['en-US', 'en-GB', 'de', 'es', 'es-MX', 'fr', 'pt', 'ja', 'zh', 'ar-EG'])(
+  'reads any date as Intl writes it in words for %s',
+  (locale) => {
+    const styles = [
+      { dateStyle: 'full', timeStyle: 'medium' },
+      { dateStyle: 'long', timeStyle: 'short', hour12: true },
+      {
+        weekday: 'short',
+        day: 'numeric',
+        month: 'short',
+        year: 'numeric',
+        hour: 'numeric',
+        minute: 'numeric',
+      },
+    ];
+    for (const { format } of styles.map((style) => new Intl.DateTimeFormat(locale, style))) {
+      for (let month = 0; month < 12; month += 1) {
+        const date = new Date(2024, month, 1 + 2 * month, 2 * month, 5 * month);
+        expect
+          .soft(
+            failureOf(() => convert(format(date)).moment),
+            format(date),
+          )
+          .toEqual({ gave: date });
+      }
+    }
+  },
+);
 
 test('says when a local time came twice', () => {
   expect(convert('2024-11-03 01:30')).toMatchObject({
@@ -52,6 +92,7 @@ test.each([
   ['2024-13-01', 'time-no-such-date'],
   ['2024-01-01 25:00', 'time-no-such-date'],
   ['2024-01-01 10:00 IST', 'time-invalid'],
+  ['5 jui 2024', 'time-invalid'],
   ['1/2/24', 'time-invalid'],
   ['9'.repeat(25), 'time-range'],
 ])('refuses %s', (text, code) => expect(failureOf(() => convert(text))).toMatchObject({ code }));

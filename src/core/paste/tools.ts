@@ -19,7 +19,7 @@ const COLOUR = /^(?:#|[a-z-]+\(|[a-z ]*[g-z][a-z ]*$)/i;
 /** From 2001 to 2033, in seconds, milliseconds, microseconds or nanoseconds. */
 const UNIX_TIME = /^1\d{9}(?:\.\d{1,9}|(?:\d{3}){0,3})$/;
 const CHECKSUM =
-  /^(?:(?:md5|sha-?\d+)[:= ] *)?(?=\d*[a-f])(?:[\da-f]{32}|[\da-f]{40}|[\da-f]{64})(?: [ *]\S.*)?$/i;
+  /^(?:(?:md5|sha[\d-]+)(?: ?\(.*\) ?=|[:= ]) *)?(?=\d*[a-f])(?:[\da-f]{32}|[\da-f]{40}|[\da-f]{64})(?: [ *]\S.*)?$/i;
 /** In lower case, the short ones are units and words: mm, cm, mi, mix. */
 const ROMAN = /^(?:[IVXLCDM\u2160-\u217f]+|[ivxlcdm]{4,}|[ivx]+)$/;
 

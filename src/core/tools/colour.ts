@@ -7,58 +7,16 @@ import {
   formatHex,
   formatHex8,
   nearest,
-  parse,
   type Rgb,
   toGamut,
 } from 'culori';
-import { normalise } from '../numbers/notation';
 import { Failure, type Problem } from '../problems';
+import { readColour } from './colour-text';
 
 const toRgb = converter('rgb');
-const LONGEST_COLOUR = 200;
-const FUNCTION =
-  /^(?:(rgb|hsl|hsv|hsb|(?:device-)?cmyk|oklch)a?:?)? ?\(?([-+\d.,%°/;\s]+(?:deg)?[\d.,%/;\s]*)\)?$/;
 /** A rounded OKLCH code of a colour at sRGB's edge lands this far outside it, in a channel from 0 to 1. */
 const GAMUT_SLACK = 0.5 / 255;
 const MOST_DECIMALS = 6;
-
-/** The plain formula, with no ink profile. Inks are percentages, or fractions where none is over 1 or has a sign. */
-function fromCmyk(parts: string[]): Color | undefined {
-  const inks = parts.slice(0, 4);
-  const scale = inks.every((ink) => Number(ink) <= 1) ? 1 : 100;
-  const left = inks.map((ink) => 1 - Number(ink.replace('%', '')) / scale);
-  if (inks.length < 4 || !left.every((share) => share >= 0 && share <= 1)) return undefined;
-  const light = left.pop() ?? 0;
-  return fromParts('rgb', [...left.map((share) => `${100 * share * light}%`), ...parts.slice(4)]);
-}
-
-function fromParts(model: string, parts: string[]): Color | undefined {
-  if (model.endsWith('cmyk')) return fromCmyk(parts);
-  if (model === 'hsv' || model === 'hsb') {
-    const same = fromParts('hsl', parts);
-    return same?.mode === 'hsl'
-      ? { mode: 'hsv', h: same.h, s: same.s, v: same.l, alpha: same.alpha }
-      : undefined;
-  }
-  const [, , , alpha = '1'] = parts;
-  // CSS would clamp these without a word.
-  if (parts.length > 4 || Number(alpha) > 1 || (model === 'oklch' && Number(parts[0]) > 1)) return undefined;
-  return parse(`${model}(${parts.slice(0, 3).join(' ')} / ${alpha})`);
-}
-
-/** Any CSS colour, HSV or CMYK, with or without its brackets and commas. Three bare numbers are RGB. */
-function readColour(typed: string): Color | undefined {
-  if (typed.length > LONGEST_COLOUR) return undefined;
-  const text = normalise(typed)
-    .toLowerCase()
-    .replace(/;$/, '')
-    .replace(/^0x(?=\w{6}$)/, '#');
-  const [, model = 'rgb', list = ''] = FUNCTION.exec(text) ?? [];
-  const parts = list.replaceAll(' %', '%').match(/[^\s,;/°]+/g) ?? [];
-  if (parts.length >= 3) return fromParts(model, parts);
-  const name = text.replace(/[ -]/g, '');
-  return parse(Object.hasOwn(colorsNamed, name) ? name : text);
-}
 
 const isInGamut = ({ r, g, b }: Rgb) =>
   [r, g, b].every((channel) => Math.abs(channel - 0.5) <= 0.5 + GAMUT_SLACK);

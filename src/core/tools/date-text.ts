@@ -1,4 +1,5 @@
 import { Failure } from '../problems';
+import { isWeekday, monthOf, plainDate } from './date-words';
 
 /** A date and time as written. */
 interface WrittenDate {
@@ -10,25 +11,27 @@ interface WrittenDate {
   offset?: number;
 }
 
-const MONTHS = 'january february march april may june july august september october november december'.split(
-  ' ',
-);
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
-const COMPACT = /^(\d{4})(\d\d)(\d\d)t(\d\d)(\d\d)(\d\d)/;
 const IN_NUMBERS = /^\d+([./-]) ?\d+\1 ?\d+\.?$/;
 const TIME =
-  /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?: ?([ap])\.?m\.?)?(?: ?(z|utc|gmt))?(?: ?([+-])([01]?\d|2[0-3])(?::?([0-5]\d))?(?!\d))?/;
+  /(?:^|t|,? )(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:([ap])m)?(?: ?(z|utc|gmt))?(?: ?([+-])([01]?\d|2[0-3])(?::?([0-5]\d))?(?!\d))?/;
+
+const wordsIn = (text: string): string[] => text.match(/[^\s,./-]+/g) ?? [];
+
+/** "Mar" is a Tuesday only where it is not needed as March. */
+function withoutWeekday(text: string): string {
+  const [first = '', second = '', ...others] = wordsIn(text);
+  return others.length > 1 && isWeekday(first) ? text.slice(text.indexOf(second, first.length)) : text;
+}
 
 /** Year, month and day, from a date in any order that can only be read one way. */
 function dayOf(text: string): number[] {
-  const words = text.replace(/(\d)(?:st|nd|rd|th)\b/, '$1').match(/[^\s,./-]+/g) ?? [];
+  const words = wordsIn(text);
   const numbers = words.filter((word) => /^\d{1,4}$/.test(word));
   const year = numbers.find(({ length }) => length === 4);
   const [first, second] = numbers.filter(({ length }) => length <= 2).map(Number);
-  const month =
-    1 + MONTHS.findIndex((name) => words.some((word) => word.length >= 3 && name.startsWith(word)));
+  const month = words.map(monthOf).find(Boolean);
   if (words.length !== 3 || !year || first === undefined) throw new Failure('time-invalid');
-  if (month > 0) return [Number(year), month, first];
+  if (month) return [Number(year), month, first];
   if (second === undefined || words[1] === year || !IN_NUMBERS.test(text)) throw new Failure('time-invalid');
 
   // No country writes the month first with points.
@@ -54,11 +57,7 @@ function clockOf(
 
 /** Reads ISO 8601 and the usual spellings of mail, logs and people. Hermes's `Date.parse` knows few of them. */
 export function readDate(typed: string): WrittenDate {
-  const text = typed
-    .toLowerCase()
-    .replace(WEEKDAY, '')
-    .replace(COMPACT, '$1-$2-$3t$4:$5:$6')
-    .replace(/([+-]\d{4}) \(.*\)$/, '$1');
+  const text = plainDate(typed);
   const [
     ,
     hours = '0',
@@ -73,7 +72,12 @@ export function readDate(typed: string): WrittenDate {
   ] = TIME.exec(text) ?? [];
   if (half && Number(hours) > 12) throw new Failure('time-no-such-date');
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
-  const clock = clockOf(dayOf(text.replace(TIME, ' ').trim()), hour, Number(minutes), Number(seconds));
+  const clock = clockOf(
+    dayOf(withoutWeekday(text.replace(TIME, ' ').trim())),
+    hour,
+    Number(minutes),
+    Number(seconds),
+  );
   if (!sign) return { clock, places, offset: utc ? 0 : undefined };
   return { clock, places, offset: (sign === '-' ? -1 : 1) * (60 * Number(zoneHours) + Number(zoneMinutes)) };
 }

@@ -51,7 +51,11 @@ const BASE64 =
 /** Every checksum in what a download page gives: one alone, with a label or file name, or a whole list. */
 export function readChecksums(text: string): Checksum[] {
   const [, inBase64] = BASE64.exec(text.trim()) ?? [];
-  const written = inBase64 ? [hex.encode(base64nopad.decode(inBase64))] : (text.match(HEXADECIMAL) ?? []);
+  // One alone may be in groups, or broken over lines.
+  const [, joined] = /^(?:0x)?([\da-f]+)$/i.exec(text.replace(/\s/g, '')) ?? [];
+  const written = inBase64
+    ? [hex.encode(base64nopad.decode(inBase64))]
+    : [joined ?? '', ...(text.match(HEXADECIMAL) ?? [])];
   const checksums = written.flatMap((one) => {
     const hash = one.replace(/[ :-]/g, '').toLowerCase();
     const algorithm = ALGORITHMS.find((name) => 2 * HASHES[name].digest.outputLen === hash.length);

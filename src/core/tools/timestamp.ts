@@ -54,7 +54,7 @@ function zoneOf(offset: number): string {
 /** A Unix count or a date, as both. `unit` is what a count was read in: the chosen one, or else the likeliest. */
 export function convertTimestamp(typed: string, chosen: TimeUnit | undefined, notation: Notation) {
   if (typed.length > LONGEST_TIME) throw new Failure('time-invalid');
-  const text = normalise(typed, notation.decimal);
+  const text = normalise(typed, notation.decimal).replace(/^@/, '');
   const { seconds, unit, warnings } = COUNT.test(text) ? fromCount(text, chosen, notation) : fromDate(text);
   if (seconds.lt(FIRST_SECOND) || seconds.gte(END_SECOND)) throw new Failure('time-range');
   if (seconds.mul(PER_SECOND.nanoseconds).d !== 1n) throw new Failure('time-too-fine');

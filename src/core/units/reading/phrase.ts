@@ -99,7 +99,7 @@ function readBareDegrees(text: string, dialect: Dialect): UnitEntry | undefined 
 /** "usd to eur" and "cup of flour" ask for one. A lone word is no phrase. */
 function readOne(text: string, dialect: Dialect) {
   if (/\d/.test(text)) return undefined;
-  const hasTarget = dialect.cuts(text).some((sides) => sides.every(Boolean));
+  const hasTarget = dialect.cuts(text).some((sides) => sides.every(Boolean) && sides[0] !== sides[1]);
   return (
     readRecipeLine(`1 ${text}`, dialect) ??
     (hasTarget ? readCounted(`1 ${text}`, COUNTED, dialect) : undefined)

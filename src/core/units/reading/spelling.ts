@@ -1,4 +1,4 @@
-import { normalise } from '../../numbers/notation';
+import { plainLetters } from '../../plain-letters';
 
 /** The letters of scripts that put spaces between words. Japanese and Chinese words may start anywhere. */
 export const LETTER = /[a-zA-Z\u00c0-\u024f\u0370-\u03ff\u0621-\u064a]/;
@@ -30,13 +30,9 @@ const SHORT_WORDS = new Map(
   }).flatMap(([short, words]) => words.split(' ').map((word) => [word, short] as const)),
 );
 
-/** Without capitals, accents, Arabic vowel marks or the dots of a ta marbuta. */
 export const simplify = (text: string): string =>
-  normalise(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[\u064b-\u0655]|\^/g, '')
-    .replace(/\u0629/g, '\u0647')
+  plainLetters(text)
+    .replaceAll('^', '')
     .replace(/(met|lit)er/g, '$1re');
 
 /** Arabic joins "the" and "in the" to a noun, and ends it in an alif after 11 to 99. */
