@@ -67,7 +67,12 @@ export async function openCapabilities({
     // A stopped engine says nothing about the format, so the check runs again when it is next needed.
     if (problem?.code === 'engine-stopped') return void started.delete(checkId(check));
     const row = { ...check, build, measuredAt, problem: problem && JSON.stringify(problem) };
-    await db.replaceInto('capabilities').values(row).execute();
+    // A finding that cannot be stored is measured again at the next launch, and must not hold up the other checks.
+    await db
+      .replaceInto('capabilities')
+      .values(row)
+      .execute()
+      .catch(() => undefined);
   }
 
   function runOnce(check: ProbeCheck): Promise<void> {
