@@ -2,6 +2,7 @@ import type { AdSlot, BannerView } from '../device/ads';
 import type { Job } from '../jobs/job';
 import { type Runner, whenEnded } from '../jobs/runner';
 import type { Database } from '../storage/database';
+import { inTime } from '../time';
 import { localDay } from './day';
 
 const TIMEOUT_MS = 5000;
@@ -22,17 +23,6 @@ interface Dependencies {
   runner: Pick<Runner, 'jobs'>;
   now: () => Date;
   isPro: () => boolean;
-}
-
-function inTime<T>(load: (signal: AbortSignal) => Promise<T>, control = new AbortController()): Promise<T> {
-  const { signal } = control;
-  const timer = setTimeout(() => control.abort(), TIMEOUT_MS);
-  return new Promise<T>((resolve, reject) => {
-    const giveUp = () => reject(new Error('The ad was given up.'));
-    signal.addEventListener('abort', giveUp);
-    if (signal.aborted) giveUp();
-    else load(signal).then(resolve, reject);
-  }).finally(() => clearTimeout(timer));
 }
 
 /** Resolves to whether that changed anything. */
@@ -62,7 +52,9 @@ export function createAds({ slot, db, runner, now, isPro }: Dependencies): Ads {
     try {
       // Marked first, so that closing the app on an ad cannot bring a second one.
       if (!(await markShown(db, today, 1))) return;
-      await inTime((signal) => network.showFullscreen(signal), control).catch(() => markShown(db, today, 0));
+      await inTime(TIMEOUT_MS, (signal) => network.showFullscreen(signal), control).catch(() =>
+        markShown(db, today, 0),
+      );
     } finally {
       loading = undefined;
     }
@@ -71,7 +63,7 @@ export function createAds({ slot, db, runner, now, isPro }: Dependencies): Ads {
   return {
     async banner() {
       if (!slot || isPro()) return null;
-      return (banner ??= inTime((signal) => slot.showBanner(signal)).catch(() => null));
+      return (banner ??= inTime(TIMEOUT_MS, (signal) => slot.showBanner(signal)).catch(() => null));
     },
     async afterBatch({ id }) {
       if (!slot) return;
