@@ -55,7 +55,7 @@ async function callWith(text: string) {
   let outcome = 'unanswered';
   openChannel(link)(
     'convert',
-    {},
+    { sources: [{ uri: 'picked', size: 9 }] },
     { outputs, sourceUris: ['picked'], onProgress: (done) => heard.fractions.push(done) },
   ).then(
     () => (outcome = 'done'),

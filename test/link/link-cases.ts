@@ -89,7 +89,7 @@ export function testPhoneLink(openView: OpenView, pageProcess: RegExp) {
   });
 
   test('an input that vanishes while it is read is named', async () => {
-    const path = link.write('endless.png', copyable(1_000_000));
+    const path = link.write('endless.png', copyable(5_000_000));
     const report = link.convert(path, 'png');
     await untilWriting();
     rmSync(path);

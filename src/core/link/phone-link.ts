@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import type { Excerpt } from '../device/excerpt';
+import { openingOf, openingPart, sourcesOf } from './opening';
+import { type Call, type EngineLink, type LinkListener, type PartMessage, PHONE_PATHS } from './protocol';
 import { readMessage } from './read-message';
-import { type EngineLink, type LinkListener, type PartMessage, PHONE_PATHS } from './protocol';
 
 /** The one folder that the engine page may read. Paths are relative to it. */
 export interface EngineFolder {
@@ -62,6 +63,16 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
     );
   }
 
+  async function sendOpening(call: number, request: Call) {
+    for (const source of sourcesOf(request).slice(0, 1))
+      await serve({
+        type: 'part',
+        part: openingPart(call),
+        uri: source.uri,
+        ranges: [openingOf(request, source)],
+      });
+  }
+
   function onText(text: string) {
     const message = readMessage(text);
     // To pass over it could leave a call unanswered, or an output without a piece.
@@ -94,6 +105,7 @@ export function createPhoneLink(folder: EngineFolder, view: EngineView): EngineL
       inOrder(async () => {
         const json = JSON.stringify(message);
         view.run(`window.deliver?.(${sent}, ${JSON.stringify(json)}); true`);
+        if (message.type === 'call') await sendOpening(message.call, message);
         await deliver(PHONE_PATHS.message(sent++), (draft) => folder.writeText(draft, json));
       }).catch(replacePage);
     },

@@ -69,6 +69,11 @@ function fromBlob(whole: Blob, ranges: Range[]): Pending {
 
 function fromHost({ call, uri, pageUrl }: HostedFile, ranges: Range[]): Pending {
   const part = nanoid();
+  page.requestPart({ call, part, uri, ranges });
+  return awaitPart(part, pageUrl);
+}
+
+export function awaitPart(part: string, pageUrl: string): Pending {
   const url = new URL(PHONE_PATHS.part(part), pageUrl).href;
   const drop = () => void page.releasePart(part);
   function take(bytes: Bytes | null) {
@@ -77,7 +82,6 @@ function fromHost({ call, uri, pageUrl }: HostedFile, ranges: Range[]): Pending 
     return bytes;
   }
 
-  page.requestPart({ call, part, uri, ranges });
   return {
     drop,
     async collect() {

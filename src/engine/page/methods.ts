@@ -1,20 +1,17 @@
-import pLimit from 'p-limit';
 import type { Inspection } from '../../core/engine/contract';
 import { type Domain, formatLabel, recognise, targetOf } from '../../core/formats/catalogue';
 import { extensionOf } from '../../core/formats/file-name';
-import { HEAD_BYTES } from '../../core/formats/signature';
-import { assertFileSize, KiB, LIMITS } from '../../core/limits';
-import type { Call, Calls, KnownSource, Method, Source } from '../../core/link/protocol';
+import type { Call, Calls, KnownSource, Method } from '../../core/link/protocol';
 import { Failure, type Problem, problemOf } from '../../core/problems';
 import type { ConvertTask, DomainEngine, EngineInput, Task } from '../domain';
-import { holdUpTo, Reader } from '../io/reader';
 import type { Sink } from '../io/services';
 import { explained, explaining } from './causes';
+import type { OpenSource } from './open-sources';
 
 export type Domains = Record<Domain, DomainEngine>;
 
 interface CallSetting {
-  call: number;
+  open: OpenSource;
   domains: Domains;
   task: Task;
   progress: (fraction: number) => void;
@@ -26,25 +23,13 @@ type Answer<M extends Method> = (
   setting: CallSetting,
 ) => Promise<Calls[M]['result']>;
 
-/** All of such a file costs no more to fetch than its head, and then nobody has to fetch it again. */
-const HELD_WHOLE_BYTES = 512 * KiB;
-const OPENED_AT_ONCE = 8;
-
-async function open({ uri, name, size, blob }: Source, call: number): Promise<Omit<EngineInput, 'format'>> {
-  if (size === 0) throw new Failure('empty-file');
-  assertFileSize(size, LIMITS.inputBytes);
-  const from = blob ?? { call, uri, pageUrl: location.href };
-  const source = await holdUpTo(HELD_WHOLE_BYTES, { name, size, uri, from });
-  return { source, head: await new Reader(source).read(0, HEAD_BYTES) };
-}
-
-async function openKnown(source: KnownSource, call: number): Promise<EngineInput> {
-  return { ...(await open(source, call)), format: source.format };
+async function openKnown(source: KnownSource, open: OpenSource): Promise<EngineInput> {
+  return { ...(await open(source)), format: source.format };
 }
 
 const inspect: Answer<'inspect'> = async ({ source }, setting): Promise<Inspection> => {
-  const { call, domains, task } = setting;
-  const opened = await open(source, call);
+  const { open, domains, task } = setting;
+  const opened = await open(source);
   const kind = recognise({ bytes: opened.head, extension: extensionOf(source.name) });
   if (!kind) throw new Failure('unknown-format');
   try {
@@ -58,14 +43,14 @@ const inspect: Answer<'inspect'> = async ({ source }, setting): Promise<Inspecti
   }
 };
 
-const preview: Answer<'preview'> = async ({ source, request }, { call, domains, task }) =>
+const preview: Answer<'preview'> = async ({ source, request }, { open, domains, task }) =>
   (await domains[source.domain]
-    .preview?.(await openKnown(source, call), request, task)
+    .preview?.(await openKnown(source, open), request, task)
     .catch(explaining(source))) ?? {};
 
 const convert: Answer<'convert'> = async ({ domain, sources, target, options, freeBytes }, setting) => {
-  const { call, domains, task, progress, outputsWithin } = setting;
-  const [first, ...rest] = await pLimit(OPENED_AT_ONCE).map(sources, (source) => openKnown(source, call));
+  const { open, domains, task, progress, outputsWithin } = setting;
+  const [first, ...rest] = await Promise.all(sources.map((source) => openKnown(source, open)));
   if (!first) throw new Error('A conversion needs a source.');
 
   const warnings = new Map<string, Problem>();

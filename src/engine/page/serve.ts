@@ -1,10 +1,12 @@
 import { deferred } from '../../core/deferred';
+import { openingPart } from '../../core/link/opening';
 import { type Call, HEARTBEAT_MS, type HostMessage, PHONE_PATHS } from '../../core/link/protocol';
 import { Failure, problemOf } from '../../core/problems';
 import { connectThread } from '../io/services';
 import { carryFailures } from '../workers/failures';
 import { connectHost } from './host';
 import { answer, type Domains } from './methods';
+import { sourceOpener } from './open-sources';
 import { createOutgoing } from './outgoing';
 import { createShippedFiles } from './shipped-files';
 import { openSink, writeToSink } from './sinks';
@@ -43,6 +45,7 @@ export function servePage(domains: Domains): void {
     const stopped = deferred<never>();
     controller.signal.addEventListener('abort', () => stopped.reject(controller.signal.reason));
     calls.set(call, controller);
+    callOfPart.set(openingPart(call), call);
 
     const task = createTask({
       call,
@@ -52,8 +55,9 @@ export function servePage(domains: Domains): void {
     });
     const outputsWithin = (freeBytes: number) =>
       outgoing.forCall(call, freeBytes, (consumer) => openSink(consumer, controller, onActivity));
+    const open = sourceOpener(call, request);
     try {
-      const work = answer(request, { call, domains, task, outputsWithin, progress: progressOf(call) });
+      const work = answer(request, { open, domains, task, outputsWithin, progress: progressOf(call) });
       host.post({ type: 'result', call, result: await Promise.race([stopped.promise, work]) });
     } catch (error) {
       host.post({ type: 'failed', call, problem: problemOf(error) });
