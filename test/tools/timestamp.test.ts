@@ -41,7 +41,6 @@ test.each([
   '31/Jan/2024:21:30:00 +0200',
   '2024:01:31 14:30:00',
   '20240131_143000',
-  '19:30 31-01-2024 UTC',
   '14:30 31st of January 2024',
   'Mi., 31. Jan. 2024 um 14.30 Uhr',
   '31 janvier 2024 à 14h30',
@@ -93,6 +92,7 @@ test.each([
   ['2024-01-01 25:00', 'time-no-such-date'],
   ['2024-01-01 10:00 IST', 'time-invalid'],
   ['5 jui 2024', 'time-invalid'],
+  ['19:30 31-01-2024 EST', 'time-invalid'],
   ['1/2/24', 'time-invalid'],
   ['9'.repeat(25), 'time-range'],
 ])('refuses %s', (text, code) => expect(failureOf(() => convert(text))).toMatchObject({ code }));
