@@ -10,14 +10,16 @@ import { readRar4Modes, readRarHead } from '../../src/engine/archive/read/rar-he
 import { readTar } from '../../src/engine/archive/read/tar';
 import { zipEntries } from '../../src/engine/archive/read/zip-directory';
 import { endsInsidePage } from '../../src/engine/audio/ogg';
+import { describeBmp } from '../../src/engine/image/containers/bmp';
+import { tiffKindOf } from '../../src/engine/image/containers/dng';
 import { describeGif, gifWithoutLocation } from '../../src/engine/image/containers/gif';
 import { describeHeif, heifWithoutLocation } from '../../src/engine/image/containers/heif';
 import { describeJpeg } from '../../src/engine/image/containers/jpeg';
 import { jpegWithoutLocation } from '../../src/engine/image/containers/jpeg-copy';
 import { fileInMemory } from '../../src/engine/image/containers/picture-file';
-import { describeBmp, describePsd, describeTga } from '../../src/engine/image/containers/plain';
 import { describePng, pngWithoutLocation } from '../../src/engine/image/containers/png';
-import { tiffKindOf } from '../../src/engine/image/containers/raw';
+import { describePsd } from '../../src/engine/image/containers/psd';
+import { describeTga } from '../../src/engine/image/containers/tga';
 import { describeTiff, tiffWithoutLocation } from '../../src/engine/image/containers/tiff';
 import { describeWebp, webpWithoutLocation } from '../../src/engine/image/containers/webp';
 import { connectThread } from '../../src/engine/io/services';

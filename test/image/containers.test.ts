@@ -13,7 +13,7 @@ import { describePng } from '../../src/engine/image/containers/png';
 import { describeTiff } from '../../src/engine/image/containers/tiff';
 import { describeWebp } from '../../src/engine/image/containers/webp';
 import { encodePng } from '../../src/engine/image/encode-here';
-import { profileOf } from '../../src/engine/image/metadata/colour';
+import { profileOf } from '../../src/engine/image/metadata/write-profile';
 import { Directory, TAG, TYPE } from '../../src/engine/image/metadata/directory';
 import { writeExif } from '../../src/engine/image/metadata/exif';
 import { distance, lookOf } from './look';

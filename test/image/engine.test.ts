@@ -7,7 +7,8 @@ import { describe, expect, test } from 'vitest';
 import { image } from '../../src/core/formats/image';
 import { filesUnder, testPhone } from '../support/phone';
 import { distance, lookOf } from './look';
-import { fixture, located, moving, noise, PLACE, sample, scene } from './pictures';
+import { fixture, heicGrid, located, moving, noise, PLACE, sample, scene } from './pictures';
+import { dngOf } from './sensor';
 
 const app = testPhone();
 const save = async (name: string, picture: ReturnType<typeof sharp>) =>
@@ -173,6 +174,15 @@ describe('what a picture holds', () => {
     for (const page of [0, 1, 2]) expect(await apart(output, reference, { page })).toBeLessThan(1);
   });
 
+  test('a photo keeps its look in a GIF, and every pixel in a BMP', async () => {
+    const source = await save('hills.png', scene(1201).png());
+    const [gif, bmp] = [await converted(source, 'gif'), await converted(source, 'bmp')];
+    expect(distance(await lookOf(gif.output, 1201), await lookOf(source, 1201))).toBeLessThan(2.5);
+    expect(
+      (await pixelsOf((await converted(bmp.output, 'tiff')).output)).equals(await pixelsOf(source)),
+    ).toBe(true);
+  });
+
   test('a TGA whose fourth bytes are all zero is opaque', async () => {
     const redPixel = Buffer.from([0, 0, 2, ...Buffer.alloc(9), 1, 0, 1, 0, 32, 0, 0, 0, 255, 0]);
     const { output } = await converted(app.write('spare.tga', redPixel), 'png');
@@ -229,6 +239,65 @@ describe('what a picture holds', () => {
     const shown = await lookOf(Buffer.from(images[0].split(',')[1], 'base64'), 24, { ignoreIcc: true });
     expect(distance(shown, await lookOf(file.uri, 24))).toBeLessThan(4);
   });
+});
+
+describe('a picture that workers share has no seams', () => {
+  const rgbOf = (path: string) => lookOf(path, 5000, { ignoreIcc: true });
+
+  /** The distance in the row where it is greatest. */
+  function worstRow(a, b) {
+    expect([a.width, a.height]).toEqual([b.width, b.height]);
+    const rowOf = ({ data, width }, y: number) => ({
+      data: data.subarray(3 * y * width, 3 * (y + 1) * width),
+    });
+    return Math.max(...Array.from({ length: a.height }, (_, y) => distance(rowOf(a, y), rowOf(b, y))));
+  }
+
+  test.each([2, 3])('a HEIC in tiles, turned back by %i quarters', async (quarters) => {
+    const tile = (await converted(fixture('photo.heic'), 'png')).output;
+    const { width, height } = await sharp(tile).metadata();
+    const size = { width: 3 * width - 10, height: 3 * height - 22 };
+    const turn = { type: 'irot', data: Uint8Array.of(quarters) };
+    const source = app.write('tiles.heic', await heicGrid(fixture('photo.heic'), size, [turn]));
+    const repeated = sharp(tile, { ignoreIcc: true }).extend({
+      right: size.width - width,
+      bottom: size.height - height,
+      extendWith: 'repeat',
+    });
+    const expected = sharp(await repeated.toBuffer()).rotate(-90 * quarters);
+
+    for (const target of ['png', 'jpeg'] as const) {
+      const reference = await expected[target](target === 'jpeg' ? { quality: 90 } : {}).toBuffer();
+      expect(
+        worstRow(await rgbOf((await converted(source, target)).output), await rgbOf(reference)),
+      ).toBeLessThan(1);
+    }
+  });
+
+  test.each([{ isMosaic: true }, { isMosaic: true, tileSide: 128 }, { isMosaic: false, tileSide: 128 }])(
+    'a DNG of %o',
+    async (storage) => {
+      // White in one corner sets the exposure, which the bands without it must follow.
+      const white = { create: { width: 200, height: 200, channels: 3 as const, background: 'white' } };
+      const lit = await sharp(await scene(1200).linear(0.7).toBuffer())
+        .composite([{ input: white, left: 0, top: 0 }])
+        .jpeg()
+        .toBuffer();
+      const seen = await sharp(lit).blur(3).raw().toBuffer({ resolveWithObject: true });
+      const { output } = await converted(app.write('sensor.dng', dngOf(seen, storage)), 'tiff');
+      expect(worstRow(await rgbOf(output), { ...seen.info, data: seen.data })).toBeLessThan(1.5);
+    },
+  );
+
+  test.each([{ compression: 'none' }, { compression: 'lzw' }, { compression: 'jpeg', tile: true }] as const)(
+    'a TIFF of %o',
+    async (storage) => {
+      const source = await save('scan.tiff', scene(1700).withMetadata({ orientation: 6 }).tiff(storage));
+      expect(
+        worstRow(await rgbOf((await converted(source, 'png')).output), await rgbOf(source)),
+      ).toBeLessThan(1);
+    },
+  );
 });
 
 test('bad pictures fail with their cause and leave nothing, while the rest of the batch finishes', async () => {

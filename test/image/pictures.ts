@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import sharp from 'sharp';
+import { type Size, tilesOf } from '../../src/core/image/geometry';
+import { describeHeif, itemData, openHeif } from '../../src/engine/image/containers/heif';
+import { writeHeifGrid } from '../../src/engine/image/containers/heif-grid';
+import { fileInMemory } from '../../src/engine/image/containers/picture-file';
 
 export const fixture = (name: string) => resolve(__dirname, '../fixtures/image', name);
 export const sample = (extension: string) =>
@@ -53,4 +57,14 @@ export async function moving(background: string) {
       .toBuffer(),
   );
   return sharp(await Promise.all(frames), { join: { animated: true } });
+}
+
+/** A HEIC laid out as a phone does it, from another's tiles, or its one picture, over and over. heif-enc 1.15 writes no grids. */
+export async function heicGrid(path: string, size: Size, properties = []) {
+  const file = fileInMemory(new Uint8Array(readFileSync(path)));
+  const [{ primary, items }, description] = [await openHeif(file), await describeHeif(file)];
+  const coded = items.filter(({ id }) => (primary.references.dimg ?? [primary.id]).includes(id));
+  const tile = description.tile ?? description;
+  const tiles = await Promise.all(tilesOf(size, tile).map((_, i) => itemData(file, coded[i % coded.length])));
+  return Buffer.concat(writeHeifGrid({ size, tile, coding: coded[0], tiles, properties }, {}));
 }

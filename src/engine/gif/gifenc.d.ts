@@ -5,10 +5,12 @@ declare module 'gifenc' {
     first: boolean;
     palette: number[][];
     /** In milliseconds. */
-    delay: number;
-    transparent: boolean;
-    transparentIndex: number;
-    dispose: number;
+    delay?: number;
+    /** With -1, the file says nothing of looping. */
+    repeat?: number;
+    transparent?: boolean;
+    transparentIndex?: number;
+    dispose?: number;
   }
 
   export function GIFEncoder(options: { auto: false }): {

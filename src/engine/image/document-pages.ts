@@ -8,22 +8,22 @@ import type { ConvertTask, EngineInput } from '../domain';
 import { type Bytes, joined } from '../io/bytes';
 import { mapAhead } from '../workers/ahead';
 import { layoutOf, type RowLayout } from './codecs/rows';
-import type { Page } from './containers/description';
+import { holdsLocation, type Page } from './containers/description';
 import { jpegHasLocation, writeJpeg } from './containers/jpeg';
 import { parseJpeg } from './containers/jpeg-segments';
 import { storedPngRows } from './containers/png';
 import { finished } from './draft';
-import { pngRows } from './encode/lossless';
+import { deflatePngRows } from './encode/lossless';
 import { type Commission, warnOfLosses } from './encode/plan';
 import { preparePage } from './encode/prepare';
 import { encodeStill } from './encode/still';
 import { conversionMemory, pagesAtOnce } from './memory';
-import { hdrOfProfile, isRgbProfile } from './metadata/colour';
 import { briefExif, hasPrivateNote } from './metadata/exif';
 import type { Metadata, Resolution } from './metadata/metadata';
+import { hdrOfProfile, isRgbProfile } from './metadata/profile';
 import { intoPixels } from './pixels/canvas';
 import type { Picture, Pixels } from './pixels/pixels';
-import { holdsLocation, type Subject, openSubject } from './subject';
+import { type Subject, openSubject } from './subject';
 
 /** Lossy already, and many times larger as lossless rows. */
 const PHOTO_FORMATS: ImageFormat[] = ['jpeg', 'heic', 'avif', 'jxl', 'raw', 'dng'];
@@ -158,7 +158,8 @@ async function encodePage(
     dpi,
     fullSize: shrink < 1 ? fullSize : undefined,
   };
-  const rowsOf = async (picture: Picture, layout: RowLayout) => joined(await pngRows(picture, layout, task));
+  const rowsOf = async (picture: Picture, layout: RowLayout) =>
+    joined(await deflatePngRows(picture, layout, task));
 
   if (!prepared.isOpaque) {
     const pixels = intoPixels(await finished(prepared, task));

@@ -29,7 +29,7 @@ import {
   type Transparency,
 } from './pixels/pixels';
 import { sourceOf } from './pixels/resize';
-import { shareOut } from './workers';
+import { overCores } from './workers';
 
 /** Making a smaller picture, a band shares six rows' worth of the source with its neighbours, so it must not be thin. */
 const SHRINKING_BAND = { rows: 16, fewestSourcePixels: 150_000, mostSourcePixels: 1_000_000 };
@@ -90,17 +90,18 @@ export async function finished(draft: Draft, task: Task): Promise<Picture> {
   if (keepsShape && !recolours(recolouring)) return source;
 
   const result = blankPixels(size);
-  await shareOut(task, bandsOf(size, bandPixelsOf(draft)), async (worker, rows) =>
+  await overCores(task, rowsOf(draft), async (worker, rows) =>
     paste(await worker.editBand(bandOf(draft, rows)), result, rows),
   );
   release(source);
   return result;
 }
 
-function bandPixelsOf(draft: Draft): number {
+/** The rows of each band that the result is best made in. */
+export function rowsOf(draft: Draft): Rect[] {
   const { crop, size } = draft;
-  if (!shrinks(draft)) return BAND_PIXELS;
+  if (!shrinks(draft)) return bandsOf(size, BAND_PIXELS);
   const { rows, fewestSourcePixels, mostSourcePixels } = SHRINKING_BAND;
   const share = areaOf(size) / areaOf(crop);
-  return clamp(rows * size.width, share * fewestSourcePixels, share * mostSourcePixels);
+  return bandsOf(size, clamp(rows * size.width, share * fewestSourcePixels, share * mostSourcePixels));
 }

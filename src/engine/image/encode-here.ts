@@ -2,12 +2,12 @@
 import { wholeOf } from '../../core/image/geometry';
 import { defaultQuality } from '../../core/image/quality';
 import { type Bytes, joined } from '../io/bytes';
-import { deflatePngBand, layoutOf } from './codecs/rows';
-import { zlibStream } from './codecs/zlib-bands';
+import { layoutOf, pngRows } from './codecs/rows';
+import { deflateRows } from './codecs/zlib-bands';
 import { writeJpeg } from './containers/jpeg';
 import { parseJpeg } from './containers/jpeg-segments';
-import { writePng } from './containers/png';
 import { pngChunk } from './containers/png-chunks';
+import { writePng } from './containers/png-write';
 import type { Metadata } from './metadata/metadata';
 import { drawnPixels, encodeCanvas, paint, withCanvas } from './pixels/canvas';
 import { isPixels, type Pixels, transparencyOf } from './pixels/pixels';
@@ -28,6 +28,6 @@ export async function encodeJpeg(
 export async function encodePng(picture: Pixels | OffscreenCanvas, metadata: Metadata = {}): Promise<Bytes> {
   const pixels = isPixels(picture) ? picture : drawnPixels(picture, wholeOf(picture));
   const layout = layoutOf(pixels, transparencyOf(pixels) === 'none', { palette: true, grey: !metadata.icc });
-  const rows = zlibStream([await deflatePngBand(pixels, 0, layout)]);
+  const rows = await deflateRows(pngRows(pixels, 0, layout));
   return joined(writePng(pixels, layout, metadata, pngChunk('IDAT', ...rows)));
 }

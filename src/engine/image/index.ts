@@ -4,13 +4,14 @@ import { fitInside, orientedSize } from '../../core/image/geometry';
 import type { DomainEngine, Task } from '../domain';
 import { toDataUrl } from '../io/data-url';
 import { picturesToPdf } from '../picture-pdf';
+import { holdsLocation } from './containers/description';
 import { convertPicture } from './convert';
 import { decodePage } from './decode/page';
 import { decodingMemory } from './memory';
-import { hdrOfProfile } from './metadata/colour';
+import { hdrOfProfile } from './metadata/profile';
 import { moved } from './pixels/pixels';
 import { probeRead, probeWrite } from './probe';
-import { frameCountOf, holdsLocation, type Subject, openSubject } from './subject';
+import { frameCountOf, type Subject, openSubject } from './subject';
 import { withPictureWorker } from './workers';
 
 function inspectionOf(subject: Subject): Partial<Inspection> {

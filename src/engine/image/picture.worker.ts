@@ -1,7 +1,7 @@
 import { transfer } from 'comlink';
 import type { ImageFormat } from '../../core/formats/image';
 import type { Size } from '../../core/image/geometry';
-import type { Bytes } from '../io/bytes';
+import { type Bytes, joined } from '../io/bytes';
 import { serveWorker } from '../workers/serve';
 import { decodeFile, decodeManaged, type FileToDecode } from './codecs/decode-file';
 import { type Band, editBand } from './codecs/edit-band';
@@ -10,12 +10,20 @@ import { jpegOfBands, jpegOfTiles } from './codecs/jpeg-strips';
 import { openHeic, type OpenHeic, type Tile } from './codecs/libheif';
 import { decodeFrames, decodeWithMagick, describeFrames } from './codecs/magick';
 import { recodeStrip } from './codecs/recode';
-import { deflatePngBand, deflateTiffStrip, type RowLayout } from './codecs/rows';
+import { bmpRows, pngRows, type RowLayout, tiffRows } from './codecs/rows';
 import { thumbnailOf } from './codecs/thumbnail';
-import { exposed, type LinearBand } from './pixels/exposure';
+import { deflateBand, deflateRows } from './codecs/zlib-bands';
 import { moved, moving, type Pixels, release } from './pixels/pixels';
 
 let heic: OpenHeic;
+
+const movedBytes = (bytes: Bytes) => transfer(bytes, [bytes.buffer]);
+
+function usingUp(pixels: Pixels, rowsOf: (pixels: Pixels) => Bytes): Bytes {
+  const rows = rowsOf(pixels);
+  release(pixels);
+  return rows;
+}
 
 /** One kind of worker does every step, so that a warm one suits whatever comes next. Each codec loads on first use. */
 const api = {
@@ -46,21 +54,17 @@ const api = {
   heicTile: (tile: Tile, room: Bytes) => moved(heic.tile(tile, room)),
   closeHeic: () => heic.close(),
 
-  expose: (band: LinearBand, white: number) => moved(exposed(band, white)),
   editBand: async (band: Band) => moved(await editBand(band)),
 
   jpegOfBands,
   jpegOfTiles: (tiles: Tile[], size: Size, quality: number) => jpegOfTiles(heic, tiles, size, quality),
   recodeStrip,
 
-  async pngBand(band: Pixels, firstRow: number, layout: RowLayout) {
-    const deflated = await deflatePngBand(band, firstRow, layout).finally(() => release(band));
-    return transfer(deflated, [deflated.data.buffer]);
-  },
-  async tiffStrip(band: Pixels, layout: RowLayout) {
-    const strip = await deflateTiffStrip(band, layout).finally(() => release(band));
-    return transfer(strip, [strip.buffer]);
-  },
+  pngBand: (band: Pixels, firstRow: number, layout: RowLayout) =>
+    deflateBand(usingUp(band, () => pngRows(band, firstRow, layout))),
+  tiffStrip: async (band: Pixels, layout: RowLayout) =>
+    movedBytes(joined(await deflateRows(usingUp(band, () => tiffRows(band, layout))))),
+  bmpRows: async (band: Band) => movedBytes(usingUp(await editBand(band), bmpRows)),
 };
 
 export type PictureApi = typeof api;

@@ -1,4 +1,3 @@
-import { transfer } from 'comlink';
 import startLibRaw, { type LibRaw, type Settings } from 'libraw-wasm/dist/libraw.js';
 import wasm from 'libraw-wasm/dist/libraw.wasm?file';
 import type { Rect } from '../../core/image/geometry';
@@ -6,10 +5,11 @@ import { Failure } from '../../core/problems';
 import type { Bytes } from '../io/bytes';
 import { settingFor } from '../io/emscripten';
 import { serveWorker } from '../workers/serve';
-import { histogramsOf, type LinearBand } from './pixels/exposure';
+import { histogramsOf, unexposed } from './pixels/exposure';
+import { free, moving } from './pixels/pixels';
 
-/** Interpolation looks at neighbouring rows. A band starts on a multiple of this, which every colour filter repeats in. */
-const MARGIN_ROWS = 24;
+type Margins = [above: number, below: number];
+
 const WIDEST_SENSOR = 0xffff;
 const LINEAR: Settings = {
   useCameraWb: true,
@@ -26,6 +26,7 @@ async function withRaw<T>(bytes: Bytes, settings: Settings, use: (raw: LibRaw) =
   const raw = new (await starting).LibRaw();
   try {
     raw.open(bytes, settings);
+    free(bytes.buffer);
     return use(raw);
   } catch {
     // Its exceptions reach JavaScript without their messages.
@@ -35,22 +36,19 @@ async function withRaw<T>(bytes: Bytes, settings: Settings, use: (raw: LibRaw) =
   }
 }
 
-function develop(raw: LibRaw, skippedRows: number, rows: number): LinearBand {
+/** The rows that LibRaw develops, less those at the top and bottom that were only there to be looked at. */
+function develop(raw: LibRaw, [above, below]: Margins = [0, 0]) {
   const image = raw.imageData();
   if (!(image?.data instanceof Uint16Array)) throw new Error('LibRaw gave no picture.');
-  const { width, colors: channels } = image;
-  const wasStretched = image.height > skippedRows + rows + MARGIN_ROWS;
-  const height = Math.min(wasStretched ? Infinity : rows, image.height - skippedRows);
-  const values = new Uint16Array(
-    image.data.buffer as ArrayBuffer,
-    2 * skippedRows * width * channels,
-    width * height * channels,
-  );
-  const fullScale = raw.metadata(true).color_data?.maximum ?? 1;
-  return transfer(
-    { width, height, values, channels, fullScale, histograms: histogramsOf(values, channels) },
-    [values.buffer],
-  );
+  const { width, height, colors: channels } = image;
+  const values = image.data.subarray(above * width * channels, (height - below) * width * channels);
+  const pixels = unexposed(values, { width, height: height - above - below });
+  const metering = {
+    fullScale: raw.metadata(true).color_data?.maximum ?? 1,
+    histograms: histogramsOf(values, channels),
+  };
+  free(values.buffer as ArrayBuffer);
+  return moving({ pixels, metering }, pixels);
 }
 
 const api = {
@@ -68,15 +66,13 @@ const api = {
       () => undefined,
     ),
 
-  developWhole: (bytes: Bytes, halfSize: boolean) =>
-    withRaw(bytes, { ...LINEAR, halfSize }, (raw) => develop(raw, 0, Infinity)),
+  developWhole: (bytes: Bytes, halfSize: boolean) => withRaw(bytes, { ...LINEAR, halfSize }, develop),
 
   /** LibRaw takes a band's brightest value for the level at which the sensor saturates, unless told to keep the stated one. */
-  developBand(bytes: Bytes, { y, height }: Rect, keepsStatedScale: boolean) {
-    const top = Math.max(0, (Math.floor(y / MARGIN_ROWS) - 1) * MARGIN_ROWS);
-    const cropbox: Settings['cropbox'] = [0, top, WIDEST_SENSOR, y - top + height + MARGIN_ROWS];
+  developBand(bytes: Bytes, { y, height }: Rect, margins: Margins, keepsStatedScale: boolean) {
+    const cropbox: Settings['cropbox'] = [0, y, WIDEST_SENSOR, height];
     return withRaw(bytes, { ...LINEAR, cropbox, ...(keepsStatedScale && { adjustMaximumThr: 0 }) }, (raw) =>
-      develop(raw, y - top, height),
+      develop(raw, margins),
     );
   },
 };

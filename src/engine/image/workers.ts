@@ -6,8 +6,10 @@ import type { PictureApi } from './picture.worker';
 import pictureScript from './picture.worker.ts?worker';
 import type { RawApi } from './raw.worker';
 import rawScript from './raw.worker.ts?worker';
+import { shareOut } from './share-out';
 
 export type PictureWorker = Remote<PictureApi>;
+export type RawWorker = Remote<RawApi>;
 
 /** A worker whose WebAssembly has held more than this is ended, since that memory never shrinks. */
 const MOST_PIXELS_LEFT_IDLE = 4_000_000;
@@ -25,36 +27,17 @@ export function withPictureWorker<T>(
 
 export function withRawWorker<T>(
   task: Task,
-  work: (worker: Remote<RawApi>) => Promise<T>,
+  work: (worker: RawWorker) => Promise<T>,
   held?: Size,
 ): Promise<T> {
   return task.withWorker(workerOf<RawApi>(rawScript), work, after(held));
 }
 
-/** With fewer, a worker that took two at once could leave another without any. */
-const FEW_ITEMS_A_CORE = 4;
-
-/** How a worker is lent to take its share. */
-type Lease = (takeShare: (worker: PictureWorker) => Promise<unknown>) => Promise<unknown>;
-
-/** Maps many small pieces of work over all cores. Each worker takes the next as it comes free. */
-export async function shareOut<Item, Result>(
+/** Maps many small pieces of work over all cores. */
+export function overCores<Item, Result>(
   task: Task,
   items: Item[],
   work: (worker: PictureWorker, item: Item) => Promise<Result>,
-  lease: Lease = (takeShare) => withPictureWorker(task, takeShare),
 ): Promise<Result[]> {
-  const results: Result[] = [];
-  const waiting = items.entries();
-  async function takeItems(worker: PictureWorker) {
-    for (const [i, item] of waiting) results[i] = await work(worker, item);
-  }
-  // With a second item asked for, a worker never waits for the page.
-  const atOnce = items.length > FEW_ITEMS_A_CORE * task.cores ? 2 : 1;
-  await times(Math.min(task.cores, items.length), () =>
-    lease((worker) => times(atOnce, () => takeItems(worker))),
-  );
-  return results;
+  return shareOut(items, task.cores, (takeShare) => withPictureWorker(task, takeShare), work);
 }
-
-const times = (length: number, start: () => Promise<unknown>) => Promise.all(Array.from({ length }, start));

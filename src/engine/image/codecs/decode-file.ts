@@ -1,8 +1,8 @@
 import type { ImageFormat } from '../../../core/formats/image';
-import { wholeOf } from '../../../core/image/geometry';
+import { type Size, wholeOf } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 import type { Page } from '../containers/description';
-import { isRgbProfile } from '../metadata/colour';
+import { isRgbProfile } from '../metadata/profile';
 import { drawnPixels, intoPixels, pixelsIn } from '../pixels/canvas';
 import {
   isPixels,
@@ -14,6 +14,7 @@ import {
   transparencyOf,
 } from '../pixels/pixels';
 import { decodeWithMagick } from './magick';
+import { decodeScaledJpeg } from './scaled-jpeg';
 
 const PLATFORM_FORMATS: ImageFormat[] = ['jpeg', 'png', 'webp', 'gif'];
 /** Many programs leave the fourth byte of their pixels at zero, and do not mean an invisible picture by it. */
@@ -28,7 +29,9 @@ export interface FileToDecode extends Pick<Page, 'hasAlpha' | 'model' | 'index'>
   format: ImageFormat;
   icc?: Bytes | undefined;
   /** Lets half-transparent colours be a little off. */
-  isRough?: boolean;
+  mayPremultiply?: boolean;
+  /** Lets a JPEG come out smaller. */
+  scaling?: { stored: Size; least: Size };
 }
 
 export interface DecodedFile {
@@ -55,17 +58,24 @@ function ignoreUnusedAlpha({ data }: Pixels) {
 }
 
 async function decodeWithPlatform(file: FileToDecode): Promise<DecodedFile | undefined> {
-  const { bytes, format, icc, hasAlpha, model, isRough } = file;
-  const bitmap = await createImageBitmap(new Blob([bytes])).catch(() => undefined);
+  const { bytes, format, icc, hasAlpha, model, mayPremultiply } = file;
+  const bitmap = await bitmapOf(file).catch(() => undefined);
   if (!bitmap) return undefined;
   const picture = hasAlpha || model === 'grey' ? intoPixels(bitmap) : bitmap;
   const transparency = isPixels(picture) ? transparencyOf(picture) : 'none';
   // A canvas multiplies colours by their alpha, and cannot give them back exactly.
   const isDoubtful =
-    format === 'jpeg' ? looksIncomplete(bytes, picture) : transparency === 'partial' && !isRough;
+    format === 'jpeg' ? looksIncomplete(bytes, picture) : transparency === 'partial' && !mayPremultiply;
   if (!isDoubtful) return { picture, transparency, icc };
   release(picture);
   return undefined;
+}
+
+async function bitmapOf({ bytes, format, scaling }: FileToDecode): Promise<ImageBitmap> {
+  if (format !== 'jpeg' || !scaling || 2 * scaling.least.width > scaling.stored.width)
+    return createImageBitmap(new Blob([bytes]));
+  const scaled = await decodeScaledJpeg(bytes, scaling.stored, scaling.least);
+  return scaled instanceof ImageBitmap ? scaled : createImageBitmap(scaled).finally(() => scaled.close());
 }
 
 /** The platform decodes a JPEG that has lost data without a word. Such a file ends in grey, or has a zeroed sector. */

@@ -14,7 +14,8 @@ import {
 } from '../pixels/canvas';
 import { type Picture, type Pixels, release } from '../pixels/pixels';
 import { encodeWithMagick, type Profiles } from './magick';
-import { encodeWithin } from './size-goal';
+import { isGifPhoto, photoGif } from './photo-gif';
+import { encodeAt } from './size-goal';
 
 const LOSSLESS_QUALITY = 100;
 
@@ -28,9 +29,7 @@ export interface Encoding {
 
 /** Uses the picture up. */
 export function encodeFile(picture: Picture, encoding: Encoding): Promise<Bytes> {
-  const { quality } = encoding;
-  if (typeof quality === 'number') return withEncoder(picture, encoding, (encode) => encode(quality));
-  return encodeWithin(quality, picture, (tried, use) =>
+  return encodeAt(encoding.quality, picture, (tried, use) =>
     withEncoder(tried, tried === picture ? encoding : { ...encoding, profiles: {} }, use),
   );
 }
@@ -49,8 +48,12 @@ async function withEncoder(
     });
   }
   const pixels = intoPixels(picture);
-  const encode = (quality: number) =>
-    target === 'webp' ? encodeWebp(pixels, quality) : encodeWithMagick(pixels, target, quality, profiles);
+  async function encode(quality: number) {
+    if (target === 'webp') return encodeWebp(pixels, quality);
+    return target === 'gif' && isGifPhoto(pixels)
+      ? photoGif(pixels)
+      : encodeWithMagick(pixels, target, quality, profiles);
+  }
   return use(encode).finally(() => release(pixels));
 }
 

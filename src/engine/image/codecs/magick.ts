@@ -4,7 +4,8 @@ import type { ImageFormat, ImageTarget } from '../../../core/formats/image';
 import { Failure } from '../../../core/problems';
 import type { Bytes } from '../../io/bytes';
 import { loadWasm } from '../../io/shipped';
-import { isRgbProfile, profileOf } from '../metadata/colour';
+import { isRgbProfile } from '../metadata/profile';
+import { profileOf } from '../metadata/write-profile';
 import { bandsOf, blankPixels, type Pixels, transparencyOf } from '../pixels/pixels';
 
 const COPIED_PIXELS = 1_000_000;

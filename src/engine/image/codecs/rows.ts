@@ -1,7 +1,6 @@
-// The lossless rows of PNG and TIFF.
-import { type Bytes, joined } from '../../io/bytes';
+// The lossless rows of PNG, TIFF and BMP.
+import type { Bytes } from '../../io/bytes';
 import { isPixels, type Picture, type Pixels, wordsOf } from '../pixels/pixels';
-import { deflateBand, type DeflatedBand, zlibStream } from './zlib-bands';
 
 /** How pixels become bytes: grey, RGB, RGBA, or numbers of `depth` bits in a palette. */
 export interface RowLayout {
@@ -30,7 +29,8 @@ export function layoutOf(
   return allows.palette ? { channels: 1, depth, palette } : trueColourLayout(isOpaque);
 }
 
-function coloursOf(pixels: Pixels): number[] | undefined {
+/** Unless they are more than a palette holds. */
+export function coloursOf(pixels: Pixels): number[] | undefined {
   const words = wordsOf(pixels);
   const colours = new Set([words[0] ?? 0]);
   for (let at = 1; at < words.length; at += 1)
@@ -88,25 +88,30 @@ function paethChannel(row: Bytes, above: Bytes, filtered: Bytes, channel: number
 }
 
 /** `firstRow` is 1 where the band comes with the row above it, which the filter looks at. */
-export function deflatePngBand(
-  pixels: Pixels,
-  firstRow: number,
-  { channels, depth, palette }: RowLayout,
-): Promise<DeflatedBand> {
-  return deflateBand(
-    palette ? indexedRows(pixels, firstRow, palette, depth) : paethRows(pixels, firstRow, channels),
-  );
+export function pngRows(pixels: Pixels, firstRow: number, { channels, depth, palette }: RowLayout): Bytes {
+  return palette ? indexedRows(pixels, firstRow, palette, depth) : paethRows(pixels, firstRow, channels);
 }
 
 /** Each byte less the one to its left, which is TIFF's second predictor. */
-export async function deflateTiffStrip(
-  { data, width, height }: Pixels,
-  { channels }: RowLayout,
-): Promise<Bytes> {
+export function tiffRows({ data, width, height }: Pixels, { channels }: RowLayout): Bytes {
   const rows = new Uint8Array(width * height * channels);
   for (let y = 0, at = 0, to = 0; y < height; y += 1)
     for (let x = 0; x < width; x += 1, at += 4)
       for (let channel = at; channel < at + channels; channel += 1)
         rows[to++] = (data[channel] ?? 0) - (x > 0 ? (data[channel - 4] ?? 0) : 0);
-  return joined(zlibStream([await deflateBand(rows)]));
+  return rows;
+}
+
+/** Blue, green and red from the bottom row up, each row padded to a multiple of four bytes. */
+export function bmpRows({ data, width, height }: Pixels): Bytes {
+  const stride = 4 * Math.ceil((3 * width) / 4);
+  const rows = new Uint8Array(stride * height);
+  for (let y = height - 1, at = 0; y >= 0; y -= 1) {
+    for (let to = y * stride, end = to + 3 * width; to < end; at += 4) {
+      rows[to++] = data[at + 2] ?? 0;
+      rows[to++] = data[at + 1] ?? 0;
+      rows[to++] = data[at] ?? 0;
+    }
+  }
+  return rows;
 }

@@ -8,13 +8,18 @@ import { blankPixels, copyPixels, type Picture, type Pixels, release } from '../
 const SAMPLE = { block: 32, every: 5, fromPixels: 1_000_000 };
 
 /** Lends a function that encodes the picture at any quality, and then frees the picture. */
-export type WithEncoder = (
+type WithEncoder = (
   picture: Picture,
   use: (encode: (quality: number) => Promise<Bytes>) => Promise<Bytes>,
 ) => Promise<Bytes>;
 
-/** The best that fits the goal. Trials on a sample spare most passes over the whole. */
-export function encodeWithin(goal: SizeGoal, picture: Picture, withEncoder: WithEncoder): Promise<Bytes> {
+/** At that quality, or the best that fits that goal. Trials on a sample spare most passes over the whole. */
+export function encodeAt(
+  goal: number | SizeGoal,
+  picture: Picture,
+  withEncoder: WithEncoder,
+): Promise<Bytes> {
+  if (typeof goal === 'number') return withEncoder(picture, (encode) => encode(goal));
   const search = (estimate?: (quality: number) => Promise<number>) =>
     withEncoder(picture, (encode) =>
       searchQuality(goal, { encode, estimate, bytesOf: ({ length }) => length }),

@@ -1,8 +1,16 @@
 import type { ImageFormat, ImageProblem } from '../../../core/formats/image';
 import type { Orientation, Rect, Size } from '../../../core/image/geometry';
-import type { Parts } from '../../io/bytes';
+import type { Bytes, Parts } from '../../io/bytes';
 import type { Hdr } from '../metadata/colour';
-import type { Metadata } from '../metadata/metadata';
+import { hasLocation, type Metadata } from '../metadata/metadata';
+
+/** Cuts rows out of a picture without decoding it, so that workers can share one that no decoder takes in parts. */
+export interface Slicer {
+  /** Slices that start and end on multiples of this waste nothing. */
+  step: number;
+  /** Those rows as a file of their own. */
+  slice: (rows: Rect) => Promise<Bytes>;
+}
 
 /** A picture as it is stored. */
 export interface Page extends Size {
@@ -15,6 +23,7 @@ export interface Page extends Size {
   model?: 'grey' | 'cmyk' | undefined;
   hdr?: Hdr | undefined;
   metadata: Metadata;
+  slicer?: Slicer | undefined;
 }
 
 /** How a frame of an animation is laid on those before it. */
@@ -54,9 +63,14 @@ export interface Description extends Page {
   isLossy?: boolean;
   /** Whether it is the kind of JPEG that every decoder takes: 8 bits, Huffman codes, baseline or progressive. */
   isCommonJpeg?: boolean;
+  /** For a RAW picture, whether each pixel has all its colours, and so needs nothing of its neighbours. */
+  isDemosaiced?: boolean;
   pages?: Page[];
   animation?: Animation | undefined;
   /** The size of the tiles that it is coded in. */
   tile?: Size | undefined;
   thumbnails?: (Size & { id: number })[];
 }
+
+export const holdsLocation = ({ hidesLocation = false, metadata }: Description): boolean =>
+  hidesLocation || hasLocation(metadata);

@@ -7,10 +7,10 @@ import {
   UPRIGHT,
 } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
-import { big, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
-import { colourOfCodes } from '../metadata/colour';
+import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
 import { hidesExifLocation, readExif, writeExif } from '../metadata/exif';
 import { hasLocation, type Metadata, resolutionIn, withoutLocation } from '../metadata/metadata';
+import { colourOfCodes } from '../metadata/profile';
 import { boxesOf, fieldsOf } from './boxes';
 import type { Description } from './description';
 import { type Item, readItems } from './heif-items';
@@ -22,7 +22,7 @@ const SPACE = 0x20;
 /** In the properties `ispe` and `pixi`. */
 const AT = { width: 4, height: 8, firstDepth: 5 };
 
-async function openHeif(file: PictureFile) {
+export async function openHeif(file: PictureFile) {
   const boxes = await boxesOf(file);
   const meta = boxes.find(({ type }) => type === 'meta');
   if (!meta) throw new Failure('truncated');
@@ -36,10 +36,15 @@ const propertyOf = (item: Item, wanted: string) => item.properties.find(({ type 
 const isMetadata = ({ type, label }: Item) =>
   type === 'Exif' || (type === 'mime' && label.includes('rdf+xml'));
 
-async function metadataIn(file: PictureFile, { type, extents }: Item): Promise<Metadata> {
+export async function itemData(file: PictureFile, { extents }: Item): Promise<Bytes> {
   const parts = [];
   for (const { offset, length } of extents) parts.push(await file.read(offset, length));
-  return type === 'Exif' ? { exif: await readExif(joined(parts)) } : { xmp: fromUtf8(joined(parts)) };
+  return joined(parts);
+}
+
+async function metadataIn(file: PictureFile, item: Item): Promise<Metadata> {
+  const data = await itemData(file, item);
+  return item.type === 'Exif' ? { exif: await readExif(data) } : { xmp: fromUtf8(data) };
 }
 
 /** HEIC and AVIF. */

@@ -1,10 +1,11 @@
 import { Failure } from '../../../core/problems';
 import { big, type Bytes, fromUtf8, joined, type Parts, textAt, toUtf8, viewOf } from '../../io/bytes';
+import { statesPosition } from '../../io/position';
 import { hidesExifLocation, orientationOf, readExif, writeExif } from '../metadata/exif';
 import { iptcResource, readResources, RESOURCE } from '../metadata/iptc';
-import { hasLocation, type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
+import { type Metadata, resolutionIn, resolutionOf } from '../metadata/metadata';
 import { xmpHasLocation } from '../metadata/xmp';
-import type { Description } from './description';
+import { type Description, holdsLocation } from './description';
 import {
   type Application,
   applicationSegment,
@@ -18,7 +19,6 @@ import {
   START_OF_IMAGE,
 } from './jpeg-segments';
 import { fileInMemory, type PictureFile } from './picture-file';
-import { statesPosition } from '../../io/position';
 
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
 const JFIF = { bytes: 9, unitAt: 2, xAt: 3, yAt: 5, units: [undefined, 'inch', 'centimetre'] } as const;
@@ -77,10 +77,7 @@ function jfifResolution(jfif: Bytes) {
 }
 
 export function jpegHasLocation(jpeg: Bytes): Promise<boolean> {
-  return describeJpeg(fileInMemory(jpeg)).then(
-    ({ hidesLocation = false, metadata }) => hidesLocation || hasLocation(metadata),
-    () => false,
-  );
+  return describeJpeg(fileInMemory(jpeg)).then(holdsLocation, () => false);
 }
 
 /** Some editors add a second XMP packet, or put one in a comment. */

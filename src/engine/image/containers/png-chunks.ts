@@ -3,6 +3,11 @@ import { Failure } from '../../../core/problems';
 import { ascii, big, type Bytes, lengthOf, type Parts, textAt, viewOf } from '../../io/bytes';
 import { type PictureFile, requireRange } from './picture-file';
 
+export const COLOUR_TYPE = { grey: 0, rgb: 2, palette: 3, greyAlpha: 4, rgba: 6 } as const;
+/** In the data of the first chunk. */
+export const HEADER = { widthAt: 0, heightAt: 4, depthAt: 8, colourTypeAt: 9, interlaceAt: 12 };
+export const PALETTE_CHUNKS = ['PLTE', 'tRNS'];
+
 const SIGNATURE = ascii('\x89PNG\r\n\x1a\n');
 const HEADER_BYTES = 8;
 const CRC_BYTES = 4;
@@ -48,3 +53,12 @@ export function pngChunk(type: string, ...data: Parts): Parts {
 }
 
 export const pngFile = (chunks: Parts): Parts => [SIGNATURE, ...chunks, ...pngChunk('IEND')];
+
+/** For when most of them will be read. */
+export async function loadedChunks(file: PictureFile): Promise<PngChunk[]> {
+  await file.whole();
+  return pngChunks(file);
+}
+
+export const storedChunks = (chunks: PngChunk[], types: string[]): Promise<Parts> =>
+  Promise.all(chunks.filter(({ type }) => types.includes(type)).map((chunk) => chunk.checked()));

@@ -14,12 +14,12 @@ import {
   toUtf8,
   viewOf,
 } from '../../io/bytes';
+import { statesPosition } from '../../io/position';
 import { readExif, writeExif } from '../metadata/exif';
 import { readResources, RESOURCE } from '../metadata/iptc';
 import { hasLocation, type Metadata, resolutionOf, UNITS_AN_INCH } from '../metadata/metadata';
 import { namesLocation } from '../metadata/xmp';
 import { pngChunk, type PngChunk } from './png-chunks';
-import { statesPosition } from '../../io/position';
 
 const TEXT_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const XMP_KEYWORD = 'XML:com.adobe.xmp';

@@ -2,7 +2,7 @@ import { type Orientation, UPRIGHT } from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 import type { DecodedFile } from '../codecs/decode-file';
 import type { Page } from '../containers/description';
-import { isRgbProfile } from '../metadata/colour';
+import { isRgbProfile } from '../metadata/profile';
 import { type Pixels, transparencyOf } from '../pixels/pixels';
 
 export interface Decoded extends DecodedFile {
@@ -13,6 +13,8 @@ export interface Decoded extends DecodedFile {
 export interface DecodeRequest {
   /** For a preview: any picture will do whose longer side is at least this. */
   roughSide?: number;
+  /** It will be laid on white, where half-transparent colours need not be exact. */
+  isToBeFlattened?: boolean;
   /** From 0 to 1. */
   progress?: (fraction: number) => void;
 }

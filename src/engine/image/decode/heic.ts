@@ -1,5 +1,6 @@
 import { transfer } from 'comlink';
 import {
+  areaOf,
   longSideOf,
   orientedRect,
   orientedSize,
@@ -11,9 +12,10 @@ import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
 import type { Tile } from '../codecs/libheif';
 import type { Page } from '../containers/description';
-import { blankPixels, copyPixels, moved, type Pixels } from '../pixels/pixels';
+import { blankPixels, copyPixels, PIXEL_BYTES, type Pixels } from '../pixels/pixels';
+import { shareOut } from '../share-out';
 import type { Subject } from '../subject';
-import { type PictureWorker, shareOut, withPictureWorker } from '../workers';
+import { type PictureWorker, withPictureWorker } from '../workers';
 import type { DecodeRequest } from './decoded';
 
 const SHAPE_TOLERANCE = 0.02;
@@ -28,20 +30,17 @@ export async function decodeHeic(subject: Subject, task: Task, { progress }: Dec
   const tiles = heicTiles(subject, tile);
   // A tile's memory goes back and forth, since fresh memory is slow.
   const spare: Bytes[] = [];
+  const roomBytes = PIXEL_BYTES * areaOf(tile);
   let done = 0;
 
-  async function gather(worker: PictureWorker, wanted: Tile, room: Bytes) {
+  async function gather(worker: PictureWorker, wanted: Tile) {
+    const room = spare.pop() ?? new Uint8Array(roomBytes);
     const pixels = await worker.heicTile(wanted, transfer(room, [room.buffer]));
     copyPixels(pixels, wholeOf(pixels), picture, wanted.place);
     spare.push(pixels.data);
     progress?.(++done / tiles.length);
   }
-  await shareOut(
-    task,
-    tiles,
-    (worker, wanted) => gather(worker, wanted, spare.pop() ?? blankPixels(tile).data),
-    (takeShare) => withHeic(bytes, tile, task, takeShare),
-  );
+  await shareOut(tiles, task.cores, (takeShare) => withHeic(bytes, tile, task, takeShare), gather);
   return picture;
 }
 

@@ -1,13 +1,11 @@
-import { transfer } from 'comlink';
 import { longSideOf, scaled, UPRIGHT } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import type { Task } from '../../domain';
 import type { Page } from '../containers/description';
 import type { Subject } from '../subject';
-import { withPictureWorker } from '../workers';
 import { decodeFrames } from './animation';
-import { bareFile } from './bare';
 import { type Decoded, type DecodeRequest, uprightPixels } from './decoded';
+import { decodeInSlices, decodeWhole } from './file';
 import { decodeHeic, decodeHeicThumbnail } from './heic';
 import { decodeHeifByPlatform } from './platform-heif';
 import { decodeRaw } from './raw';
@@ -53,36 +51,6 @@ export async function decodePage(
         : { ...(await decodeWhole(subject, page, task, request)), orientation: UPRIGHT };
     }
     default:
-      return decodeWhole(subject, page, task, request);
+      return (await decodeInSlices(subject, page, task)) ?? decodeWhole(subject, page, task, request);
   }
-}
-
-/** Whether the platform decodes the page, where otherwise ImageMagick may have to. */
-export function isPlatformPage({ format }: Subject, { hasAlpha, model }: Page): boolean {
-  return ['jpeg', 'png', 'webp'].includes(format) && !hasAlpha && !model;
-}
-
-async function decodeWhole(
-  subject: Subject,
-  page: Page,
-  task: Task,
-  { roughSide }: DecodeRequest,
-): Promise<Decoded> {
-  const { hasAlpha, model, index, metadata, orientation } = page;
-  const bytes = await bareFile(subject);
-  // A view would take the whole file along with it.
-  const file = {
-    bytes,
-    format: subject.format,
-    hasAlpha,
-    model,
-    index,
-    icc: metadata.icc?.slice(),
-    isRough: !!roughSide,
-  };
-  const held = isPlatformPage(subject, page) ? undefined : page;
-  return {
-    ...(await withPictureWorker(task, (worker) => worker.decodeFile(transfer(file, [bytes.buffer])), held)),
-    orientation,
-  };
 }

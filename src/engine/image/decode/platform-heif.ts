@@ -1,7 +1,8 @@
 import { orientedSize, sameSize } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes } from '../../io/bytes';
-import { type Gamut, gamutOfProfile } from '../metadata/colour';
+import type { Gamut } from '../metadata/colour';
+import { gamutOfProfile } from '../metadata/profile';
 import type { Pixels } from '../pixels/pixels';
 import { isSamplePicture, loadSample } from '../samples';
 import type { Subject } from '../subject';

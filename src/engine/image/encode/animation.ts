@@ -6,7 +6,8 @@ import { mapAhead } from '../../workers/ahead';
 import { trueColourLayout } from '../codecs/rows';
 import type { Animation, FramePlacing, StoredFrame } from '../containers/description';
 import { animatedGif } from '../containers/gif';
-import { pngAnimationChunks, writePng } from '../containers/png';
+import { pngAnimationChunks } from '../containers/png-animation';
+import { writePng } from '../containers/png-write';
 import { animatedWebp } from '../containers/webp';
 import { decodeFrames } from '../decode/animation';
 import { asDraft, finished } from '../draft';
@@ -15,7 +16,7 @@ import { intoPixels } from '../pixels/canvas';
 import { changedRect, clearUnchanged } from '../pixels/frames';
 import { cropped, type Pixels, release } from '../pixels/pixels';
 import { frameCountOf, type Subject } from '../subject';
-import { pngRows } from './lossless';
+import { deflatePngRows } from './lossless';
 import type { Commission } from './plan';
 import { type Prepared, prepareDecoded } from './prepare';
 import { encodeStill } from './still';
@@ -46,7 +47,7 @@ export async function encodeAnimation(
     ...patch,
     still: await (target === 'gif' || target === 'webp'
       ? encodeStill(patch, target, quality, task)
-      : pngRows(patch.source, layout, task)),
+      : deflatePngRows(patch.source, layout, task)),
   }));
 
   const frames: (Prepared & StoredFrame)[] = [];

@@ -4,7 +4,7 @@ import { keepsPixels } from '../../../core/image/framing';
 import { orientedSize } from '../../../core/image/geometry';
 import { KB } from '../../../core/limits';
 import { lengthOf, type Parts } from '../../io/bytes';
-import type { Page } from '../containers/description';
+import { holdsLocation, type Page } from '../containers/description';
 import { gifWithoutLocation } from '../containers/gif';
 import { heifWithoutLocation } from '../containers/heif';
 import { jpegWithoutLocation } from '../containers/jpeg-copy';
@@ -14,7 +14,6 @@ import { tiffWithoutLocation } from '../containers/tiff';
 import { webpWithoutLocation } from '../containers/webp';
 import { decodePage } from '../decode/page';
 import { release } from '../pixels/pixels';
-import { holdsLocation } from '../subject';
 import type { Commission } from './plan';
 
 const asItIs = async (file: PictureFile) => [await file.whole()];

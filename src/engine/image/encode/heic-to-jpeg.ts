@@ -9,7 +9,8 @@ import { heicTiles, withHeic } from '../decode/heic';
 import { platformSpaceOf } from '../decode/platform-heif';
 import { recolours } from '../draft';
 import { canvasHolds } from '../pixels/canvas';
-import { type PictureWorker, shareOut } from '../workers';
+import { shareOut } from '../share-out';
+import type { PictureWorker } from '../workers';
 import { joinOverCores } from './jpeg';
 import { type Commission, planColours, planMetadata } from './plan';
 
@@ -50,8 +51,11 @@ export async function heicStraightToJpeg(
     return jpeg;
   }
   const bytes = await file.whole();
-  const files = await shareOut(task, strips, encodeStrip, (takeShare) =>
-    withHeic(bytes, tile, task, takeShare),
+  const files = await shareOut(
+    strips,
+    task.cores,
+    (takeShare) => withHeic(bytes, tile, task, takeShare),
+    encodeStrip,
   );
   const jpeg = await joinOverCores(files, task);
   return jpeg && writeJpeg(parseJpeg(jpeg), { ...planMetadata(commission, subject, framing, false), icc });

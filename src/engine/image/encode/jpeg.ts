@@ -3,11 +3,11 @@ import type { Task } from '../../domain';
 import type { Bytes, Parts } from '../../io/bytes';
 import type { Encoding } from '../codecs/encode-file';
 import { joinJpegs, JPEG_STRIP_STEP } from '../codecs/join-jpegs';
-import { encodeWithin } from '../codecs/size-goal';
+import { encodeAt } from '../codecs/size-goal';
 import { asDraft, bandOf, type Draft, finished, shrinks } from '../draft';
 import { canvasHolds } from '../pixels/canvas';
 import { BAND_PIXELS, bandsOf, moved, moving, release } from '../pixels/pixels';
-import { type PictureWorker, shareOut, withPictureWorker } from '../workers';
+import { type PictureWorker, overCores, withPictureWorker } from '../workers';
 
 /** A canvas takes a few milliseconds to hand over each file, so a strip is several bands. */
 const STRIP_PIXELS = { fewest: 500_000, most: 1_100_000 };
@@ -15,7 +15,7 @@ const STRIP_PIXELS = { fewest: 500_000, most: 1_100_000 };
 /** A JPEG without metadata, encoded in strips over all cores. Uses the draft up. */
 export async function encodeJpegFile(draft: Draft, quality: Encoding['quality'], task: Task): Promise<Bytes> {
   if (typeof quality !== 'number')
-    return encodeWithin(quality, await finished(draft, task), (picture, use) =>
+    return encodeAt(quality, await finished(draft, task), (picture, use) =>
       use((tried) => encodeInStrips(asDraft(picture), tried, task)).finally(() => release(picture)),
     );
   // One strip of a shrinking picture could take most of the source.
@@ -34,7 +34,7 @@ async function encodeInStrips(draft: Draft, quality: number, task: Task): Promis
   }
 
   const strips = stripsOf(draft.size, task);
-  const files = strips.every(canvasHolds) ? await shareOut(task, strips, encodeStrip) : [];
+  const files = strips.every(canvasHolds) ? await overCores(task, strips, encodeStrip) : [];
   return (await joinOverCores(files, task)) ?? withPictureWorker(task, encodeWhole, draft.size);
 }
 
@@ -53,6 +53,6 @@ function stripsOf(size: Size, { cores }: Task): Rect[] {
 
 export function joinOverCores(files: Parts, task: Task): Promise<Bytes | undefined> {
   return joinJpegs(files, async (strips, layout, tables) =>
-    (await shareOut(task, strips, (worker, strip) => worker.recodeStrip(strip, layout, tables))).flat(),
+    (await overCores(task, strips, (worker, strip) => worker.recodeStrip(strip, layout, tables))).flat(),
   );
 }

@@ -2,21 +2,22 @@ import type { Task } from '../../domain';
 import type { Parts } from '../../io/bytes';
 import { layoutOf, type RowLayout } from '../codecs/rows';
 import { zlibStream } from '../codecs/zlib-bands';
-import { writePng } from '../containers/png';
+import { writeBmp } from '../containers/bmp';
 import { pngChunk } from '../containers/png-chunks';
-import type { TiffPage } from '../containers/tiff';
-import { finished } from '../draft';
+import { writePng } from '../containers/png-write';
+import type { TiffPage } from '../containers/tiff-write';
+import { bandOf, type Draft, finished, rowsOf } from '../draft';
 import { Directory, TAG, TYPE } from '../metadata/directory';
 import { pixelsIn } from '../pixels/canvas';
 import { BAND_PIXELS, bandsOf, moved, type Picture, release } from '../pixels/pixels';
-import { shareOut } from '../workers';
+import { overCores } from '../workers';
 import type { Prepared } from './prepare';
 
 const TIFF = { deflate: 8, grey: 1, rgb: 2, differencing: 2, straightAlpha: 2 };
 
 /** A PNG's zlib stream of filtered rows. Uses the picture up. */
-export async function pngRows(picture: Picture, layout: RowLayout, task: Task): Promise<Parts> {
-  const bands = shareOut(task, bandsOf(picture, BAND_PIXELS), (worker, band) => {
+export async function deflatePngRows(picture: Picture, layout: RowLayout, task: Task): Promise<Parts> {
+  const bands = overCores(task, bandsOf(picture, BAND_PIXELS), (worker, band) => {
     const above = Math.min(band.y, 1);
     const part = pixelsIn(picture, { ...band, y: band.y - above, height: band.height + above });
     return worker.pngBand(moved(part), above, layout);
@@ -28,7 +29,7 @@ export async function encodePngFile(prepared: Prepared, task: Task): Promise<Par
   const { size, isOpaque, metadata } = prepared;
   const picture = await finished(prepared, task);
   const layout = layoutOf(picture, isOpaque, { palette: true, grey: !metadata.icc });
-  return writePng(size, layout, metadata, pngChunk('IDAT', ...(await pngRows(picture, layout, task))));
+  return writePng(size, layout, metadata, pngChunk('IDAT', ...(await deflatePngRows(picture, layout, task))));
 }
 
 export async function encodeTiffPage(prepared: Prepared, task: Task): Promise<TiffPage> {
@@ -36,7 +37,7 @@ export async function encodeTiffPage(prepared: Prepared, task: Task): Promise<Ti
   const picture = await finished(prepared, task);
   const rows = layoutOf(picture, isOpaque, { palette: false, grey: !metadata.icc });
   const bands = bandsOf(picture, BAND_PIXELS);
-  const strips = shareOut(task, bands, (worker, band) =>
+  const strips = overCores(task, bands, (worker, band) =>
     worker.tiffStrip(moved(pixelsIn(picture, band)), rows),
   );
   const layout = new Directory(metadata.exif?.littleEndian ?? true)
@@ -50,4 +51,10 @@ export async function encodeTiffPage(prepared: Prepared, task: Task): Promise<Ti
     .set(TAG.predictor, TYPE.short, [TIFF.differencing]);
   if (!isOpaque) layout.set(TAG.extraSamples, TYPE.short, [TIFF.straightAlpha]);
   return { layout, metadata, blocks: await strips.finally(() => release(picture)) };
+}
+
+export async function encodeOpaqueBmp(draft: Draft, task: Task): Promise<Parts> {
+  const bands = await overCores(task, rowsOf(draft), (worker, rows) => worker.bmpRows(bandOf(draft, rows)));
+  release(draft.source);
+  return writeBmp(draft.size, bands.reverse());
 }

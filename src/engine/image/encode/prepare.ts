@@ -41,14 +41,15 @@ export function resultSizes(commission: Commission): Size[] {
 }
 
 export async function preparePage(commission: Commission, page: Page, shrink = 1): Promise<Prepared> {
-  const { subject, task } = commission;
+  const { subject, target, task } = commission;
   if (subject.format === 'svg') {
     const { crop, turns, size } = framingFor(commission, page, shrink);
     const drawn = await drawSvg(subject, orientedSize(size, { mirrored: false, turns }), crop);
     return prepare(commission, page, uprightPixels(drawn, page), { crop: wholeOf(drawn), turns, size });
   }
   const progress = (fraction: number) => task.progress((DECODED_SHARE * fraction) / subject.pages.length);
-  const decoded = await decodePage(subject, page, task, { progress });
+  const isToBeFlattened = TRAITS[target].transparency === 'none';
+  const decoded = await decodePage(subject, page, task, { progress, isToBeFlattened });
   progress(1);
   return prepareDecoded(commission, page, decoded, shrink);
 }

@@ -8,7 +8,7 @@ import { lengthOf, type Parts } from '../../io/bytes';
 import { mapAhead } from '../../workers/ahead';
 import type { Encoding } from '../codecs/encode-file';
 import type { Page } from '../containers/description';
-import { type TiffPage, writeTiff } from '../containers/tiff';
+import { type TiffPage, writeTiff } from '../containers/tiff-write';
 import { pagesAtOnce } from '../memory';
 import { encodeAnimation, staysAnimated } from './animation';
 import { heicStraightToJpeg } from './heic-to-jpeg';

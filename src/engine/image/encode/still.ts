@@ -10,8 +10,9 @@ import { EXIF_PREFIX, writeExif } from '../metadata/exif';
 import type { Metadata } from '../metadata/metadata';
 import { moved } from '../pixels/pixels';
 import { withPictureWorker } from '../workers';
+import { becomesGrid, encodeAvifGrid } from './avif-grid';
 import { encodeJpegFile } from './jpeg';
-import { encodePngFile } from './lossless';
+import { encodeOpaqueBmp, encodePngFile } from './lossless';
 import { metadataBytes } from './plan';
 import type { Prepared } from './prepare';
 
@@ -43,8 +44,14 @@ export async function encodeStill(
       return encodePngFile(prepared, task);
     case 'webp':
       return writeWebp(await inOnePiece({ target, quality: forPixels }), metadata);
-    default:
-      return [await inOnePiece({ target, quality, profiles: profilesOf(metadata) })];
+    case 'avif':
+      return becomesGrid(size, isOpaque)
+        ? [await encodeAvifGrid(prepared, quality, task)]
+        : [await inOnePiece({ target, quality, profiles: profilesOf(metadata) })];
+    case 'bmp':
+      return isOpaque ? encodeOpaqueBmp(prepared, task) : [await inOnePiece({ target, quality })];
+    case 'gif':
+      return [await inOnePiece({ target, quality })];
   }
 }
 

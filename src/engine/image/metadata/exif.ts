@@ -1,10 +1,10 @@
 import { type Orientation, type Size, UPRIGHT } from '../../../core/image/geometry';
 import { type Bytes, joined, textAt } from '../../io/bytes';
+import { statesPosition } from '../../io/position';
 import { fileInMemory } from '../containers/picture-file';
 import { type Directory, type Field, TAG, TYPE } from './directory';
 import { openDirectories } from './read-directories';
 import { DirectoryWriter } from './write-directories';
-import { statesPosition } from '../../io/position';
 
 export const EXIF_PREFIX = 'Exif\0\0';
 

@@ -1,5 +1,13 @@
 import { transfer } from 'comlink';
-import { areaOf, clipped, type Rect, type Size, tilesOf, wholeOf } from '../../../core/image/geometry';
+import {
+  areaOf,
+  clipped,
+  type Rect,
+  sameSize,
+  type Size,
+  tilesOf,
+  wholeOf,
+} from '../../../core/image/geometry';
 import type { Bytes } from '../../io/bytes';
 
 /** Rows of red, green, blue and alpha bytes, not premultiplied. */
@@ -40,11 +48,15 @@ export const moved = <T extends Picture>(picture: T): T => moving(picture, pictu
 
 /** Frees a picture now. The collector would let several pile up first. */
 export function release(picture: Picture): void {
-  if (!isPixels(picture)) return picture.close();
-  // Memory that is sent nowhere is freed at once. `ArrayBuffer.transfer` leaves it until its DOM wrapper is collected.
+  if (isPixels(picture)) free(picture.data.buffer);
+  else picture.close();
+}
+
+/** Memory that is sent nowhere is freed at once. `ArrayBuffer.transfer` leaves it until its DOM wrapper is collected. */
+export function free(buffer: ArrayBuffer): void {
   const { port1, port2 } = new MessageChannel();
   port2.close();
-  port1.postMessage(null, [picture.data.buffer]);
+  port1.postMessage(null, [buffer]);
   port1.close();
 }
 
@@ -67,6 +79,17 @@ export function cropped(source: Pixels, rect: Rect): Pixels {
   const part = blankPixels(rect);
   copyPixels(source, rect, part, { x: 0, y: 0 });
   return part;
+}
+
+/** Extends pixels, which it uses up, to a larger size by repeating their last column and row. */
+export function padded(pixels: Pixels, size: Size): Pixels {
+  if (sameSize(pixels, size)) return pixels;
+  const [{ width, height }, result] = [pixels, blankPixels(size)];
+  paste(pixels, result, { x: 0, y: 0 });
+  const rowAt = (y: number) => wordsOf(result).subarray(y * size.width, (y + 1) * size.width);
+  for (let y = 0; y < height; y += 1) rowAt(y).fill(rowAt(y)[width - 1] ?? 0, width);
+  for (let y = height; y < size.height; y += 1) rowAt(y).set(rowAt(height - 1));
+  return result;
 }
 
 /** Puts a patch in its place, and frees it. */

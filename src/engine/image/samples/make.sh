@@ -15,7 +15,7 @@ cjxl --quiet -d 0 sample.png sample.jxl
 # Stored on their side and in Display P3, so that they show a decoder that fails to turn them or changes their colours.
 # heif-enc 1.15 cannot write a rotation, so Perl adds one as the fifth property.
 convert "$work/rgb.png" -strip -rotate 270 -quality 100 -sampling-factor 2x2 "$work/turned.jpg"
-npx tsx -e "process.stdout.write(require('../metadata/colour.ts').profileOf('Display P3'))" > "$work/p3.icc"
+npx tsx -e "process.stdout.write(require('../metadata/write-profile.ts').profileOf('Display P3'))" > "$work/p3.icc"
 exiftool -q "-ICC_Profile<=$work/p3.icc" "$work/turned.jpg"
 for type in heic avif; do
   heif-enc -q 70 "$work/turned.jpg" -o "sample.$type"

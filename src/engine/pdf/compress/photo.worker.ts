@@ -1,6 +1,7 @@
 // The platform decodes a JPEG several times as fast as PDFium does, and in less memory.
 import { transfer } from 'comlink';
 import { sameSize, type Size } from '../../../core/image/geometry';
+import { decodeScaledJpeg } from '../../image/codecs/scaled-jpeg';
 import { bareJpeg, describeJpeg } from '../../image/containers/jpeg';
 import { fileInMemory } from '../../image/containers/picture-file';
 import { encodeJpeg } from '../../image/encode-here';
@@ -8,28 +9,12 @@ import { type Bytes, joined } from '../../io/bytes';
 import { serveWorker } from '../../workers/serve';
 import { keptContext } from '../kept-canvas';
 
-/** A JPEG can be decoded straight to any number of eighths of its size. */
-const EIGHTHS = 8;
-
-/** No smaller than `size`. */
-async function decode(data: Bytes, stored: Size, size: Size): Promise<ImageBitmap | VideoFrame> {
-  if (typeof ImageDecoder === 'undefined') return createImageBitmap(new Blob([data]));
-  const scale = Math.ceil((EIGHTHS * size.width) / stored.width - 0.01) / EIGHTHS;
-  const decoder = new ImageDecoder({
-    type: 'image/jpeg',
-    data,
-    desiredWidth: Math.ceil(stored.width * scale),
-    desiredHeight: Math.ceil(stored.height * scale),
-  });
-  return (await decoder.decode().finally(() => decoder.close())).image;
-}
-
 async function recode(jpeg: Bytes, stored: Size, size: Size, quality: number): Promise<Bytes | undefined> {
   const file = fileInMemory(jpeg);
   const found = await describeJpeg(file);
   if (!found.isCommonJpeg || found.model === 'cmyk' || !sameSize(found, stored)) return undefined;
   // A PDF ignores the orientation and the profile that its JPEG names.
-  const picture = await decode(joined(await bareJpeg(file)), stored, size);
+  const picture = await decodeScaledJpeg(joined(await bareJpeg(file)), stored, size);
   const context = keptContext(size);
   context.imageSmoothingQuality = 'high';
   context.drawImage(picture, 0, 0, size.width, size.height);
