@@ -53,6 +53,12 @@ describe('bitrates and sample rates', () => {
     expect(bitrates(8000)).toEqual([16, 24, 32, 48, 64]);
   });
 
+  test('FLAC takes a high rate only in tens of hertz', () => {
+    const rateFor = (sampleRateHz: number) =>
+      encodingFor('flac', { sampleRateHz, channels: 2 }, {}).sampleRateHz;
+    expect([44101, 96000, 100004, 768000].map(rateFor)).toEqual([44101, 96000, 100000, 384000]);
+  });
+
   test('the Bench settles on values that the engine takes as they are, for every input', () => {
     const wanted = fc.record(
       { sampleRateHz: fc.integer({ min: 1, max: 400000 }), bitrateKbps: fc.integer({ min: 1, max: 2000 }) },

@@ -1,12 +1,8 @@
 import { expect } from 'vitest';
 import { CODECS } from '../../src/engine/audio/codecs';
-import { aacSplicer } from '../../src/engine/audio/split/aac';
+import { SPLICERS } from '../../src/engine/audio/split/encode';
 import { Joiner, WINDOW_FRAMES } from '../../src/engine/audio/split/joiner';
-import { mp3Splicer } from '../../src/engine/audio/split/mp3';
-import { opusSplicer } from '../../src/engine/audio/split/opus';
 import { decoded, plainFfmpeg } from './judges';
-
-const SPLICERS = { mp3: mp3Splicer, aac: aacSplicer, opus: opusSplicer };
 
 /** The length and the delay in an M4A's one edit. */
 function editOf(m4a: Buffer) {
@@ -34,15 +30,15 @@ export async function expectAsGoodAsSerial(split: Buffer, wav: Buffer, { target,
   }
   expect(addedNoiseDb(0, original.length)).toBeLessThan(0.2);
 
-  const { frameSamples, runInFrames } = SPLICERS[target];
-  const { stride, overlap } = new Joiner(SPLICERS[target], {
-    ...encoding,
-    seconds: original.length / encoding.sampleRateHz,
-  });
+  const plan = { ...encoding, seconds: original.length / encoding.sampleRateHz };
+  const splicer = SPLICERS[target](plan);
+  const { frameSamples, seam } = splicer;
+  const { stride, overlap, pays } = new Joiner(splicer, plan);
+  expect(splicer.suits && pays).toBe(true);
   const seams = [];
   for (let start = stride; (start + overlap) * frameSamples < original.length; start += stride) {
     // The decoder's output runs about a frame behind the packets.
-    const window = start + runInFrames - 1;
+    const window = start + seam.runInFrames - 1;
     seams.push(addedNoiseDb(window * frameSamples, (window + WINDOW_FRAMES) * frameSamples));
   }
   expect(seams.length).toBeGreaterThan(1);

@@ -31,6 +31,8 @@ const CD_HZ = 44100;
 const MPEG_RATES_HZ = [8000, 11025, 12000, 16000, 22050, 24000, 32000, CD_HZ, 48000];
 const OFFERED_RATES_HZ = [8000, 11025, 16000, 22050, 24000, 32000, CD_HZ, 48000, 88200, 96000, 192000];
 const ANY_RATE_HZ: Span = [8000, 384000];
+/** A FLAC frame states its rate in 16 bits. */
+const FLAC_IN_TENS_FROM_HZ = 65535;
 const OFFERED_KBPS = [16, 24, 32, 48, 64, 96, 128, 160, 192, 256, 320, 384, 448, 640];
 
 /** Outside these spans for each channel, libvorbis refuses to start. */
@@ -81,9 +83,12 @@ function ratesOf(target: AudioTarget, { bitrateKbps }: Options): number[] | unde
 function rateFor(target: AudioTarget, sourceHz: number, options: Options): number {
   const rates = ratesOf(target, options);
   const asked = options.sampleRateHz;
-  if (!rates) return asked ? clamp(asked, ...ANY_RATE_HZ) : sourceHz;
   // Going up loses nothing.
-  return nearest(rates, asked ?? rates.find((hz) => hz >= sourceHz) ?? sourceHz);
+  if (rates) return nearest(rates, asked ?? rates.find((hz) => hz >= sourceHz) ?? sourceHz);
+  const hz = asked ? clamp(asked, ...ANY_RATE_HZ) : sourceHz;
+  return target === 'flac' && hz >= FLAC_IN_TENS_FROM_HZ
+    ? 10 * Math.round(clamp(hz, ...ANY_RATE_HZ) / 10)
+    : hz;
 }
 
 function bitrateFor(target: AudioTarget, { sampleRateHz, channels }: Signal, wanted: number) {

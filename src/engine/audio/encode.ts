@@ -3,7 +3,7 @@ import type { Run } from '../ffmpeg/run';
 import type { Sink } from '../io/services';
 import { CODECS } from './codecs';
 import { decode } from './decode';
-import type { Plan } from './plan';
+import { filtersOf, type Plan } from './plan';
 import { type Sleeve, withSleeve } from './sleeve';
 import { appendId3 } from './wav-id3';
 
@@ -24,7 +24,10 @@ async function write(
   const { args, inputs } = withSleeve(sleeve, sound);
   const command = { args: [...args, ...ending], inputs, outputs: { output } };
   const onTime = (seconds: number) => task.progress(seconds / plan.seconds);
-  return { output, run: await decode(task, plan, command, { onTime }) };
+  return {
+    output,
+    run: await decode(task, { passage: plan.passage, filters: filtersOf(plan) }, command, { onTime }),
+  };
 }
 
 /** Decodes and encodes in one run, on one core. */

@@ -1,6 +1,7 @@
 // Ogg's pages (RFC 3533).
 import { ascii, type Bytes, joined, little, textAt, viewOf } from '../io/bytes';
 import { type ReadableSource, Reader } from '../io/reader';
+import { oggCrc } from './crc';
 
 /** The capture pattern and the version. */
 const PAGE_START = 'OggS\0';
@@ -25,20 +26,6 @@ export async function endsInsidePage(source: ReadableSource): Promise<boolean> {
   return start < 0 || pageEnd(tail, start) > tail.length;
 }
 
-const POLYNOMIAL = 0x04c11db7;
-const CHECKSUMS = Int32Array.from({ length: 256 }, (_, byte) => {
-  let sum = byte << 24;
-  for (let bit = 0; bit < 8; bit += 1) sum = (sum << 1) ^ (sum < 0 ? POLYNOMIAL : 0);
-  return sum;
-});
-
-/** Unlike ZIP's CRC-32, it takes each byte's high bit first. */
-function checksumOf(page: Bytes): number {
-  let sum = 0;
-  for (const byte of page) sum = (sum << 8) ^ (CHECKSUMS[(sum >>> 24) ^ byte] ?? 0);
-  return sum;
-}
-
 const segmentsOf = ({ length }: Bytes) => [
   ...Array<number>(Math.floor(length / FULL_SEGMENT_BYTES)).fill(FULL_SEGMENT_BYTES),
   length % FULL_SEGMENT_BYTES,
@@ -60,7 +47,7 @@ export function pagesAfter(head: Bytes): (packets: Bytes[], granule: number, isL
       Uint8Array.of(segments.length, ...segments),
       ...packets,
     ]);
-    viewOf(page).setInt32(AT.checksum, checksumOf(page), true);
+    viewOf(page).setInt32(AT.checksum, oggCrc(page), true);
     return page;
   };
 }

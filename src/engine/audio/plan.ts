@@ -16,9 +16,15 @@ export interface Plan extends Encoding {
   passage: Passage;
   seconds: number;
   depth: Depth;
-  /** From the passage to what the encoder takes. */
-  filters: string[];
+  /** The filters that give the sound the encoder's channels. */
+  mixing: string[];
+  /** The filter that gives it the encoder's rate. */
+  resampling: string | undefined;
 }
+
+/** From the passage to what the encoder takes. */
+export const filtersOf = ({ mixing, resampling }: Plan): string[] =>
+  resampling ? [resampling, ...mixing] : mixing;
 
 type Warn = ConvertTask['warn'];
 
@@ -43,6 +49,15 @@ function depthFor({ depth }: Sound, target: AudioTarget, warn: Warn): Depth {
   return deepest;
 }
 
+function resamplingOf(sound: Sound, target: AudioTarget, hz: number): string | undefined {
+  if (hz === sound.sampleRateHz) return undefined;
+  // Twice the default length of filter keeps the treble flat to 20 kHz, which a lossy target cuts off anyway.
+  const length = isLossy(target) ? '' : ':filter_size=64';
+  // FFmpeg would filter 16-bit sound in whole numbers, which is coarser and, in WebAssembly, half as fast.
+  const numbers = sound.depth === 's16' ? ':internal_sample_fmt=fltp' : '';
+  return `aresample=${hz}${length}${numbers}`;
+}
+
 export function planFor(sound: Sound, target: AudioTarget, options: Options, warn: Warn): Plan {
   const { start, end } = keptRange(options, sound.durationSec);
   const encoding = encodingOf(sound, target, options, warn);
@@ -53,15 +68,13 @@ export function planFor(sound: Sound, target: AudioTarget, options: Options, war
   if (((end - start) * sampleRateHz * channels * bitsOf(depth)) / 8 > limit)
     throw new Failure('sound-too-long', { format: audioTargets[target].label, limit });
 
-  // Twice the default length of filter keeps the treble flat to 20 kHz, which a lossy target cuts off anyway.
-  const filter = isLossy(target) ? '' : ':filter_size=64';
-  const resample = sampleRateHz === sound.sampleRateHz ? [] : [`aresample=${sampleRateHz}${filter}`];
   return {
     ...encoding,
     target,
     passage: { sound, start, end: end < sound.durationSec ? end : undefined },
     seconds: end - start,
     depth,
-    filters: [...resample, ...speakerFilters(sound, target, channels, warn)],
+    mixing: speakerFilters(sound, target, channels, warn),
+    resampling: resamplingOf(sound, target, sampleRateHz),
   };
 }

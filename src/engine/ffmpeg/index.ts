@@ -48,5 +48,6 @@ export async function ffmpegPackets(task: Task, input: Bytes, args: string[]) {
   );
   assertFinished(run);
   let at = 0;
-  return { packets: run.lengths.map((length) => run.output.subarray(at, (at += length))), spent: run.input };
+  const packets = run.lengths.map((length) => run.output.subarray(at, (at += length)));
+  return { packets, samples: run.samples, spent: run.input };
 }

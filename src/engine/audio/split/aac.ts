@@ -4,7 +4,8 @@ import { joined } from '../../io/bytes';
 import { blobSource } from '../../io/reader';
 import { CODECS, usesFastAacCoder } from '../codecs';
 import { withSleeve } from '../sleeve';
-import { changeOverWhereAlike, type Splicer } from './splicer';
+import { changeOverWhereAlike } from './joiner';
+import type { SplicerFor } from './splicer';
 
 const FRAME_SAMPLES = 1024;
 /** The packets wait in memory until FFmpeg puts them into an M4A. */
@@ -23,16 +24,20 @@ function timing(samples: number, sampleRateHz: number): string[] {
   return ['-time_base:a', `1/${sampleRateHz}`, '-bsf:a', `setts=ts=${start}:duration=${duration}`];
 }
 
-export const aacSplicer: Splicer = {
-  frameSamples: FRAME_SAMPLES,
-  runInFrames: 150,
+export const aacSplicer: SplicerFor = (plan) => ({
   // The other coder's rate control remembers too long for any run-in.
-  suits: (plan) =>
-    usesFastAacCoder(plan) && plan.seconds * (plan.bitrateKbps ?? 0) * BYTES_A_KILOBIT <= MOST_BYTES,
+  suits:
+    usesFastAacCoder(plan) &&
+    plan.sampleRateHz <= 48000 &&
+    plan.seconds * (plan.bitrateKbps ?? 0) * BYTES_A_KILOBIT <= MOST_BYTES,
+  frameSamples: FRAME_SAMPLES,
+  seam: {
+    runInFrames: 150,
+    changeOver: changeOverWhereAlike((earlier, later) => Math.abs(earlier.length - later.length)),
+  },
   packetArgs: (isFirstPart) => [...(isFirstPart ? [] : HIGH_FIRST_GUESS), '-f', 'adts'],
-  changeOver: changeOverWhereAlike((earlier, later) => Math.abs(earlier.length - later.length)),
 
-  open(output, plan, sleeve, task) {
+  open(output, sleeve, task) {
     const held: Blob[] = [];
     return {
       add: (packets) => void held.push(new Blob([joined(packets)])),
@@ -54,4 +59,4 @@ export const aacSplicer: Splicer = {
       },
     };
   },
-};
+});

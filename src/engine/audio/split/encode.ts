@@ -3,68 +3,60 @@ import type { AudioTarget } from '../../../core/formats/audio';
 import { MiB } from '../../../core/limits';
 import type { ConvertTask } from '../../domain';
 import { ffmpegPackets } from '../../ffmpeg';
+import type { Run } from '../../ffmpeg/run';
 import type { Bytes } from '../../io/bytes';
 import { collectingEvery } from '../../io/garbage';
-import { CODECS, rawArgs } from '../codecs';
+import { CODECS } from '../codecs';
 import { decodeTo } from '../decode';
 import type { Written } from '../encode';
 import type { Plan } from '../plan';
 import type { Sleeve } from '../sleeve';
-import { bitsOf, type Depth } from '../sound';
 import { aacSplicer } from './aac';
 import { Joiner } from './joiner';
 import { mp3Splicer } from './mp3';
 import { opusSplicer } from './opus';
 import { PartCutter } from './parts';
-import type { Muxer, Splicer } from './splicer';
+import type { Muxer, Splicer, SplicerFor } from './splicer';
+import { supplyFor } from './supply';
 
-const SPLICERS: Partial<Record<AudioTarget, Splicer>> = {
+export const SPLICERS: Partial<Record<AudioTarget, SplicerFor>> = {
   mp3: mp3Splicer,
   aac: aacSplicer,
   opus: opusSplicer,
 };
 
-/** Below this, the overlaps cost what the cores save. */
-const SHORTEST_SEC = 8;
-/** The splicers know the frames of mono and stereo sound at the usual rates. */
-const MOST = { channels: 2, sampleRateHz: 48000 };
-
-/** Each encoder adds tens of megabytes, and the peaks get higher the longer that they run. */
-const LONG_RECORDING = { seconds: 30 * 60, partsAtOnce: 2 };
-
-/** A part for every core, and another waiting. */
-const partsAtOnce = ({ seconds }: Plan, cores: number) =>
-  seconds > LONG_RECORDING.seconds ? LONG_RECORDING.partsAtOnce : cores + 1;
-
+/** Bare samples do not say where more speakers stand. */
+const MOST_CHANNELS = 2;
 /** Coded parts are small, so this many may wait for a slow core to finish the one before them. */
-const MOST_UNWRITTEN_PARTS = 16;
+const MOST_UNWRITTEN_PARTS = 10;
 
-const countGarbage = collectingEvery(8 * MiB);
+const countGarbage = collectingEvery(16 * MiB);
 
-/** In which samples reach the encoders. Half the bytes, where that loses nothing. */
-const rawDepthOf = ({ filters, passage }: Plan): Depth =>
-  filters.length === 0 && passage.sound.stream.sample_fmt?.startsWith('s16') ? 's16' : 'f32';
-
-/** Resolves to the decoder's run, or to `undefined` if two parts could not be joined. */
-async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: ConvertTask) {
-  const joiner = new Joiner(splicer, plan);
-  const depth = rawDepthOf(plan);
-  const frameBytes = (splicer.frameSamples * plan.channels * bitsOf(depth)) / 8;
+/** Resolves to the decoder's run with the encoders' count of samples, or to `undefined` if two parts did not join. */
+async function encodeInto(
+  muxer: Muxer,
+  splicer: Splicer,
+  joiner: Joiner,
+  plan: Plan,
+  task: ConvertTask,
+): Promise<Run | undefined> {
+  const { filters, writing, reading, frameBytes } = supplyFor(plan, splicer);
   const cutter = new PartCutter(joiner.stride * frameBytes, joiner.overlap * frameBytes);
+  let samples = 0;
 
-  async function encode(samples: Bytes, isFirst: boolean) {
-    const input = [...rawArgs(depth, plan), '-i', 'input', '-map', '0'];
-    const args = [...input, ...CODECS[plan.target].encoder(plan), ...splicer.packetArgs(isFirst)];
-    const { packets, spent } = await ffmpegPackets(task, samples, args);
-    cutter.recycle(spent);
-    return packets;
+  async function encode(part: Bytes, index: number) {
+    const args = [...reading, ...CODECS[plan.target].encoder(plan), ...splicer.packetArgs(index === 0)];
+    const coded = await ffmpegPackets(task, part, args);
+    cutter.recycle(coded.spent);
+    samples = Math.max(samples, index * joiner.stride * splicer.frameSamples + coded.samples);
+    return coded.packets;
   }
 
   /** For each part, whether it and all before it have been joined and written. */
   const written: Promise<boolean>[] = [];
   const underWay = new Set<Promise<Bytes[]>>();
-  async function write(samples: Bytes, index: number, isLast: boolean) {
-    const coding = encode(samples, index === 0);
+  async function write(part: Bytes, index: number, isLast: boolean) {
+    const coding = encode(part, index);
     underWay.add(coding);
     const coded = coding.finally(() => underWay.delete(coding));
     const [packets, whole = true] = await Promise.all([coded, written[index - 1]]);
@@ -74,19 +66,21 @@ async function encodeInto(muxer: Muxer, splicer: Splicer, plan: Plan, task: Conv
     return Boolean(next);
   }
 
-  const run = await decodeTo(task, plan, rawArgs(depth, plan), async (bytes) => {
+  const run = await decodeTo(task, { passage: plan.passage, filters }, writing, async (bytes) => {
     countGarbage(bytes.length);
-    for (const samples of cutter.add(bytes)) {
-      // Waiting here holds the decoder back.
-      if (underWay.size >= partsAtOnce(plan, task.cores)) await Promise.race(underWay);
+    for (const part of cutter.add(bytes)) {
+      // A part for every core, and another ready. Waiting here holds the decoder back.
+      if (underWay.size > task.cores) await Promise.race(underWay);
       if ((await written.at(-MOST_UNWRITTEN_PARTS)) === false) return;
-      const writing = write(samples, written.length, false);
+      const joining = write(part, written.length, false);
       // Its failure is met by the part after it.
-      writing.catch(() => undefined);
-      written.push(writing);
+      joining.catch(() => undefined);
+      written.push(joining);
     }
   });
-  return run.samples > 0 && (await write(cutter.last(), written.length, true)) ? run : undefined;
+  return run.samples > 0 && (await write(cutter.last(), written.length, true))
+    ? { ...run, samples }
+    : undefined;
 }
 
 /** Encodes on every core. `undefined` where that cannot match one encoder, and the caller should use one. */
@@ -95,18 +89,14 @@ export async function encodeInParts(
   sleeve: Sleeve,
   task: ConvertTask,
 ): Promise<Written | undefined> {
-  const { target, channels, sampleRateHz, seconds } = plan;
-  const splicer = SPLICERS[target];
-  const worthwhile =
-    task.cores > 1 &&
-    seconds >= SHORTEST_SEC &&
-    channels <= MOST.channels &&
-    sampleRateHz <= MOST.sampleRateHz;
-  if (!worthwhile || !splicer?.suits(plan)) return undefined;
+  const splicer = SPLICERS[plan.target]?.(plan);
+  if (!splicer?.suits || task.cores === 1 || plan.channels > MOST_CHANNELS) return undefined;
+  const joiner = new Joiner(splicer, plan);
+  if (!joiner.pays) return undefined;
 
   const output = task.createOutput();
-  const muxer = await splicer.open(output, plan, sleeve, task);
-  const run = await encodeInto(muxer, splicer, plan, task);
+  const muxer = await splicer.open(output, sleeve, task);
+  const run = await encodeInto(muxer, splicer, joiner, plan, task);
   if (!run) return undefined;
   await muxer.finish(run.samples);
   return { output, run };

@@ -5,14 +5,23 @@
 //   later part      | run-in | window |  kept  ...
 import type { Bytes } from '../../io/bytes';
 import type { Plan } from '../plan';
-import type { Splicer } from './splicer';
+
+export interface Seam {
+  /** How long an encoder that starts in mid-sound takes to code it as one that had been running would. */
+  runInFrames: number;
+  /**
+   * Takes the same frames from two encoders, and gives frames that start as the earlier's and end as the later's.
+   * `undefined` where there is no place to change over.
+   */
+  changeOver: (earlier: Bytes[], later: Bytes[]) => Bytes[] | undefined;
+}
 
 /** The frames among which a seam is chosen. */
 export const WINDOW_FRAMES = 24;
 /** An encoder looks ahead, so its last frames are coded as if the sound stopped there. */
 const RUN_OUT_FRAMES = 6;
 /** Longer parts waste less on overlaps, but take more memory and leave fast cores waiting for slow ones. */
-const LONGEST_PART_SEC = 26;
+const LONGEST_PART_SAMPLES = 1_150_000;
 /** Not the count of cores, so that every phone makes the same file. */
 const PARTS_A_ROUND = 4;
 
@@ -23,22 +32,27 @@ export class Joiner {
   /** From one part's start to the next's. */
   readonly stride: number;
   readonly overlap: number;
+  /** False for a sound so short that the overlaps cost what the cores save. */
+  readonly pays: boolean;
+  private readonly seam: Seam;
   private earlier: Bytes[] | undefined;
 
   constructor(
-    private readonly splicer: Splicer,
+    { frameSamples, seam }: { frameSamples: number; seam: Seam },
     { seconds, sampleRateHz }: Pick<Plan, 'seconds' | 'sampleRateHz'>,
   ) {
-    const frames = (seconds * sampleRateHz) / splicer.frameSamples;
-    this.parts = PARTS_A_ROUND * Math.ceil(seconds / (PARTS_A_ROUND * LONGEST_PART_SEC));
-    this.overlap = splicer.runInFrames + WINDOW_FRAMES + RUN_OUT_FRAMES;
+    const frames = (seconds * sampleRateHz) / frameSamples;
+    this.seam = seam;
+    this.parts = PARTS_A_ROUND * Math.ceil((seconds * sampleRateHz) / (PARTS_A_ROUND * LONGEST_PART_SAMPLES));
+    this.overlap = seam.runInFrames + WINDOW_FRAMES + RUN_OUT_FRAMES;
     // One frame more, so that a length stated a little short does not earn a part of its own.
-    this.stride = Math.max(this.overlap, Math.ceil((frames - this.overlap) / this.parts) + 1);
+    this.stride = Math.ceil((frames - this.overlap) / this.parts) + 1;
+    this.pays = this.stride >= Math.max(WINDOW_FRAMES, this.overlap / 3);
   }
 
   /** Takes each part's packets in turn, and gives those that come next in the output, if they can be joined on. */
   join(packets: Bytes[], isLast: boolean): Bytes[] | undefined {
-    const { runInFrames, changeOver } = this.splicer;
+    const { runInFrames, changeOver } = this.seam;
     const windowAt = (frame: number) => packets.slice(frame, frame + WINDOW_FRAMES);
     const seam = this.earlier ? changeOver(this.earlier, windowAt(runInFrames)) : [];
     const from = this.earlier ? runInFrames + WINDOW_FRAMES : 0;
@@ -46,4 +60,21 @@ export class Joiner {
     this.earlier = windowAt(to);
     return seam && [...seam, ...packets.slice(from, to)];
   }
+}
+
+/** A seam is judged by this many frames on each side of it. */
+const REACH = 2;
+
+/** Changes over where the two encoders' frames differ least, which is often not at all. */
+export function changeOverWhereAlike(
+  difference: (earlier: Bytes, later: Bytes) => number,
+): Seam['changeOver'] {
+  return (earlier, later) => {
+    const differences = earlier.map((packet, i) => difference(packet, later[i] ?? packet));
+    const around = differences
+      .slice(2 * REACH - 1)
+      .map((_, first) => differences.slice(first, first + 2 * REACH).reduce((sum, one) => sum + one));
+    const seam = around.indexOf(Math.min(...around)) + REACH;
+    return [...earlier.slice(0, seam), ...later.slice(seam)];
+  };
 }

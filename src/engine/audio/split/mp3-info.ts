@@ -1,23 +1,11 @@
 import { big, type Bytes, textAt } from '../../io/bytes';
+import { lameCrc } from '../crc';
 
 /** From the word "Info", as LAME's specification of the tag has them. */
 const AT = { frames: 8, bytes: 12, seekTable: 16, gaps: 141, musicBytes: 148, musicCrc: 152, tagCrc: 154 };
 const SEEK_POINTS = 100;
 const ENCODER_DELAY_SAMPLES = 576;
 const GAP_BITS = 12;
-
-const POLYNOMIAL = 0xa001;
-const CRCS = Uint16Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit += 1) crc = (crc >> 1) ^ (crc & 1 ? POLYNOMIAL : 0);
-  return crc;
-});
-
-function crc16(bytes: Bytes, soFar = 0): number {
-  let crc = soFar;
-  for (const byte of bytes) crc = (crc >> 8) ^ (CRCS[(crc ^ byte) & 0xff] ?? 0);
-  return crc;
-}
 
 /** The silent first frame of an MP3, which gives players its exact length. It is known only at the end. */
 export class InfoFrame {
@@ -37,7 +25,7 @@ export class InfoFrame {
   count(frames: number, bytes: Bytes): void {
     this.music.frames += frames;
     this.music.bytes += bytes.length;
-    this.music.crc = crc16(bytes, this.music.crc);
+    this.music.crc = lameCrc(bytes, this.music.crc);
   }
 
   completed(samples: number, frameSamples: number): Bytes {
@@ -53,7 +41,7 @@ export class InfoFrame {
     );
     tag.set(big(3, (ENCODER_DELAY_SAMPLES << GAP_BITS) | padding), AT.gaps);
     tag.set(big(2, crc), AT.musicCrc);
-    tag.set(big(2, crc16(this.frame.subarray(0, this.tagAt + AT.tagCrc))), AT.tagCrc);
+    tag.set(big(2, lameCrc(this.frame.subarray(0, this.tagAt + AT.tagCrc))), AT.tagCrc);
     return this.frame;
   }
 }

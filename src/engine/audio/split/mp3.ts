@@ -1,25 +1,37 @@
-import { type Bytes, joined } from '../../io/bytes';
-import { Writer } from '../../io/writer';
-import { CODECS } from '../codecs';
-import { emptyFile } from '../sleeve';
+import { type Bytes, joined, viewOf } from '../../io/bytes';
 import { InfoFrame } from './mp3-info';
-import type { Splicer } from './splicer';
+import { type SplicerFor, startFile } from './splicer';
 
-// A frame's coded sound need not start in the frame: it can start in the room that frames before it left unused,
-// the bit reservoir. So the later encoder's first frame fits only where the earlier left as much room.
 const HEADER_BYTES = 4;
-const SIDE_INFO_BYTES = { mono: 17, stereo: 32 };
-const MONO_MODE = 3;
-/** The reservoir holds 511 bytes, which at the lowest bitrate that is split lie within this many frames. */
+/** MPEG-2 is for the rates below 32 kHz. */
+const MPEG1 = {
+  frameSamples: 1152,
+  sideInfoBytes: { mono: 17, stereo: 32 },
+  reservoirBits: 9,
+  leastKbps: 64,
+};
+const MPEG2 = { frameSamples: 576, sideInfoBytes: { mono: 9, stereo: 17 }, reservoirBits: 8, leastKbps: 32 };
+/** From `leastKbps` up, a full reservoir lies within this many frames. */
 const RESERVOIR_FRAMES = 4;
 
-const roomStart = ([, , , fourth = 0]: Bytes) =>
-  HEADER_BYTES + SIDE_INFO_BYTES[fourth >> 6 === MONO_MODE ? 'mono' : 'stereo'];
-const roomOf = (frame: Bytes) => frame.subarray(roomStart(frame));
-/** The side information's first nine bits, `main_data_begin`. */
-const borrowedBy = ([, , , , high = 0, low = 0]: Bytes) => (high << 1) | (low >> 7);
+interface Layout {
+  /** Where a frame's room for coded sound starts. */
+  roomAt: number;
+  /** The width of `main_data_begin`, which follows the header. */
+  reservoirBits: number;
+}
 
-function changeOver(earlier: Bytes[], later: Bytes[]): Bytes[] | undefined {
+/**
+ * A frame's coded sound need not start in the frame: it can start in the room that frames before it left unused,
+ * the bit reservoir. So the later encoder's first frame fits only where the earlier left as much room.
+ */
+function changeOver(
+  earlier: Bytes[],
+  later: Bytes[],
+  { roomAt, reservoirBits }: Layout,
+): Bytes[] | undefined {
+  const roomOf = (frame: Bytes) => frame.subarray(roomAt);
+  const borrowedBy = (frame: Bytes) => viewOf(frame).getUint16(HEADER_BYTES) >> (16 - reservoirBits);
   const needed = later.map(borrowedBy);
   const spare = earlier
     .map((frame, i) => borrowedBy(frame) - (needed[i] ?? Infinity))
@@ -37,33 +49,34 @@ function changeOver(earlier: Bytes[], later: Bytes[]): Bytes[] | undefined {
   return [...earlier.slice(0, seam), ...later.slice(seam)];
 }
 
-const FRAME_SAMPLES = 1152;
+export const mp3Splicer: SplicerFor = (plan) => {
+  const { frameSamples, sideInfoBytes, reservoirBits, leastKbps } =
+    plan.sampleRateHz >= 32000 ? MPEG1 : MPEG2;
+  const roomAt = HEADER_BYTES + sideInfoBytes[plan.channels === 1 ? 'mono' : 'stereo'];
+  return {
+    suits: (plan.bitrateKbps ?? 0) >= leastKbps,
+    frameSamples,
+    seam: {
+      runInFrames: 30,
+      changeOver: (earlier, later) => changeOver(earlier, later, { roomAt, reservoirBits }),
+    },
+    packetArgs: () => ['-f', 'data'],
 
-export const mp3Splicer: Splicer = {
-  frameSamples: FRAME_SAMPLES,
-  runInFrames: 30,
-  // Below 32 kHz, frames have another layout.
-  suits: ({ sampleRateHz, bitrateKbps = 0 }) => sampleRateHz >= 32000 && bitrateKbps >= 64,
-  packetArgs: () => ['-f', 'data'],
-  changeOver,
-
-  async open(output, plan, sleeve, task) {
-    const { encoder, muxer } = CODECS.mp3;
-    const head = await emptyFile(sleeve, plan, [...encoder(plan), ...muxer(plan)], task);
-    const info = new InfoFrame(head, HEADER_BYTES + SIDE_INFO_BYTES[plan.channels === 1 ? 'mono' : 'stereo']);
-    const writer = new Writer(output);
-    await writer.write(head);
-    return {
-      add(frames) {
-        const bytes = joined(frames);
-        info.count(frames.length, bytes);
-        return writer.write(bytes);
-      },
-      async finish(samples) {
-        writer.position = info.position;
-        await writer.write(info.completed(samples, FRAME_SAMPLES));
-        await writer.flush();
-      },
-    };
-  },
+    async open(output, sleeve, task) {
+      const { head, writer } = await startFile(output, plan, sleeve, task);
+      const info = new InfoFrame(head, roomAt);
+      return {
+        add(frames) {
+          const bytes = joined(frames);
+          info.count(frames.length, bytes);
+          return writer.write(bytes);
+        },
+        async finish(samples) {
+          writer.position = info.position;
+          await writer.write(info.completed(samples, frameSamples));
+          await writer.flush();
+        },
+      };
+    },
+  };
 };

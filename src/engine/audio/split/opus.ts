@@ -1,9 +1,7 @@
 import { type Bytes, textAt, viewOf } from '../../io/bytes';
-import { Writer } from '../../io/writer';
-import { CODECS } from '../codecs';
 import { pagesAfter } from '../ogg';
-import { emptyFile } from '../sleeve';
-import { changeOverWhereAlike, type Splicer } from './splicer';
+import { changeOverWhereAlike } from './joiner';
+import { type SplicerFor, startFile } from './splicer';
 
 const FRAME_SAMPLES = 960;
 /** A page has 255 segments, and the largest packet takes six. */
@@ -17,21 +15,17 @@ function difference(earlier: Bytes, later: Bytes): number {
   return firstUnlike < 0 ? 0 : 1 / (1 + firstUnlike);
 }
 
-export const opusSplicer: Splicer = {
-  frameSamples: FRAME_SAMPLES,
-  runInFrames: 50,
+export const opusSplicer: SplicerFor = (plan) => ({
   // At lower bitrates Opus turns to its speech coder, whose frames lean on much more of the past.
-  suits: ({ bitrateKbps = 0, channels }) => bitrateKbps >= (channels === 1 ? 64 : 96),
+  suits: (plan.bitrateKbps ?? 0) >= (plan.channels === 1 ? 64 : 96),
+  frameSamples: FRAME_SAMPLES,
+  seam: { runInFrames: 50, changeOver: changeOverWhereAlike(difference) },
   packetArgs: () => ['-f', 'data'],
-  changeOver: changeOverWhereAlike(difference),
 
-  async open(output, plan, sleeve, task) {
-    const { encoder, muxer } = CODECS.opus;
-    const head = await emptyFile(sleeve, plan, [...encoder(plan), ...muxer(plan)], task);
+  async open(output, sleeve, task) {
+    const { head, writer } = await startFile(output, plan, sleeve, task);
     const preSkip = viewOf(head).getUint16(textAt(head).indexOf('OpusHead') + PRE_SKIP_AT, true);
     const pageOf = pagesAfter(head);
-    const writer = new Writer(output);
-    await writer.write(head);
     const waiting: Bytes[] = [];
     let granule = 0;
     return {
@@ -48,4 +42,4 @@ export const opusSplicer: Splicer = {
       },
     };
   },
-};
+});
