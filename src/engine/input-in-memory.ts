@@ -1,5 +1,6 @@
 import type { EngineInput } from './domain';
 import type { Bytes } from './io/bytes';
+import { heldSource } from './io/reader';
 
 /** An input that is whole in memory: a sample, a cover, or a page from a comic. */
 export const inputInMemory = <Format extends string>(
@@ -9,5 +10,5 @@ export const inputInMemory = <Format extends string>(
 ): EngineInput<Format> => ({
   format,
   head: bytes,
-  source: { name, size: bytes.length, from: bytes },
+  source: heldSource(bytes, name),
 });

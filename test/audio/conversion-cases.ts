@@ -140,6 +140,15 @@ export function conversionCases(engine) {
     expect(pcmAt(outputs[0]).equals(pcmOf({}))).toBe(true);
   });
 
+  test('a long recording’s waveform, which several cores draw, has each click in its bar', async () => {
+    const clicks = { 3: 0.25, 21: 0.5, 41: 0.75, 69: 0.125 };
+    const signal = (at: number) => (at % 8000 === 0 && clicks[at / 8000]) || 0;
+    const path = write('clicks.wav', wavOf({ rate: 8000, channels: 1, seconds: 70, signal }));
+    const input = { file: fileAt(path), info: await inspect(path) };
+    const { peaks } = await engine.phone.engine.preview(input, { kind: 'waveform', bars: 70 });
+    expect(peaks).toEqual(Array.from({ length: 70 }, (_, second) => clicks[second] ?? 0));
+  });
+
   test('the waveform and an excerpt show where the sound is', async () => {
     const path = 'test/fixtures/audio/pause-wide.amr';
     const input = { file: fileAt(path), info: await inspect(path) };

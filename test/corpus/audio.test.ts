@@ -75,22 +75,24 @@ describe.each(corpusFiles('audio'))('$name', ({ path }) => {
 
 test.runIf(corpusFiles('audio').length > 0).each([
   { target: 'mp3', bitrateKbps: 192 },
+  { target: 'mp3', bitrateKbps: 96, sampleRateHz: 22050 },
+  { target: 'mp3', bitrateKbps: 32, sampleRateHz: 8000, channels: 1 },
   { target: 'aac', bitrateKbps: 192 },
   { target: 'opus', bitrateKbps: 128 },
 ])(
-  'all the recordings in a row become $target with each seam within 1 dB of one encoder',
+  'all the recordings in a row become $target at $bitrateKbps kbps with each seam within 1 dB of one encoder',
   async (setting) => {
-    const { target, bitrateKbps } = setting;
+    const { target, bitrateKbps, sampleRateHz = 48000, channels = 2 } = setting;
     const inputs = corpusFiles('audio').flatMap(({ path }) => ['-i', path]);
-    const graph = `concat=n=${inputs.length / 2}:v=0:a=1,aformat=r=48000:cl=stereo`;
-    const medley = join(folder, `medley-${target}.wav`);
+    const graph = `concat=n=${inputs.length / 2}:v=0:a=1,aformat=r=${sampleRateHz}:cl=${channels}c`;
+    const medley = join(folder, `medley-${target}-${bitrateKbps}.wav`);
     await judge('ffmpeg', ...inputs, '-filter_complex', graph, '-vn', '-map_metadata', '-1', medley);
 
     const { outputs } = await convert(medley, target, { bitrateKbps });
     await expectAsGoodAsSerial(readFileSync(outputs[0]), readFileSync(medley), {
       ...setting,
-      sampleRateHz: 48000,
-      channels: 2,
+      sampleRateHz,
+      channels,
     });
   },
 );

@@ -20,6 +20,7 @@ export interface Cover {
 /** The two kinds of picture that every target, and every player, takes. */
 const PICTURE_CODECS = ['mjpeg', 'png'];
 const FRONT = { name: 'Cover (front)', id3Type: 3 };
+const FIRST_PACKET = ['-c', 'copy', '-frames', '1', '-f', 'data'];
 
 const kindOf = ({ tags }: ProbedStream) => tags?.comment ?? FRONT.name;
 
@@ -35,19 +36,7 @@ export function coversOf(
     .filter(({ codec_name = '', width }) => PICTURE_CODECS.includes(codec_name) && width);
 
   async function read(stream: ProbedStream): Promise<Cover> {
-    const args = [
-      '-i',
-      'input',
-      '-map',
-      `0:${stream.index}`,
-      '-c',
-      'copy',
-      '-frames',
-      '1',
-      '-f',
-      'data',
-      'output',
-    ];
+    const args = ['-i', 'input', '-map', `0:${stream.index}`, ...FIRST_PACKET, 'output'];
     const bytes = await ffmpegBytes(task, { args, inputs: { input: source } });
     const format = stream.codec_name === 'png' ? 'png' : 'jpeg';
     return { bytes, format, kind: kindOf(stream), title: stream.tags?.title ?? '', stream };

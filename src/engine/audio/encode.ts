@@ -4,7 +4,8 @@ import type { Sink } from '../io/services';
 import { CODECS } from './codecs';
 import { decode } from './decode';
 import { filtersOf, type Plan } from './plan';
-import { type Sleeve, withSleeve } from './sleeve';
+import type { Sleeve } from './sleeve';
+import { withSleeve } from './sleeve-command';
 import { appendId3 } from './wav-id3';
 
 /** An output, and the run that decoded its sound. */

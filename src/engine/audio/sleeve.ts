@@ -1,14 +1,8 @@
 import { clamp } from '../../core/arithmetic';
-import type { Signal } from '../../core/audio/encoding';
 import { type AudioTarget, audioTargets } from '../../core/formats/audio';
 import { type Options, removesLocation } from '../../core/formats/options';
-import type { ConvertTask, Task } from '../domain';
-import { ffmpegBytes } from '../ffmpeg';
+import type { ConvertTask } from '../domain';
 import { isCover, type Probed } from '../ffmpeg/probed';
-import type { Command } from '../ffmpeg/run';
-import type { Bytes } from '../io/bytes';
-import { blobSource } from '../io/reader';
-import { rawArgs } from './codecs';
 import { type Cover, coversOf, pictureTag, withoutLocation } from './covers';
 import type { Plan } from './plan';
 import type { Recording } from './sound';
@@ -69,42 +63,4 @@ export async function sleeveFor(
   return isOgg
     ? { tags: [...tags, ...covers.map(pictureTag)], covers: [], chapters }
     : { tags, covers, chapters };
-}
-
-/** Only numbers go into this file. Titles go as arguments, which need no escaping. */
-const chapterFile = (chapters: Chapter[]) =>
-  [
-    ';FFMETADATA1',
-    ...chapters.map(({ startMs, endMs }) => `[CHAPTER]\nTIMEBASE=1/1000\nSTART=${startMs}\nEND=${endMs}`),
-    '',
-  ].join('\n');
-
-/** The part of a command between its input 0 and its encoder. It maps `sound`, and puts the sleeve around it. */
-export function withSleeve(
-  { tags, covers, chapters }: Sleeve,
-  sound: string,
-): Pick<Command, 'args' | 'inputs'> {
-  const files = [...covers.map(({ bytes }) => bytes), chapterFile(chapters)];
-  const inputs = Object.fromEntries(files.map((file, i) => [`sleeve${i}`, blobSource(new Blob([file]))]));
-  const coverArgs = ({ kind, title }: Cover, i: number) => [
-    ['-map', String(i + 1), `-c:v:${i}`, 'copy', `-disposition:v:${i}`, 'attached_pic'],
-    [`-metadata:s:v:${i}`, `comment=${kind}`, `-metadata:s:v:${i}`, `title=${title}`],
-  ];
-  const args = [
-    ...Object.keys(inputs).map((name) => ['-i', name]),
-    ['-map', sound, '-map_metadata', '-1', '-map_chapters', String(files.length)],
-    ...tags.map(([name, value]) => ['-metadata', `${name}=${value}`]),
-    ...chapters.map(({ title }, i) => [`-metadata:c:${i}`, `title=${title}`]),
-    ...covers.flatMap(coverArgs),
-  ];
-  return { inputs, args: args.flat() };
-}
-
-/** A file that has the sleeve and no sound, as `outputArgs` write it. */
-export function emptyFile(sleeve: Sleeve, signal: Signal, outputArgs: string[], task: Task): Promise<Bytes> {
-  const { args, inputs } = withSleeve(sleeve, '0:a');
-  return ffmpegBytes(task, {
-    args: [...rawArgs('s16', signal), '-i', 'input', ...args, ...outputArgs, 'output'],
-    inputs: { ...inputs, input: blobSource(new Blob()) },
-  });
 }

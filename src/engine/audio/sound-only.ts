@@ -1,7 +1,7 @@
 // A video's sound is a hundredth of its bytes. MP4 and its kin list where it lies, so the rest need not be fetched.
 import { totalLength } from '../../core/device/excerpt';
 import type { EngineInput } from '../domain';
-import { boxesIn, boxesOf, findBox } from '../image/containers/boxes';
+import { boxesIn, boxesOf, findBox, findInside } from '../image/containers/boxes';
 import { openPictureFile } from '../image/containers/picture-file';
 import { ascii, big, type Bytes, joined, lengthOf, type Parts, textAt, viewOf } from '../io/bytes';
 import type { ReadableSource } from '../io/reader';
@@ -21,15 +21,10 @@ const boxed = (type: string, content: Parts): Parts => [
   ...content,
 ];
 
-async function inside(content: Bytes | undefined, path: string): Promise<Bytes | undefined> {
-  for (const type of path.split('/')) content = await findBox(await boxesIn(content), type);
-  return content;
-}
-
 /** Where a track's chunks start. `move` rewrites the table in place. */
 async function chunksOf(track: Bytes) {
-  const wide = await inside(track, 'mdia/minf/stbl/co64');
-  const table = viewOf(wide ?? (await inside(track, 'mdia/minf/stbl/stco')) ?? new Uint8Array());
+  const wide = await findInside(track, 'mdia/minf/stbl/co64');
+  const table = viewOf(wide ?? (await findInside(track, 'mdia/minf/stbl/stco')) ?? new Uint8Array());
   const chunks = [];
   for (let i = 0; i < table.getUint32(AT.entryCount); i += 1) {
     const at = AT.entries + i * (wide ? 8 : 4);
@@ -42,7 +37,7 @@ async function chunksOf(track: Bytes) {
 }
 
 async function readTrack(content: Bytes) {
-  const [handler, edits] = [await inside(content, 'mdia/hdlr'), await inside(content, 'edts/elst')];
+  const [handler, edits] = [await findInside(content, 'mdia/hdlr'), await findInside(content, 'edts/elst')];
   const firstTimeAt = AT.entries + (edits?.[AT.version] ? 8 : 4);
   return {
     isKept: handler !== undefined && KEPT_HANDLERS.includes(textAt(handler, AT.handler, TYPE_BYTES)),

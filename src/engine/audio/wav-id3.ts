@@ -3,7 +3,8 @@ import { ascii, joined, little } from '../io/bytes';
 import type { Sink } from '../io/services';
 import { Writer } from '../io/writer';
 import { CODECS } from './codecs';
-import { emptyFile, type Sleeve } from './sleeve';
+import type { Sleeve } from './sleeve';
+import { emptyFile } from './sleeve-command';
 
 /** What FFmpeg writes into a WAV's own list of tags. */
 const LISTED = ['title', 'artist', 'album', 'genre', 'date', 'track', 'comment', 'copyright'];

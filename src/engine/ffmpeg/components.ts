@@ -7,7 +7,7 @@ export const COMPONENTS = {
     'matroska', 'mov', 'mp3', 'ogg', 'pcm_*', 'wav',
   ],
   muxer: [
-    'adts', 'aiff', 'data', 'flac', 'ipod', 'mov', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav',
+    'adts', 'aiff', 'amr', 'data', 'flac', 'ipod', 'mov', 'mp3', 'null', 'ogg', 'opus', 'pcm_*', 'wav',
   ],
   decoder: [
     'aac', 'ac3', 'adpcm_*', 'alac', 'amrnb', 'amrwb', 'dca', 'dvvideo', 'eac3', 'flac', 'flv', 'gsm_ms',

@@ -17,6 +17,11 @@ export interface ReadableSource {
 }
 
 export const blobSource = (blob: Blob, name = ''): ReadableSource => ({ name, size: blob.size, from: blob });
+export const heldSource = (bytes: Bytes, name = ''): ReadableSource => ({
+  name,
+  size: bytes.length,
+  from: bytes,
+});
 
 const FIRST_BLOCK_BYTES = 256 * KiB;
 const LARGEST_BLOCK_BYTES = LARGEST_EXCERPT.bytes;

@@ -1,20 +1,17 @@
 import { isIso, type VideoFormat } from '../../core/formats/video';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
-import { boxesIn, boxesOf, findBox } from '../image/containers/boxes';
+import { boxesIn, boxesOf, findBox, findInside } from '../image/containers/boxes';
 import { openPictureFile } from '../image/containers/picture-file';
 import type { Bytes } from '../io/bytes';
 
-const TRACK_TO_SETUPS = ['mdia', 'minf', 'stbl', 'stsd'];
 /** The version, the flags and the count. */
 const SETUPS_HEADER_BYTES = 8;
 const CODED_TRACK = /^(avc|hvc|hev|vp0|mp4a)/;
 const SIDE_DATA = ['-show_entries', 'packet=stream_index:packet_side_data'];
 
 async function hasSeveralSetups(track: Bytes): Promise<boolean> {
-  let content: Bytes | undefined = track;
-  for (const type of TRACK_TO_SETUPS) content = await findBox(await boxesIn(content), type);
-  const setups = await boxesIn(content, SETUPS_HEADER_BYTES);
+  const setups = await boxesIn(await findInside(track, 'mdia/minf/stbl/stsd'), SETUPS_HEADER_BYTES);
   return setups.filter(({ type }) => CODED_TRACK.test(type)).length > 1;
 }
 

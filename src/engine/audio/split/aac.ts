@@ -3,13 +3,15 @@ import { assertFinished, ffmpeg } from '../../ffmpeg';
 import { joined } from '../../io/bytes';
 import { blobSource } from '../../io/reader';
 import { CODECS, usesFastAacCoder } from '../codecs';
-import { withSleeve } from '../sleeve';
+import { withSleeve } from '../sleeve-command';
 import { changeOverWhereAlike } from './joiner';
 import type { SplicerFor } from './splicer';
 
 const FRAME_SAMPLES = 1024;
+/** Above it, the run-in is too few seconds for the rate control. */
+const HIGHEST_HZ = 48000;
 /** The packets wait in memory until FFmpeg puts them into an M4A. */
-const MOST_BYTES = 45 * MB;
+const MOST_BYTES = 90 * MB;
 
 /**
  * The encoder's rate control takes many seconds to climb from its usual first guess, 120, to where easy sound
@@ -28,7 +30,7 @@ export const aacSplicer: SplicerFor = (plan) => ({
   // The other coder's rate control remembers too long for any run-in.
   suits:
     usesFastAacCoder(plan) &&
-    plan.sampleRateHz <= 48000 &&
+    plan.sampleRateHz <= HIGHEST_HZ &&
     plan.seconds * (plan.bitrateKbps ?? 0) * BYTES_A_KILOBIT <= MOST_BYTES,
   frameSamples: FRAME_SAMPLES,
   seam: {
@@ -43,15 +45,9 @@ export const aacSplicer: SplicerFor = (plan) => ({
       add: (packets) => void held.push(new Blob([joined(packets)])),
       async finish(samples) {
         const { args, inputs } = withSleeve(sleeve, '0:a');
-        const copy = [
-          '-c:a',
-          'copy',
-          ...timing(samples, plan.sampleRateHz),
-          ...CODECS.aac.muxer(plan),
-          'output',
-        ];
+        const copy = ['-c:a', 'copy', ...timing(samples, plan.sampleRateHz)];
         const run = await ffmpeg(task, {
-          args: ['-f', 'aac', '-i', 'input', ...args, ...copy],
+          args: ['-f', 'aac', '-i', 'input', ...args, ...copy, ...CODECS.aac.muxer(plan), 'output'],
           inputs: { ...inputs, input: blobSource(new Blob(held)) },
           outputs: { output },
         });

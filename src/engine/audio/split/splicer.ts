@@ -4,7 +4,8 @@ import type { Sink } from '../../io/services';
 import { Writer } from '../../io/writer';
 import { CODECS } from '../codecs';
 import type { Plan } from '../plan';
-import { emptyFile, type Sleeve } from '../sleeve';
+import type { Sleeve } from '../sleeve';
+import { emptyFile } from '../sleeve-command';
 import type { Seam } from './joiner';
 
 /** Puts packets into a file. */

@@ -41,6 +41,12 @@ export const boxesIn = (content: Bytes | undefined, skip = 0): Promise<Box[]> =>
 export const findBox = async (boxes: Box[], wanted: string): Promise<Bytes | undefined> =>
   boxes.find(({ type }) => type === wanted)?.read();
 
+/** The content at a path of boxes within boxes, such as "mdia/hdlr". */
+export async function findInside(content: Bytes | undefined, path: string): Promise<Bytes | undefined> {
+  for (const type of path.split('/')) content = await findBox(await boxesIn(content), type);
+  return content;
+}
+
 /** Reads a box's fields in turn. Each call takes a big-endian number of so many bytes. */
 export function fieldsOf(content: Bytes): (bytes: number) => number {
   const view = viewOf(content);
