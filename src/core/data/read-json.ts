@@ -12,22 +12,23 @@ const BAD_TEXT = ['InvalidUnicode', 'InvalidEscapeCharacter', 'InvalidCharacter'
 export function readJson(report: Report): Value[] {
   const { text } = report;
   const shared = nameSharer((names) => distinctNames(names, report));
-  const documents = new Mapping();
-  const outer: Mapping[] = [];
-  /** What is being filled. For a list, it has no names. */
-  let open = documents;
+  /** Those of every open object and list, outermost first. Each is cut out when it closes, with no room to spare. */
+  const [names, values]: [string[], Value[]] = [[], []];
+  /** Where the values of each open one begin. */
+  const open: number[] = [];
   let start = 0;
   let next: number | null = 0;
 
   function begin(offset: number) {
-    if (outer.push(open) > LIMITS.dataDepth)
+    if (open.push(values.length) > LIMITS.dataDepth)
       throw report.failure('data-too-deep', { limit: LIMITS.dataDepth }, start + offset);
-    open = new Mapping();
   }
 
-  function end(value: Value) {
-    open = outer.pop() ?? documents;
-    open.values.push(value);
+  const end = () => values.splice(open.pop() ?? 0);
+
+  function endObject() {
+    const own = end();
+    values.push(new Mapping(shared(names.splice(names.length - own.length), open.length), own));
   }
 
   function failureOf(error: string, at: number, length: number) {
@@ -40,12 +41,12 @@ export function readJson(report: Report): Value[] {
   const visitor: JSONVisitor = {
     onObjectBegin: begin,
     onArrayBegin: begin,
-    onObjectProperty: (name) => open.names.push(name),
-    onObjectEnd: () => end(new Mapping(shared(open.names, outer.length), open.values)),
-    onArrayEnd: () => end(open.values),
+    onObjectProperty: (name) => names.push(name),
+    onObjectEnd: endObject,
+    onArrayEnd: () => values.push(end()),
     onLiteralValue(value: null | boolean | string | number, offset, length) {
       const at = start + offset;
-      open.values.push(typeof value === 'number' ? new Numeral(text.slice(at, at + length)) : value);
+      values.push(typeof value === 'number' ? new Numeral(text.slice(at, at + length)) : value);
     },
     onComment: (offset) => report.warn('data-comments', {}, start + offset),
     onError(code, offset, length) {
@@ -61,5 +62,5 @@ export function readJson(report: Report): Value[] {
     [start, next] = [next, null];
     visit(text.slice(start), visitor, { allowTrailingComma: true, allowEmptyContent: true });
   }
-  return documents.values;
+  return values;
 }
