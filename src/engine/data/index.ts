@@ -9,7 +9,7 @@ import script from './data.worker.ts?worker';
 const dataWorker = workerOf<DataApi>(script);
 
 /** Peak memory for each byte of input. A table is read row by row; the others are held as a tree. */
-const MEMORY_PER_BYTE: Record<DataFormat, number> = { csv: 4, json: 12, yaml: 24 };
+const MEMORY_PER_BYTE: Record<DataFormat, number> = { csv: 6, json: 12, yaml: 24 };
 const WORKER_MEMORY = 32 * MB;
 
 /** One record, as each format writes it. */
