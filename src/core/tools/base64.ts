@@ -14,8 +14,8 @@ const TEXT: FileKind = { extension: 'txt', mime: 'text/plain' };
 const UNKNOWN: FileKind = { extension: 'bin', mime: 'application/octet-stream' };
 
 export const DATA_URL = /^\s*data:[^,]*;base64,/i;
-/** Line breaks, and the lines around a PEM key or certificate. */
-const WRAPPING = /-----(?:BEGIN|END) [A-Z\d ]+-----|\s/g;
+/** The lines around a PEM key or certificate. */
+const PEM_LINE = /-----(?:BEGIN|END) [A-Z\d ]+-----/g;
 /** What may be the first half of such a line, whose dashes would pass for digits. */
 const UNFINISHED_LINE = /\n-[-A-Z\d ]{0,60}$/;
 /** What React Native draws on both platforms. */
@@ -41,6 +41,12 @@ function bytesOf(digits: string): Bytes {
     .slice(0, Math.floor((digits.length * GROUP_BYTES) / GROUP_LENGTH));
 }
 
+function assertPadding(afterDigits: string) {
+  const stranger = /[^\w+/=-]/u.exec(afterDigits);
+  if (stranger) throw new Failure('base64-character', { character: stranger[0] });
+  if (!/^={0,2}$/.test(afterDigits)) throw new Failure('base64-padding');
+}
+
 const decoded =
   (flow: Flow): Flow =>
   async (take) => {
@@ -49,11 +55,11 @@ const decoded =
 
     /** Decodes the whole groups, and keeps what is left of the last for the next piece. */
     function add(piece: string) {
-      const text = (rest === undefined ? piece.replace(DATA_URL, '') : rest + piece).replace(WRAPPING, '');
-      const stranger = /[^\w+/=-]/u.exec(text);
-      if (stranger) throw new Failure('base64-character', { character: stranger[0] });
-      if (/=[^=]|={3}/.test(text)) throw new Failure('base64-padding');
-      const { length } = text.replace(/=+$/, '');
+      const text = (rest === undefined ? piece.replace(DATA_URL, '') : rest + piece)
+        .replace(PEM_LINE, '')
+        .replace(/\s+/g, '');
+      const [{ length } = ''] = /^[\w+/-]*/.exec(text) ?? [];
+      assertPadding(text.slice(length));
       const whole = length - (length % GROUP_LENGTH);
       rest = text.slice(whole);
       return take(bytesOf(text.slice(0, whole)));

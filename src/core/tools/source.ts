@@ -19,8 +19,10 @@ export type Flow = (take: (bytes: Bytes) => void | Promise<void>, signal?: Abort
 /** Longer text is too slow to edit in a field, or to convert at every key on the screen's own thread. */
 export const LONGEST_TYPED = 20_000;
 
-/** Small enough to work through between two frames. */
-const SLICE_BYTES = 96 * KiB;
+/** Slices double for as long as they are quick. Each is whole groups of Base64. */
+const SLICE_BYTES = { first: 96 * KiB, largest: 768 * KiB };
+/** The screen can wait twice this long without it being felt. */
+const QUICK_MS = 25;
 
 export const isTyped = (source: Source): boolean =>
   typeof source === 'string' && source.length <= LONGEST_TYPED;
@@ -31,13 +33,15 @@ export function flowOf({ files, contents }: Disk, source: Source): Flow {
     if (typeof source !== 'string') await assertPresent(files, [source]);
     const whole = typeof source === 'string' ? toUtf8(source) : source;
     const size = 'uri' in whole ? whole.size : whole.length;
-    for (let at = 0; at < size; at += SLICE_BYTES) {
+    for (let at = 0, most = SLICE_BYTES.first; at < size;) {
       if (at > 0) await pause(0);
-      const length = Math.min(SLICE_BYTES, size - at);
+      const [length, started] = [Math.min(most, size - at), Date.now()];
       const slice =
         'uri' in whole ? await contents.read(whole.uri, at, length) : whole.slice(at, at + length);
       if (slice.length !== length) throw new Error('The file changed while it was read.');
       await take(slice);
+      at += length;
+      if (Date.now() - started < QUICK_MS) most = Math.min(2 * most, SLICE_BYTES.largest);
     }
   };
 }
