@@ -17,20 +17,18 @@ const PUNCTUATION = ['?', '¿', '\u061f', '!', '=', '~', '≈'];
 /** No phrase has more, and trying every one of a long text would be slow. */
 const MOST_CUTS = 4;
 
-function patternOf(word: string): string {
-  const before = LETTER.test(word.slice(0, 1)) ? `(?<!${LETTER.source})` : '';
-  const after = LETTER.test(word.slice(-1)) ? `(?!${LETTER.source})` : '';
-  return before + word.replace(/[.*+?^${}()|[\]\\]/g, '\\$&') + after;
-}
+/** Anywhere but between two letters. */
+const EDGE = `(?!(?<=${LETTER.source})${LETTER.source})`;
 
 /** A pattern for any of the words, whole, with the longest first. */
-export const anyOf = (words: string[]) =>
-  words
+export function anyOf(words: string[]): string {
+  const patterns = words
     .map((word) => normalise(word))
     .filter(Boolean)
     .sort((a, b) => b.length - a.length)
-    .map(patternOf)
-    .join('|');
+    .map((word) => word.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
+  return `${EDGE}(?:${patterns.join('|')})${EDGE}`;
+}
 
 export function createSmallWords(joiners: string[], fillers: string[], ands: string[]): SmallWords {
   const joiner = new RegExp(anyOf([...joiners, ...ARROWS]), 'gi');
