@@ -17,27 +17,18 @@ export interface Shaped {
   level: number;
   width: number;
   isSpace: boolean;
-  /** Draws it at the pen, and moves the pen on. */
+  /** A space that widens to the next tab stop. */
+  isTab: boolean;
+  /** Draws it at the pen, and moves the pen on. It starts and ends inside the string of a `[<…>]TJ`, so runs just join. */
   operators: string;
   /** Drawn as shapes. As characters they would turn up as junk in what a reader copies or searches. */
   ornaments: Ornament[];
 }
 
-const WORDS_REMEMBERED = 50_000;
+/** The operators that move the pen on. */
+export const advance = (width: number): string => `>${-width}<`;
 
-/** Shaping is slow, and a text repeats its words. */
-export function createShaper(): (text: string, face: Typeface, level: number) => Shaped {
-  const known = new Map<string, Shaped>();
-  return (text, face, level) => {
-    const key = `${face.name} ${level} ${text}`;
-    const shaped = known.get(key) ?? shape(text, face, level);
-    if (known.size === WORDS_REMEMBERED) known.clear();
-    known.set(key, shaped);
-    return shaped;
-  };
-}
-
-function shape(text: string, face: Typeface, level: number): Shaped {
+export function shape(text: string, face: Typeface, level: number): Shaped {
   const isRightToLeft = level % 2 === 1;
   const seen = isRightToLeft
     ? text.replace(/./gu, (character) => bidi.getMirroredCharacter(character) ?? character)
@@ -45,10 +36,10 @@ function shape(text: string, face: Typeface, level: number): Shaped {
   const { glyphs, positions } = face.font.layout(seen, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
 
   const ornaments: Ornament[] = [];
-  let [operators, width, pen, rise] = ['[', 0, 0, 0];
+  let [operators, width, pen, rise] = ['', 0, 0, 0];
   function moveTo(x: number, y: number) {
-    if (y !== rise) operators += `]TJ ${y / UNITS_AN_EM} Ts[`;
-    if (x !== pen) operators += pen - x;
+    if (y !== rise) operators += `>]TJ ${y / UNITS_AN_EM} Ts[<`;
+    if (x !== pen) operators += advance(x - pen);
     [pen, rise] = [x, y];
   }
 
@@ -61,16 +52,9 @@ function shape(text: string, face: Typeface, level: number): Shaped {
     // An invisible character comes back as a space without width.
     if (!meaning || (meaning === ' ' && xAdvance === 0)) continue;
     moveTo(x, y);
-    operators += `<${face.codeOf(glyph, meaning)}>`;
+    operators += face.codeOf(glyph, meaning);
     pen += face.scaled(glyph.advanceWidth);
   }
   moveTo(width, 0);
-  return {
-    face,
-    level,
-    width,
-    ornaments,
-    isSpace: !text.trim(),
-    operators: `${operators}]TJ`,
-  };
+  return { face, level, width, ornaments, operators, isSpace: !text.trim(), isTab: false };
 }

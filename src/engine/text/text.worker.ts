@@ -4,8 +4,11 @@ import { Failure } from '../../core/problems';
 import type { Bytes } from '../io/bytes';
 import { type ReadableSource, readAll } from '../io/reader';
 import type { Sink } from '../io/services';
+import { inSteps } from '../workers/progress';
 import { serveWorker } from '../workers/serve';
 import { typeset } from './typeset';
+
+const PROGRESS_STEP = 0.02;
 
 function decode(bytes: Bytes): string {
   try {
@@ -17,7 +20,7 @@ function decode(bytes: Bytes): string {
 
 const api = {
   toPdf: async (source: ReadableSource, paper: Size, sink: Sink, onProgress: (fraction: number) => unknown) =>
-    typeset(decode(await readAll(source)), paper, sink, onProgress),
+    typeset(decode(await readAll(source)), paper, sink, inSteps(PROGRESS_STEP, onProgress)),
 };
 
 export type TextApi = typeof api;

@@ -3,6 +3,7 @@ import { loadFileBytes } from '../io/shipped';
 import { FONT_FILES } from './font-files';
 import { Typeface } from './typeface';
 
+const ASCII = /[ -~]+/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cc}\p{Zl}\p{Zp}]/u;
 const ATTACHED = /[\p{M}\p{Default_Ignorable_Code_Point}]/u;
 
@@ -35,7 +36,7 @@ export async function typefacesFor(text: string): Promise<Typefaces> {
     new Typeface(create(await loadFileBytes(file)) as Font, name);
   const general = await load(FONT_FILES.general, 'F');
   const faces = new Map<string, Typeface>();
-  let missing = [...new Set(text)].filter(
+  let missing = [...new Set(text.replace(ASCII, ''))].filter(
     (character) => !INVISIBLE.test(character) && !has(general, character),
   );
 

@@ -16,7 +16,7 @@ const [TYPE_SIZE, LINE_HEIGHT, MARGIN] = [11, 16, 60];
 const LINE_END = /\r\n|[\n\v\r\x85\u2028\u2029]/;
 const PAGE_END = /\r?\n?\f\r?\n?/;
 // eslint-disable-next-line no-control-regex -- A terminal's colour codes, and control characters that mean nothing in print.
-const UNPRINTED = /\x1b\[[\d;]*[a-z]|[^\P{Cc}\t-\r\x85]/giu;
+const UNPRINTED = /\x1b\[[\d;]*[a-zA-Z]|[\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f]/g;
 
 const points = (units: number) => (units * TYPE_SIZE) / UNITS_AN_EM;
 /** Puts the origin at a place, and makes an em the unit of length. */
@@ -72,14 +72,14 @@ export async function typeset(
 function drawLine({ runs, indent }: Line, baseline: number, used: Map<string, Ornament>): string {
   let [text, shapes, pen] = ['', '', indent];
   for (const [at, { face, operators, ornaments, width }] of runs.entries()) {
-    text += face === runs[at - 1]?.face ? operators : `/${face.name} 1 Tf${operators}`;
+    text += face === runs[at - 1]?.face ? operators : `${text && '>]TJ'}/${face.name} 1 Tf[<${operators}`;
     for (const ornament of ornaments) {
       used.set(ornamentName(ornament), ornament);
       shapes += ` q ${placeAt(MARGIN + points(pen + ornament.x), baseline + points(ornament.y))} cm/${ornamentName(ornament)} Do Q`;
     }
     pen += width;
   }
-  return `BT ${placeAt(MARGIN + points(indent), baseline)} Tm${text.replaceAll(']TJ[', '').replaceAll('><', '')} ET${shapes}`;
+  return `BT ${placeAt(MARGIN + points(indent), baseline)} Tm${text && `${text}>]TJ`} ET${shapes}`;
 }
 
 async function embedResources(file: PdfFileWriter, faces: Typeface[], ornaments: Map<string, Ornament>) {
