@@ -6,7 +6,7 @@ import { withEditor } from './edit/lease';
 import { type Viewer, withDocument } from './pdfium/lease';
 
 /** A copy of all of such a file is quicker than a trip for each place at which PDFium looks. */
-export const COPIED_WHOLE_BYTES = 4 * MiB;
+export const COPIED_WHOLE_BYTES = 8 * MiB;
 /** Up to this size a file is fetched once for all workers. A larger one each reads in parts, as it needs them. */
 const SHARED_WHOLE_BYTES = 32 * MB;
 

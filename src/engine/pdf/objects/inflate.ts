@@ -50,6 +50,10 @@ function createInflater(windowBits: number) {
     } while (status === Z_OK);
     // The input is a view of the whole file, which the stream must not keep alive.
     stream.input = output;
-    return { status, bytes: joined(parts), unread: input.subarray(stream.next_in) };
+    return {
+      status,
+      bytes: (parts.length === 1 && parts[0]) || joined(parts),
+      unread: input.subarray(stream.next_in),
+    };
   };
 }

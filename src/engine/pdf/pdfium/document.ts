@@ -20,12 +20,16 @@ export interface OpenDocument {
   close(): void;
 }
 
-/** PDFium reads only the parts of the source that it needs. */
+let reader: Reader;
+/** Each function that is handed to PDFium is compiled, so one serves every document. */
+let getBlock: number | undefined;
+
+/** PDFium reads only the parts of the source that it needs. A worker has one document open at a time. */
 export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument {
   assertFileSize(source.size, LARGEST_BYTES);
   const { pdfium } = lib;
-  const reader = new Reader(source);
-  const getBlock = pdfium.addFunction((_, offset = 0, into = 0, length = 0) => {
+  reader = new Reader(source);
+  getBlock ??= pdfium.addFunction((_, offset = 0, into = 0, length = 0) => {
     const target = new Uint8Array(pdfium.HEAPU8.buffer, into >>> 0, length);
     return Number(reader.readIntoSync(target, offset >>> 0) === length);
   }, 'iiiii');
@@ -35,7 +39,7 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
   if (!handle && LOCKED.includes(lib.FPDF_GetLastError())) throw new Failure('pdf-password');
   // PDFium rebuilds a lost index from whatever objects it finds, which would pass half a file off as a whole one.
   const isSound = handle && lib.FPDF_DocumentHasValidCrossReferenceTable(handle);
-  if (!isSound && !hasEnding(reader, source.size)) throw new Failure('truncated');
+  if (!isSound && !hasEnding(source.size)) throw new Failure('truncated');
 
   const pageCount = handle && lib.FPDF_GetPageCount(handle);
   if (pageCount < 1) throw new Failure('damaged');
@@ -49,12 +53,11 @@ export function openDocument(lib: Pdfium, source: ReadableSource): OpenDocument 
     lib.PDFiumExt_CloseFormFillInfo(formInfo);
     lib.FPDF_CloseDocument(handle);
     pdfium.wasmExports.free(access);
-    pdfium.removeFunction(getBlock);
   }
   return { lib, handle, pageCount, form, close };
 }
 
-function hasEnding(reader: Reader, size: number): boolean {
+function hasEnding(size: number): boolean {
   return textAt(reader.readSync(Math.max(0, size - TAIL_BYTES), TAIL_BYTES)).includes('%%EOF');
 }
 

@@ -17,7 +17,6 @@ interface Runtime {
     free(pointer: number): void;
   };
   addFunction(callback: (...parameters: number[]) => number, signature: string): number;
-  removeFunction(pointer: number): void;
 }
 
 export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & { pdfium: Runtime };
