@@ -5,9 +5,9 @@ import { decodeScaledJpeg } from '../../image/codecs/scaled-jpeg';
 import { bareJpeg, describeJpeg } from '../../image/containers/jpeg';
 import { fileInMemory } from '../../image/containers/picture-file';
 import { encodeJpeg } from '../../image/encode-here';
+import { withCanvas } from '../../image/pixels/canvas';
 import { type Bytes, joined } from '../../io/bytes';
 import { serveWorker } from '../../workers/serve';
-import { keptContext } from '../kept-canvas';
 
 async function recode(jpeg: Bytes, stored: Size, size: Size, quality: number): Promise<Bytes | undefined> {
   const file = fileInMemory(jpeg);
@@ -15,11 +15,12 @@ async function recode(jpeg: Bytes, stored: Size, size: Size, quality: number): P
   if (!found.isCommonJpeg || found.model === 'cmyk' || !sameSize(found, stored)) return undefined;
   // A PDF ignores the orientation and the profile that its JPEG names.
   const picture = await decodeScaledJpeg(joined(await bareJpeg(file)), stored, size);
-  const context = keptContext(size);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(picture, 0, 0, size.width, size.height);
-  picture.close();
-  const recoded = await encodeJpeg(context.canvas, quality);
+  const recoded = await withCanvas(size, (context) => {
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(picture, 0, 0, size.width, size.height);
+    picture.close();
+    return encodeJpeg(context.canvas, quality);
+  });
   return transfer(recoded, [recoded.buffer]);
 }
 

@@ -2,12 +2,11 @@ import { transfer } from 'comlink';
 import type { Size } from '../../../core/image/geometry';
 import { Failure } from '../../../core/problems';
 import { encodeJpeg, encodePng } from '../../image/encode-here';
-import { canvasHolds, imageDataOf } from '../../image/pixels/canvas';
-import { moved, OPAQUE, type Pixels } from '../../image/pixels/pixels';
+import { canvasHolds } from '../../image/pixels/canvas';
+import { moved, OPAQUE } from '../../image/pixels/pixels';
 import type { ReadableSource } from '../../io/reader';
 import { serveWorker } from '../../workers/serve';
 import { textOf } from '../extract/page-text';
-import { keptContext } from '../kept-canvas';
 import { type OpenDocument, openDocument, pageSize } from './document';
 import { glyphsOn } from './glyphs';
 import { startPdfium } from './library';
@@ -34,12 +33,6 @@ async function withFonts<T>(work: (document: OpenDocument) => T | Promise<T>): P
   return work(open.document);
 }
 
-function onCanvas(pixels: Pixels): OffscreenCanvas {
-  const context = keptContext(pixels);
-  context.putImageData(imageDataOf(pixels), 0, 0);
-  return context.canvas;
-}
-
 const api = {
   async open(source: ReadableSource) {
     started ??= await start();
@@ -51,9 +44,11 @@ const api = {
   sizes: (pages: number[]) => pages.map((page) => ({ page, points: pageSize(open.document, page) })),
   text: (page: number) => withFonts((document) => textOf(glyphsOn(document, page))),
 
-  pixels: (page: number, size: Size) =>
+  grey: (page: number, size: Size) =>
     withFonts((document) =>
-      withPixels(document, page, size, (lent) => moved({ ...lent, data: lent.data.slice() })),
+      withPixels(document, page, { ...size, isGrey: true }, (lent) =>
+        moved({ ...lent, data: lent.data.slice() }),
+      ),
     ),
 
   async picture(page: number, size: Size, { target, quality, dpi }: PictureSetting) {
@@ -61,7 +56,7 @@ const api = {
     const metadata = dpi ? { dpi: { x: dpi, y: dpi } } : {};
     const file = await withFonts((document) =>
       withPixels(document, page, size, (pixels) =>
-        target === 'jpeg' ? encodeJpeg(onCanvas(pixels), quality, metadata) : encodePng(pixels, metadata),
+        target === 'jpeg' ? encodeJpeg(pixels, quality, metadata) : encodePng(pixels, metadata),
       ),
     );
     return transfer(file, [file.buffer]);
