@@ -30,12 +30,13 @@ test.each([
   ['was flushed and never finished', deflateSync(DRAWING, { finishFlush: constants.Z_SYNC_FLUSH }), FLATE],
   ['is empty', Buffer.alloc(0), FLATE],
   ['is plain, and padded with zeros', Buffer.concat([DRAWING, Buffer.alloc(40)]), {}],
-  ['has an unknown filter', DRAWING, { Filter: 'BrotliDecode' }],
+  ['has a new filter', DRAWING, { Filter: 'BrotliDecode' }],
 ])('a drawing that %s is sound', async (_, data, entries) => {
   expect(await problemWith(data, entries)).toBeUndefined();
 });
 
 test.each([
+  ['names a filter that does not exist', DEFLATED, { Filter: 'FlateDEcode' }],
   ['breaks off', DEFLATED.subarray(0, -20), FLATE],
   ['is plain, and partly zeroed', Buffer.from(DRAWING).fill(0, 100, 612), {}],
   ['is plain, and partly junk', Buffer.from(DRAWING).fill(0xff, 0, 100), {}],

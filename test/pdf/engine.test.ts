@@ -70,6 +70,17 @@ test('a damaged page is named by every tool, and the other pages can still be ha
   expect((await app.convert(torn, 'pdf', { split: '1,3' })).outputs).toHaveLength(2);
 });
 
+test('a file that counts too few pages is mended when it is rewritten, and otherwise refused', async () => {
+  const path = app.write(
+    'short.pdf',
+    Buffer.from(readFileSync(THREE_PAGES, 'latin1').replace('/Count 3', '/Count 2'), 'latin1'),
+  );
+  expect((await asRead((await app.convert(path, 'pdf', { rotate: 90 })).outputs[0])).turns).toEqual([
+    90, 90, 90,
+  ]);
+  expect((await app.convert(path, 'txt')).error).toBe('This PDF file is damaged and cannot be read.');
+});
+
 test('chosen pages become pictures at the chosen resolution', async () => {
   const { outputs } = await app.convert(THREE_PAGES, 'png', { pages: '3, 1', dpi: 100 });
   expect(outputs.map((path) => basename(path))).toEqual(['three-pages-1.png', 'three-pages-3.png']);
@@ -172,6 +183,9 @@ describe('merge, split and rotate', () => {
       expect(await exifr.gps((await picturesIn(output))[0].data)).toBeUndefined();
       expect(readFileSync(output, 'latin1').match(/GPSLatitude|Kept/g)).toEqual(['Kept']);
     }
+    const misnamed = Buffer.from(readFileSync(located, 'latin1').replace('DCTDecode', 'DCTDecodf'), 'latin1');
+    const [cleaned] = (await app.convert(app.write('misnamed.pdf', misnamed), 'pdf', { rotate: 90 })).outputs;
+    expect(await exifr.gps((await picturesIn(cleaned))[0].data)).toBeUndefined();
     const [kept] = (await app.convert(located, 'pdf', { rotate: 90, stripLocation: false })).outputs;
     expect(await exifr.gps((await picturesIn(kept))[0].data)).toHaveProperty('latitude');
   });

@@ -4,7 +4,7 @@ import type { DomainEngine } from '../domain';
 import { toDataUrl } from '../io/data-url';
 import { holdUpTo } from '../io/reader';
 import { showsLocation } from './location';
-import { COPIED_WHOLE_BYTES } from './page-work';
+import { COPIED_WHOLE_BYTES, withChosenPages } from './page-work';
 import { withDocument } from './pdfium/lease';
 import { probeRead, probeWrite } from './probe';
 import { pagesToImages } from './to-images';
@@ -36,9 +36,9 @@ export const pdfEngine: DomainEngine<'pdf', PdfTarget> = {
 
   convert({ inputs: [{ source }, ...others], target, options }, task) {
     if (target === 'pdf') return editPdf([source, ...others.map((input) => input.source)], options, task);
-    return target === 'txt'
-      ? pagesToText(source, options, task)
-      : pagesToImages(source, target, options, task);
+    return withChosenPages(task, source, options, (chosen) =>
+      target === 'txt' ? pagesToText(chosen, options, task) : pagesToImages(chosen, target, options, task),
+    );
   },
 
   probeRead,

@@ -1,5 +1,7 @@
 // What turning pages into pictures and into text have in common.
+import type { Options } from '../../core/formats/options';
 import { MB, MiB } from '../../core/limits';
+import { chosenPages } from '../../core/pdf/page-ranges';
 import type { Task } from '../domain';
 import { blobSource, holdUpTo, type ReadableSource, readBlob } from '../io/reader';
 import { withEditor } from './edit/lease';
@@ -10,22 +12,33 @@ export const COPIED_WHOLE_BYTES = 8 * MiB;
 /** Up to this size a file is fetched once for all workers. A larger one each reads in parts, as it needs them. */
 const SHARED_WHOLE_BYTES = 32 * MB;
 
-export async function sharedSource(source: ReadableSource): Promise<ReadableSource> {
-  const isShared = source.size > COPIED_WHOLE_BYTES && source.size <= SHARED_WHOLE_BYTES;
-  return isShared ? blobSource(await readBlob(source), source.name) : holdUpTo(COPIED_WHOLE_BYTES, source);
+export interface ChosenPages {
+  source: ReadableSource;
+  /** Of all the file's pages. */
+  count: number;
+  pages: Awaited<ReturnType<Viewer['sizes']>>;
 }
 
-/** The work's result, unless one of the pages is damaged. Only a file that is held whole can be searched for that. */
-export async function unlessDamaged<T>(
+/** Works on the pages that the options choose and, in a file that is fetched whole, searches them for damage meanwhile. */
+export async function withChosenPages<T>(
   task: Task,
-  source: ReadableSource,
-  pages: number[],
-  work: Promise<T>,
+  file: ReadableSource,
+  options: Options,
+  work: (chosen: ChosenPages) => Promise<T>,
 ): Promise<T> {
-  if (source.size > SHARED_WHOLE_BYTES) return work;
+  const isWhole = file.size <= SHARED_WHOLE_BYTES;
+  const isBlob = isWhole && file.size > COPIED_WHOLE_BYTES;
+  const source = isBlob
+    ? blobSource(await readBlob(file), file.name)
+    : await holdUpTo(COPIED_WHOLE_BYTES, file);
+  const { count, pages } = await withDocument(task, source, async (viewer, count) => ({
+    count,
+    pages: await viewer.sizes(chosenPages(options.pages, count)),
+  }));
+  const numbers = pages.map(({ page }) => page);
   const [result] = await Promise.all([
-    work,
-    withEditor(task, (editor) => editor.checkPages(source, pages), { light: true }),
+    work({ source, count, pages }),
+    isWhole && withEditor(task, (editor) => editor.checkPages(source, count, numbers), { light: true }),
   ]);
   return result;
 }

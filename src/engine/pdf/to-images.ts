@@ -2,12 +2,11 @@ import type { Options } from '../../core/formats/options';
 import { DEFAULT_DPI } from '../../core/formats/pdf';
 import { areaOf, scaled } from '../../core/image/geometry';
 import { assertPictureArea } from '../../core/limits';
-import { chosenPages, suffixOf } from '../../core/pdf/page-ranges';
+import { suffixOf } from '../../core/pdf/page-ranges';
 import { POINTS_AN_INCH } from '../../core/pdf/paper';
 import type { ConvertTask, Produced } from '../domain';
-import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
-import { acrossWorkers, reserveLanes, sharedSource, unlessDamaged } from './page-work';
+import { acrossWorkers, type ChosenPages, reserveLanes } from './page-work';
 import { VIEWER_BYTES, withDocument } from './pdfium/lease';
 import type { PictureSetting } from './pdfium/pdfium.worker';
 
@@ -15,28 +14,22 @@ import type { PictureSetting } from './pdfium/pdfium.worker';
 const BYTES_A_PIXEL = 12;
 
 export async function pagesToImages(
-  file: ReadableSource,
+  { source, count, pages }: ChosenPages,
   target: PictureSetting['target'],
-  { pages, quality, dpi = DEFAULT_DPI }: Options,
+  { quality, dpi = DEFAULT_DPI }: Options,
   task: ConvertTask,
 ): Promise<Produced[]> {
-  const source = await sharedSource(file);
-  const { count, sizes } = await withDocument(task, source, async (viewer, count) => ({
-    count,
-    sizes: await viewer.sizes(chosenPages(pages, count)),
-  }));
-  const pictures = sizes.map(({ page, points }) => ({ page, size: scaled(points, dpi / POINTS_AN_INCH) }));
+  const pictures = pages.map(({ page, points }) => ({ page, size: scaled(points, dpi / POINTS_AN_INCH) }));
   const pixels = Math.max(...pictures.map(({ size }) => areaOf(size)));
   assertPictureArea(pixels);
 
   const lanes = await reserveLanes(task, pictures.length, VIEWER_BYTES + pixels * BYTES_A_PIXEL);
   let done = 0;
-  const drawing = acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
+  return acrossWorkers({ task, source, lanes }, pictures, async (viewer, { page, size }) => {
     const output = task.createOutput();
     await writeAll(output, [await viewer.picture(page, size, { target, quality, dpi })]);
     task.progress(++done / pictures.length);
     const suffix = count > 1 ? suffixOf({ first: page, last: page }, count) : undefined;
     return { output, suffix, expect: { format: target, ...size } };
   });
-  return unlessDamaged(task, source, chosenPages(pages, count), drawing);
 }

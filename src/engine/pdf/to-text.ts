@@ -1,13 +1,12 @@
 import pLimit from 'p-limit';
 import type { Options } from '../../core/formats/options';
-import { chosenPages, writePages } from '../../core/pdf/page-ranges';
+import { writePages } from '../../core/pdf/page-ranges';
 import { Failure } from '../../core/problems';
 import type { ConvertTask, Produced } from '../domain';
 import { toUtf8 } from '../io/bytes';
-import type { ReadableSource } from '../io/reader';
 import { writeAll } from '../io/writer';
 import { readScan, RECOGNISER_BYTES } from './ocr/read-scan';
-import { acrossWorkers, reserveLanes, sharedSource, unlessDamaged } from './page-work';
+import { acrossWorkers, type ChosenPages, reserveLanes } from './page-work';
 import { VIEWER_BYTES, withDocument } from './pdfium/lease';
 
 /** A form feed, as other programs that turn PDFs into text write between pages. */
@@ -18,21 +17,18 @@ const PAGES_A_LANE = 8;
 const RECOGNITION_COST = 200;
 
 export async function pagesToText(
-  file: ReadableSource,
+  { source, pages: chosen }: ChosenPages,
   options: Options,
   task: ConvertTask,
 ): Promise<Produced[]> {
-  const source = await sharedSource(file);
-  const numbers = await withDocument(task, source, (_, count) => chosenPages(options.pages, count));
-  const lanes = Math.min(task.cores, Math.ceil(numbers.length / PAGES_A_LANE));
-  let [work, done] = [numbers.length, 0];
-  const reading = acrossWorkers({ task, source, lanes }, numbers, async (viewer, number) => {
+  const lanes = Math.min(task.cores, Math.ceil(chosen.length / PAGES_A_LANE));
+  let [work, done] = [chosen.length, 0];
+  const pages = await acrossWorkers({ task, source, lanes }, chosen, async (viewer, { page: number }) => {
     const text = await viewer.text(number);
     if (!text) work += RECOGNITION_COST;
     task.progress(++done / work);
     return { number, text, isSure: true };
   });
-  const pages = await unlessDamaged(task, source, numbers, reading);
 
   const scans = pages.filter(({ text }) => !text);
   if (scans.length > 0) {

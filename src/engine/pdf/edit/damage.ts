@@ -1,17 +1,29 @@
 // Viewers draw a damaged page as far as they can and say nothing, so its instructions are checked here.
 import { Failure } from '../../../core/problems';
 import { textAt } from '../../io/bytes';
+import { type ReadableSource, readAll } from '../../io/reader';
 import { tokensIn } from '../objects/content';
 import { undoFilters } from '../objects/filters';
 import { descend } from '../objects/trees';
-import { type Dict, isDict } from '../objects/values';
-import type { Original } from './original';
+import { type Dict, isDict, type Value } from '../objects/values';
+import { type Original, readOriginal } from './original';
 
 /** What no operator or number holds. Names, strings and comments may hold anything. */
 const JUNK = /^(?![/(%]).*[^!-~]/s;
 /** A lost sector, but not the padding with which some programs end a stream. */
-const ZEROED = /\0{256}[^\0\s]/;
+const ZEROED = /\0{256}\s*[^\0\s]/;
+/** Sound ones that libpdf cannot undo. */
+const UNCHECKED_FILTERS: Value[] = ['Crypt', 'BrotliDecode'];
 const INLINE_PICTURE = /\bID\s/;
+
+/** For a file in which PDFium finds `count` pages. PDFium alone judges one that cannot be parsed here. */
+export async function checkPages(source: ReadableSource, count: number, numbers: number[]): Promise<void> {
+  const original = await readOriginal(source.name, await readAll(source));
+  if (!original) return;
+  if (original.pages.length > count) throw new Failure('damaged');
+  const chosen = new Set(numbers);
+  assertSoundPages(original, (_, at) => chosen.has(at + 1));
+}
 
 /** Refuses the first of an original's `chosen` pages that is damaged. */
 export function assertSoundPages(
@@ -22,7 +34,8 @@ export function assertSoundPages(
   let page = 0;
   for (const dict of descend(pages.filter(chosen), drawnWith)) {
     page = numbers.get(dict) ?? page;
-    if (holed.has(dict) || isGarbled(dict)) throw new Failure('page-damaged', { page, name });
+    if (holed.has(dict) || (numbers.has(dict) && lacksInstructions(dict)) || isGarbled(dict))
+      throw new Failure('page-damaged', { page, name });
   }
 }
 
@@ -33,15 +46,19 @@ function drawnWith(dict: Dict): Dict[] {
   return [...dict.dicts('Contents'), ...dict.dicts('Resources'), ...forms];
 }
 
+/** An empty dictionary is how some programs say that a page is blank. */
+const lacksInstructions = (page: Dict) =>
+  page.list('Contents').some((part) => (isDict(part) ? !part.data && part.size > 0 : part !== null));
+
 function isGarbled(stream: Dict): boolean {
-  if (!stream.data) return false;
+  if (!stream.data || stream.list('Filter').some((filter) => UNCHECKED_FILTERS.includes(filter)))
+    return false;
   try {
     const data = undoFilters(stream, stream.data);
     // Deflated data has a checksum. Of any other, only the look can tell.
     return !stream.has('Filter') && holdsJunk(textAt(data));
-  } catch (error) {
-    // Any other error is for a filter that is not known here.
-    return error instanceof Failure;
+  } catch {
+    return true;
   }
 }
 

@@ -1,8 +1,6 @@
-import { type ReadableSource, readAll } from '../../io/reader';
 import { serveWorker } from '../../workers/serve';
-import { assertSoundPages } from './damage';
+import { checkPages } from './damage';
 import { type Editor, openEditor } from './editor';
-import { readOriginal } from './original';
 
 /** A worker is lent to one call at a time. */
 let editor: Editor | undefined;
@@ -13,13 +11,7 @@ function opened(): Editor {
 }
 
 const api = {
-  /** For pages that PDFium reads. It alone judges a file that cannot be parsed here. */
-  async checkPages(source: ReadableSource, pages: number[]) {
-    const original = await readOriginal(source.name, await readAll(source));
-    const chosen = new Set(pages);
-    if (original) assertSoundPages(original, (_, at) => chosen.has(at + 1));
-  },
-
+  checkPages,
   open: async (...request: Parameters<typeof openEditor>) => (editor = await openEditor(...request)).plan,
   close: () => void (editor = undefined),
   findPictures: (...request: Parameters<Editor['findPictures']>) => opened().findPictures(...request),

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../core/arithmetic';
 import { signatureOffset } from '../../../core/formats/pdf';
 import { MiB } from '../../../core/limits';
 import { ascii, type Bytes, joined, textAt } from '../../io/bytes';
@@ -45,12 +46,22 @@ async function tryReading(bytes: Bytes): Promise<Reading | undefined> {
   const catalog = parsed?.trailer.dict('Root');
   if (!parsed || !catalog) return undefined;
   const pageTree = pageTreeOf(catalog);
-  const pages = pageTree.filter((node) => !node.has('Kids') && node.get('Type') !== 'Pages');
+  const pages = pageTree.filter(isPage);
   // Without its count, nothing shows whether damage has taken some of a node's pages.
   const mayLackPages = (node: Dict) => node.has('Kids') && (!node.has('Count') || parsed.holed.has(node));
   const isWhole = pages.length >= (pageTree[0]?.number('Count') || 1) && !pageTree.some(mayLackPages);
-  return isWhole ? { ...parsed, catalog, pageTree, pages } : undefined;
+  if (!isWhole) return undefined;
+  pageTree.toReversed().forEach(recount);
+  return { ...parsed, catalog, pageTree, pages };
 }
+
+/** A reader shows no more pages than a node counts. */
+function recount(node: Dict) {
+  const countOf = (kid: Dict) => (isPage(kid) ? 1 : (kid.number('Count') ?? 0));
+  if (!isPage(node)) node.set('Count', sumBy(kidsOf(node), countOf));
+}
+
+const isPage = (node: Dict) => !node.has('Kids') && node.get('Type') !== 'Pages';
 
 function pageTreeOf(catalog: Dict): Dict[] {
   const listed = new Set<Dict>();

@@ -32,10 +32,13 @@ export async function removeLocation({ dicts, trailer }: Original, cleanXmp: Xmp
   for (const stream of dicts.filter(({ data }) => data)) {
     const filter = pictureFilterOf(stream);
     const mayCarry = !!filter || packets.has(stream) || attachments.has(stream) || !stream.has('Filter');
-    const data = mayCarry ? unpacked(stream) : undefined;
+    // Where a damaged file misnames a photo's filter, the photo is still there as it is stored.
+    const data = (mayCarry && unpacked(stream)) || stream.data;
     const cleaned = data && (await withoutPlace(data, packets.has(stream), cleanXmp));
     if (!cleaned) continue;
-    withData(stream, cleaned, filter).dict('Params')?.assign({ Size: cleaned.length, CheckSum: undefined });
+    if (data === stream.data) stream.data = cleaned;
+    else withData(stream, cleaned, filter);
+    stream.dict('Params')?.assign({ Size: cleaned.length, CheckSum: undefined });
     found = true;
   }
   return found;

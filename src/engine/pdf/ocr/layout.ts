@@ -8,7 +8,8 @@ import { MODE, type Recogniser } from './tesseract';
 const SHRINK = 1.5;
 /** Tesseract's `PageIteratorLevel`. */
 const LEVEL = { paragraph: 1, line: 2, word: 3 };
-const MARGIN_PIXELS = 6;
+/** What Tesseract itself leaves around a line. */
+const MARGIN_PIXELS = 4;
 const NUMBER_BYTES = 4;
 
 /** A line of print or, where wide gaps part it, a piece of one: cut out and level. */
