@@ -108,7 +108,9 @@ function aboveFigures(first: SampleRow, candidate: Candidate): Finding | undefin
   );
   const isSetApart = changed.includes(0) || (row.afterGap && !below[0]?.afterGap);
   const isSure = isDetail(first)
-    ? isSetApart || changed.length > 0 || above.length === 1
+    ? isSetApart ||
+      above.length === 1 ||
+      (changed.length > 0 && above.every((detail) => isLabelled(detail) || hasFigure(detail)))
     : isSetApart && hasFigure(first) && !followsTable(candidate);
   return isSure || isDetail(first) || changed.length > 0 ? { ...candidate, isSure } : undefined;
 }

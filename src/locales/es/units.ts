@@ -92,7 +92,7 @@ export const units = {
   and: 'y|con|&',
   numbers: {
     counts:
-      'un=1|una=1|dos=2|tres=3|cuatro=4|cinco=5|seis=6|siete=7|ocho=8|nueve=9|diez=10|once=11|doce=12|medio=1/2|media=1/2|un tercio=1/3|dos tercios=2/3|un cuarto=1/4|tres cuartos=3/4',
+      'un=1|una=1|dos=2|tres=3|cuatro=4|cinco=5|seis=6|siete=7|ocho=8|nueve=9|diez=10|once=11|doce=12|mil=1000|medio=1/2|media=1/2|un tercio=1/3|dos tercios=2/3|un cuarto=1/4|tres cuartos=3/4',
     powers: 'mil=3|millón=6|millon=6|millones=6|mil millones=9|billón=12|billones=12',
     andAHalf: 'y medio|y media',
     minus: 'menos|bajo cero',

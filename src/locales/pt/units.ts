@@ -91,7 +91,7 @@ export const units = {
   and: 'e|&',
   numbers: {
     counts:
-      'um=1|uma=1|duas=2|dois=2|três=3|quatro=4|cinco=5|seis=6|sete=7|oito=8|nove=9|dez=10|onze=11|doze=12|meio=1/2|meia=1/2|um terço=1/3|dois terços=2/3|um quarto=1/4|três quartos=3/4',
+      'um=1|uma=1|duas=2|dois=2|três=3|quatro=4|cinco=5|seis=6|sete=7|oito=8|nove=9|dez=10|onze=11|doze=12|mil=1000|meio=1/2|meia=1/2|um terço=1/3|dois terços=2/3|um quarto=1/4|três quartos=3/4',
     powers: 'mil=3|milhão=6|milhões=6|mil milhões=9|bilhão=9|bilhões=9',
     andAHalf: 'e meio|e meia',
     minus: 'menos|abaixo de zero|negativos',

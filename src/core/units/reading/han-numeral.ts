@@ -13,7 +13,8 @@ const CLIPPED = new RegExp(`[百千${MYRIAD}]${DIGIT}$`);
 /** After a number it is the unit of weight. */
 const LIANG_AS_TWO = /^两(?=.)|两(?=[百千万])/g;
 const UNSPOKEN_ONE = /^(?=[百千]万?[円元])/;
-const HEIGHT = new RegExp(`(?<=^\\d米)[${DIGITS}]{1,2}$`);
+/** Of a height or a weight. */
+const SECOND_PART = new RegExp(`(?<=^\\d米)[${DIGITS}]{1,2}$|(?<=斤)${DIGIT}(?=两$)`);
 
 const oneByOne = (digits: string) => digits.replace(/./g, (digit) => String(DIGITS.indexOf(digit)));
 
@@ -35,4 +36,4 @@ export const withHanNumeralInDigits = (text: string): string =>
     .replace(NUMERAL, (written, sign: string, whole: string, places?: string) =>
       CLIPPED.test(whole) ? written : `${sign}${valueOf(whole)}${places ? `.${oneByOne(places)}` : ''}`,
     )
-    .replace(HEIGHT, oneByOne);
+    .replace(SECOND_PART, oneByOne);

@@ -29,10 +29,11 @@ export function createNumberWords(
   const [minus, andAHalf] = [anyOf(listed('minus')), anyOf(listed('andAHalf'))];
 
   const steps: [string, (...groups: string[]) => string][] = [
+    ['^([a-z]+)-(?=[a-z])', (word) => `${word} `],
     [`^(?:${minus}) ?(.+)|^(.+) (?:${minus})$`, (after = '', before = '') => `-${after}${before}`],
     [
-      `^(-?)(${anyOf([...counts.keys()])})(?:[ -](.*)|$)`,
-      (sign, word, rest = '') => `${sign}${counts.get(word.toLowerCase())} ${trim(rest)}`,
+      `^(-?)(${anyOf([...counts.keys()])})(?![$\\d])[ -]?(.*)`,
+      (sign, word, rest) => `${sign}${counts.get(word.toLowerCase())} ${trim(rest)}`,
     ],
     [
       `^(-?\\d*) ?(\\D*?) ?(?:${andAHalf})(\\D*)$`,

@@ -75,7 +75,10 @@ function readRecipeLine(text: string, dialect: Dialect) {
     const unit = dialect.recipeUnit(letters);
     return unit ? dialect.nameOf(unit) : written;
   });
-  return readCounted(rest, ['cooking'], dialect, id) ?? readCounted(spelledOut, ['cooking'], dialect, id);
+  const asWritten = readCounted(rest, ['cooking'], dialect, id);
+  const entry = asWritten ?? readCounted(spelledOut, ['cooking'], dialect, id);
+  // Whoever wants "2 t rice" in kilograms means tonnes.
+  return asWritten ?? (entry?.to === 'kilogram' || entry?.to === 'pound' ? undefined : entry);
 }
 
 /** Degrees that name no scale are in the other one: "180 degrees to Fahrenheit". Alone, they are in the region's. */
