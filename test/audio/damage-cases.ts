@@ -49,6 +49,20 @@ export function damageCases({ convert, write }) {
     },
   );
 
+  test('a copy that several cores check is no clean success, wherever its damage lies', async () => {
+    const whole = await plainFfmpeg('-i in -aac_coder fast -f ipod', {
+      in: wavOf({ rate: 8000, channels: 1, seconds: 25 }),
+    });
+    for (const share of [0.1, 0.5, 0.9]) {
+      const at = Math.floor(share * whole.length);
+      const { warnings } = await convert(
+        write('spoiled.m4a', Buffer.from(whole).fill(0x55, at, at + 1500)),
+        'aac',
+      );
+      expect(warnings.join()).toMatch(/damaged/);
+    }
+  });
+
   test('a trim that ends before the cut is clean', async () => {
     const path = write('cut.wav', wav.subarray(0, wav.length * 0.77));
     expect(await convert(path, 'flac', { trimEnd: 1 })).toMatchObject({ state: 'done', warnings: [] });

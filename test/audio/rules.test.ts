@@ -5,6 +5,7 @@ import { correctionOf, offersFor } from '../../src/core/audio/offers';
 import { audioTargets } from '../../src/core/formats/audio';
 import { moveHandle, trimFailure } from '../../src/core/trim/range';
 import { readTime, writeTime } from '../../src/core/trim/time';
+import { Joiner } from '../../src/engine/audio/split/joiner';
 import { PartCutter } from '../../src/engine/audio/split/parts';
 
 describe('typed times', () => {
@@ -87,6 +88,25 @@ test('parts start a stride apart and overlap, however the stream arrives', () =>
       const parts = [...chunks.flatMap((chunk) => [...cutter.add(chunk)]), cutter.last()];
       expect(parts).toEqual(parts.map((_, i) => whole.slice(i * stride, (i + 1) * stride + overlap)));
       expect((parts.length - 1) * stride + parts.at(-1).length).toBe(whole.length);
+    }),
+  );
+});
+
+test('parts join into every frame once, also where a seam fits only at a later try', async () => {
+  const refusals = fc.array(fc.nat(3), { minLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(fc.integer({ min: 200, max: 3000 }), refusals, async (length, counts) => {
+      const verdicts = counts.flatMap((count) => [...Array(count).fill(false), true]);
+      const seam = { runInFrames: 30, changeOver: (_, later) => (verdicts.shift() ? later : undefined) };
+      const joiner = new Joiner({ frameSamples: 1000, seam }, { seconds: length, sampleRateHz: 1000 });
+      const frames = Array.from({ length }, (_, frame) => frame);
+      const output = [];
+      for (let start = 0, isLast = false; !isLast; start += joiner.stride) {
+        const part = frames.slice(start, start + joiner.stride + joiner.overlap);
+        isLast = part.at(-1) === length - 1;
+        output.push(...(await joiner.join(part, isLast, async (frame) => part.slice(frame))));
+      }
+      expect(output.join()).toBe(frames.join());
     }),
   );
 });

@@ -11,12 +11,15 @@ import amrScript from './amr.worker.ts?worker';
 import { cutFilters, type Passage, seekOf } from './passage';
 import { NO_PICTURES } from './sound';
 
+const INPUT = ['-i', 'input'];
+
 interface Filtered {
   passage: Passage;
   filters: string[];
 }
 
-function inputOptions(passage: Passage): string[] {
+/** The start of a command that has the passage's file as "input". */
+export function inputArgs(passage: Passage): string[] {
   const { codec_name = '' } = passage.sound.stream;
   const seek = seekOf(passage);
   return [
@@ -28,7 +31,16 @@ function inputOptions(passage: Passage): string[] {
     // ffprobe has already searched it for DTS that poses as PCM.
     ...(codec_name.startsWith('pcm') ? ['-max_probe_packets', '1'] : []),
     ...(seek > 0 ? ['-ss', String(seek)] : []),
+    ...INPUT,
   ];
+}
+
+function decodeAmr(task: Task, passage: Passage, command: Command, { onTime, ...lease }: RunOptions) {
+  return task.withWorker(
+    workerOf<AmrApi>(amrScript),
+    (worker) => worker.runOn(passage.sound, seekOf(passage), command, onTime && proxy(onTime)),
+    lease,
+  );
 }
 
 /** Runs a command that follows the decoder. The passage is its input 0, and `-map [sound]` takes it filtered. */
@@ -36,26 +48,14 @@ export function decode(
   task: Task,
   { passage, filters }: Filtered,
   { args, inputs, outputs }: Command,
-  options: RunOptions,
+  options: RunOptions = {},
 ): Promise<Run> {
   const { sound } = passage;
   const chain = [...cutFilters(passage), ...filters].join(',');
-  const reading = (index: number) => [
-    '-i',
-    'input',
-    '-filter_complex',
-    `[0:${index}]${chain}[sound]`,
-    ...args,
-  ];
-  if (isAmr(sound.stream)) {
-    const [command, onTime] = [
-      { args: reading(0), inputs, outputs },
-      options.onTime && proxy(options.onTime),
-    ];
-    const kind = workerOf<AmrApi>(amrScript);
-    return task.withWorker(kind, (worker) => worker.runOn(sound, seekOf(passage), command, onTime), options);
-  }
-  const line = [...inputOptions(passage), ...reading(sound.stream.index)];
+  const filtering = (index: number) => ['-filter_complex', `[0:${index}]${chain}[sound]`, ...args];
+  if (isAmr(sound.stream))
+    return decodeAmr(task, passage, { args: [...INPUT, ...filtering(0)], inputs, outputs }, options);
+  const line = [...inputArgs(passage), ...filtering(sound.stream.index)];
   return ffmpeg(task, { args: line, inputs: { ...inputs, input: sound.source }, outputs }, options);
 }
 

@@ -27,7 +27,7 @@ export const SPLICERS: Partial<Record<AudioTarget, SplicerFor>> = {
 
 /** Bare samples do not say where more speakers stand. */
 const MOST_CHANNELS = 2;
-/** Coded parts are small, so this many may wait for a slow core to finish the one before them. */
+/** Parts wait for a slow core to finish the one before them, each with its samples. */
 const MOST_UNWRITTEN_PARTS = 10;
 
 const countGarbage = collectingEvery(16 * MiB);
@@ -44,26 +44,38 @@ async function encodeInto(
   const cutter = new PartCutter(joiner.stride * frameBytes, joiner.overlap * frameBytes);
   let samples = 0;
 
-  async function encode(part: Bytes, index: number) {
-    const args = [...reading, ...CODECS[plan.target].encoder(plan), ...splicer.packetArgs(index === 0)];
-    const coded = await ffmpegPackets(task, part, args);
-    cutter.recycle(coded.spent);
-    samples = Math.max(samples, index * joiner.stride * splicer.frameSamples + coded.samples);
-    return coded.packets;
+  function encode(part: Bytes, index: number, fromFrame = 0) {
+    const skip = ['-skip_initial_bytes', String(fromFrame * frameBytes)];
+    return ffmpegPackets(task, part, [
+      ...skip,
+      ...reading,
+      ...CODECS[plan.target].encoder(plan),
+      ...splicer.packetArgs(index === 0),
+    ]);
   }
 
   /** For each part, whether it and all before it have been joined and written. */
   const written: Promise<boolean>[] = [];
-  const underWay = new Set<Promise<Bytes[]>>();
+  const underWay = new Set<Promise<unknown>>();
   async function write(part: Bytes, index: number, isLast: boolean) {
     const coding = encode(part, index);
     underWay.add(coding);
-    const coded = coding.finally(() => underWay.delete(coding));
-    const [packets, whole = true] = await Promise.all([coded, written[index - 1]]);
-    const next = whole && joiner.join(packets, isLast);
-    if (next) await muxer.add(next);
+    const [coded, whole = true] = await Promise.all([
+      coding.finally(() => underWay.delete(coding)),
+      written[index - 1],
+    ]);
+    async function encodeFrom(frame: number) {
+      const again = await encode(coded.spent, index, frame);
+      coded.spent = again.spent;
+      return again.packets;
+    }
+    const next = whole && (await joiner.join(coded.packets, isLast, encodeFrom));
+    if (!next) return false;
+    cutter.recycle(coded.spent);
+    samples = index * joiner.stride * splicer.frameSamples + coded.samples;
+    await muxer.add(next);
     task.progress((index + 1) / joiner.parts);
-    return Boolean(next);
+    return true;
   }
 
   const run = await decodeTo(task, { passage: plan.passage, filters }, writing, async (bytes) => {

@@ -20,6 +20,8 @@ export interface Seam {
 export const WINDOW_FRAMES = 24;
 /** An encoder looks ahead, so its last frames are coded as if the sound stopped there. */
 const RUN_OUT_FRAMES = 6;
+/** In music, about one MP3 seam in 300 does not fit at first. */
+const RUN_IN_SHARES_TO_SKIP = [0.3, 0.6, 0.9];
 /** Longer parts waste less on overlaps, but take more memory and leave fast cores waiting for slow ones. */
 const LONGEST_PART_SAMPLES = 1_150_000;
 /** Not the count of cores, so that every phone makes the same file. */
@@ -50,15 +52,28 @@ export class Joiner {
     this.pays = this.stride >= Math.max(WINDOW_FRAMES, this.overlap / 3);
   }
 
-  /** Takes each part's packets in turn, and gives those that come next in the output, if they can be joined on. */
-  join(packets: Bytes[], isLast: boolean): Bytes[] | undefined {
+  /**
+   * Takes each part's packets in turn, and gives those that come next in the output. Where they cannot be joined on,
+   * `encodeFrom` codes the part again from a later frame, which leaves its encoder in another state at the window.
+   */
+  async join(packets: Bytes[], isLast: boolean, encodeFrom: (frame: number) => Promise<Bytes[]>) {
+    let next = this.joinOn(packets, isLast);
+    for (const share of RUN_IN_SHARES_TO_SKIP) {
+      const frame = Math.floor(share * this.seam.runInFrames);
+      next ??= this.joinOn([...packets.slice(0, frame), ...(await encodeFrom(frame))], isLast);
+    }
+    return next;
+  }
+
+  private joinOn(packets: Bytes[], isLast: boolean): Bytes[] | undefined {
     const { runInFrames, changeOver } = this.seam;
     const windowAt = (frame: number) => packets.slice(frame, frame + WINDOW_FRAMES);
     const seam = this.earlier ? changeOver(this.earlier, windowAt(runInFrames)) : [];
+    if (!seam) return undefined;
     const from = this.earlier ? runInFrames + WINDOW_FRAMES : 0;
     const to = isLast ? packets.length : this.stride + runInFrames;
     this.earlier = windowAt(to);
-    return seam && [...seam, ...packets.slice(from, to)];
+    return [...seam, ...packets.slice(from, to)];
   }
 }
 
