@@ -12,7 +12,7 @@ const PATTERNS = {
   /** An account's number: an IBAN, a masked one, or many bare digits. */
   code: /^(?:[A-Z]{2}\d\d[\dA-Z ]{8,}|[*xX•]{2,}[ -]?\d+|\d{5,})$/,
   /** With any country's marks, and a sign, currency or short unit. */
-  number: /^(?:[A-Z]{3} (?=.*[.,])|[A-Z]{1,2}\$)?[^\p{L}\d]{0,3}\d\P{L}*(?: \p{L}{1,3}|\p{Lo})?$/u,
+  number: /^(?:[A-Z]{3} (?=.*[.,])|[A-Z]{1,2}\$)?[^\p{L}\d]{0,3}\d[^\p{L}]*(?: \p{L}{1,3}|\p{Lo})?$/u,
 };
 
 export type Kind = keyof typeof PATTERNS | 'word';
