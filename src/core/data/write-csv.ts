@@ -70,17 +70,10 @@ function rowsOf(root: Value): List {
 class Place {
   column?: number;
   private readonly inner = new Map<string, Place>();
-  private latest?: { names: string[]; places: Place[] };
 
   constructor(readonly path: string[]) {}
 
-  /** Looked up once for all the records that share these names. */
-  placesOf(names: string[]): Place[] {
-    if (this.latest?.names !== names) this.latest = { names, places: names.map((name) => this.at(name)) };
-    return this.latest.places;
-  }
-
-  private at(name: string): Place {
+  at(name: string): Place {
     let place = this.inner.get(name);
     if (!place) this.inner.set(name, (place = new Place([...this.path, name])));
     return place;
@@ -94,9 +87,7 @@ function writeRecords(rows: List, emit: Emit, report: Report) {
   function spread(value: Value, place: Place, cells: Value[]) {
     if (value instanceof Mapping && (place === top || !isEmpty(value))) {
       if (place !== top) report.warn('csv-nested');
-      return place
-        .placesOf(value.names)
-        .forEach((inner, index) => spread(value.values[index] ?? null, inner, cells));
+      return value.forEach((name, inner) => spread(inner, place.at(name), cells));
     }
     place.column ??= header.push(place === top ? 'value' : place.path.join('.')) - 1;
     cells[place.column] = value;

@@ -18,8 +18,7 @@ const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16
 
 function lineOf(text: string): string {
   if (text.length < LONGEST_UNQUOTED && PLAIN.test(text) && !MISREAD.test(text)) return text;
-  // Looking costs far less than a replacement that finds nothing.
-  return text.search(UNPRINTABLE) < 0 ? textJson(text) : textJson(text).replace(UNPRINTABLE, escaped);
+  return textJson(text).replace(UNPRINTABLE, escaped);
 }
 
 function textOf(text: string, indent: string): string {
