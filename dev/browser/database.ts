@@ -1,14 +1,20 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../../src/core/device/database';
 
+/** A tab that is being reloaded lets go of its lock within this time. */
+const PATIENCE_MS = 2000;
+
 /** SQLite's file can be open in one tab only, so a lock that lasts as long as the tab tells a second one why. */
-export async function openBrowserDatabase(): Promise<SqlConnection> {
-  const first = await new Promise<boolean>((resolve) => {
-    const holdForever = () => new Promise(() => resolve(true));
-    navigator.locks
-      .request('database', { signal: AbortSignal.timeout(2000) }, holdForever)
-      .catch(() => resolve(false));
+const takeLock = (options: LockOptions) =>
+  new Promise<boolean>((resolve) => {
+    const holdForever = (lock: Lock | null) => new Promise(() => resolve(lock !== null));
+    navigator.locks.request('database', options, holdForever).catch(() => resolve(false));
   });
+
+export async function openBrowserDatabase(): Promise<SqlConnection> {
+  // A free lock is taken without a clock, which a busy machine could outrun.
+  const first =
+    (await takeLock({ ifAvailable: true })) || (await takeLock({ signal: AbortSignal.timeout(PATIENCE_MS) }));
   if (!first) throw new Error('The app is open in another tab. Close that one, then reload.');
   const database = await openDatabaseAsync('converter.db');
   // Each file operation is slow in a browser, and a write-ahead log needs far fewer than a journal. Without shared
