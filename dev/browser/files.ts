@@ -14,9 +14,14 @@ type Movable = FileSystemFileHandle & {
 };
 
 const pickedNow = new Map<string, File>();
+const opened = new Map<string, Promise<FileSystemDirectoryHandle>>();
 
-async function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
+  const folder =
+    opened.get(name) ??
+    navigator.storage.getDirectory().then((root) => root.getDirectoryHandle(name, { create: true }));
+  opened.set(name, folder);
+  return folder;
 }
 
 async function locate(uri: string): Promise<[FileSystemDirectoryHandle, string]> {
