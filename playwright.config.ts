@@ -6,7 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/app/serve.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 30_000 },
   // A second try tells a flaky test from a broken one, and the report names it.
@@ -18,6 +18,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: QUIET_FLAGS },
+    contextOptions: { reducedMotion: 'reduce' },
+    // Without a graphics card Chromium would emulate one, which costs more than drawing in software.
+    launchOptions: { executablePath: findChromium(), args: [...QUIET_FLAGS, '--disable-gpu'] },
   },
 });

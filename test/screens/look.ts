@@ -1,32 +1,33 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Long enough for a sheet to rise and a new size to be laid out. */
-const SETTLE_MS = 400;
+/** Beside the usual phone, each spec runs on one of these, so that all three are checked in no more time. */
+export const SMALL_DARK_PHONE = { viewport: { width: 320, height: 568 }, colorScheme: 'dark' } as const;
+export const TABLET = { viewport: { width: 820, height: 1180 } };
 
-async function savePictures(page: Page, stem: string) {
-  const usual = page.viewportSize();
-  const views = [
-    ['dark', { width: 320, height: 568 }],
-    ['light', usual],
-  ] as const;
-  for (const [colorScheme, size] of views) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(size);
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `${stem}-${colorScheme}.png` });
-  }
+/** Runs in the page. */
+async function findFlaws(): Promise<string[]> {
+  const { violations } = await window.axe.run({ iframes: false, resultTypes: ['violations'] });
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
+
+  const controls = document.querySelectorAll(
+    '#root :is(button, input, [role=radio], [role=switch], [role=tab])',
+  );
+  const tooSmall = [...controls].filter((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    return width > 0 && Math.round(Math.min(width, height)) < 44;
+  });
+  return [
+    ...serious,
+    ...tooSmall.map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`),
+  ];
 }
 
-/** Checks what is on screen with axe. With SCREENSHOTS=folder it also saves pictures: light, and dark on a small phone. */
+/** Checks what is on screen with axe, and that a thumb can hit it. With SCREENSHOTS=folder it also saves a picture. */
 export async function look(page: Page, name: string) {
-  if (process.env.SCREENSHOTS) await savePictures(page, `${process.env.SCREENSHOTS}/${name}`);
-  // Legacy mode stays in this page. The other opens a second one, and visits the engine's frame.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(
-      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 160)}`)),
-    )
-    .toEqual([]);
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  if (await page.evaluate(() => !window.axe))
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  expect.soft(await page.evaluate(findFlaws), name).toEqual([]);
 }
