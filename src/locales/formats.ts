@@ -7,6 +7,10 @@ const BYTE_UNITS = [
   { symbol: 'KB', size: KB },
 ];
 
+/** French counts in octets: Ko, Mo, Go. */
+export const byteSymbol = (symbol: string, language: string | undefined): string =>
+  language?.startsWith('fr') ? symbol.replace('B', 'o') : symbol;
+
 /** "487 KB", "2.6 MB". */
 export function formatBytes(bytes: number, language: string | undefined): string {
   const { symbol, size } = BYTE_UNITS.find((unit) => Math.round((bytes / unit.size) * 1000) >= 1000) ?? {
@@ -14,7 +18,7 @@ export function formatBytes(bytes: number, language: string | undefined): string
     size: 1,
   };
   const value = bytes / size;
-  return `${value.toLocaleString(language, { maximumFractionDigits: value < 100 ? 1 : 0 })} ${symbol}`;
+  return `${value.toLocaleString(language, { maximumFractionDigits: value < 100 ? 1 : 0 })} ${byteSymbol(symbol, language)}`;
 }
 
 /** "0:07", "2:05", "1:02:05". */
