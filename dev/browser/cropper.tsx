@@ -12,8 +12,9 @@ import { Modal, View } from 'react-native';
 import type { Cropper, CropRequest } from '../../src/core/device/cropper';
 import type { Rect } from '../../src/core/image/geometry';
 import { Button } from '../../src/ui/Button';
+import { column } from '../../src/ui/layout';
 import { Text } from '../../src/ui/Text';
-import { column, space, themedStyles } from '../../src/ui/theme';
+import { space, themedStyles } from '../../src/ui/theme';
 
 const WHOLE: PercentCrop = { unit: '%', x: 0, y: 0, width: 100, height: 100 };
 

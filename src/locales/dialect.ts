@@ -11,7 +11,8 @@ export interface Region {
 }
 
 function wordingOf(t: TFunction, lng?: string): Wording {
-  const whole = { lng, returnObjects: true } as const;
+  // With no key separator, i18next gives each table as it is instead of translating its hundreds of names one by one.
+  const whole = { lng, returnObjects: true, keySeparator: false } as const;
   return {
     names: { ...t('unitNames', whole), ...t('currencyNames', whole), ...t('thingNames', whole) },
     joiners: t('units.joiners', { lng }),

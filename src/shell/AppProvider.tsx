@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { CircleAlertIcon } from '../ui/icons';
 import { Overlays } from '../ui/Overlays';
+import { Room } from '../ui/Room';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
@@ -33,7 +34,9 @@ export function AppProvider(props: Props) {
   return (
     <SafeAreaProvider style={{ backgroundColor: props.onLeave ? 'transparent' : background }}>
       <QueryClientProvider client={queries}>
-        <Opening {...props} />
+        <Room>
+          <Opening {...props} />
+        </Room>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

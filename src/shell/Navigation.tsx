@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CapabilityScreen } from '../features/capabilities/CapabilityScreen';
 import { JobProgressSheet } from '../features/job-progress/JobProgressSheet';
-import { ResultSheet } from '../features/job-progress/ResultSheet';
 import { LicencesScreen } from '../features/licences/LicencesScreen';
 import { PaywallSheet } from '../features/paywall/PaywallSheet';
 import { RecipeSheet } from '../features/recipes/RecipeSheet';
+import { ResultSheet } from '../features/result/ResultSheet';
 import { LanguageSheet } from '../features/settings/LanguageSheet';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { ToolScreen } from '../features/tools/typed/ToolScreen';

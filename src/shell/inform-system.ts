@@ -7,7 +7,7 @@ import type { App } from '../core/app';
 import { keepJobsRunning } from '../core/background/keep-running';
 import { writeLink } from '../core/links/link';
 import { type HomeContent, homeContent } from '../core/widget/home-content';
-import { describeJobs } from '../features/job-progress/use-jobs';
+import { describeJobs } from '../features/job-progress/describe';
 import { describeRecipe } from '../features/recipes/describe';
 import { localeFor } from '../locales/choice';
 import { openI18n } from '../locales/i18n';

@@ -19,7 +19,8 @@ export type Routes = {
   Capabilities: undefined;
   Licences: undefined;
   Language: undefined;
-  JobProgress: undefined;
+  /** `earlier` are the ids of the jobs from before this tap on Convert, which are listed last. */
+  JobProgress: { earlier: string[] } | undefined;
   Result: { item: JobItem };
   Recipe: { mode: 'new' | 'edit' | 'rename'; start: Preset & { id?: string; name?: string } };
   Paywall: undefined;

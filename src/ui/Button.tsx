@@ -62,20 +62,6 @@ export function IconButton({
   );
 }
 
-/** An icon above its label. Several share a row equally; `large` ones stand on a soft tile. */
-export function TileButton({ icon, label, large, ...rest }: Action & { icon: Glyph; large?: boolean }) {
-  const { softAccent } = useColors();
-  const tile = large && [styles.largeTile, { backgroundColor: softAccent }];
-  return (
-    <Touchable {...rest} style={[styles.tile, tile, rest.disabled && styles.faded]}>
-      <Icon glyph={icon} color="accent" size={large ? 26 : 18} />
-      <Text variant={large ? 'captionStrong' : 'small'} color="accent" centered>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -87,6 +73,4 @@ const styles = StyleSheet.create({
   filled: { minHeight: 52, borderRadius: radius.lg },
   icon: { alignItems: 'center' },
   faded: { opacity: 0.4 },
-  tile: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: space.xs, padding: space.xs },
-  largeTile: { flexBasis: 0, minHeight: 92, gap: space.sm, borderRadius: radius.lg },
 });

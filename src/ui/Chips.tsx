@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Choice, ChoiceProps } from './choice';
 import { Flow, useIsRightToLeft } from './Flow';
+import { useLayout } from './layout';
 import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 import { useReveal } from './use-reveal';
 
 const GRID_COLUMNS = 4;
+const LARGE_TEXT_COLUMNS = 3;
 
 /** A single chip too many joins the others on their line. */
 const columnsFor = (count: number) => (count === GRID_COLUMNS + 1 ? count : GRID_COLUMNS);
@@ -59,8 +61,9 @@ export function Chips<T>({
   const [width, setWidth] = useState(screen.width - 2 * space.lg);
   const inView = choices.find((choice) => choice.value === value) ?? choices[0];
   const { scroller, measureScroller, measureItem } = useReveal(inView?.value);
+  const columns = useLayout('largeText') ? LARGE_TEXT_COLUMNS : columnsFor(choices.length);
   const cell = {
-    minWidth: Math.floor((width + space.sm) / columnsFor(choices.length) - space.sm),
+    minWidth: Math.floor((width + space.sm) / columns - space.sm),
     paddingHorizontal: space.xs,
   };
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { adjustable } from './adjustable';
 import { Icon } from './Icon';
 import { ChevronsLeftRightIcon } from './icons';
 import { Text } from './Text';
@@ -11,7 +12,6 @@ const MIDDLE = 0.5;
 const STEP = 0.1;
 /** A drag that starts sideways moves the divider, and any other scrolls the sheet. */
 const SIDEWAYS_POINTS = 4;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   size: { width: number; height: number };
@@ -55,16 +55,12 @@ export function Comparison({ size, before, after, labels }: Props) {
         <View style={[styles.layer, shifted(share - MIDDLE)]}>
           <View style={styles.line} />
           <View
-            accessible
-            role="slider"
+            {...adjustable((direction) => moveTo(share + direction * STEP))}
             aria-label={labels.divider}
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(100 * share)}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              moveTo(share + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
-            }
+
             style={styles.handle}
           >
             <Icon glyph={ChevronsLeftRightIcon} color="onAccent" />

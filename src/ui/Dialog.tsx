@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonVariant } from './Button';
 import { Stack } from './Stack';
-import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
+import { CentredTitles } from './Titles';
 import { useModalKeys } from './use-modal-keys';
 
 export interface DialogAction {
@@ -58,16 +58,7 @@ export function Dialog({
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <ScrollView alwaysBounceVertical={false} style={styles.dialog} contentContainerStyle={styles.content}>
-        <Stack gap="sm">
-          <Text role="heading" variant="title" centered>
-            {title}
-          </Text>
-          {message ? (
-            <Text color="muted" centered>
-              {message}
-            </Text>
-          ) : null}
-        </Stack>
+        <CentredTitles title={title} subtitle={message} />
         <Stack gap="sm">
           {actions.map((action) => (
             <Button key={action.label} {...action} onPress={() => choose(action)} />

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Glyph, IconTile } from './Icon';
 import { Stack } from './Stack';
-import { Text } from './Text';
 import { space } from './theme';
+import { CentredTitles } from './Titles';
 
 type Props = PropsWithChildren<{ icon: Glyph; title: string; message?: string }>;
 
@@ -12,17 +12,14 @@ export function EmptyState({ icon, title, message, children }: Props) {
   return (
     <Stack gap="lg" style={styles.centre}>
       <IconTile glyph={icon} size={64} />
-      <Stack gap="xs" style={styles.words}>
-        <Text variant="title" centered>
-          {title}
-        </Text>
-        {message ? (
-          <Text color="muted" centered>
-            {message}
-          </Text>
-        ) : null}
-      </Stack>
-      {children}
+      <View style={styles.words}>
+        <CentredTitles title={title} subtitle={message} />
+      </View>
+      {children ? (
+        <Stack gap="lg" style={styles.actions}>
+          {children}
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
@@ -30,4 +27,5 @@ export function EmptyState({ icon, title, message, children }: Props) {
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   words: { width: '100%', maxWidth: 360 },
+  actions: { minWidth: 200 },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { type TextInputProps, useWindowDimensions } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { useFieldError } from './form';
+import { useLayout } from './layout';
 import { InlineNotice } from './Notice';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -39,7 +40,7 @@ export function FieldRow<T extends string | number>({
   ...input
 }: FieldRowProps<T>) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useLayout('textScale');
   // What was typed stands until the value is changed from elsewhere.
   const [typed, setTyped] = useState<{ text: string; value: T | undefined }>();
   if (typed && typed.value !== value) setTyped(undefined);
@@ -55,7 +56,7 @@ export function FieldRow<T extends string | number>({
     if (reading.error === undefined) onChange(reading.value);
   }
 
-  const width = INPUT_WIDTH * Math.min(fontScale, MAX_INPUT_SCALE);
+  const width = INPUT_WIDTH * Math.min(textScale, MAX_INPUT_SCALE);
   const field = (
     <InputBox
       {...input}

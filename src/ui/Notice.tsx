@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon } from './icons';
+import { useLayout } from './layout';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
@@ -23,7 +24,7 @@ export function InlineNotice({ tone = 'info', message }: Props) {
   const { glyph, ink } = TONES[tone];
   return (
     <Stack gap="sm" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.line}>
-      <Icon glyph={glyph} color={ink} size={17} />
+      <Icon glyph={glyph} color={ink} size={17 * useLayout('textScale')} />
       <Text variant="caption" color={ink}>
         {message}
       </Text>

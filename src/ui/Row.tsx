@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { CardBlock } from './Card';
 import { type Glyph, IconTile } from './Icon';
+import { useLayout } from './layout';
 import { Stack } from './Stack';
-import { Text } from './Text';
 import { space, TOUCH_TARGET } from './theme';
+import { Titles } from './Titles';
 import { Touchable } from './Touchable';
 
 interface Props extends AccessibilityProps {
@@ -12,6 +13,7 @@ interface Props extends AccessibilityProps {
   /** Cuts a long title, such as a file's name, after this many lines. */
   titleLines?: number;
   subtitle?: ReactNode;
+  /** Decoration, which gives its room to large text. */
   icon?: Glyph;
   /** Stands where the icon would, such as a thumbnail. */
   leading?: ReactNode;
@@ -28,19 +30,16 @@ interface Props extends AccessibilityProps {
 /** One line of a card. */
 export function Row(props: Props) {
   const { title, titleLines, subtitle, icon, leading, trailing, actions, children, ...control } = props;
+  const largeText = useLayout('largeText');
   const content = (
     <>
-      {icon ? <IconTile glyph={icon} /> : leading}
-      <Stack fill>
-        <Text variant="label" color={control.disabled ? 'muted' : 'text'} numberOfLines={titleLines}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
+      {icon && !largeText ? <IconTile glyph={icon} /> : leading}
+      <Titles
+        title={title}
+        subtitle={subtitle}
+        color={control.disabled ? 'muted' : 'text'}
+        numberOfLines={titleLines}
+      />
       {trailing}
     </>
   );

@@ -1,18 +1,16 @@
 import { View } from 'react-native';
 import type { ChoiceProps } from './choice';
+import { useLayout } from './layout';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** `uneven` sizes each segment by its label, and takes a second line rather than break a word. */
-export function Segmented<T>({
-  label,
-  choices,
-  value,
-  onChange,
-  uneven,
-}: ChoiceProps<T> & { uneven?: boolean }) {
+const MOST_EVEN = 3;
+
+export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>) {
   const styles = useStyles();
+  // Short of room, each segment is as wide as its label, and they take a second line rather than break a word.
+  const uneven = useLayout('largeText') || choices.length > MOST_EVEN;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, uneven && styles.wrap]}>
       {choices.map((choice) => {

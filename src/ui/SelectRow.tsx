@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from './Chips';
 import type { ChoiceProps } from './choice';
-import { Icon } from './Icon';
-import { ChevronDownIcon, ChevronUpIcon } from './icons';
-import { Row } from './Row';
+import { FoldRow } from './FoldRow';
 import { space } from './theme';
 
 /** A row that names the current choice, and unfolds to offer the others. */
@@ -17,11 +15,10 @@ export function SelectRow<T>({ onChange, ...props }: ChoiceProps<T>) {
   }
 
   return (
-    <Row
+    <FoldRow
       title={props.label}
       subtitle={props.choices.find(({ value }) => value === props.value)?.label}
-      trailing={<Icon glyph={open ? ChevronUpIcon : ChevronDownIcon} />}
-      aria-expanded={open}
+      open={open}
       onPress={() => setOpen(!open)}
     >
       {open && (
@@ -29,7 +26,7 @@ export function SelectRow<T>({ onChange, ...props }: ChoiceProps<T>) {
           <Chips {...props} onChange={choose} />
         </View>
       )}
-    </Row>
+    </FoldRow>
   );
 }
 

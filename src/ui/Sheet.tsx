@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Body, type BodyProps } from './Body';
 import { IconButton } from './Button';
 import { XIcon } from './icons';
+import { column, useLayout } from './layout';
 import { Overlays } from './Overlays';
+import { SideBySide } from './Panes';
 import { Stack } from './Stack';
-import { Text } from './Text';
-import { column, radius, space, themedStyles } from './theme';
+import { radius, space, themedStyles } from './theme';
+import { Titles } from './Titles';
 import { useModalKeys } from './use-modal-keys';
 import { useSheetMotion } from './use-sheet-motion';
 
@@ -19,16 +21,20 @@ interface Props extends BodyProps {
   onClose: () => void;
 }
 
-/** The whole of a route that is presented as a sheet. */
+/** The whole of a route that is presented as a sheet. On a tablet it floats in the middle. */
 export function Sheet({ title, subtitle, tall, onClose, ...body }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const view = useModalKeys(onClose);
   const insets = useSafeAreaInsets();
   const { panHandlers, motion } = useSheetMotion(onClose);
-  const clear = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom };
+  const floats = useLayout('wide');
+  const clear = {
+    marginTop: insets.top + space.xl,
+    ...(floats ? { marginBottom: Math.max(insets.bottom, space.xl) } : { paddingBottom: insets.bottom }),
+  };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, floats && styles.centred]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         ref={view}
@@ -36,25 +42,18 @@ export function Sheet({ title, subtitle, tall, onClose, ...body }: Props) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, tall && styles.tall, clear, motion]}
+        style={[styles.sheet, floats && styles.floating, tall && styles.tall, clear, motion]}
       >
         <View {...panHandlers} style={styles.header}>
-          <View style={styles.grabber} />
+          {!floats && <View style={styles.grabber} />}
           <Stack row style={styles.heading}>
-            <Stack fill>
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Stack>
+            <Titles role="heading" variant="title" title={title} subtitle={subtitle} />
             <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
           </Stack>
         </View>
-        <Body {...body} />
+        <SideBySide value={false}>
+          <Body {...body} />
+        </SideBySide>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -88,6 +87,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.line}`,
   },
+  centred: { justifyContent: 'center' },
+  floating: { borderRadius: radius.sheet, paddingVertical: space.xs, boxShadow: `0 0 0 1px ${colors.line}` },
   tall: { flex: 1 },
   header: { paddingTop: space.sm, paddingBottom: space.md, gap: space.sm, userSelect: 'none' },
   grabber: {

@@ -1,6 +1,7 @@
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useIsRightToLeft } from './Flow';
-import { type Color, KNOWS_TEXT_SIZE, typography, useColors } from './theme';
+import { KNOWS_TEXT_SIZE } from './layout';
+import { type Color, typography, useColors } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;

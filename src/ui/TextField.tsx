@@ -3,10 +3,11 @@ import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-nati
 import { isolated } from '../locales/i18n';
 import { useIsRightToLeft } from './Flow';
 import { useFieldError } from './form';
+import { KNOWS_TEXT_SIZE } from './layout';
 import { InlineNotice } from './Notice';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { KNOWS_TEXT_SIZE, radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -15,7 +16,8 @@ export function Input({ style, placeholder, ...rest }: InputProps) {
   const colors = useColors();
   const styles = useStyles();
   const rightToLeft = useIsRightToLeft();
-  const oneLine = rightToLeft && styles.fromRight;
+  // Several lines of text each take their own side.
+  const fromRight = rightToLeft && !(rest.multiline && rest.value);
   return (
     <TextInput
       allowFontScaling={KNOWS_TEXT_SIZE}
@@ -26,7 +28,7 @@ export function Input({ style, placeholder, ...rest }: InputProps) {
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       {...rest}
-      style={[styles.input, rest.multiline ? styles.multiline : oneLine, style]}
+      style={[styles.input, rest.multiline && styles.multiline, fromRight && styles.fromRight, style]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Appearance, AppState, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Appearance, Platform, StyleSheet, type TextStyle } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { type Colors, dark, light } from './palette';
 
@@ -9,9 +9,6 @@ export const radius = { sm: 8, md: 12, lg: 16, sheet: 24, full: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
-
-/** Keeps content at a readable width, centred, on a tablet. */
-export const column = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const typography = {
   figure: { fontSize: 34, lineHeight: 42, fontWeight: '600', letterSpacing: -0.5 },
@@ -30,9 +27,6 @@ export const typography = {
     writingDirection: 'ltr',
   },
 } as const satisfies Record<string, TextStyle>;
-
-/** In an iOS extension React Native takes the user's text size to be 0, and would scale all text by that. */
-export const KNOWS_TEXT_SIZE = AppState.currentState !== 'extension';
 
 // In a browser `useColorScheme` keeps a copy in each component, and a render during a change leaves some behind.
 const isDark = createStore(() => Appearance.getColorScheme() === 'dark');

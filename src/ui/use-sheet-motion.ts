@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, Easing, PanResponder, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, PanResponder, Platform } from 'react-native';
 
 const RISE_FROM = 160;
 const RISE_MS = 200;
@@ -23,7 +23,10 @@ function settle(offset: Animated.Value, delay = 0) {
 /** A sheet rises into place, follows a drag on its header, and closes when it is pulled far or fast. */
 export function useSheetMotion(onClose: () => void) {
   const [offset] = useState(() => new Animated.Value(RISE_FROM));
-  useEffect(() => settle(offset), [offset]);
+  useEffect(() => {
+    settle(offset);
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced && offset.setValue(0));
+  }, [offset]);
 
   const { panHandlers } = useMemo(
     () =>

@@ -60,8 +60,8 @@ test('Acceptance 3: image batch limit', async ({ app, page }) => {
   await expect(app.button('Go Pro')).toBeVisible();
   expect(await app.appFolder()).toEqual([]);
 
-  await app.button('Keep the first 3').click();
-  await app.convert(3);
+  await app.button('Keep the first 3 and convert').click();
+  await expect(page.getByText('3 of 3 done')).toBeVisible();
   expect(await app.appFolder()).toEqual(['1.jpg', '2.jpg', '3.jpg']);
 });
 
@@ -197,7 +197,7 @@ test('Acceptance 11: purchase', async ({ app, page, browser }) => {
   await expectPlan(page, 'free');
   await radio(page, /^AVIF/).click();
   await app.button('Convert').click();
-  await app.button('Go Pro').click();
+
   await app.button('Buy Pro for $9.99').click();
   await app.button('Continue').click();
   await expectPlan(page, 'pro');

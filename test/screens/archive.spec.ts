@@ -27,8 +27,7 @@ test('volumes join into one ZIP, a comic’s pages come in order, and both count
   await app.pick([three, one, two]);
   await expect(page.getByText('RAR archive')).toBeVisible();
   await expect(page.getByText(/3 of 3 archive conversions left/)).toBeVisible();
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   const zip = await app.download();
   expect(zip.name).toBe('Trip.zip');
   expect(await (await JSZip.loadAsync(zip.bytes)).file('trip/diary.txt').async('string')).toBe(text);
@@ -39,8 +38,7 @@ test('volumes join into one ZIP, a comic’s pages come in order, and both count
   await expect(page.getByText(/3 pages/)).toBeVisible();
   await expect(page.getByText(/2 of 3 archive conversions left/)).toBeVisible();
   await look(page, 'comic');
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   expect(await pageWidths((await app.download()).bytes)).toEqual([60, 80, 100]);
 });
 
@@ -84,8 +82,7 @@ test('a free user puts three pictures in order, by button and by dragging, and g
   await page.mouse.up();
   await expect(tile('scan 1.jpg, 3 of 3')).toBeVisible();
 
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   await look(page, 'images-to-pdf-done');
   expect(await pageWidths((await app.download()).bytes)).toEqual([110, 102, 101]);
 });

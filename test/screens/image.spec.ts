@@ -35,8 +35,7 @@ test('a HEIC is cropped, turned, resized and fitted under a size, and opens befo
   await expect(page.getByRole('switch', { name: 'Allow smaller dimensions' })).toBeChecked();
   await look(page, 'image-options');
 
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   const { bytes } = await app.download();
   const square = await sharp(fixture('image/photo.jpg'))
     .extract({ left: 0, top: 0, width: 480, height: 480 })

@@ -37,6 +37,7 @@ test('items are cancelled and retried, and a bar stands for the closed sheet', a
   await look(page, 'jobs-running');
 
   await app.button('Close').click();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '81');
   await look(page, 'job-bar');
   await app.button(/^Converting to/).click();
   await app.button('Cancel all').click();
@@ -56,15 +57,15 @@ test('a job that the app was closed on comes back as Interrupted, and can be ret
 }) => {
   await app.open();
   await holdConversions(page);
-  await app.pick(photos(2));
+  await app.pick(photos(3));
   await app.button('Convert').click();
-  await expect(page.getByText('1 of 2 done')).toBeVisible();
+  await expect(page.getByText('1 of 3 done')).toBeVisible();
 
   await app.open();
   await app.button(/^A conversion did not finish/).click();
-  await expect(page.getByText('Interrupted')).toBeVisible();
+  await expect(page.getByText('Interrupted')).toHaveCount(2);
   await look(page, 'jobs-interrupted');
-  await app.button('Retry').click();
-  await expect(page.getByText('2 of 2 done')).toBeVisible();
-  expect(await app.appFolder()).toEqual(['IMG_1.jpg', 'IMG_2.jpg']);
+  await app.button('Retry all').click();
+  await expect(page.getByText('3 of 3 done')).toBeVisible();
+  expect(await app.appFolder()).toEqual(['IMG_1.jpg', 'IMG_2.jpg', 'IMG_3.jpg']);
 });

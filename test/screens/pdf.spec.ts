@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { expect, fixture, test } from './app';
-import { look } from './look';
+import { look, TABLET } from './look';
 
 const THREE_PAGES = fixture('pdf/three-pages.pdf');
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+test.use(TABLET);
 
 async function tool(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Tools' }).click();
@@ -18,7 +18,8 @@ test('a free user sees locks, and turns chosen pages into pictures', async ({ ap
   await expect(page.getByRole('img', { name: 'Needs Pro' })).toHaveCount(6);
   await look(page, 'pdf-tools');
   await merge.click();
-  await app.button('Not now').click();
+  await expect(app.button(/^Buy Pro/)).toBeVisible();
+  await app.button('Close').click();
 
   await app.pick([THREE_PAGES, fixture('pdf/password.pdf')], await tool(page, 'PDF to images'));
   await expect(page.getByText(/This PDF needs a password/)).toBeVisible();
@@ -33,15 +34,13 @@ test('a free user sees locks, and turns chosen pages into pictures', async ({ ap
   await expect(app.button(/^Page \d/).locator('img')).toHaveCount(3);
   await look(page, 'pdf-pages');
 
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   expect(await app.appFolder()).toEqual(['three-pages-1.jpg', 'three-pages-3.jpg']);
 });
 
 test('with Pro, pasted text becomes a PDF that is merged, rotated, split and read', async ({ app, page }) => {
   async function convert(inPreview?: () => Promise<void>) {
-    await app.button('Convert').click();
-    await expect(page.getByText('1 of 1 done')).toBeVisible();
+    await app.convert(1);
     const { name, bytes } = await app.download();
     if (inPreview) {
       await page.getByRole('dialog').getByText(name).click();
@@ -72,10 +71,18 @@ test('with Pro, pasted text becomes a PDF that is merged, rotated, split and rea
     const first = await shown.getAttribute('src');
     await app.button('Next page').click();
     await expect(shown).not.toHaveAttribute('src', first);
+
+    const { x, y, width } = await shown.boundingBox();
+    await page.mouse.move(x + width / 4, y + 100);
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + 100, { steps: 4 });
+    await page.mouse.up();
+    await expect(shown).toHaveAttribute('src', first);
+    await look(page, 'pdf-result');
   });
 
   await app.pick(merged, await tool(page, 'Compress'));
-  await expect(page.getByRole('radio', { name: 'Balanced' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Medium' })).toBeChecked();
   await look(page, 'pdf-compress');
   await page.getByRole('radio', { name: 'Rotate' }).click();
   await app.button('Page 2').click();

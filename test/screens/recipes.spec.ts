@@ -7,10 +7,7 @@ const PHOTO = fixture('image/photo.jpg');
 
 test('a suggestion is tuned, saved and run from the Bench, under the free limits', async ({ app, page }) => {
   const fitUnder = page.getByRole('textbox', { name: 'Fit under' });
-  const run = async (files) => {
-    await app.button(/^Photo for a form Images → JPEG · under 12 KB/).click();
-    await app.pick(files, page.getByRole('alertdialog').getByText('Pick file'));
-  };
+  const run = (files) => app.pick(files, app.button(/^Photo for a form Images → JPEG · under 12 KB/));
   await app.open();
   await page.getByRole('tab', { name: 'Recipes' }).click();
   await look(page, 'recipes-empty');
@@ -44,10 +41,10 @@ test('a suggestion is tuned, saved and run from the Bench, under the free limits
   await look(page, 'bench-recipes');
 
   await run([1, 2, 3, 4].map((n) => ({ name: `${n}.jpg`, mimeType: '', buffer: readFileSync(PHOTO) })));
-  await expect(app.button('Keep the first 3')).toBeVisible();
+  await expect(app.button('Keep the first 3 and convert')).toBeVisible();
   await app.button('Not now').click();
   await app.button('Remove all').click();
-  await run(fixture('archive/notes.tar.gz'));
+  await app.pick(fixture('archive/notes.tar.gz'), app.button('Run on files · Photo for a form'));
   await expect(page.getByText('Not every file suits this recipe')).toBeVisible();
   expect(await app.appFolder()).toEqual(['photo.jpg']);
 });
@@ -99,5 +96,10 @@ test('recipes are renamed, edited, reordered and deleted, and a refund leaves th
   await expect(menus).toHaveCount(4);
   await look(page, 'recipes-read-only');
   await app.button('Options for Wallpaper').click();
-  await expect(page.getByRole('alertdialog').getByRole('button')).toHaveText(['Go Pro', 'Delete', 'Cancel']);
+  await expect(page.getByRole('alertdialog').getByRole('button')).toHaveText([
+    'Run on files',
+    'Go Pro',
+    'Delete',
+    'Cancel',
+  ]);
 });

@@ -1,5 +1,7 @@
 import { expect, fixture, test } from './app';
-import { look } from './look';
+import { look, TABLET } from './look';
+
+test.use(TABLET);
 
 test('Settings shows and clears storage, and its feedback names no file', async ({ app, page }) => {
   await app.open({ store: { outcome: 'pending' } });
@@ -15,9 +17,9 @@ test('Settings shows and clears storage, and its feedback names no file', async 
   const body = new URL(await page.evaluate(() => window.mailLink)).searchParams.get('body');
   expect(body).toMatch(/version: \d+\.\d+\.\d+[^]*probe: [1-9]\d+\/\d+/);
   expect(body).not.toContain('photo');
-  await look(page, 'settings-end');
 
   await app.button('Delete converted files').click();
+  await look(page, 'settings-delete');
   await app.button('Delete').click();
   await expect.poll(app.appFolder).toEqual([]);
   await app.button(/^Clear history/).click();

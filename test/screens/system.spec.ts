@@ -4,7 +4,9 @@ import type { Page } from '@playwright/test';
 import exifr from 'exifr';
 import { de } from '../../src/locales/de';
 import { expect, fixture, test } from './app';
-import { look } from './look';
+import { look, SMALL_DARK_PHONE } from './look';
+
+test.use(SMALL_DARK_PHONE);
 
 const KEEPING_LOCATION = {
   name: 'Holiday',
@@ -44,8 +46,7 @@ test('a share converts under the free limits, without location, and leaves the a
   await expect(page.getByRole('switch', { name: 'Remove location' })).toBeChecked();
   await look(page, 'share');
   await app.button('Convert').click();
-  await app.button('Keep the first 3').click();
-  await app.button('Convert').click();
+  await app.button('Keep the first 3 and convert').click();
   await expect(shown(page, '3 of 3 done')).toBeVisible();
   expect(await exifr.gps((await app.download()).bytes)).toBeUndefined();
   await app.button('Done').click();

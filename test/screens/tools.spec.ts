@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { expect, fixture, test } from './app';
-import { look } from './look';
+import { look, SMALL_DARK_PHONE } from './look';
 
-test.use({ permissions: ['clipboard-read', 'clipboard-write'], timezoneId: 'Europe/Berlin' });
+test.use({ ...SMALL_DARK_PHONE, timezoneId: 'Europe/Berlin' });
 
 const file = (name: string, content: string | Buffer) => ({
   name,

@@ -17,9 +17,9 @@ test('a height is typed with the extra keys, copied, saved once and reopened', a
   await radio(page, 'Units').click();
   await look(page, 'units-empty');
   await value(page).pressSequentially('511');
-  await app.button('Inch mark').click();
+  await app.button('in · Inch mark').click();
   for (let step = 0; step < 3; step++) await value(page).press('ArrowLeft');
-  await app.button('Feet mark').click();
+  await app.button('ft · Feet mark').click();
   await expect(value(page)).toHaveValue('5′11″');
   await expect(result(page)).toHaveText('180.34');
   await expect(app.button('Millimetres 1,803.4 mm')).toBeVisible();
@@ -50,6 +50,7 @@ test('a height is typed with the extra keys, copied, saved once and reopened', a
   await expect(page.getByText('This is below absolute zero')).toBeVisible();
   await value(page).fill('warm');
   await expect(page.getByText('This is not a number.')).toBeVisible();
+  await expect(app.button(/^Kelvins? –$/)).toBeVisible();
   await look(page, 'units-error');
   await radio(page, 'Length').click();
   await expect(result(page)).toHaveText('1.8034');
@@ -67,6 +68,9 @@ test('Paste opens phrases, recipes and sizes, and takes typing when it cannot', 
   await app.button(/^Flour/).click();
   await radio(page, 'Sugar (granulated)').click();
   await expect(result(page)).toHaveText('400');
+  await value(page).press('End');
+  await app.button('Three quarters').click();
+  await expect(result(page)).toHaveText('550');
   await look(page, 'units-cooking');
 
   await paste(page, '30 mpg to litres');
@@ -77,6 +81,7 @@ test('Paste opens phrases, recipes and sizes, and takes typing when it cannot', 
   await expect(result(page)).toHaveText('7.84049');
 
   await app.button('All categories').click();
+  await look(page, 'units-categories');
   await radio(page, 'Shoe sizes').click();
   await radio(page, 'Men').click();
   await radio(page, '43').click();

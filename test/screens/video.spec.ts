@@ -23,8 +23,7 @@ test('a video is trimmed on its filmstrip, compressed and muted', async ({ app, 
   await page.getByRole('switch', { name: 'Mute' }).click();
   await look(page, 'video-options');
 
-  await app.button('Convert').click();
-  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await app.convert(1);
   const { bytes } = await app.download();
   expect(await colourRuns(bytes)).toBe('5 green, 10 blue');
   expect((await probe(bytes)).sounds).toEqual([]);

@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { GaugeIcon } from '../../ui/icons';
 import { useOverlays } from '../../ui/Overlays';
+import { Pane, Panes } from '../../ui/Panes';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -15,6 +16,8 @@ import { FormatTags } from './FormatTags';
 
 /** These need no codec, so there is nothing to measure. */
 const TYPED = ['units', 'tools', 'currency'] as const;
+/** The first domains have the longest lists. */
+const IN_FIRST_PANE = 3;
 
 export function CapabilityScreen() {
   const { t } = useTranslation();
@@ -34,40 +37,51 @@ export function CapabilityScreen() {
       />
     </>
   );
+  const sections = domains.map((found) => <DomainSection key={found.domain} {...found} />);
   const when = measuredAt && t('capabilities.measuredAt', { moment: new Date(measuredAt) });
 
   return (
-    <Screen title={t('capabilities.title')} footer={footer} onBack={goBack}>
-      {/* The one stop in the list lets a keyboard scroll it. */}
-      <Card tabIndex={0}>
+    <Screen paned title={t('capabilities.title')} footer={footer} onBack={goBack}>
+      <Card>
         <Row
           icon={GaugeIcon}
           title={measuring ? t('capabilities.measuring') : t('capabilities.summary', { available, total })}
           subtitle={measuring ? t('capabilities.underWay') : when}
         />
       </Card>
-      {domains.map(({ domain, inputs, codecs, targets }) => (
-        <Section key={domain} label={t(`domains.${domain}.name`)}>
-          <Card role="group" aria-label={t(`domains.${domain}.name`)}>
-            <FormatTags label={t('capabilities.inputs')} formats={inputs} />
-            {codecs.length > 0 && <FormatTags label={t('capabilities.codecs')} formats={codecs} />}
-            {targets.map(({ id, label, ...target }) => (
-              <ConversionLine key={id} {...target} label={t('capabilities.to', { target: label })} />
-            ))}
-          </Card>
-        </Section>
-      ))}
-      <Section label={t('capabilities.typed')}>
-        <Card>
-          {TYPED.map((kind) => (
-            <ConversionLine
-              key={kind}
-              label={t(`capabilities.${kind}`)}
-              availability={{ state: 'available' }}
-            />
-          ))}
-        </Card>
-      </Section>
+      <Panes>
+        <Pane>{sections.slice(0, IN_FIRST_PANE)}</Pane>
+        <Pane>
+          {sections.slice(IN_FIRST_PANE)}
+          <Section label={t('capabilities.typed')}>
+            <Card>
+              {TYPED.map((kind) => (
+                <ConversionLine
+                  key={kind}
+                  label={t(`capabilities.${kind}`)}
+                  availability={{ state: 'available' }}
+                />
+              ))}
+            </Card>
+          </Section>
+        </Pane>
+      </Panes>
     </Screen>
+  );
+}
+
+function DomainSection({ domain, inputs, codecs, targets }: ReturnType<typeof sheetOf>['domains'][number]) {
+  const { t } = useTranslation();
+  const name = t(`domains.${domain}.name`);
+  return (
+    <Section label={name}>
+      <Card role="group" aria-label={name}>
+        <FormatTags label={t('capabilities.inputs')} formats={inputs} />
+        {codecs.length > 0 && <FormatTags label={t('capabilities.codecs')} formats={codecs} />}
+        {targets.map(({ id, label, ...target }) => (
+          <ConversionLine key={id} {...target} label={t('capabilities.to', { target: label })} />
+        ))}
+      </Card>
+    </Section>
   );
 }

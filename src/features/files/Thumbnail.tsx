@@ -3,7 +3,7 @@ import type { Input } from '../../core/formats/types';
 import { IconTile } from '../../ui/Icon';
 import { radius, useColors } from '../../ui/theme';
 import { iconOf } from './domain-icons';
-import { usePreview } from './use-preview';
+import { usePicture } from './use-preview';
 
 /** One size for every thumbnail, so that a file is decoded for it once: 64 points on a 3x screen. */
 const REQUEST = { kind: 'picture', size: 192 } as const;
@@ -11,7 +11,7 @@ const REQUEST = { kind: 'picture', size: 192 } as const;
 /** A file's picture, or its domain's icon until there is one. */
 export function Thumbnail({ input, size }: { input: Input; size: number }) {
   const { line } = useColors();
-  const uri = usePreview(input, REQUEST).data?.images?.[0];
+  const uri = usePicture(input, REQUEST);
   if (!uri) return <IconTile glyph={iconOf(input.info.domain)} size={size} />;
   return (
     <Image

@@ -32,8 +32,10 @@ export function describeFacts(t: TFunction, inputs: Input[]): string {
 /** A long name loses its middle, since its number and extension are at the end. */
 const LONG_NAME = /^(.{24}).{2,}(.{12})$/u;
 
+export const shortName = (name: string): string => name.replace(LONG_NAME, '$1…$2');
+
 /** "IMG_2041.jpg", or "IMG_2041.jpg and 2 more". */
 export function describeNames(t: TFunction, first: string, count: number): string {
-  const name = first.replace(LONG_NAME, '$1…$2');
+  const name = shortName(first);
   return count > 1 ? t('files.andMore', { name, count: count - 1 }) : name;
 }

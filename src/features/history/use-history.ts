@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type InfiniteData, keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { HistoryEntry } from '../../core/history/entry';
@@ -6,9 +7,10 @@ import { useApp } from '../../shell/app-context';
 
 const flatten = ({ pages }: { pages: HistoryEntry[][] }) => pages.flat();
 
-/** History, newest first, `limit` entries at a time. It follows every change. */
+/** History, newest first, `limit` entries at a time. It follows every change while its screen is in view. */
 export function useHistory(filter: HistoryFilter, limit: number) {
   const { history } = useApp();
+  const inView = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: ['history', filter, limit],
     queryFn: ({ pageParam }) => history.list({ filter, limit, after: pageParam }),
@@ -16,9 +18,12 @@ export function useHistory(filter: HistoryFilter, limit: number) {
     getNextPageParam: (page) => page[limit - 1],
     select: flatten,
     placeholderData: keepPreviousData,
+    enabled: inView,
   });
   const { refetch } = query;
-  useEffect(() => history.revision.subscribe(() => void refetch()), [history, refetch]);
+  useEffect(() => {
+    if (inView) return history.revision.subscribe(() => void refetch());
+  }, [history, inView, refetch]);
   return query;
 }
 

@@ -9,7 +9,8 @@ import { useRoutes } from '../../shell/routes';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { CircleCheckIcon, XIcon } from '../../ui/icons';
+import { ChevronRightIcon, CircleCheckIcon, RefreshCwIcon, XIcon } from '../../ui/icons';
+import { useLayout } from '../../ui/layout';
 import { InlineNotice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
@@ -17,10 +18,10 @@ import { Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { describeNames } from '../files/describe';
 import { Thumbnail } from '../files/Thumbnail';
-import { useExplainRefusal } from '../paywall/use-explain-refusal';
 import { SaveAsRecipe } from '../recipes/SaveAsRecipe';
-import { OutputActions } from './OutputActions';
+import { OutputActions } from '../result/OutputActions';
 import { SizeChange } from './SizeChange';
+import { useRetry } from './use-retry';
 
 interface Props {
   item: JobItem;
@@ -67,19 +68,20 @@ function Active({ item }: Props) {
 
 function Stopped({ item }: Props) {
   const { t } = useTranslation();
-  const { runner } = useApp();
-  const explainRefusal = useExplainRefusal();
-
-  function retry() {
-    const refusal = runner.retry(item.id);
-    if (refusal) explainRefusal(refusal);
-  }
+  const retry = useRetry();
+  const again = { label: t('jobs.retry'), onPress: () => retry([item]) };
 
   return (
     <Row
       {...useHeading(item)}
       subtitle={t(item.state === 'failed' ? 'jobs.failed' : 'jobs.cancelled')}
-      actions={<Button variant="plain" label={t('jobs.retry')} onPress={retry} />}
+      actions={
+        useLayout('narrow') ? (
+          <IconButton {...again} icon={RefreshCwIcon} color="accent" />
+        ) : (
+          <Button {...again} variant="plain" />
+        )
+      }
     >
       {item.error && (
         <Stack style={styles.below}>
@@ -99,7 +101,12 @@ function Done({ item }: Props) {
       <Row
         {...useHeading(item)}
         subtitle={<SizeChange before={totalBytes(sourcesOf(item))} after={totalBytes(item.outputs)} />}
-        trailing={<Icon glyph={CircleCheckIcon} color="accent" size={24} />}
+        trailing={
+          <Stack row style={styles.marks}>
+            <Icon glyph={CircleCheckIcon} color="accent" size={24} />
+            <Icon glyph={ChevronRightIcon} size={18} />
+          </Stack>
+        }
         accessibilityHint={t('jobs.previewHint')}
         onPress={() => routes.navigate('Result', { item })}
       >
@@ -124,4 +131,4 @@ export const ItemCard = memo(function ItemCard({ item }: Props) {
   return <Card>{isActive(item) ? <Active item={item} /> : <Ended item={item} />}</Card>;
 });
 
-const styles = StyleSheet.create({ below: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ below: { paddingBottom: space.sm }, marks: { marginEnd: -space.sm } });

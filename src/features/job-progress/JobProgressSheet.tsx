@@ -1,16 +1,15 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
-import type { OutputFile } from '../../core/device/files';
-import { isBusy, type JobItem, progressOf } from '../../core/jobs/job';
+import { isBusy, type Job, type JobItem, progressOf } from '../../core/jobs/job';
 import { useApp } from '../../shell/app-context';
-import { useRoutes } from '../../shell/routes';
+import type { RouteProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
-import { Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
-import { suitsPhotos, useSharing } from '../files/use-sharing';
+import { BatchActions } from './BatchActions';
+import { describeJobs } from './describe';
 import { ItemCard } from './ItemCard';
 import { useJobs } from './use-jobs';
 
@@ -19,15 +18,19 @@ const ITEMS_IN_VIEW = 3;
 
 const renderItem: ListRenderItem<JobItem> = ({ item }) => <ItemCard item={item} />;
 
-export function JobProgressSheet() {
-  return <JobProgress onClose={useRoutes().goBack} />;
+export function JobProgressSheet({ route, navigation }: RouteProps<'JobProgress'>) {
+  return <JobProgress earlier={route.params?.earlier} onClose={navigation.goBack} />;
 }
 
+type Props = PropsWithChildren<{ earlier?: string[]; onClose: () => void }>;
+
 /** Its children join the footer once every item has ended. */
-export function JobProgress({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+export function JobProgress({ earlier = [], onClose, children }: Props) {
   const { t } = useTranslation();
-  const { runner } = useApp();
-  const { items, active, title, summary } = useJobs();
+  const { runner, device } = useApp();
+  const rank = ({ id }: Job) => Number(earlier.includes(id));
+  const jobs = [...useJobs()].sort((a, b) => rank(a) - rank(b));
+  const { items, active, title, summary } = describeJobs(t, jobs, device.now());
 
   // Leaving with everything ended means that the user is done. Otherwise the bar above the tabs takes over.
   useEffect(
@@ -46,7 +49,7 @@ export function JobProgress({ onClose, children }: PropsWithChildren<{ onClose: 
     />
   ) : (
     <>
-      {items.length > 1 && <BatchActions outputs={items.flatMap(({ outputs }) => outputs)} />}
+      {items.length > 1 && <BatchActions items={items} />}
       {children}
       <Button label={t('common.done')} onPress={onClose} />
     </>
@@ -67,25 +70,6 @@ export function JobProgress({ onClose, children }: PropsWithChildren<{ onClose: 
   );
 }
 
-function BatchActions({ outputs }: { outputs: OutputFile[] }) {
-  const { t } = useTranslation();
-  const { share, saveToPhotos } = useSharing();
-  if (outputs.length < 2) return null;
-  return (
-    <Stack row gap="sm">
-      <Stack style={styles.action}>
-        <Button variant="soft" label={t('jobs.shareAll')} onPress={() => share(outputs)} />
-      </Stack>
-      {outputs.every(suitsPhotos) && (
-        <Stack style={styles.action}>
-          <Button variant="soft" label={t('jobs.saveAll')} onPress={() => saveToPhotos(outputs)} />
-        </Stack>
-      )}
-    </Stack>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingBottom: space.xs },
-  action: { flex: 1 },
 });

@@ -1,50 +1,30 @@
-import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { targetOf } from '../../core/formats/catalogue';
-import { isActive, type Job, type JobItem, type JobState } from '../../core/jobs/job';
-import { secondsLeft } from '../../core/jobs/time-left';
-import { joinFacts } from '../../locales/formats';
+import { useCallback, useSyncExternalStore } from 'react';
+import { isBusy, type Job } from '../../core/jobs/job';
 import { useApp } from '../../shell/app-context';
 
-/** An estimate moves in steps this long, so that it does not flicker. */
-const STEP_SEC = 5;
+/** Progress is reported far more often than anyone can read it, and each drawing takes time from the job. */
+const REDRAW_MS = 150;
 
-function titleOf(t: TFunction, jobs: Job[], items: JobItem[]): string {
-  const [target = '', ...others] = new Set(jobs.map((job) => targetOf(job.domain, job.target).label));
-  const mixed = others.length > 0;
-  if (items.some(isActive)) return mixed ? t('jobs.title.running') : t('jobs.title.runningTo', { target });
-  if (items.some(({ error }) => error?.code === 'interrupted')) return t('jobs.title.interrupted');
-  if (!items.some(({ state }) => state === 'done')) return t('jobs.title.nothing');
-  return mixed ? t('jobs.title.done') : t('jobs.title.doneTo', { target });
-}
-
-function describeTimeLeft(t: TFunction, seconds: number): string {
-  const stepped = Math.ceil(seconds / STEP_SEC) * STEP_SEC;
-  return stepped < 60
-    ? t('jobs.secondsLeft', { count: stepped })
-    : t('jobs.minutesLeft', { count: Math.round(stepped / 60) });
-}
-
-/** The jobs' items, the newest job first, and how they stand in words. */
-export function describeJobs(t: TFunction, jobs: Job[], now: Date) {
-  const items = [...jobs].reverse().flatMap((job) => job.items);
-  const count = (wanted: JobState) => items.filter(({ state }) => state === wanted).length;
-  const seconds = secondsLeft(items, now.getTime());
-  return {
-    items,
-    active: items.some(isActive),
-    title: titleOf(t, jobs, items),
-    summary: joinFacts([
-      t('jobs.doneOf', { done: count('done'), total: items.length }),
-      count('failed') > 0 && t('jobs.failedCount', { count: count('failed') }),
-      seconds !== null && describeTimeLeft(t, seconds),
-    ]),
-  };
-}
-
-export function useJobs() {
-  const { t } = useTranslation();
-  const { runner, device } = useApp();
-  return describeJobs(t, useStore(runner.jobs), device.now());
+/** The runner's jobs. While they run they are followed at a reader's pace, and their end at once. */
+export function useJobs(): Job[] {
+  const { jobs } = useApp().runner;
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function redraw() {
+        timer = undefined;
+        changed();
+      }
+      const stop = jobs.subscribe((now, before) => {
+        if (isBusy(now) && isBusy(before)) timer ??= setTimeout(redraw, REDRAW_MS);
+        else changed();
+      });
+      return () => {
+        stop();
+        clearTimeout(timer);
+      };
+    },
+    [jobs],
+  );
+  return useSyncExternalStore(subscribe, jobs.getState);
 }

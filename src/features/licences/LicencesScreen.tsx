@@ -9,13 +9,13 @@ import { describeProblem } from '../../locales/i18n';
 import { useRoutes } from '../../shell/routes';
 import { Card } from '../../ui/Card';
 import { LeftToRight } from '../../ui/Flow';
+import { LinkRow } from '../../ui/LinkRow';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ModalSheet } from '../../ui/Sheet';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { LinkRow } from '../settings/LinkRow';
 import { Notices } from './Notices';
 
 const readLicences = async () => (await import('../../../build/licences')).licences;

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Licences } from '../../core/settings/licences';
 import { Card, CardBlock, Section } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { ChevronDownIcon, ChevronUpIcon } from '../../ui/icons';
+import { FoldRow } from '../../ui/FoldRow';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -22,12 +21,7 @@ export function Notices({ licences: { credits, ffmpegComponents } }: { licences:
             <Text>{t('licences.ffmpegBuild')}</Text>
             <Text>{t('licences.ffmpegRelease')}</Text>
           </CardBlock>
-          <Row
-            title={t('licences.components')}
-            trailing={<Icon glyph={unfolded ? ChevronUpIcon : ChevronDownIcon} />}
-            aria-expanded={unfolded}
-            onPress={() => setUnfolded(!unfolded)}
-          />
+          <FoldRow title={t('licences.components')} open={unfolded} onPress={() => setUnfolded(!unfolded)} />
           {unfolded &&
             Object.entries(ffmpegComponents).map(([kind, names]) => (
               <Row key={kind} title={kind} subtitle={names.join(', ')} />

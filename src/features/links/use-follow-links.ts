@@ -39,7 +39,7 @@ function useOpenLink(): (link: Link | null) => Promise<void> {
     const recipe = recipes.state.getState().find((each) => each.id === id);
     openTab(recipe && delivery ? 'Bench' : 'Recipes');
     if (!recipe) return explain('recipeGone');
-    if (!delivery) return pickFor(recipe);
+    if (!delivery) return pickFor(recipe).ask();
     const files = (await exchange?.claimFiles(delivery)) ?? [];
     return files.length > 0 ? run(recipe, files) : explain('filesGone');
   }

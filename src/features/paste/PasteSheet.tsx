@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { readPhrase } from '../../core/units/reading/phrase';
 import { describeProblem } from '../../locales/i18n';
 import { Button } from '../../ui/Button';
-import { Section } from '../../ui/Card';
-import { Chips } from '../../ui/Chips';
+import { Examples } from '../../ui/Examples';
 import { ModalSheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useDialect } from '../units/use-dialect';
@@ -54,14 +53,7 @@ export function PasteSheet({ pasted, onOpen, onClose }: Props) {
         onChangeText={edit}
         onSubmitEditing={() => open(text)}
       />
-      <Section label={t('paste.tryOne')}>
-        <Chips<string>
-          label={t('paste.tryOne')}
-          choices={examples.map((value) => ({ value, label: value }))}
-          value={text}
-          onChange={open}
-        />
-      </Section>
+      <Examples examples={examples} onPick={open} />
     </ModalSheet>
   );
 }

@@ -1,8 +1,8 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TileButton } from '../../ui/Button';
+import { readClipboard } from '../../ui/clipboard';
 import { ClipboardPasteIcon } from '../../ui/icons';
+import { TileButton } from '../../ui/TileButton';
 import { PasteSheet } from './PasteSheet';
 import { useOpenText } from './use-open-text';
 
@@ -13,14 +13,13 @@ export function PasteTile() {
   const [unknown, setUnknown] = useState<string>();
 
   async function paste() {
-    // A clipboard that the user keeps from the app is as good as empty.
-    const text = await getStringAsync().catch(() => '');
+    const text = await readClipboard();
     if (!openText(text)) setUnknown(text);
   }
 
   return (
     <>
-      <TileButton large icon={ClipboardPasteIcon} label={t('paste.tile')} onPress={() => void paste()} />
+      <TileButton icon={ClipboardPasteIcon} label={t('paste.tile')} onPress={() => void paste()} />
       {unknown !== undefined && (
         <PasteSheet pasted={unknown} onOpen={openText} onClose={() => setUnknown(undefined)} />
       )}

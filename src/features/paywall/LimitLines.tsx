@@ -48,9 +48,9 @@ export function AllLimitLines() {
   const lines = useStanding((standing) =>
     ALLOWANCES.map((each) => describeLimit(t, each, standing)).join('\n'),
   );
-  return (
-    <Text variant="caption" color="muted">
-      {lines}
+  return lines.split('\n').map((line) => (
+    <Text key={line} variant="caption" color="muted">
+      {line}
     </Text>
-  );
+  ));
 }

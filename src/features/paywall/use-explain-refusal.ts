@@ -6,10 +6,8 @@ import { useRoutes } from '../../shell/routes';
 import type { DialogAction, DialogContent } from '../../ui/Dialog';
 import { useOverlays } from '../../ui/Overlays';
 
-function describeRefusal(t: TFunction, refusal: Refusal): DialogContent {
+function describeRefusal(t: TFunction, refusal: Exclude<Refusal, { reason: 'pro-only' }>): DialogContent {
   switch (refusal.reason) {
-    case 'pro-only':
-      return { title: t('limits.proOnly'), message: t('limits.proOnlyAdvice') };
     case 'image-batch':
       return {
         title: t('limits.imageBatch'),
@@ -39,6 +37,8 @@ export function useExplainRefusal() {
   const { dialog } = useOverlays();
   return (refusal: Refusal, freeWay?: DialogAction) => {
     const goPro = { label: t('limits.goPro'), onPress: () => routes.navigate('Paywall') };
+    // The lock has said it already, and there is no free way forward.
+    if (refusal.reason === 'pro-only') return goPro.onPress();
     dialog({
       ...describeRefusal(t, refusal),
       actions: freeWay ? [goPro, { ...freeWay, variant: 'soft' }] : [goPro],

@@ -6,9 +6,8 @@ import { type EditTool, startOf } from '../../core/pdf/tools';
 import { useApp } from '../../shell/app-context';
 import { useOpenTab } from '../../shell/routes';
 import { Card, Section } from '../../ui/Card';
-import { type Glyph, Icon } from '../../ui/Icon';
+import type { Glyph } from '../../ui/Icon';
 import {
-  ChevronRightIcon,
   CombineIcon,
   FileImageIcon,
   ImagesIcon,
@@ -18,9 +17,9 @@ import {
   ShrinkIcon,
   TypeIcon,
 } from '../../ui/icons';
+import { LinkRow } from '../../ui/LinkRow';
 import { ProLock } from '../../ui/ProLock';
-import { Row } from '../../ui/Row';
-import { usePick } from '../bench/use-pick';
+import { usePick } from '../files/use-pick';
 import { useExplainRefusal } from '../paywall/use-explain-refusal';
 import { useIsPro } from '../paywall/use-standing';
 import { TextSheet } from './TextSheet';
@@ -93,11 +92,11 @@ function ToolRow({ name, icon, preset }: Tool) {
 
   return (
     <>
-      <Row
+      <LinkRow
         icon={icon}
         title={t(`pdf.tools.${name}`)}
         subtitle={t(`pdf.toolHints.${name}`)}
-        trailing={locked ? <ProLock /> : <Icon glyph={ChevronRightIcon} />}
+        trailing={locked ? <ProLock /> : undefined}
         onPress={open}
       />
       {typing && (

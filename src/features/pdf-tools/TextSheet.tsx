@@ -1,6 +1,6 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
+import { readClipboard } from '../../ui/clipboard';
 import { ClipboardPasteIcon, FolderOpenIcon } from '../../ui/icons';
 import { ModalSheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
@@ -16,8 +16,7 @@ interface Props {
 
 export function TextSheet({ text, onChange, onContinue, onPickFile, onClose }: Props) {
   const { t } = useTranslation();
-  // A clipboard that the user keeps from the app is as good as empty.
-  const paste = async () => onChange(text + (await getStringAsync().catch(() => '')));
+  const paste = async () => onChange(text + (await readClipboard()));
   return (
     <ModalSheet
       title={t('pdf.tools.fromText')}

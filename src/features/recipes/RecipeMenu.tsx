@@ -7,12 +7,14 @@ import type { DialogAction } from '../../ui/Dialog';
 import { EllipsisVerticalIcon } from '../../ui/icons';
 import { useOverlays } from '../../ui/Overlays';
 import { describeRecipe } from './describe';
+import { usePickForRecipe } from './use-pick-for-recipe';
 
 export function RecipeMenu({ recipe, readOnly }: { recipe: Recipe; readOnly?: boolean }) {
   const { t } = useTranslation();
   const { recipes } = useApp();
   const routes = useRoutes();
   const { attempt, dialog } = useOverlays();
+  const { files, photos } = usePickForRecipe()(recipe);
   const { id, name } = recipe;
 
   const askToDelete = () =>
@@ -33,8 +35,10 @@ export function RecipeMenu({ recipe, readOnly }: { recipe: Recipe; readOnly?: bo
     variant: 'soft',
     onPress: () => routes.navigate('Recipe', { mode, start: recipe }),
   }));
+  const fromFiles: DialogAction = { label: t('recipes.runOnFiles'), variant: 'soft', onPress: files.onPress };
   const goPro = { label: t('limits.goPro'), onPress: () => routes.navigate('Paywall') };
   const actions: DialogAction[] = [
+    ...(photos ? [fromFiles] : []),
     ...(readOnly ? [goPro] : changes),
     { label: t('recipes.delete'), variant: 'danger', onPress: askToDelete },
   ];

@@ -1,31 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecipeFields } from '../../core/recipes/recipe';
+import { joinFacts } from '../../locales/formats';
+import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { PlayIcon } from '../../ui/icons';
+import { FolderOpenIcon, PlayIcon } from '../../ui/icons';
 import { Row } from '../../ui/Row';
 import { iconOf } from '../files/domain-icons';
 import { describeRecipe } from './describe';
 import { usePickForRecipe } from './use-pick-for-recipe';
 
-interface Props {
-  recipe: RecipeFields;
-  actions?: ReactNode;
-}
-
-/** A tap picks files and runs the recipe on them. */
-export function RecipeRow(props: Props) {
+/** A tap runs the recipe on what is picked. Where that is in Photos, a button or the menu picks files. */
+export function RecipeRow({ recipe, menu }: { recipe: RecipeFields; menu?: ReactNode }) {
   const { t } = useTranslation();
-  const pickFor = usePickForRecipe();
-  return <RecipeLine {...props} hint={t('recipes.runHint')} onPress={() => pickFor(props.recipe)} />;
+  const { files, photos } = usePickForRecipe()(recipe);
+  const fromFiles = photos && (
+    <IconButton
+      icon={FolderOpenIcon}
+      label={joinFacts([t('recipes.runOnFiles'), recipe.name])}
+      onPress={files.onPress}
+    />
+  );
+  return (
+    <RecipeLine
+      recipe={recipe}
+      hint={t('recipes.runHint')}
+      actions={menu ?? fromFiles}
+      onPress={(photos ?? files).onPress}
+    />
+  );
 }
 
-export function RecipeLine({
-  recipe,
-  actions,
-  hint,
-  onPress,
-}: Props & { hint: string; onPress: () => void }) {
+interface LineProps {
+  recipe: RecipeFields;
+  hint: string;
+  actions?: ReactNode;
+  onPress: () => void;
+}
+
+export function RecipeLine({ recipe, hint, actions, onPress }: LineProps) {
   const { t } = useTranslation();
   return (
     <Row

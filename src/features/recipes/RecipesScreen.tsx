@@ -6,8 +6,10 @@ import { blankFor, type Recipe } from '../../core/recipes/recipe';
 import { useRoutes } from '../../shell/routes';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { PlusIcon } from '../../ui/icons';
+import { EmptyState } from '../../ui/EmptyState';
+import { BookmarkIcon, PlusIcon } from '../../ui/icons';
 import { Notice } from '../../ui/Notice';
+import { Pane, Panes } from '../../ui/Panes';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -31,14 +33,25 @@ export function RecipesScreen() {
     />
   );
   return (
-    <Screen title={t('recipes.title')} action={reorder} footer={<AddFooter />}>
-      {all.length === 0 ? <Suggestions /> : <List listed={editable} />}
-      {readOnly.length > 0 && (
-        <Section label={t('recipes.readOnly')}>
-          <Notice message={t('recipes.beyondFree', { limit: FREE.recipes })} />
-          <RecipeList listed={readOnly} readOnly />
-        </Section>
-      )}
+    <Screen paned title={t('recipes.title')} action={reorder} footer={<AddFooter />}>
+      <Panes>
+        <Pane>
+          {all.length === 0 ? (
+            <EmptyState icon={BookmarkIcon} title={t('recipes.empty')} message={t('recipes.emptyAdvice')} />
+          ) : (
+            <List listed={editable} />
+          )}
+        </Pane>
+        <Pane>
+          {!reordering && <Suggestions />}
+          {readOnly.length > 0 && (
+            <Section label={t('recipes.readOnly')}>
+              <Notice message={t('recipes.beyondFree', { limit: FREE.recipes })} />
+              <RecipeList listed={readOnly} readOnly />
+            </Section>
+          )}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }
@@ -50,7 +63,7 @@ function RecipeList({ listed, readOnly }: { listed: Recipe[]; readOnly?: boolean
         <RecipeRow
           key={recipe.id}
           recipe={recipe}
-          actions={<RecipeMenu recipe={recipe} readOnly={readOnly} />}
+          menu={<RecipeMenu recipe={recipe} readOnly={readOnly} />}
         />
       ))}
     </Card>

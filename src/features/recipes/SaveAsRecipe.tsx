@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { reusable } from '../../core/recipes/recipe';
 import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';
-import { TileButton } from '../../ui/Button';
+import { BarButton } from '../../ui/ActionBar';
 import { BookmarkPlusIcon } from '../../ui/icons';
 import { useExplainRefusal } from '../paywall/use-explain-refusal';
 import { useRecipes } from './use-recipes';
@@ -23,5 +23,5 @@ export function SaveAsRecipe({ itemId }: { itemId: string }) {
 
   // The share extension has no editor, since it only reads the app's recipes.
   if (!routes.getState().routeNames.includes('Recipe')) return null;
-  return <TileButton icon={BookmarkPlusIcon} label={t('recipes.saveAs')} onPress={open} />;
+  return <BarButton icon={BookmarkPlusIcon} label={t('recipes.saveAs')} onPress={open} />;
 }

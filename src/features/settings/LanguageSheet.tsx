@@ -8,10 +8,10 @@ import { useRoutes } from '../../shell/routes';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { CheckIcon, LanguagesIcon } from '../../ui/icons';
+import { LinkRow } from '../../ui/LinkRow';
 import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { LinkRow } from './LinkRow';
 
 /** `null` follows the phone. */
 const useChosenLanguage = () =>

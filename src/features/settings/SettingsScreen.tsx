@@ -3,7 +3,9 @@ import { useApp } from '../../shell/app-context';
 import { useRoutes } from '../../shell/routes';
 import { Card, Section } from '../../ui/Card';
 import { GaugeIcon, HistoryIcon, MailIcon, ScrollTextIcon, StarIcon } from '../../ui/icons';
+import { LinkRow } from '../../ui/LinkRow';
 import { useOverlays } from '../../ui/Overlays';
+import { Pane, Panes } from '../../ui/Panes';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -11,7 +13,6 @@ import { Text } from '../../ui/Text';
 import { useClearHistory } from '../history/use-clear-history';
 import { RatesRow } from '../units/RatesRow';
 import { LanguageRow } from './LanguageSheet';
-import { LinkRow } from './LinkRow';
 import { PlanCard } from './PlanCard';
 import { SpaceRow } from './SpaceRow';
 import { useSendFeedback } from './use-send-feedback';
@@ -22,37 +23,43 @@ export function SettingsScreen() {
   const routes = useRoutes();
   const clearHistory = useClearHistory();
   return (
-    <Screen title={t('settings.title')} onBack={routes.goBack}>
-      <PlanCard />
-      <Section label={t('settings.general')}>
-        <Card>
-          <LanguageRow />
-          <LinkRow
-            icon={GaugeIcon}
-            title={t('capabilities.title')}
-            subtitle={t('settings.capabilitiesHint')}
-            onPress={() => routes.navigate('Capabilities')}
-          />
-        </Card>
-      </Section>
-      <Section label={t('settings.currency')}>
-        <Card>
-          <RatesRow />
-        </Card>
-      </Section>
-      <Section label={t('settings.storage.title')}>
-        <Card>
-          <SpaceRow kept="results" />
-          {pickers.copies && <SpaceRow kept="copies" />}
-          <Row
-            icon={HistoryIcon}
-            title={t('history.clearConfirm')}
-            subtitle={t('settings.storage.historyHint')}
-            onPress={clearHistory}
-          />
-        </Card>
-      </Section>
-      <About />
+    <Screen paned title={t('settings.title')} onBack={routes.goBack}>
+      <Panes>
+        <Pane>
+          <PlanCard />
+          <Section label={t('settings.general')}>
+            <Card>
+              <LanguageRow />
+              <LinkRow
+                icon={GaugeIcon}
+                title={t('capabilities.title')}
+                subtitle={t('settings.capabilitiesHint')}
+                onPress={() => routes.navigate('Capabilities')}
+              />
+            </Card>
+          </Section>
+          <Section label={t('settings.currency')}>
+            <Card>
+              <RatesRow />
+            </Card>
+          </Section>
+        </Pane>
+        <Pane>
+          <Section label={t('settings.storage.title')}>
+            <Card>
+              <SpaceRow kept="results" />
+              {pickers.copies && <SpaceRow kept="copies" />}
+              <Row
+                icon={HistoryIcon}
+                title={t('history.clearConfirm')}
+                subtitle={t('settings.storage.historyHint')}
+                onPress={clearHistory}
+              />
+            </Card>
+          </Section>
+          <About />
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isActive } from '../../core/jobs/job';
+import { isBusy } from '../../core/jobs/job';
 import { problemOf } from '../../core/problems';
 import { clearSpace, type Kept, spaceUsed } from '../../core/settings/space';
 import { joinFacts } from '../../locales/formats';
@@ -18,7 +18,7 @@ export function SpaceRow({ kept }: { kept: Kept }) {
   const { t } = useTranslation();
   const app = useApp();
   const { attempt, dialog } = useOverlays();
-  const converting = useStore(app.runner.jobs, (jobs) => jobs.some(({ items }) => items.some(isActive)));
+  const converting = useStore(app.runner.jobs, isBusy);
   const { data, error, isLoading, refetch } = useQuery({
     queryKey: ['space', kept, converting],
     queryFn: () => spaceUsed(app, kept),

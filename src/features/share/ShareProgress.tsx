@@ -5,6 +5,7 @@ import { workForTheApp } from '../../core/share/handover';
 import { useApp } from '../../shell/app-context';
 import { Text } from '../../ui/Text';
 import { JobProgress } from '../job-progress/JobProgressSheet';
+import { useJobs } from '../job-progress/use-jobs';
 import { ContinueInApp } from './ContinueInApp';
 import { useShareHost } from './share-context';
 import { useLeave } from './use-leave';
@@ -15,7 +16,7 @@ export function ShareProgress() {
   const { runner, bench } = useApp();
   const { handOver } = useShareHost();
   const leave = useLeave();
-  const jobs = useStore(runner.jobs);
+  const jobs = useJobs();
   const waiting = useStore(bench.draft, ({ groups }) => groups.length > 0);
   return (
     <JobProgress onClose={waiting && !isBusy(jobs) ? () => runner.dismissEnded() : leave}>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Pane, Panes } from '../../ui/Panes';
 import { Screen } from '../../ui/Screen';
 import { PdfTools } from '../pdf-tools/PdfTools';
 import { ToolList } from './typed/ToolList';
@@ -6,9 +7,15 @@ import { ToolList } from './typed/ToolList';
 export function ToolsScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('tools.title')}>
-      <ToolList />
-      <PdfTools />
+    <Screen paned title={t('tools.title')}>
+      <Panes>
+        <Pane>
+          <ToolList />
+        </Pane>
+        <Pane>
+          <PdfTools />
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -20,10 +20,8 @@ import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FigureLine } from './FigureLine';
 import { UnitPicker } from './UnitPicker';
-import { SAMPLE_VALUE, type UnitModeView } from './use-unit-mode';
+import { NO_RESULT, SAMPLE_VALUE, type UnitModeView } from './use-unit-mode';
 import type { ValueField } from './use-value-field';
-
-const NO_RESULT = '–';
 
 export function ConverterCard({ view, field }: { view: UnitModeView; field: ValueField }) {
   const { t } = useTranslation();

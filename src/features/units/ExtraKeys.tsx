@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Category } from '../../core/units/categories';
+import { joinFacts } from '../../locales/formats';
 import { Icon } from '../../ui/Icon';
 import { CheckIcon } from '../../ui/icons';
 import { Stack } from '../../ui/Stack';
@@ -19,6 +20,11 @@ const KEYS = {
   minutes: '′',
   seconds: '″',
   colon: ':',
+  quarter: '¼',
+  third: '⅓',
+  half: '½',
+  twoThirds: '⅔',
+  threeQuarters: '¾',
   plus: '+',
   times: '×',
   exponent: 'e',
@@ -29,11 +35,15 @@ type Key = keyof typeof KEYS;
 /** What a key shows, where what it types would be hard to see. */
 const FACES: Partial<Record<Key, string>> = { minus: '−', space: '␣', feet: 'ft', inches: 'in' };
 
-const OWN_KEYS: Partial<Record<Category, Key[]>> = {
-  length: ['feet', 'inches'],
-  angle: ['degrees', 'minutes', 'seconds'],
-  time: ['colon'],
-  speed: ['colon'],
+const SIGNS: Key[] = ['minus', 'fraction'];
+
+/** A small phone shows five keys before the rest must be scrolled to. */
+const FIRST_KEYS: Partial<Record<Category, Key[]>> = {
+  length: [...SIGNS, 'feet', 'inches'],
+  angle: [...SIGNS, 'degrees', 'minutes', 'seconds'],
+  time: [...SIGNS, 'colon'],
+  speed: [...SIGNS, 'colon'],
+  cooking: ['quarter', 'third', 'half', 'twoThirds', 'threeQuarters', 'fraction', 'minus'],
 };
 
 interface Props {
@@ -46,15 +56,7 @@ interface Props {
 export function ExtraKeys({ category, onKey, onDone }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const keys: Key[] = [
-    'minus',
-    'fraction',
-    ...(OWN_KEYS[category] ?? []),
-    'space',
-    'plus',
-    'times',
-    'exponent',
-  ];
+  const keys: Key[] = [...(FIRST_KEYS[category] ?? SIGNS), 'space', 'plus', 'times', 'exponent'];
   return (
     <Stack row gap="sm">
       <ScrollView
@@ -66,7 +68,7 @@ export function ExtraKeys({ category, onKey, onDone }: Props) {
         {keys.map((key) => (
           <Touchable
             key={key}
-            aria-label={t(`units.keys.${key}`)}
+            aria-label={joinFacts([FACES[key], t(`units.keys.${key}`)])}
             onPress={() => onKey(KEYS[key])}
             style={styles.key}
           >

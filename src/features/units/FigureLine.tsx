@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, useWindowDimensions } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { ChevronDownIcon } from '../../ui/icons';
+import { useLayout } from '../../ui/layout';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles, typography } from '../../ui/theme';
@@ -11,8 +12,6 @@ import { Touchable } from '../../ui/Touchable';
 /** A semibold tabular digit's width in system fonts, as a share of its size, with a little to spare. */
 const DIGIT_WIDTH = 0.66;
 const SMALLEST_FIGURE = 16;
-/** With text larger than this, the unit goes above the figure. */
-const SIDE_BY_SIDE_SCALE = 1.3;
 
 interface Props {
   side: 'from' | 'to';
@@ -28,10 +27,11 @@ interface Props {
 export function FigureLine({ side, unitName, onChoose, length, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const row = fontScale <= SIDE_BY_SIDE_SCALE;
+  const textScale = useLayout('textScale');
+  // With large text, the unit goes above the figure.
+  const row = !useLayout('largeText');
   const [width, setWidth] = useState(Infinity);
-  const fitting = width / (Math.max(length, 1) * DIGIT_WIDTH * fontScale);
+  const fitting = width / (Math.max(length, 1) * DIGIT_WIDTH * textScale);
   const fontSize = Math.floor(Math.max(SMALLEST_FIGURE, Math.min(typography.figure.fontSize, fitting)));
   return (
     <Stack row={row} gap="sm" style={!row && styles.stacked}>

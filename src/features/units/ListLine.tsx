@@ -10,9 +10,10 @@ export function ListLine(props: ComponentProps<typeof Touchable>) {
 const useStyles = themedStyles((colors) => ({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: space.md,
     paddingVertical: space.md,
     borderTopWidth: 1,
     borderTopColor: colors.line,

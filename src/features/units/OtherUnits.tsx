@@ -1,33 +1,39 @@
-import { createContext, memo, useContext, useDeferredValue } from 'react';
+import { createContext, memo, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { asShown } from '../../core/numbers/format';
-import { isSized } from '../../core/units/categories';
-import type { Conversion } from '../../core/units/conversion';
+import { isSized, type UnitEntry } from '../../core/units/categories';
 import { inOtherUnits, withSymbol } from '../../core/units/display';
 import type { Dialect } from '../../core/units/reading/dialect';
 import { useApp } from '../../shell/app-context';
 import { Card, Section } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useSettled } from '../../ui/use-settled';
 import { ListLine } from './ListLine';
-import { useDialect } from './use-dialect';
+import { NO_RESULT, useConverted } from './use-unit-mode';
 
-interface Props {
-  conversion: Conversion;
-  recent: string[];
-}
+const PAUSE_MS = 80;
 
 /** Each unit's figure. It goes past the lines, so that a keystroke draws only their last text again. */
 const Figures = createContext<Partial<Record<string, string>>>({});
 
-/** The list may follow a frame behind, so that it never holds up the result. */
-export function OtherUnits({ conversion, recent }: Props) {
-  return <List conversion={useDeferredValue(conversion)} recent={useDeferredValue(recent)} />;
+/** The list waits for a pause in the typing, so that it never holds up the result. */
+export function OtherUnits() {
+  const entry = useStore(useApp().units.state, (state) => state.entry);
+  const settled = useSettled(entry, PAUSE_MS);
+  const linesOf = ({ category, from }: UnitEntry) => `${category} ${from}`;
+  return <List key={linesOf(entry)} entry={linesOf(settled) === linesOf(entry) ? settled : entry} />;
 }
 
-const List = memo(function List({ conversion, recent }: Props) {
+const List = memo(function List({ entry }: { entry: UnitEntry }) {
   const { t } = useTranslation();
-  const dialect = useDialect();
+  const { drawn, recent, dialect } = useConverted(entry);
+  // Half-way through "1 3/4" there is no result. The lines stay, without their figures, so that nothing jumps.
+  const [conversion, setConversion] = useState(drawn);
+  if (drawn && drawn !== conversion) setConversion(drawn);
+  if (!conversion) return null;
+
   const { category, from } = conversion.entry;
   const figures = inOtherUnits(conversion, recent).map(
     ({ unit, plain }) => [unit, withSymbol(asShown(plain, dialect.notation), unit)] as const,
@@ -36,7 +42,7 @@ const List = memo(function List({ conversion, recent }: Props) {
   return (
     <Section label={t(isSized(category) ? 'units.otherSizes' : counted)}>
       <Card>
-        <Figures value={Object.fromEntries(figures)}>
+        <Figures value={drawn ? Object.fromEntries(figures) : {}}>
           {figures.map(([unit]) => (
             <Line key={unit} from={from} to={unit} dialect={dialect} />
           ))}
@@ -60,9 +66,9 @@ const Line = memo(function Line({ from, to, dialect }: { from: string; to: strin
 function Figure({ unit }: { unit: string }) {
   return (
     <Text variant="label" style={styles.figure}>
-      {useContext(Figures)[unit]}
+      {useContext(Figures)[unit] ?? NO_RESULT}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 0, maxWidth: '65%', writingDirection: 'ltr' } });
+const styles = StyleSheet.create({ figure: { marginStart: 'auto', writingDirection: 'ltr' } });

@@ -21,12 +21,14 @@ export interface PickerItem {
 interface Props {
   title: string;
   hint?: string;
+  /** Opens with the keyboard up, for a list that is too long to scroll through. */
+  searchFirst?: boolean;
   /** The query is trimmed, and empty until something is typed. */
   sectionsFor: (query: string) => { label: string; items: PickerItem[] }[];
   onClose: () => void;
 }
 
-export function PickerSheet({ title, hint, sectionsFor, onClose }: Props) {
+export function PickerSheet({ title, hint, searchFirst, sectionsFor, onClose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -44,6 +46,7 @@ export function PickerSheet({ title, hint, sectionsFor, onClose }: Props) {
   return (
     <ModalSheet tall scrolls={false} title={title} onClose={onClose}>
       <TextField
+        autoFocus={searchFirst}
         label={t('units.picker.search')}
         placeholder={hint}
         enterKeyHint="search"
@@ -84,6 +87,6 @@ export function PickerSheet({ title, hint, sectionsFor, onClose }: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingBottom: space.lg },
-  name: { flexGrow: 1 },
+  name: { flex: 1 },
   nothing: { padding: space.xl },
 });

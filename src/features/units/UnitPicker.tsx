@@ -52,6 +52,7 @@ export function UnitPicker({ view, side, onClose }: Props) {
     <PickerSheet
       title={t(`units.picker.${side}`)}
       hint={t('units.picker.hint')}
+      searchFirst={entry.category === 'currency'}
       sectionsFor={sectionsFor}
       onClose={onClose}
     />

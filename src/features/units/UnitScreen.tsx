@@ -4,7 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { isSized } from '../../core/units/categories';
 import { useApp } from '../../shell/app-context';
+import { useLayout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { Pane, Panes } from '../../ui/Panes';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { CategoryBar } from './CategoryBar';
@@ -24,36 +26,43 @@ const ROOMY_HEIGHT = 900;
 /** The Bench in unit mode. */
 export function UnitScreen(header: { title: string; action?: ReactNode }) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const roomy = useWindowDimensions().height / useLayout('textScale') >= ROOMY_HEIGHT;
   const category = useStore(useApp().units.state, ({ entry }) => entry.category);
   const field = useValueField();
   return (
     <Screen
       {...header}
+      paned
       footer={field.editing && <ExtraKeys category={category} onKey={field.insert} onDone={field.finish} />}
     >
-      {(!field.covered || height / fontScale >= ROOMY_HEIGHT) && (
-        <>
-          <ModeSwitch />
-          <CategoryBar category={category} />
-          {isSized(category) && <WearerChoice />}
-        </>
-      )}
-      <Figures field={field}>
-        {isSized(category) && <SizeChoice />}
-        {category === 'cooking' && <IngredientCard />}
-      </Figures>
-      {category === 'currency' && (
-        <Text variant="caption" color="muted" centered>
-          {t('units.rates.credit')}
-        </Text>
-      )}
+      <Panes>
+        <Pane>
+          {(!field.covered || roomy) && (
+            <>
+              <ModeSwitch />
+              <CategoryBar category={category} />
+              {isSized(category) && <WearerChoice />}
+            </>
+          )}
+          <Converter field={field} />
+          {isSized(category) && <SizeChoice />}
+          {category === 'cooking' && <IngredientCard />}
+        </Pane>
+        <Pane>
+          <OtherUnits />
+          {category === 'currency' && (
+            <Text variant="caption" color="muted" centered>
+              {t('units.rates.credit')}
+            </Text>
+          )}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }
 
-/** All that a keystroke draws again. Its children stand between the result and the other units. */
-function Figures({ field, children }: { field: ValueField; children: ReactNode }) {
+/** A component apart, so that a keystroke does not draw the whole screen again. */
+function Converter({ field }: { field: ValueField }) {
   const { t } = useTranslation();
   const view = useUnitMode();
   return (
@@ -61,8 +70,6 @@ function Figures({ field, children }: { field: ValueField; children: ReactNode }
       <ConverterCard view={view} field={field} />
       {view.unsaved && <Notice tone="warning" message={t('units.unsaved')} />}
       {view.entry.category === 'currency' && <RatesCard from={view.entry.from} to={view.entry.to} />}
-      {children}
-      {view.drawn && <OtherUnits conversion={view.drawn} recent={view.recent} />}
     </>
   );
 }

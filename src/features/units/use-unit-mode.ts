@@ -7,14 +7,13 @@ import { useDialect } from './use-dialect';
 
 /** What an empty field stands for. */
 export const SAMPLE_VALUE = '1';
+export const NO_RESULT = '–';
 
 const NONE: string[] = [];
 
-/** Unit mode as it stands, converted. */
-export function useUnitMode() {
+export function useConverted(entry: UnitEntry) {
   const { units, rates } = useApp();
   const dialect = useDialect();
-  const { entry, unsaved } = useStore(units.state);
   const recent = useStore(units.memory, (memory) => memory.recent[entry.category] ?? NONE);
   const { table } = useStore(rates.state);
 
@@ -32,14 +31,21 @@ export function useUnitMode() {
   return {
     dialect,
     recent,
-    unsaved,
+
     entry: { ...(drawn?.entry ?? entry), value: entry.value },
     /** The conversion of the value, or of the sample while there is none. */
     drawn,
     conversion: isEmpty ? undefined : drawn,
     problem: isEmpty ? undefined : problem,
-    enter: (next: UnitEntry) => units.enter(next, dialect),
   };
+}
+
+/** Unit mode as it stands, converted. */
+export function useUnitMode() {
+  const { units } = useApp();
+  const { entry, unsaved } = useStore(units.state);
+  const converted = useConverted(entry);
+  return { ...converted, unsaved, enter: (next: UnitEntry) => units.enter(next, converted.dialect) };
 }
 
 export type UnitModeView = ReturnType<typeof useUnitMode>;

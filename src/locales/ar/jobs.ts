@@ -33,6 +33,7 @@ export const jobs = {
   cancel: 'إلغاء {{name}}',
   cancelAll: 'إلغاء الكل',
   retry: 'إعادة',
+  retryAll: 'إعادة الكل',
   shareAll: 'مشاركة الكل',
   saveAll: 'حفظ الكل في «الصور»',
   reopenHint: 'يعرض كل ملف',

@@ -2,12 +2,7 @@ export const options = {
   any: 'بلا حد',
   compress: 'ضغط',
   compressHint: 'يصغّر الملف لإرساله',
-  presets: {
-    off: 'إيقاف',
-    small: 'صغير',
-    medium: 'متوسط',
-    high: 'كبير',
-  },
+  presets: { off: 'إيقاف', high: 'خفيف', medium: 'متوسط', small: 'قوي' },
   fitUnder: 'أقصى حجم',
   fitUnderHint: 'يختار أفضل جودة ضمن الحجم',
   rotate: 'تدوير',

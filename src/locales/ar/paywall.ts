@@ -49,7 +49,6 @@ export const limits = {
     videoLength: 'حتى {{length}} لكل فيديو',
     proOnly: 'يتطلب هذا التحويل Pro',
   },
-  proOnly: 'هذه من ميزات Pro',
   proOnlyAdvice: 'عملية شراء واحدة تفتح كل التنسيقات والأدوات للأبد.',
   imageBatch: 'الصور أكثر من حد الخطة المجانية',
   imageBatchAdvice_zero: 'تحوّل الخطة المجانية حتى {{count, number}} صورة في المرة، ويحوّل Pro أي عدد.',

@@ -103,7 +103,7 @@ export const typedTools = {
   },
   hash: {
     title: 'قيم التجزئة',
-    summary: '\u200fMD5 وSHA-1 وSHA-256',
+    summary: 'تحقق من سلامة ملف: MD5 وSHA-1 وSHA-256',
     field: 'النص',
     placeholder: 'اكتب أو الصق أي نص',
     expected: 'المجموع الاختباري المتوقع',

@@ -21,6 +21,7 @@ export const jobs = {
   cancel: '{{name}} abbrechen',
   cancelAll: 'Alle abbrechen',
   retry: 'Wiederholen',
+  retryAll: 'Alle wiederholen',
   shareAll: 'Alle teilen',
   saveAll: 'Alle in Fotos sichern',
   reopenHint: 'Zeigt die einzelnen Dateien',

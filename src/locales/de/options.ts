@@ -2,7 +2,7 @@ export const options = {
   any: 'Beliebig',
   compress: 'Komprimieren',
   compressHint: 'Macht die Datei zum Senden kleiner',
-  presets: { off: 'Aus', small: 'Klein', medium: 'Mittel', high: 'Groß' },
+  presets: { off: 'Aus', high: 'Leicht', medium: 'Mittel', small: 'Stark' },
   fitUnder: 'Max. Dateigröße',
   fitUnderHint: 'Findet die beste Qualität, die passt',
   rotate: 'Drehen',

@@ -37,7 +37,6 @@ export const limits = {
     videoLength: 'jeweils bis {{length}}',
     proOnly: 'Diese Konvertierung erfordert Pro',
   },
-  proOnly: 'Das gehört zu Pro',
   proOnlyAdvice: 'Ein Kauf schaltet alle Formate und Tools dauerhaft frei.',
   imageBatch: 'Zu viele Bilder für die Gratisversion',
   imageBatchAdvice_one:

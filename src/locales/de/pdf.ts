@@ -33,10 +33,8 @@ export const pdf = {
   scanLanguage: 'Sprache gescannter Seiten',
   languages: { any: 'Automatisch', eng: 'Englisch', deu: 'Deutsch', fra: 'Französisch', spa: 'Spanisch' },
 
-  strength: 'Komprimierung',
-  presets: { small: 'Stark', medium: 'Mittel', high: 'Leicht' },
   presetHints: {
-    none: 'Wähle eine Stufe, um die Bilder zu verkleinern. Sonst wird die Datei nur dichter gepackt.',
+    none: 'Die Datei wird nur dichter gepackt, ohne Qualitätsverlust.',
     small: 'Bilder reichen fürs Handydisplay. Text bleibt Text.',
     medium: 'Bilder reichen für jeden Bildschirm. Text bleibt Text.',
     high: 'Bilder reichen zum Drucken. Text bleibt Text.',

@@ -21,6 +21,7 @@ export const recipes = {
   full: 'Die Gratisversion speichert {{limit, number}} Rezepte',
   fullAdvice: 'Lösche eines, um Platz zu schaffen, oder hol dir Pro für beliebig viele.',
   runHint: 'Wendet es auf Dateien deiner Wahl an',
+  runOnFiles: 'Auf Dateien anwenden',
   otherKind: 'Nicht jede Datei passt zu diesem Rezept',
   otherKindAdvice:
     '„{{name}}“ konvertiert nur eine Art von Datei: {{kind}}. Prüfe die übrigen auf der Werkbank und konvertiere dann.',

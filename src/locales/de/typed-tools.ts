@@ -86,11 +86,11 @@ export const typedTools = {
   },
   hash: {
     title: 'Prüfsummen',
-    summary: 'MD5, SHA-1 und SHA-256',
+    summary: 'Downloads prüfen: MD5, SHA-1, SHA-256',
     field: 'Text',
     placeholder: 'Text eingeben oder einfügen',
     expected: 'Erwartete Prüfsumme',
-    expectedPlaceholder: 'Zum Vergleichen einfügen',
+    expectedPlaceholder: 'Hier einfügen',
     matches: 'Die {{algorithm}}-Prüfsumme stimmt überein.',
     differs: 'Die {{algorithm}}-Prüfsumme stimmt nicht überein. Der Inhalt ist nicht derselbe.',
   },

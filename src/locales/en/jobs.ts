@@ -21,6 +21,7 @@ export const jobs = {
   cancel: 'Cancel {{name}}',
   cancelAll: 'Cancel all',
   retry: 'Retry',
+  retryAll: 'Retry all',
   shareAll: 'Share all',
   saveAll: 'Save all to Photos',
   reopenHint: 'Shows each file',

@@ -3,7 +3,7 @@ export const options = {
   any: 'Any',
   compress: 'Compress',
   compressHint: 'Makes a smaller file to send',
-  presets: { off: 'Off', small: 'Small', medium: 'Medium', high: 'Large' },
+  presets: { off: 'Off', high: 'Light', medium: 'Medium', small: 'Strong' },
   fitUnder: 'Fit under',
   fitUnderHint: 'Finds the best quality that fits',
   rotate: 'Rotate',

@@ -34,7 +34,6 @@ export const limits = {
     videoLength: 'up to {{length}} each',
     proOnly: 'This conversion needs Pro',
   },
-  proOnly: 'This is part of Pro',
   proOnlyAdvice: 'One purchase unlocks every format and tool, for good.',
   imageBatch: 'Too many images for Free',
   imageBatchAdvice_one: 'Free converts {{count, number}} image at a time. Pro converts any number.',

@@ -33,10 +33,8 @@ export const pdf = {
   scanLanguage: 'Language of scanned pages',
   languages: { any: 'Automatic', eng: 'English', deu: 'German', fra: 'French', spa: 'Spanish' },
 
-  strength: 'Compression',
-  presets: { small: 'Smallest', medium: 'Balanced', high: 'Sharpest' },
   presetHints: {
-    none: 'Choose one to shrink the pictures. Without one, the file is only packed more tightly.',
+    none: 'The file is only packed more tightly. Nothing loses quality.',
     small: 'Pictures suit a phone’s screen. Text stays text.',
     medium: 'Pictures suit any screen. Text stays text.',
     high: 'Pictures suit printing. Text stays text.',

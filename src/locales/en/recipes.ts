@@ -20,6 +20,7 @@ export const recipes = {
   full: 'Free keeps {{limit, number}} recipes',
   fullAdvice: 'Delete one to make room, or go Pro for any number.',
   runHint: 'Runs it on the files that you pick',
+  runOnFiles: 'Run on files',
   otherKind: 'Not every file suits this recipe',
   otherKindAdvice:
     '“{{name}}” converts one kind of file: {{kind}}. Check the others on the Bench, then convert.',

@@ -81,7 +81,7 @@ export const typedTools = {
   },
   hash: {
     title: 'Hashes',
-    summary: 'MD5, SHA-1 and SHA-256',
+    summary: 'Verify a checksum: MD5, SHA-1, SHA-256',
     field: 'Text',
     placeholder: 'Type or paste any text',
     expected: 'Expected checksum',

@@ -24,6 +24,7 @@ export const jobs = {
   cancel: 'Cancelar {{name}}',
   cancelAll: 'Cancelar todo',
   retry: 'Reintentar',
+  retryAll: 'Reintentar todo',
   shareAll: 'Compartir todo',
   saveAll: 'Guardar todo en Fotos',
   reopenHint: 'Muestra cada archivo',

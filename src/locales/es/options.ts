@@ -2,7 +2,7 @@ export const options = {
   any: 'Sin límite',
   compress: 'Comprimir',
   compressHint: 'Reduce el archivo para enviarlo',
-  presets: { off: 'No', small: 'Ligero', medium: 'Medio', high: 'Nítido' },
+  presets: { off: 'No', high: 'Poco', medium: 'Medio', small: 'Mucho' },
   fitUnder: 'Peso máximo',
   fitUnderHint: 'Busca la mejor calidad que quepa',
   rotate: 'Girar',

@@ -35,7 +35,6 @@ export const limits = {
     videoLength: 'hasta {{length}} cada una',
     proOnly: 'Esta conversión requiere Pro',
   },
-  proOnly: 'Esto es parte de Pro',
   proOnlyAdvice: 'Una sola compra desbloquea todos los formatos y herramientas, para siempre.',
   imageBatch: 'Demasiadas imágenes para el plan gratuito',
   imageBatchAdvice_one: 'El plan gratuito convierte {{count, number}} imagen a la vez. Pro, las que quieras.',

@@ -33,10 +33,8 @@ export const pdf = {
   scanLanguage: 'Idioma de las páginas escaneadas',
   languages: { any: 'Automático', eng: 'Inglés', deu: 'Alemán', fra: 'Francés', spa: 'Español' },
 
-  strength: 'Compresión',
-  presets: { small: 'Alta', medium: 'Media', high: 'Baja' },
   presetHints: {
-    none: 'Elige una para reducir las imágenes. Si no, el archivo solo se compacta.',
+    none: 'El archivo solo se compacta, sin perder calidad.',
     small: 'Imágenes aptas para un teléfono. El texto sigue siendo texto.',
     medium: 'Imágenes aptas para cualquier pantalla. El texto sigue siendo texto.',
     high: 'Imágenes aptas para imprimir. El texto sigue siendo texto.',

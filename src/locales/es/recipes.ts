@@ -21,6 +21,7 @@ export const recipes = {
   full: 'El plan gratuito guarda {{limit, number}} recetas',
   fullAdvice: 'Elimina una para hacer sitio, o pásate a Pro y guarda las que quieras.',
   runHint: 'La aplica a los archivos que elijas',
+  runOnFiles: 'Usar con archivos',
   otherKind: 'No todos los archivos sirven para esta receta',
   otherKindAdvice:
     '“{{name}}” convierte un solo tipo de archivo: {{kind}}. Revisa los demás en el Taller y luego convierte.',

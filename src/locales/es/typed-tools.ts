@@ -87,7 +87,7 @@ export const typedTools = {
   },
   hash: {
     title: 'Hashes',
-    summary: 'MD5, SHA-1 y SHA-256',
+    summary: 'Verifica una descarga: MD5, SHA-1, SHA-256',
     field: 'Texto',
     placeholder: 'Escribe o pega un texto',
     expected: 'Hash esperado',

@@ -24,6 +24,7 @@ export const jobs = {
   cancel: 'Annuler {{name}}',
   cancelAll: 'Tout annuler',
   retry: 'Réessayer',
+  retryAll: 'Tout réessayer',
   shareAll: 'Tout partager',
   saveAll: 'Tout ajouter à Photos',
   reopenHint: 'Affiche chaque fichier',

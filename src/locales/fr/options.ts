@@ -2,7 +2,7 @@ export const options = {
   any: 'Libre',
   compress: 'Compresser',
   compressHint: 'Allège le fichier pour l’envoyer',
-  presets: { off: 'Non', small: 'Petit', medium: 'Moyen', high: 'Grand' },
+  presets: { off: 'Non', high: 'Léger', medium: 'Moyen', small: 'Fort' },
   fitUnder: 'Poids max.',
   fitUnderHint: 'Trouve la meilleure qualité pour ce poids',
   rotate: 'Pivoter',

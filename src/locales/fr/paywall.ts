@@ -37,7 +37,6 @@ export const limits = {
     videoLength: 'jusqu’à {{length}} chacune',
     proOnly: 'Cette conversion nécessite Pro',
   },
-  proOnly: 'Cette fonction fait partie de Pro',
   proOnlyAdvice: 'Un seul achat débloque tous les formats et outils, pour toujours.',
   imageBatch: 'Trop d’images pour la version gratuite',
   imageBatchAdvice_one:

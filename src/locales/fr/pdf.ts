@@ -33,10 +33,8 @@ export const pdf = {
   scanLanguage: 'Langue des pages scannées',
   languages: { any: 'Automatique', eng: 'Anglais', deu: 'Allemand', fra: 'Français', spa: 'Espagnol' },
 
-  strength: 'Compression',
-  presets: { small: 'Forte', medium: 'Moyenne', high: 'Légère' },
   presetHints: {
-    none: 'Choisissez un niveau pour alléger les images. Sinon, le fichier est seulement compacté.',
+    none: 'Le fichier est seulement compacté, sans perte de qualité.',
     small: 'Images adaptées à un téléphone. Le texte reste du texte.',
     medium: 'Images adaptées à tout écran. Le texte reste du texte.',
     high: 'Images adaptées à l’impression. Le texte reste du texte.',

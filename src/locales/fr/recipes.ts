@@ -21,6 +21,7 @@ export const recipes = {
   full: 'La version gratuite garde {{limit, number}} recettes',
   fullAdvice: 'Supprimez-en une pour faire de la place, ou passez à Pro pour lever la limite.',
   runHint: 'L’applique aux fichiers que vous choisissez',
+  runOnFiles: 'Appliquer à des fichiers',
   otherKind: 'Certains fichiers ne conviennent pas à cette recette',
   otherKindAdvice:
     '« {{name}} » convertit un seul type de fichier : {{kind}}. Vérifiez les autres dans l’Atelier, puis convertissez.',

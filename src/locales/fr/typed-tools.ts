@@ -92,7 +92,7 @@ export const typedTools = {
   },
   hash: {
     title: 'Empreintes',
-    summary: 'MD5, SHA-1 et SHA-256',
+    summary: 'Vérifier un fichier : MD5, SHA-1, SHA-256',
     field: 'Texte',
     placeholder: 'Saisissez ou collez un texte',
     expected: 'Empreinte attendue',

@@ -18,6 +18,7 @@ export const jobs = {
   cancel: '{{name}}をキャンセル',
   cancelAll: 'すべてキャンセル',
   retry: '再試行',
+  retryAll: 'すべて再試行',
   shareAll: 'すべて共有',
   saveAll: 'すべて“写真”に保存',
   reopenHint: '各ファイルを表示します',

@@ -2,12 +2,7 @@ export const options = {
   any: '指定なし',
   compress: '圧縮',
   compressHint: '送りやすいサイズにします',
-  presets: {
-    off: 'オフ',
-    small: '小',
-    medium: '中',
-    high: '高画質',
-  },
+  presets: { off: 'オフ', high: '弱', medium: '中', small: '強' },
   fitUnder: '容量の上限',
   fitUnderHint: '収まる範囲で最高の品質にします',
   rotate: '回転',

@@ -45,7 +45,6 @@ export const limits = {
     videoLength: '1本{{length}}まで',
     proOnly: 'この変換にはProが必要です',
   },
-  proOnly: 'Proの機能です',
   proOnlyAdvice: '一度の購入で、すべての形式とツールをずっと使えます。',
   imageBatch: '無料版の枚数制限を超えています',
   imageBatchAdvice_other: '無料版では一度に{{count, number}}枚まで変換できます。Proなら無制限です。',

@@ -19,6 +19,7 @@ export const recipes = {
   full: '無料版のレシピは{{limit, number}}件までです',
   fullAdvice: '1件削除してください。Proなら無制限です。',
   runHint: '選択したファイルで実行します',
+  runOnFiles: 'ファイルを選んで実行',
   otherKind: 'このレシピに合わないファイルがあります',
   otherKindAdvice:
     '「{{name}}」で変換できるのは{{kind}}だけです。ほかのファイルを作業台で確認してから変換してください。',

@@ -98,7 +98,7 @@ export const typedTools = {
   },
   hash: {
     title: 'ハッシュ',
-    summary: 'MD5、SHA-1、SHA-256',
+    summary: 'チェックサムを照合：MD5、SHA-1、SHA-256',
     field: 'テキスト',
     placeholder: 'テキストを入力またはペースト',
     expected: '照合するチェックサム',

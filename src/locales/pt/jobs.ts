@@ -24,6 +24,7 @@ export const jobs = {
   cancel: 'Cancelar {{name}}',
   cancelAll: 'Cancelar tudo',
   retry: 'Repetir',
+  retryAll: 'Repetir tudo',
   shareAll: 'Compartilhar tudo',
   saveAll: 'Salvar tudo em Fotos',
   reopenHint: 'Mostra cada arquivo',

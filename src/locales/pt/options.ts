@@ -2,7 +2,7 @@ export const options = {
   any: 'Livre',
   compress: 'Comprimir',
   compressHint: 'Deixa o arquivo menor para enviar',
-  presets: { off: 'Não', small: 'Leve', medium: 'Médio', high: 'Nítido' },
+  presets: { off: 'Não', high: 'Pouco', medium: 'Médio', small: 'Muito' },
   fitUnder: 'Tamanho máximo',
   fitUnderHint: 'Encontra a melhor qualidade que cabe',
   rotate: 'Girar',

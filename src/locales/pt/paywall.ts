@@ -38,7 +38,6 @@ export const limits = {
     videoLength: 'até {{length}} cada',
     proOnly: 'Esta conversão requer o Pro',
   },
-  proOnly: 'Isto faz parte do Pro',
   proOnlyAdvice: 'Uma só compra desbloqueia todos os formatos e ferramentas, para sempre.',
   imageBatch: 'Imagens demais para o plano grátis',
   imageBatchAdvice_one:

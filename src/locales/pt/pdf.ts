@@ -33,10 +33,8 @@ export const pdf = {
   scanLanguage: 'Idioma das páginas digitalizadas',
   languages: { any: 'Automático', eng: 'Inglês', deu: 'Alemão', fra: 'Francês', spa: 'Espanhol' },
 
-  strength: 'Compressão',
-  presets: { small: 'Alta', medium: 'Média', high: 'Baixa' },
   presetHints: {
-    none: 'Escolha uma para reduzir as imagens. Sem isso, o arquivo só é compactado.',
+    none: 'O arquivo é apenas compactado, sem perder qualidade.',
     small: 'Imagens boas para a tela do celular. O texto continua sendo texto.',
     medium: 'Imagens boas para qualquer tela. O texto continua sendo texto.',
     high: 'Imagens boas para impressão. O texto continua sendo texto.',

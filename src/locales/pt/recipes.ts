@@ -20,6 +20,7 @@ export const recipes = {
   full: 'O plano grátis guarda {{limit, number}} receitas',
   fullAdvice: 'Apague uma para abrir espaço ou obtenha o Pro para ter quantas quiser.',
   runHint: 'Aplica aos arquivos que você escolher',
+  runOnFiles: 'Usar em arquivos',
   otherKind: 'Nem todos os arquivos servem para esta receita',
   otherKindAdvice:
     '“{{name}}” converte um só tipo de arquivo: {{kind}}. Confira os outros na Bancada e depois converta.',

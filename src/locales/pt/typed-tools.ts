@@ -87,7 +87,7 @@ export const typedTools = {
   },
   hash: {
     title: 'Hashes',
-    summary: 'MD5, SHA-1 e SHA-256',
+    summary: 'Confira um download: MD5, SHA-1, SHA-256',
     field: 'Texto',
     placeholder: 'Digite ou cole um texto',
     expected: 'Hash esperado',

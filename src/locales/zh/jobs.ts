@@ -18,6 +18,7 @@ export const jobs = {
   cancel: '取消 {{name}}',
   cancelAll: '全部取消',
   retry: '重试',
+  retryAll: '全部重试',
   shareAll: '全部分享',
   saveAll: '全部保存到“照片”',
   reopenHint: '显示每个文件',

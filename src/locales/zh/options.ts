@@ -2,12 +2,7 @@ export const options = {
   any: '不限',
   compress: '压缩',
   compressHint: '缩小文件，便于发送',
-  presets: {
-    off: '关闭',
-    small: '小',
-    medium: '中',
-    high: '大',
-  },
+  presets: { off: '关闭', high: '轻度', medium: '中度', small: '强力' },
   fitUnder: '大小上限',
   fitUnderHint: '在此大小内取最佳质量',
   rotate: '旋转',

@@ -44,7 +44,6 @@ export const limits = {
     videoLength: '每个最长 {{length}}',
     proOnly: '此转换需要 Pro',
   },
-  proOnly: '这是 Pro 功能',
   proOnlyAdvice: '一次购买，永久解锁所有格式和工具。',
   imageBatch: '图片数量超出免费版上限',
   imageBatchAdvice_other: '免费版每次最多转换 {{count, number}} 张图片，Pro 不限数量。',

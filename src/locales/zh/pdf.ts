@@ -37,14 +37,8 @@ export const pdf = {
     fra: '法语',
     spa: '西班牙语',
   },
-  strength: '压缩程度',
-  presets: {
-    small: '最小',
-    medium: '均衡',
-    high: '最清晰',
-  },
   presetHints: {
-    none: '选择一项以压缩图片。不选则只对文件做紧凑打包。',
+    none: '只重新紧凑打包，不损失质量。',
     small: '图片适合手机屏幕，文本仍是文本。',
     medium: '图片适合各种屏幕，文本仍是文本。',
     high: '图片适合打印，文本仍是文本。',

@@ -19,6 +19,7 @@ export const recipes = {
   full: '免费版可保存 {{limit, number}} 个方案',
   fullAdvice: '请删除一个，或升级 Pro，数量不限。',
   runHint: '对你选择的文件运行',
+  runOnFiles: '选择文件并运行',
   otherKind: '部分文件不适用此方案',
   otherKindAdvice: '“{{name}}”只转换一类文件：{{kind}}。请在工作台检查其他文件后再转换。',
   more: '“{{name}}”的选项',

@@ -98,7 +98,7 @@ export const typedTools = {
   },
   hash: {
     title: '哈希值',
-    summary: 'MD5、SHA-1 和 SHA-256',
+    summary: '核对校验和：MD5、SHA-1、SHA-256',
     field: '文本',
     placeholder: '输入或粘贴任意文本',
     expected: '预期校验和',

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Base64Order, convertBase64 } from '../../../core/tools/base64';
 import { useApp } from '../../../shell/app-context';
-import { Chips } from '../../../ui/Chips';
 import { Segmented } from '../../../ui/Segmented';
 import { ResultCard } from './ResultCard';
 import { SourceField } from './SourceField';
@@ -43,7 +42,7 @@ export function Base64Tool({ input, onChange }: ToolProps<'base64'>) {
         onChange={onChange}
       />
       {direction === 'encode' && (
-        <Chips
+        <Segmented
           label={t('typedTools.base64.style')}
           choices={STYLES.map((value) => ({ value, label: t(`typedTools.base64.styles.${value}`) }))}
           value={style}

@@ -9,10 +9,10 @@ import {
   writeInBase,
 } from '../../../core/tools/bases';
 import { Card } from '../../../ui/Card';
+import { Examples } from '../../../ui/Examples';
 import { InlineNotice } from '../../../ui/Notice';
 import { SelectRow } from '../../../ui/SelectRow';
 import { useDialect } from '../../units/use-dialect';
-import { Examples } from './Examples';
 import type { ToolProps } from './tool';
 import { ToolField } from './ToolField';
 import { useRecord } from './use-record';

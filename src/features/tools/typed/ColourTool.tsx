@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../../core/outcome';
 import { convertColour } from '../../../core/tools/colour';
 import { Card } from '../../../ui/Card';
-import { Examples } from './Examples';
+import { Examples } from '../../../ui/Examples';
 import { Swatch } from './Swatch';
 import type { ToolProps } from './tool';
 import { ToolField } from './ToolField';

@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { DataFormat } from '../../../core/data/sniff';
 import { DATA_FORMATS, dataTargets } from '../../../core/formats/data';
 import { convertDataSource, orderFor } from '../../../core/tools/data';
 import { useApp } from '../../../shell/app-context';
 import { Card } from '../../../ui/Card';
 import type { ChoiceProps } from '../../../ui/choice';
+import { Examples } from '../../../ui/Examples';
+import { useLayout } from '../../../ui/layout';
 import { Segmented } from '../../../ui/Segmented';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { DataPanel } from '../../bench/options/data/DataPanel';
-import { Examples } from './Examples';
 import { ResultCard } from './ResultCard';
 import { SourceField } from './SourceField';
 import type { ToolProps } from './tool';
@@ -27,10 +27,14 @@ const SAMPLES: Record<DataFormat, string> = {
 const FORMATS = DATA_FORMATS.map((value) => ({ value, label: dataTargets[value].label }));
 const EXAMPLES = FORMATS.map(({ value, label }) => ({ value: SAMPLES[value], label }));
 
+/** Lines up the two choices, whose labels differ in length. */
+const LABEL_WIDTH = 40;
+
 function FormatChoice(props: Omit<ChoiceProps<DataFormat>, 'choices'>) {
+  const minWidth = LABEL_WIDTH * useLayout('textScale');
   return (
     <Stack row gap="sm">
-      <Text variant="captionStrong" color="muted" style={styles.label}>
+      <Text variant="captionStrong" color="muted" style={{ minWidth, marginStart: space.xs }}>
         {props.label}
       </Text>
       <Stack fill>
@@ -90,5 +94,3 @@ export function DataTool({ input, onChange }: ToolProps<'data'>) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ label: { minWidth: 44, marginStart: space.xs } });

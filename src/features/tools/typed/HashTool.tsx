@@ -38,6 +38,14 @@ export function HashTool({ input, onChange }: ToolProps<'hash'>) {
   const verdict = expected.value && verdictOf(expected.value, (algorithm) => hashes[algorithm].value);
   useRecord(input, hashes.sha256.value);
 
+  const digests = source !== '' && !problem && (
+    <Card>
+      {ALGORITHMS.map((algorithm) => (
+        <ValueRow key={algorithm} label={HASHES[algorithm].label} value={hashes[algorithm].value} />
+      ))}
+    </Card>
+  );
+
   return (
     <>
       <SourceField
@@ -47,13 +55,7 @@ export function HashTool({ input, onChange }: ToolProps<'hash'>) {
         problem={problem}
         onChange={onChange}
       />
-      {source !== '' && !problem && (
-        <Card>
-          {ALGORITHMS.map((algorithm) => (
-            <ValueRow key={algorithm} label={HASHES[algorithm].label} value={hashes[algorithm].value} />
-          ))}
-        </Card>
-      )}
+      {!input.file && digests}
       <ToolField
         label={t('typedTools.hash.expected')}
         placeholder={t('typedTools.hash.expectedPlaceholder')}
@@ -69,6 +71,8 @@ export function HashTool({ input, onChange }: ToolProps<'hash'>) {
           })}
         />
       )}
+      {/* Someone who picks a file has come for the verdict, which the digests would push out of sight. */}
+      {input.file && digests}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { useOverlays } from '../../../ui/Overlays';
 import { Row } from '../../../ui/Row';
 import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
-import { OutputActions } from '../../job-progress/OutputActions';
+import { OutputActions } from '../../result/OutputActions';
 import type { WorkState } from './use-work';
 import { Warnings } from './Warnings';
 

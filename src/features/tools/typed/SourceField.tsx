@@ -9,7 +9,7 @@ import { Card } from '../../../ui/Card';
 import { ClipboardPasteIcon, FileIcon, FolderOpenIcon, XIcon } from '../../../ui/icons';
 import { InlineNotice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
-import { usePick } from '../../bench/use-pick';
+import { usePick } from '../../files/use-pick';
 import { ToolField } from './ToolField';
 
 interface Given {

@@ -1,5 +1,3 @@
-import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { startOf } from '../../../core/excerpt';
@@ -7,10 +5,12 @@ import type { Problem } from '../../../core/problems';
 import { LONGEST_TYPED } from '../../../core/tools/source';
 import { describeProblem } from '../../../locales/i18n';
 import { IconButton } from '../../../ui/Button';
+import { readClipboard } from '../../../ui/clipboard';
 import { ClipboardPasteIcon, XIcon } from '../../../ui/icons';
 import { useOverlays } from '../../../ui/Overlays';
 import { TextField } from '../../../ui/TextField';
 import { typography } from '../../../ui/theme';
+import { useSettled } from '../../../ui/use-settled';
 
 /** Half-typed text is usually wrong, so it is not called so until typing pauses. */
 const PATIENCE_MS = 500;
@@ -27,17 +27,12 @@ interface Props {
 /** A field for codes, with Paste while it is empty and Clear once it is not. */
 export function ToolField({ text, problem, onChange, ...field }: Props) {
   const { t } = useTranslation();
-  const { attempt, toast } = useOverlays();
-  const [settled, setSettled] = useState(text);
+  const { toast } = useOverlays();
+  const settled = useSettled(text, PATIENCE_MS);
   const { label, multiline } = field;
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
   async function paste() {
-    const pasted = await getStringAsync();
+    const pasted = await readClipboard();
     if (pasted) onChange(pasted);
     else toast(t('paste.empty'));
   }
@@ -49,7 +44,7 @@ export function ToolField({ text, problem, onChange, ...field }: Props) {
       icon={ClipboardPasteIcon}
       color="accent"
       label={t('typedTools.pasteInto', { label })}
-      onPress={() => attempt(paste)}
+      onPress={() => void paste()}
     />
   );
   return (

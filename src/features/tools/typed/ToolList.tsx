@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BLANK, TOOLS } from '../../../core/tools/input';
 import { useRoutes } from '../../../shell/routes';
 import { Card, Section } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
-import { ChevronRightIcon } from '../../../ui/icons';
-import { Row } from '../../../ui/Row';
+import { LinkRow } from '../../../ui/LinkRow';
 import { TOOL_ICONS } from './tool';
 
 export function ToolList() {
@@ -14,12 +12,12 @@ export function ToolList() {
     <Section label={t('typedTools.section')}>
       <Card>
         {TOOLS.map((tool) => (
-          <Row
+          <LinkRow
             key={tool}
             icon={TOOL_ICONS[tool]}
             title={t(`typedTools.${tool}.title`)}
             subtitle={t(`typedTools.${tool}.summary`)}
-            trailing={<Icon glyph={ChevronRightIcon} />}
+
             onPress={() => routes.navigate('Tool', { input: BLANK[tool] })}
           />
         ))}

@@ -8,6 +8,8 @@ import { Text } from '../../../ui/Text';
 import { space, TOUCH_TARGET } from '../../../ui/theme';
 
 const LONGEST_SHOWN = 400;
+/** It is large already, and much larger would break a short result in two. */
+const FIGURE = { color: 'accent', maxFontSizeMultiplier: 1.3 } as const;
 
 interface Props {
   label: string;
@@ -28,7 +30,7 @@ export function ValueRow({ label, value, shown = value, variant = 'code' }: Prop
           {label}
         </Text>
         {shown !== undefined && (
-          <Text selectable variant={variant} color={variant === 'figure' ? 'accent' : 'text'}>
+          <Text selectable variant={variant} {...(variant === 'figure' && FIGURE)}>
             {startOf(shown, LONGEST_SHOWN)}
           </Text>
         )}

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Input } from '../../../../core/formats/types';
-import type { Range } from '../../../../core/trim/range';
-import { useApp } from '../../../../shell/app-context';
-import { useOverlays } from '../../../../ui/Overlays';
+import type { Input } from '../../core/formats/types';
+import type { Range } from '../../core/trim/range';
+import { useApp } from '../../shell/app-context';
+import { useOverlays } from '../../ui/Overlays';
 import { play } from './play';
 
 /** Plays up to the range's end. It stops when the range changes. `position` is `undefined` while nothing plays. */

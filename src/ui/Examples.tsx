@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../ui/Card';
-import { Chips } from '../../../ui/Chips';
-import type { Choice } from '../../../ui/choice';
+import { Section } from './Card';
+import { Chips } from './Chips';
+import type { Choice } from './choice';
 
 interface Props {
   examples: (string | Choice<string>)[];
   onPick: (text: string) => void;
 }
 
-/** An empty tool shows what it reads. */
+/** Shows what a field reads. A tap fills it in. */
 export function Examples({ examples, onPick }: Props) {
   const { t } = useTranslation();
   const choices = examples.map((one) => (typeof one === 'string' ? { value: one, label: one } : one));

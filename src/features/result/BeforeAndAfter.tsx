@@ -8,7 +8,7 @@ import type { JobItem } from '../../core/jobs/job';
 import { useApp } from '../../shell/app-context';
 import { Comparison } from '../../ui/Comparison';
 import { FramedPicture } from '../files/FramedPicture';
-import { LARGE_PICTURE, usePreview } from '../files/use-preview';
+import { LARGE_PICTURE, usePicture } from '../files/use-preview';
 
 /** The source of an item that made one picture from one picture. */
 function originalOf({ inputs, outputs }: JobItem) {
@@ -25,7 +25,7 @@ export function BeforeAndAfter({ item, children }: PropsWithChildren<{ item: Job
     (jobs) => jobs.find(({ items }) => items.some(({ id }) => id === item.id))?.options,
   );
   const original = options && originalOf(item);
-  const uri = usePreview(original, LARGE_PICTURE).data?.images?.[0];
+  const uri = usePicture(original, LARGE_PICTURE);
 
   function content() {
     if (!original || !uri || !room) return children;
@@ -46,10 +46,12 @@ export function BeforeAndAfter({ item, children }: PropsWithChildren<{ item: Job
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={styles.room}
       onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
     >
       {content()}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ room: { ...StyleSheet.absoluteFill, justifyContent: 'center' } });

@@ -1,10 +1,10 @@
 // A phone's player cannot open every format that the app converts, and seeks only roughly in some that it can. So
 // the engine decodes what is played, an excerpt at a time, and what is heard is exactly what a trim keeps.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { deferred } from '../../../../core/deferred';
-import type { Engine } from '../../../../core/engine/contract';
-import type { Input } from '../../../../core/formats/types';
-import type { Range } from '../../../../core/trim/range';
+import { deferred } from '../../core/deferred';
+import type { Engine } from '../../core/engine/contract';
+import type { Input } from '../../core/formats/types';
+import type { Range } from '../../core/trim/range';
 
 /** The first is short, so that the sound starts at once. */
 const EXCERPT_SEC = { first: 15, later: 60 };

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import type { Input } from '../../../../core/formats/types';
-import { useColors } from '../../../../ui/theme';
-import { usePreview } from '../../../files/use-preview';
+import type { Input } from '../../core/formats/types';
+import { useColors } from '../../ui/theme';
+import { usePreview } from '../files/use-preview';
 
 const REQUEST = { kind: 'waveform', bars: 72 } as const;
 const BAR = { pitch: 4, width: 2.4 };

@@ -4,6 +4,7 @@ import type { RouteProps } from '../../shell/routes';
 import { Card } from '../../ui/Card';
 import { Pager } from '../../ui/Pager';
 import { Sheet } from '../../ui/Sheet';
+import { shortName } from '../files/describe';
 import { OutputActions } from './OutputActions';
 import { OutputPreview } from './OutputPreview';
 
@@ -16,7 +17,7 @@ export function ResultSheet({ route, navigation }: RouteProps<'Result'>) {
   if (!output) return null;
 
   return (
-    <Sheet title={output.name} onClose={navigation.goBack}>
+    <Sheet title={shortName(output.name)} onClose={navigation.goBack}>
       <OutputPreview key={output.uri} item={route.params.item} output={output} />
       <Pager
         position={position}
