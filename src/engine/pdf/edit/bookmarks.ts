@@ -1,54 +1,51 @@
 import { sumBy } from '../../../core/arithmetic';
 import { chainOf } from '../objects/trees';
 import { type Dict, dictOf, indirect } from '../objects/values';
+import { Branches } from './branches';
 import { pageLedTo } from './links';
 import type { Original } from './original';
-import type { Selection, Structure } from './selection';
+import type { Structure } from './selection';
 
 interface Bookmark {
   dict: Dict;
   /** The page that it goes with. A bare heading has none, and stays as long as anything under it does. */
   page: Dict | undefined;
-  children: Bookmark[];
 }
 
 export function bookmarksOf(originals: Original[]): Structure {
-  const all = originals.flatMap(readBookmarks);
+  const branches = new Branches<Bookmark>();
+  for (const original of originals) readBookmarks(original, branches);
   return {
     select(selection) {
-      const kept = keptAmong(all, selection);
+      const keptUnder = branches.keptBy(selection);
+      function copyOf(bookmark: Bookmark): Dict {
+        const [copy, below] = [bookmark.dict.copy(), keptUnder(bookmark).map(copyOf)];
+        if (bookmark.page && !selection.has(bookmark.page))
+          copy.assign({ Dest: below[0]?.get('Dest'), A: below[0]?.get('A') });
+        return adopt(copy, below);
+      }
+      const kept = keptUnder().map(copyOf);
       return { Outlines: kept.length > 0 ? adopt(dictOf({ Type: 'Outlines' }), kept) : undefined };
     },
   };
 }
 
-function readBookmarks({ catalog, pages }: Original): Bookmark[] {
+function readBookmarks({ catalog, pages }: Original, branches: Branches<Bookmark>) {
   const seen = new Set<Dict>();
   let latest = pages[0];
 
-  function under(parent: Dict | undefined): Bookmark[] {
-    const unseen = chainOf(parent?.dict('First'), 'Next').filter((dict) => !seen.has(dict) && seen.add(dict));
-    return unseen.map((dict) => {
+  function readUnder(holder: Dict | undefined, parent?: Bookmark) {
+    const unseen = chainOf(holder?.dict('First'), 'Next').filter((dict) => !seen.has(dict) && seen.add(dict));
+    for (const dict of unseen) {
       const target = pageLedTo(dict);
       latest = target ?? latest;
       // One that opens a web address goes with the bookmark before it.
-      return { dict, page: dict.has('First') ? target : latest, children: under(dict) };
-    });
+      const bookmark = { dict, page: dict.has('First') ? target : latest };
+      branches.add(bookmark, parent, bookmark.page);
+      readUnder(dict, bookmark);
+    }
   }
-  return under(catalog.dict('Outlines'));
-}
-
-function keptAmong(bookmarks: Bookmark[], selection: Selection): Dict[] {
-  const kept: Dict[] = [];
-  for (const { dict, page, children } of bookmarks) {
-    const isHere = selection.has(page);
-    const below = children.length > 0 ? keptAmong(children, selection) : [];
-    if (!isHere && below.length === 0) continue;
-    const copy = dict.copy();
-    if (!isHere && page) copy.assign({ Dest: below[0]?.get('Dest'), A: below[0]?.get('A') });
-    kept.push(adopt(copy, below));
-  }
-  return kept;
+  readUnder(catalog.dict('Outlines'));
 }
 
 /** `Count` is how many bookmarks show under one when it is open, and is negative while it is closed. */

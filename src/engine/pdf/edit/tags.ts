@@ -1,38 +1,46 @@
 // The structure tree, from which a screen reader takes headings, tables, reading order and the text of pictures.
 import { descend, numberTreeOf, readNumberTree } from '../objects/trees';
 import { Dict, dictOf, indirect, isDict, type Value } from '../objects/values';
+import { append, Branches } from './branches';
 import type { Original } from './original';
-import type { Selection, Structure } from './selection';
+import type { Structure } from './selection';
 
 const PARENT_KEYS = ['StructParent', 'StructParents'];
 
+/** One of an element's kids: another element, or content on a page. */
+interface Tag {
+  kid: Value;
+}
+
 const isElement = (kid: Value): kid is Dict => isDict(kid) && kid.has('S');
 const elementsIn = (parent: Dict) => parent.list('K').filter(isElement);
-/** A kid that is no element is content on a page. */
-const pageOf = (content: Value, element: Dict) =>
-  (isDict(content) && content.dict('Pg')) || element.dict('Pg');
+const pageOf = (kid: Value, element: Dict) => (isDict(kid) && kid.dict('Pg')) || element.dict('Pg');
 const rootsOf = (originals: Original[]) =>
   originals.flatMap(({ catalog }) => catalog.dicts('StructTreeRoot'));
 
 export function tagsOf(originals: Original[]): Structure {
-  const parents = joinParentTrees(originals);
-  const onPage = new Map(originals.flatMap((original) => [...elementsByPage(original)]));
+  const branches = new Branches<Tag>();
+  for (const original of originals) readTags(original, branches);
+  // Each entry goes where the first element that it names goes.
+  const parents = new Map<Value | undefined, [number, Value][]>();
+  for (const entry of joinParentTrees(originals)) append(parents, [entry[1]].flat().find(isDict), entry);
 
   return {
     bound: descend(rootsOf(originals), elementsIn),
     select(selection) {
       const roots = rootsOf(selection.originals);
       if (roots.length === 0) return {};
-      const leaves = selection.pages.flatMap(({ dict }) => onPage.get(dict) ?? []);
-      for (const element of descend(leaves, (node) => node.list('P').filter(isElement)))
-        keep(element, selection);
+      const keptUnder = branches.keptBy(selection);
+      const kidsOf = (tag?: Tag) => keptUnder(tag).map(({ kid }) => kid);
+      const tags = descend(keptUnder(), keptUnder);
+      for (const tag of tags) if (isElement(tag.kid)) selection.keep(tag.kid).set('K', kidsOf(tag));
 
       const joinedMap = (key: string) =>
         new Dict(roots.toReversed().flatMap((root) => [...(root.dict(key) ?? [])]));
       const root = dictOf({
         Type: 'StructTreeRoot',
-        K: roots.flatMap(elementsIn),
-        ParentTree: numberTreeOf(parents.filter(([, parent]) => selection.has(firstElementOf(parent)))),
+        K: kidsOf(),
+        ParentTree: numberTreeOf(tags.flatMap(({ kid }) => parents.get(kid) ?? []).sort(([a], [b]) => a - b)),
         RoleMap: joinedMap('RoleMap'),
         ClassMap: joinedMap('ClassMap'),
       });
@@ -40,13 +48,6 @@ export function tagsOf(originals: Original[]): Structure {
       return { StructTreeRoot: root, MarkInfo: dictOf({ Marked: true }) };
     },
   };
-}
-
-const firstElementOf = (parent: Value) => (Array.isArray(parent) ? parent : [parent]).find(isDict);
-
-function keep(element: Dict, selection: Selection) {
-  const kids = element.list('K').filter((kid) => isElement(kid) || selection.has(pageOf(kid, element)));
-  selection.keep(element).set('K', kids);
 }
 
 /** Content finds its element by a number that each file counts from 0, so later files' numbers move up. */
@@ -65,22 +66,27 @@ function joinParentTrees(originals: Original[]): [number, Value][] {
   });
 }
 
-/** An empty element, such as a blank table cell, goes with the one before it. */
-function elementsByPage(original: Original): Map<Dict | undefined, Dict[]> {
-  const onPage = new Map<Dict | undefined, Dict[]>(original.pages.map((page) => [page, []]));
-  let latest = original.pages[0];
-  for (const element of descend(rootsOf([original]), adoptedElements).filter(isElement)) {
-    const kids = element.list('K');
-    const pages =
-      kids.length > 0 ? kids.filter((kid) => !isElement(kid)).map((kid) => pageOf(kid, element)) : [latest];
-    for (const page of new Set(pages)) onPage.get(page)?.push(element);
-    latest = pages.at(-1) ?? latest;
-  }
-  return onPage;
-}
+/** An empty element, such as a blank table cell, goes with the content before it. */
+function readTags(original: Original, branches: Branches<Tag>) {
+  const seen = new Set<Value>();
+  const kidsOf = (holder: Dict, parent?: Tag) =>
+    holder
+      .list('K')
+      .filter((kid) => (isElement(kid) ? !seen.has(kid) && seen.add(kid) : parent))
+      .map((kid) => ({ kid, holder, parent }));
+  const tops = rootsOf([original]).flatMap((root) => kidsOf(root));
 
-/** Not every program fills in an element's parent and page. */
-const adoptedElements = (parent: Dict) =>
-  elementsIn(parent).map((element) =>
-    element.assign({ P: parent, Pg: element.dict('Pg') ?? parent.dict('Pg') }),
-  );
+  let latest = original.pages[0];
+  for (const tag of descend(tops, (above) => (isElement(above.kid) ? kidsOf(above.kid, above) : []))) {
+    const { kid, holder, parent } = tag;
+    const page = pageOf(kid, holder);
+    if (isElement(kid)) {
+      // Not every program fills in an element's parent and page.
+      kid.assign({ P: holder, Pg: page });
+      branches.add(tag, parent, kid.list('K').length === 0 ? latest : undefined);
+    } else {
+      latest = page ?? latest;
+      branches.add(tag, parent, page);
+    }
+  }
+}

@@ -2,8 +2,8 @@ import { ascii } from '../../io/bytes';
 import { byteText, type Dict, dictOf, indirect, type Value } from './values';
 
 /** Every node, parents first and in order. It survives loops and any depth. */
-export function descend(roots: Dict[], childrenOf: (node: Dict) => Dict[]): Dict[] {
-  const seen = new Set<Dict>();
+export function descend<Node>(roots: Node[], childrenOf: (node: Node) => Node[]): Node[] {
+  const seen = new Set<Node>();
   const waiting = roots.toReversed();
   for (let node; (node = waiting.pop());) {
     if (seen.has(node)) continue;
