@@ -3,7 +3,7 @@ import { Failure } from '../../../core/problems';
 import { textAt } from '../../io/bytes';
 import { type ReadableSource, readAll } from '../../io/reader';
 import { tokensIn } from '../objects/content';
-import { undoFilters } from '../objects/filters';
+import { unpackedIfWhole } from '../objects/filters';
 import { descend } from '../objects/trees';
 import { type Dict, isDict, type Value } from '../objects/values';
 import { type Original, readOriginal } from './original';
@@ -27,14 +27,17 @@ export async function checkPages(source: ReadableSource, count: number, numbers:
 
 /** Refuses the first of an original's `chosen` pages that is damaged. */
 export function assertSoundPages(
-  { name, pages, holed }: Original,
+  { name, pages, dicts, holed }: Original,
   chosen: (page: Dict, at: number) => boolean,
 ): void {
   const numbers = new Map(pages.map((page, at) => [page, at + 1]));
+  let anySumAgrees: boolean | undefined;
+  // A program that gets its checksums wrong gets all of them wrong.
+  const trustsSums = () => (anySumAgrees ??= dicts.some((dict) => unpackedIfWhole(dict)?.sumAgrees));
   let page = 0;
   for (const dict of descend(pages.filter(chosen), drawnWith)) {
     page = numbers.get(dict) ?? page;
-    if (holed.has(dict) || (numbers.has(dict) && lacksInstructions(dict)) || isGarbled(dict))
+    if (holed.has(dict) || (numbers.has(dict) && lacksInstructions(dict)) || isGarbled(dict, trustsSums))
       throw new Failure('page-damaged', { page, name });
   }
 }
@@ -50,16 +53,12 @@ function drawnWith(dict: Dict): Dict[] {
 const lacksInstructions = (page: Dict) =>
   page.list('Contents').some((part) => (isDict(part) ? !part.data && part.size > 0 : part !== null));
 
-function isGarbled(stream: Dict): boolean {
+function isGarbled(stream: Dict, trustsSums: () => boolean): boolean {
   if (!stream.data || stream.list('Filter').some((filter) => UNCHECKED_FILTERS.includes(filter)))
     return false;
-  try {
-    const data = undoFilters(stream, stream.data);
-    // Deflated data has a checksum. Of any other, only the look can tell.
-    return !stream.has('Filter') && holdsJunk(textAt(data));
-  } catch {
-    return true;
-  }
+  const found = unpackedIfWhole(stream);
+  if (!found) return true;
+  return found.sumAgrees === false ? trustsSums() : !stream.has('Filter') && holdsJunk(textAt(found.data));
 }
 
 function holdsJunk(content: string): boolean {

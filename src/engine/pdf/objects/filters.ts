@@ -1,6 +1,6 @@
 import { PdfName, PdfStream } from '@libpdf/core';
 import type { Bytes } from '../../io/bytes';
-import { inflate } from './inflate';
+import { inflate, type Unpacked } from './inflate';
 import type { Dict, Value } from './values';
 
 const PICTURE_FILTERS: Value[] = ['DCTDecode', 'JPXDecode'];
@@ -14,22 +14,22 @@ export function unpacked(stream: Dict): Bytes | undefined {
   const isPredicted = stream
     .dicts('DecodeParms')
     .some((parameters) => (parameters.number('Predictor') ?? 1) > 1);
-  if (!stream.data || isPredicted) return undefined;
+  return isPredicted ? undefined : unpackedIfWhole(stream)?.data;
+}
+
+/** The same with what its checksum says, but a predictor is left as it is. */
+export function unpackedIfWhole(stream: Dict): Unpacked | undefined {
+  const filters = stream
+    .list('Filter')
+    .filter((filter): filter is string => !PICTURE_FILTERS.includes(filter));
   try {
-    return undoFilters(stream, stream.data);
+    return stream.data && filters.reduce<Unpacked>(undo, { data: stream.data });
   } catch {
     return undefined;
   }
 }
 
-/** The same, but it throws, and leaves a predictor as it is. */
-export const undoFilters = (stream: Dict, data: Bytes): Bytes =>
-  stream
-    .list('Filter')
-    .filter((filter): filter is string => !PICTURE_FILTERS.includes(filter))
-    .reduce(undo, data);
-
-function undo(data: Bytes, filter: string): Bytes {
+function undo({ data }: Unpacked, filter: string): Unpacked {
   if (filter === 'FlateDecode') return inflate(data);
-  return PdfStream.fromDict({ Filter: PdfName.of(filter) }, data).getDecodedData() as Bytes;
+  return { data: PdfStream.fromDict({ Filter: PdfName.of(filter) }, data).getDecodedData() as Bytes };
 }

@@ -10,50 +10,54 @@ import {
 } from 'pako';
 import { KiB } from '../../../core/limits';
 import { Failure } from '../../../core/problems';
-import { type Bytes, joined, type Parts, textAt } from '../../io/bytes';
+import { big, type Bytes, joined, type Parts } from '../../io/bytes';
+import { adler32, ZLIB_HEADER } from '../../io/zlib';
+import { byteText } from './values';
 
-const WINDOW_BITS = { checked: 15, raw: -15 };
-const [HEADER_BYTES, CHECKSUM_BYTES, ENDING_BYTES] = [2, 4, 8];
+const RAW_WINDOW_BITS = -15;
+const [CHECKSUM_BYTES, ENDING_BYTES] = [4, 8];
 /** The empty block that a flush leaves. */
 const FLUSHED = /\0\0\xff\xff\s*$/;
 
+// A PDF has thousands of short streams, for which setting zlib up afresh would take longer than the work.
 const output = new Uint8Array(256 * KiB);
-const [checked, raw] = [createInflater(WINDOW_BITS.checked), createInflater(WINDOW_BITS.raw)];
+const stream = new ZStream();
+zlibInflateInit2(stream, RAW_WINDOW_BITS);
 
-/**
- * Fails on damage, where libpdf gives a part of the data and fflate skips the checksum. Some programs write no
- * checksum, or flush a stream and never finish it. Nothing is lost by that, so it passes.
- */
-export function inflate(data: Bytes): Bytes {
-  if (data.length <= HEADER_BYTES) return new Uint8Array();
-  const strict = checked(data);
-  if (strict.status === Z_STREAM_END) return strict.bytes;
-
-  const { status, bytes, unread } = raw(data.subarray(HEADER_BYTES));
-  const lacksChecksum = unread.length < CHECKSUM_BYTES || /^[\0\s]*$/.test(textAt(unread));
-  const isUnfinished = status === Z_BUF_ERROR && FLUSHED.test(textAt(data.subarray(-ENDING_BYTES)));
-  if (status === Z_STREAM_END ? lacksChecksum : isUnfinished) return bytes;
-  throw new Failure('damaged');
+export interface Unpacked {
+  data: Bytes;
+  /** Whether its checksum is right, where it has one. */
+  sumAgrees?: boolean;
 }
 
-/** A PDF has thousands of short streams, for which setting zlib up afresh would take longer than the work. */
-function createInflater(windowBits: number) {
-  const stream = new ZStream();
-  zlibInflateInit2(stream, windowBits);
-  return (input: Bytes) => {
-    zlibInflateReset(Object.assign(stream, { input, next_in: 0, avail_in: input.length, output }));
-    const parts: Parts = [];
-    let status: number;
-    do {
-      status = zlibInflate(Object.assign(stream, { next_out: 0, avail_out: output.length }), Z_SYNC_FLUSH);
-      parts.push(output.slice(0, stream.next_out));
-    } while (status === Z_OK);
-    // The input is a view of the whole file, which the stream must not keep alive.
-    stream.input = output;
-    return {
-      status,
-      bytes: (parts.length === 1 && parts[0]) || joined(parts),
-      unread: input.subarray(stream.next_in),
-    };
+/**
+ * Throws where the data breaks off, of which libpdf says nothing. Some programs write no checksum or a part of it,
+ * or flush a stream and never finish it. Nothing is lost by that.
+ */
+export function inflate(input: Bytes): Unpacked {
+  if (input.length <= ZLIB_HEADER.length) return { data: new Uint8Array() };
+  const { status, data, unread } = inflateRaw(input.subarray(ZLIB_HEADER.length));
+  if (status === Z_BUF_ERROR && FLUSHED.test(byteText(input.subarray(-ENDING_BYTES)))) return { data };
+  if (status !== Z_STREAM_END) throw new Failure('damaged');
+  const stated = byteText(unread.subarray(0, CHECKSUM_BYTES)).replace(/[\0\r\n]+$/, '');
+  return stated
+    ? { data, sumAgrees: byteText(big(CHECKSUM_BYTES, adler32(data))).startsWith(stated) }
+    : { data };
+}
+
+function inflateRaw(input: Bytes) {
+  zlibInflateReset(Object.assign(stream, { input, next_in: 0, avail_in: input.length, output }));
+  const parts: Parts = [];
+  let status: number;
+  do {
+    status = zlibInflate(Object.assign(stream, { next_out: 0, avail_out: output.length }), Z_SYNC_FLUSH);
+    parts.push(output.slice(0, stream.next_out));
+  } while (status === Z_OK);
+  // The input is a view of the whole file, which the stream must not keep alive.
+  stream.input = output;
+  return {
+    status,
+    data: (parts.length === 1 && parts[0]) || joined(parts),
+    unread: input.subarray(stream.next_in),
   };
 }
