@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { dialectFor } from '../../dev/convert/text-command';
 import { convertText } from '../../src/core/data/convert';
 import { recognise as recogniseFile } from '../../src/core/formats/catalogue';
+import { evaluate } from '../../src/core/numbers/expression';
 import { attempt } from '../../src/core/outcome';
 import { recognise as recognisePaste } from '../../src/core/paste/recognise';
 import { mutantsOf, RUNS } from './mutants';
@@ -22,6 +23,10 @@ const PASTED = [
   `men's shoe EU 42 to US`,
   `$12.50 to EUR`,
   `4:30 min/km`,
+  `two and a half c (300 g) flour`,
+  `$1.2 million to eur`,
+  `R: 255, G: 136, B: 0`,
+  `Sa., 2. Okt. 2026 um 14.30 Uhr`,
   `oklch(70% 0.1 200 / 50%)`,
   `2026-05-02T09:30:00.5+02:00`,
   `0xFF_FF.8`,
@@ -48,6 +53,16 @@ const holds = (texts, check: (text: string) => void, numRuns = 2 * RUNS) =>
 
 test('a mistyped phrase, number or code is recognised or not', () => {
   holds(fc.oneof(...PASTED.map(mistyped)), (text) => void recognisePaste(text, english));
+});
+
+test('a mistyped number that is read keeps every digit, in order', () => {
+  const significant = (text: string) => text.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+  const numerals = fc.oneof(...['1,234,567.89', '1.234,5', "12'345", '1 234.5'].map(mistyped));
+  holds(numerals, (text) => {
+    if (!/^[\d.,' ]+$/.test(text)) return;
+    const { value } = attempt(() => evaluate(text, english.notation));
+    if (value) expect(significant(value.toString(40))).toBe(significant(text));
+  });
 });
 
 test.each(Object.entries(DATA))(

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { runTextCommand } from '../../dev/convert/text-command';
+import { withHanNumeralInDigits } from '../../src/core/units/reading/han-numeral';
 import { TRANSLATIONS } from '../../src/locales/registry';
 
 const UNKNOWN = expect.stringMatching(/is not a unit/);
@@ -179,4 +181,25 @@ test.each([
   ['ar-SA', '100 م2', '100 m²'],
 ])('in %s, “%s” is %s', async (locale, phrase, inCodes) => {
   expect(await answersTo([phrase], locale)).toEqual(await answersTo([inCodes], 'en'));
+});
+
+test('any number under a hundred million is read back from its Chinese numeral', () => {
+  const inChinese = (value: number) =>
+    [...String(value).padStart(8, '0')]
+      .map(
+        (digit, at) =>
+          '零一二三四五六七八九'[digit] + (digit !== '0' || at === 3 ? '千百十万千百十'.charAt(at) : ''),
+      )
+      .join('')
+      .replace(/^[零万]+|零+(?=万|$)/g, '')
+      .replace(/零+/g, '零');
+  const values = fc
+    .string({ unit: fc.constantFrom(...'000123456789'), minLength: 1, maxLength: 8 })
+    .map(Number);
+  fc.assert(
+    fc.property(values.filter(Boolean), (value) => {
+      expect(withHanNumeralInDigits(`${inChinese(value)}克`)).toBe(`${value}克`);
+    }),
+    { numRuns: 500 },
+  );
 });
