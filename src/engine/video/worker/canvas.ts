@@ -1,10 +1,10 @@
-import type { VideoSample } from 'mediabunny';
+import { VideoSample } from 'mediabunny';
 import type { Size } from '../../../core/image/geometry';
 import type { ProbedStream } from '../../ffmpeg/probed';
 import { imageDataOf, readCanvas } from '../../image/pixels/canvas';
 import { toneMap } from '../../image/pixels/tone-map';
 import { transferOf } from './colours';
-import { placed } from './planes';
+import { timeAndTurnOf } from './planes';
 
 /** An sRGB canvas. Drawing an HDR frame on it is the platform's tone mapping. */
 export function createCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -26,17 +26,17 @@ export function createRedrawer(size: Size) {
   }
 
   return {
-    /** In standard range, by the platform's mapping. */
-    drawn: (frame: VideoSample) => placed(draw(frame, 'fill').canvas, frame),
     /** Whole and in its own shape, between black bars. */
-    boxed: (frame: VideoSample) => placed(draw(frame, 'contain').canvas, frame),
-    /** In standard range, from HDR that the platform draws unmapped. */
-    toneMapped(frame: VideoSample, stream: ProbedStream) {
+    boxed: (frame: VideoSample) => new VideoSample(draw(frame, 'contain').canvas, timeAndTurnOf(frame)),
+    /** From HDR. Drawing is all that it takes where the platform maps the frame. */
+    inStandardRange(frame: VideoSample, stream: ProbedStream, platformMaps: boolean) {
       const drawn = draw(frame, 'fill');
-      const pixels = readCanvas(drawn);
-      toneMap(pixels, { transfer: transferOf(stream), gamut: 'Rec. 2020' });
-      drawn.putImageData(imageDataOf(pixels), 0, 0);
-      return placed(drawn.canvas, frame);
+      if (!platformMaps) {
+        const pixels = readCanvas(drawn);
+        toneMap(pixels, { transfer: transferOf(stream), gamut: 'Rec. 2020' });
+        drawn.putImageData(imageDataOf(pixels), 0, 0);
+      }
+      return new VideoSample(drawn.canvas, timeAndTurnOf(frame));
     },
   };
 }

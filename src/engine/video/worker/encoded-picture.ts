@@ -1,7 +1,6 @@
-import { EncodedPacketSink, EncodedVideoPacketSource, type VideoSample } from 'mediabunny';
+import { EncodedPacketSink, EncodedVideoPacketSource } from 'mediabunny';
 import { KEY_FRAME_SECONDS, type PictureEncoding } from '../../../core/video/encoding';
 import { INSTANT, type Span, storedSize } from '../movie';
-import { createRedrawer } from './canvas';
 import { type Coded, encoded } from './encoder';
 import { encoderConfigFor, isSupported } from './encoder-config';
 import { framesDuring } from './frames';
@@ -19,19 +18,6 @@ async function* stretchesOf({ directPicture }: Reading, span: Span): AsyncGenera
       yield { start, end: (start = key.timestamp) };
   }
   yield { start, end: span.end };
-}
-
-async function* framesToEncode(
-  reading: Reading,
-  span: Span,
-  encoding: PictureEncoding,
-): AsyncGenerator<VideoSample> {
-  const { picture } = reading.movie;
-  const redrawer = createRedrawer(storedSize(picture, encoding));
-  const thinned = encoding.framesPerSecond < picture.framesPerSecond;
-  const leastGap = thinned ? 1 / encoding.framesPerSecond - 0.5 / picture.framesPerSecond : 0;
-  for await (const frame of framesDuring(reading, span, encoding, leastGap))
-    yield picture.hdr ? redrawer.drawn(frame.clone()) : frame.clone();
 }
 
 /** FFmpeg decodes on one core. The platform's codecs in software keep about three busy, and hardware needs none. */
@@ -55,9 +41,11 @@ export async function encodedPicture(
   const { picture } = reading.movie;
   const config = await encoderConfigFor({ ...encoding, ...storedSize(picture, encoding) });
   const shown = { ...span, end: picture.end > span.start ? Math.min(picture.end, span.end) : span.end };
+  const thinned = encoding.framesPerSecond < picture.framesPerSecond;
+  const leastGap = thinned ? 1 / encoding.framesPerSecond - 0.5 / picture.framesPerSecond : 0;
   const count = Math.min(atOnce, await mostOfUse(reading, config));
   const packets = sideBySide(count > 1 ? stretchesOf(reading, shown) : [shown], count, (stretch) =>
-    encoded(framesToEncode(reading, stretch, encoding), config),
+    encoded(framesDuring(reading, stretch, encoding, leastGap), config),
   );
   const first = await packets.next();
   const opening = first.done ? undefined : first.value;
@@ -71,7 +59,7 @@ export async function encodedPicture(
           throw new Error('Encoders that ran side by side were set up differently.');
         const timestamp = packet.timestamp - span.start;
         await source.add(packet.clone({ timestamp }), meta);
-        yield timestamp;
+        yield timestamp + packet.duration;
       }
       source.close();
     } finally {

@@ -2,6 +2,7 @@
 import { EncodedPacket, type VideoSample } from 'mediabunny';
 import { deferred } from '../../../core/deferred';
 import { KEY_FRAME_SECONDS } from '../../../core/video/encoding';
+import { INSTANT } from '../movie';
 import type { Turn } from './reading';
 
 const MOST_QUEUED_FRAMES = 4;
@@ -13,13 +14,13 @@ export interface Coded {
 }
 
 class Encoder {
-  readonly ready: Coded[] = [];
   failure: DOMException | undefined;
   private lastKeyTime = -Infinity;
+  private turn: Turn = { rotation: 0, flip: false };
   private started = false;
   private stirred = deferred();
   /** WebCodecs counts in whole microseconds and may forget durations, so the frames keep their times. */
-  private readonly waiting: VideoSample[] = [];
+  private readonly waiting = new Set<VideoSample>();
   private readonly codec = new VideoEncoder({
     output: (chunk, meta) => this.take(chunk, meta),
     error: (error) => {
@@ -28,7 +29,10 @@ class Encoder {
     },
   });
 
-  constructor(config: VideoEncoderConfig) {
+  constructor(
+    config: VideoEncoderConfig,
+    private readonly ready: Coded[],
+  ) {
     this.codec.ondequeue = () => this.stirred.resolve();
     this.codec.configure(config);
   }
@@ -38,7 +42,8 @@ class Encoder {
     const keyFrame = sample.timestamp >= this.lastKeyTime + KEY_FRAME_SECONDS;
     if (keyFrame) this.lastKeyTime = sample.timestamp;
     const frame = sample.toVideoFrame();
-    this.waiting.push(sample);
+    this.waiting.add(sample);
+    this.turn = { rotation: sample.rotation, flip: sample.flip };
     this.codec.encode(frame, { keyFrame });
     frame.close();
     while (!this.failure && this.codec.encodeQueueSize >= MOST_QUEUED_FRAMES)
@@ -55,38 +60,35 @@ class Encoder {
   }
 
   private take(chunk: EncodedVideoChunk, meta: Coded['meta']) {
-    const at = this.waiting.findIndex((sample) => sample.microsecondTimestamp === chunk.timestamp);
-    const [{ timestamp, duration, rotation = 0, flip = false } = {}] = this.waiting.splice(
-      Math.max(0, at),
-      1,
+    const given = EncodedPacket.fromEncodedChunk(chunk);
+    const frame = [...this.waiting].find(
+      ({ timestamp }) => Math.abs(timestamp - given.timestamp) < INSTANT / 2,
     );
+    if (frame) this.waiting.delete(frame);
+    const { timestamp, duration } = frame ?? given;
     // Safari can call its first packet a delta.
     const type = this.started ? chunk.type : 'key';
     this.started = true;
-    const packet = EncodedPacket.fromEncodedChunk(chunk).clone({ type, timestamp, duration });
-    this.ready.push({ packet, meta, turn: { rotation, flip } });
+    this.ready.push({ packet: given.clone({ type, timestamp, duration }), meta, turn: this.turn });
   }
 }
 
-/** Encodes frames of any size, and closes them. */
+/** Encodes frames of any size. */
 export async function* encoded(
   frames: AsyncIterable<VideoSample>,
   config: VideoEncoderConfig,
 ): AsyncGenerator<Coded> {
-  let encoder = new Encoder(config);
+  const ready: Coded[] = [];
+  let encoder = new Encoder(config, ready);
   try {
     for await (const frame of frames) {
-      try {
-        yield* encoder.ready.splice(0);
-        // A browser takes back an encoder that has stood idle in the background.
-        if (encoder.failure?.name === 'QuotaExceededError') encoder = new Encoder(config);
-        await encoder.add(frame);
-      } finally {
-        frame.close();
-      }
+      // A browser takes back an encoder that has stood idle in the background.
+      if (encoder.failure?.name === 'QuotaExceededError') encoder = new Encoder(config, ready);
+      await encoder.add(frame);
+      yield* ready.splice(0);
     }
     await encoder.flush();
-    yield* encoder.ready;
+    yield* ready;
   } finally {
     encoder.close();
   }

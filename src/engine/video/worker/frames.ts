@@ -41,7 +41,7 @@ const lostFrames = ({ format, picture }: Movie, span: Span, reached: number) =>
   reached + MOST_HELD_FRAMES / picture.framesPerSecond < picture.end;
 
 /**
- * The frames that are on screen during a span, timed so that they fill it exactly. One that comes less than
+ * The frames that are on screen during a span, in standard range and timed so that they fill it exactly. One that comes less than
  * `leastGap` after the last is left out. Each is closed when the next is asked for. `size` is a hint.
  */
 export async function* framesDuring(

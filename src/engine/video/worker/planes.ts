@@ -2,9 +2,6 @@
 import { VideoSample } from 'mediabunny';
 import type { Size } from '../../../core/image/geometry';
 
-type Form = Pick<VideoFrameBufferInit, 'format' | 'codedWidth' | 'codedHeight' | 'colorSpace' | 'layout'>;
-type Placing = Pick<VideoSample, 'timestamp' | 'duration' | 'rotation' | 'flip'>;
-
 export function platformTakes(format: string): boolean {
   try {
     const form = { format: format as VideoPixelFormat, codedWidth: 2, codedHeight: 2 };
@@ -15,15 +12,13 @@ export function platformTakes(format: string): boolean {
   }
 }
 
-/** A picture, with another frame's time and turn. */
-export function placed(picture: VideoFrame | OffscreenCanvas, placing: Placing): VideoSample {
-  const { timestamp, duration, rotation, flip } = placing;
-  return new VideoSample(picture, { timestamp, duration, rotation, flip });
-}
-
-/** Given the bytes itself, a `VideoSample` would copy them once more. */
-export const frameOf = (bytes: Uint8Array, form: Form, placing: Placing): VideoSample =>
-  placed(new VideoFrame(bytes, { ...form, timestamp: 0 }), placing);
+/** What a frame that is made from another takes over. */
+export const timeAndTurnOf = ({ timestamp, duration, rotation, flip }: VideoSample) => ({
+  timestamp,
+  duration,
+  rotation,
+  flip,
+});
 
 /** Halves a plane's width and height where it lies, and keeps its stride. */
 function halve(plane: Uint8Array, stride: number, { width, height }: Size) {
@@ -44,11 +39,11 @@ export class Planes {
   /** The same YUV values, to be taken for other colours. */
   async retagged(frame: VideoSample, colorSpace: VideoColorSpaceInit): Promise<VideoSample> {
     const form = await this.take(frame);
-    return frameOf(this.bytes, { ...form, colorSpace }, frame);
+    return new VideoSample(this.bytes, { ...form, ...timeAndTurnOf(frame), colorSpace });
   }
 
   /**
-   * Halves a frame for as long as it covers `least`. A canvas would turn all of it into RGB first, which takes ten
+   * Halves a frame for as long as it covers `least`. A canvas would turn all of it into RGB first, which takes several
    * times as long where a frame is in main memory. Colour is halved once less, since it starts at half the size.
    */
   async reduced(frame: VideoSample, least: Size): Promise<VideoSample> {
@@ -64,13 +59,14 @@ export class Planes {
     for (const [plane, { offset, stride }] of layout.entries())
       for (const size of sizes.slice(plane === 0 ? 0 : 1)) halve(this.bytes.subarray(offset), stride, size);
     const form = { format: 'I444', codedWidth: width, codedHeight: height, colorSpace, layout } as const;
-    return frameOf(this.bytes, form, frame);
+    // Given the bytes itself, a `VideoSample` would copy all of them.
+    return new VideoSample(new VideoFrame(this.bytes, { ...form, timestamp: 0 }), timeAndTurnOf(frame));
   }
 
   private async take(frame: VideoSample) {
     if (this.bytes.length < frame.allocationSize()) this.bytes = new Uint8Array(frame.allocationSize());
     const { width, height } = frame.visibleRect;
     const layout = await frame.copyTo(this.bytes).finally(() => frame.close());
-    return { format: frame.format as VideoPixelFormat, codedWidth: width, codedHeight: height, layout };
+    return { format: frame.format ?? 'I420', codedWidth: width, codedHeight: height, layout };
   }
 }

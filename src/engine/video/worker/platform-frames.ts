@@ -37,6 +37,6 @@ export async function* platformFrames(
       throw new Error('The platform has already made RGB of the wrong colours.');
     }
     if (hasOtherShape(frame, picture)) frame = redrawer.boxed(frame);
-    yield drawnWashedOut ? redrawer.toneMapped(frame, picture.stream) : frame;
+    yield picture.hdr ? redrawer.inStandardRange(frame, picture.stream, !drawnWashedOut) : frame;
   }
 }

@@ -1,11 +1,11 @@
-import type { VideoSample } from 'mediabunny';
+import { VideoSample, type VideoSamplePixelFormat } from 'mediabunny';
 import { areaOf, type Size } from '../../../core/image/geometry';
 import { evenSize } from '../../../core/video/picture-size';
 import type { ProbedStream } from '../../ffmpeg/probed';
 import { type Movie, type Picture, type Span, storedSize } from '../movie';
 import { createRedrawer } from './canvas';
 import { hdrColours, matrixOf, standardColours } from './colours';
-import { frameOf, platformTakes } from './planes';
+import { platformTakes } from './planes';
 import { type Reading, turnOf } from './reading';
 
 /** Every frame, on a clock that all usual rates divide. One whose time steps back comes a tick after the last. */
@@ -63,14 +63,14 @@ export async function* wasmFrames(
 
   const turn = await turnOf(track);
   const form = {
-    format: format as VideoPixelFormat,
+    format: format as VideoSamplePixelFormat,
     colorSpace,
     codedWidth: size.width,
     codedHeight: size.height,
   };
   const redrawer = createRedrawer(size);
   for await (const { data, timestamp, duration } of packets) {
-    const frame = frameOf(data, form, { ...turn, timestamp: timestamp - lateness, duration });
-    yield picture.hdr && !platformMaps ? redrawer.toneMapped(frame, picture.stream) : frame;
+    const frame = new VideoSample(data, { ...form, ...turn, timestamp: timestamp - lateness, duration });
+    yield picture.hdr ? redrawer.inStandardRange(frame, picture.stream, platformMaps) : frame;
   }
 }
