@@ -30,6 +30,8 @@ function riffChunk(header: Bytes): Part {
   return { bytes, holdsMedia: textAt(header, 0, TYPE_BYTES) === 'RIFF' };
 }
 
+const MATROSKA_SEGMENT = 0x18538067;
+
 /** A size's leading zero bits count its further bytes, and a size of all ones is unknown. */
 function ebmlElement(header: Bytes): Part {
   const width = Math.clz32(viewOf(header).getUint32(TYPE_BYTES)) + 1;
@@ -38,8 +40,6 @@ function ebmlElement(header: Bytes): Part {
   const bytes = size === marker - 1n ? undefined : TYPE_BYTES + width + Number(size);
   return { bytes, holdsMedia: viewOf(header).getUint32(0) === MATROSKA_SEGMENT };
 }
-
-const MATROSKA_SEGMENT = 0x18538067;
 
 async function overruns(reader: Reader, size: number, partOf: (header: Bytes) => Part): Promise<boolean> {
   for (let at = 0; at + HEADER_BYTES <= size;) {

@@ -1,14 +1,15 @@
-import { isIso, type VideoFormat } from '../../core/formats/video';
+import type { VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
 import { pictureStreams, type Probed, type ProbedStream, soundStreams } from '../ffmpeg/probed';
+import { tellsOfDamage } from '../ffmpeg/signs';
 import { hasLocation } from '../ffmpeg/tags';
 import type { ReadableSource } from '../io/reader';
 import { pictureCodecName } from './codec-names';
 import { isCutShort } from './cut-short';
-import { type Movie, storedSize } from './movie';
+import { type Movie, type Picture, storedSize } from './movie';
 import { timeTracks } from './track-times';
 
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
@@ -39,63 +40,57 @@ function shapeOf({ width = 0, height = 0, sample_aspect_ratio, side_data_list = 
   return { turned, ...storedSize({ turned }, square) };
 }
 
-/** ffprobe would decode several frames to learn how they are reordered, which MP4 and its kin state. */
-const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
+function pictureOf(stream: ProbedStream, head: Uint8Array): Omit<Picture, 'end'> {
+  const framesPerSecond = frameRateOf(stream);
+  return {
+    stream,
+    codec: pictureCodecName(stream, head),
+    ...shapeOf(stream),
+    interlaced: INTERLACED.test(stream.field_order ?? ''),
+    hdr: HDR_TRANSFERS.includes(stream.color_transfer ?? ''),
+    dolbyVisionProfile: stream.side_data_list?.find(({ dv_profile }) => dv_profile)?.dv_profile,
+    framesPerSecond,
+    tick: ratio(stream.time_base) ?? 1 / framesPerSecond,
+  };
+}
 
-export const probeVideo = (source: ReadableSource, format: VideoFormat, task: Task): Promise<Probed> =>
-  ffprobe(task, source, isIso(format) ? KEY_FRAMES_ONLY : []);
+const isLocationTrack = ({ codec_tag_string = '' }: ProbedStream) =>
+  LOCATION_TRACKS.includes(codec_tag_string);
+
+/** ffprobe would decode several frames to learn how they are reordered, which only AVI leaves unstated. */
+const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
 
 /** Reads a file's headers. There is no `movie` when it holds no picture track. */
 export async function describe({ source, format, head }: EngineInput<VideoFormat>, task: Task) {
   const [probed, cutShort] = await Promise.all([
-    probeVideo(source, format, task),
+    ffprobe(task, source, format === 'avi' ? [] : KEY_FRAMES_ONLY),
     isCutShort(source, format),
   ]);
   if (cutShort) throw new Failure('truncated');
   if (!probed.format) throw new Failure('damaged');
   const [stream] = pictureStreams(probed);
+  const sounds = soundStreams(probed);
+  // A track whose header is damaged is not listed.
+  if (!stream && (sounds.length === 0 || tellsOfDamage(probed.log))) throw new Failure('damaged');
   if (!stream) return { probed };
 
-  const framesPerSecond = frameRateOf(stream);
-  const sounds = soundStreams(probed);
   const file = { source, format, probed };
-  const { span, endOf } = await timeTracks(file, [stream, ...sounds], 1 / framesPerSecond, task);
-  const { width, height, turned } = shapeOf(stream);
+  const { span, endOf } = await timeTracks(file, [stream, ...sounds], 1 / frameRateOf(stream), task);
+  const picture = { ...pictureOf(stream, head), end: endOf(stream) };
+  const { width, height, codec, framesPerSecond, hdr } = picture;
   if (!(width && height && span.end > span.start)) throw new Failure('damaged');
 
-  const codec = pictureCodecName(stream, head);
-  const interlaced = INTERLACED.test(stream.field_order ?? '');
-  const hdr = HDR_TRANSFERS.includes(stream.color_transfer ?? '');
-  const dolbyVisionProfile = stream.side_data_list?.find(({ dv_profile }) => dv_profile)?.dv_profile;
   const bitrateKbps = Number(stream.bit_rate) / 1000 || undefined;
   const movie: Movie = {
     ...file,
     span,
-    picture: {
-      stream,
-      codec,
-      end: endOf(stream),
-      width,
-      height,
-      turned,
-      interlaced,
-      hdr,
-      dolbyVisionProfile,
-      framesPerSecond,
-      tick: ratio(stream.time_base) ?? 1 / framesPerSecond,
-    },
-    sounds: sounds.map((sound) => ({
-      stream: sound,
-      codec: soundTrackOf(sound).codec,
-      end: endOf(sound),
-    })),
+    picture,
+    sounds: sounds.map((sound) => ({ stream: sound, codec: soundTrackOf(sound).codec, end: endOf(sound) })),
     info: {
       width,
       height,
       durationSec: span.end - span.start,
-      hasLocation:
-        hasLocation(probed) ||
-        probed.streams.some(({ codec_tag_string = '' }) => LOCATION_TRACKS.includes(codec_tag_string)),
+      hasLocation: hasLocation(probed) || probed.streams.some(isLocationTrack),
       tracks: [{ kind: 'video', codec, framesPerSecond, hdr, bitrateKbps }, ...sounds.map(soundTrackOf)],
     },
   };

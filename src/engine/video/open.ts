@@ -1,8 +1,8 @@
 import type { VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import type { EngineInput, Task } from '../domain';
-import { blobSource } from '../io/reader';
-import { loadFile } from '../io/shipped';
+import { inputInMemory } from '../input-in-memory';
+import { loadFileBytes } from '../io/shipped';
 import { describe } from './describe';
 import type { Movie } from './movie';
 import hdrRed from './samples/hdr-red.mov?file';
@@ -14,11 +14,8 @@ const MOST_GREEN_IN_RED = 0.3;
 
 let platformMapsHdr: boolean | undefined;
 
-export const inputOf = (blob: Blob, format: VideoFormat): EngineInput<VideoFormat> => ({
-  source: blobSource(blob),
-  format,
-  head: new Uint8Array(),
-});
+export const sampleInput = async (file: string, format: VideoFormat): Promise<EngineInput<VideoFormat>> =>
+  inputInMemory(await loadFileBytes(file), format);
 
 async function movieOf(input: EngineInput<VideoFormat>, task: Task): Promise<Movie> {
   const { movie } = await describe(input, task);
@@ -28,10 +25,8 @@ async function movieOf(input: EngineInput<VideoFormat>, task: Task): Promise<Mov
 
 /** No platform says whether it maps HDR when it draws, so it is given a red one to draw. */
 async function drawsHdrInFullColour(task: Task): Promise<boolean> {
-  const [red = 0, green = 0] = await glanceAt(
-    await movieOf(inputOf(await loadFile(hdrRed), 'mov'), task),
-    task,
-  );
+  const sample = await movieOf(await sampleInput(hdrRed, 'mov'), task);
+  const [red = 0, green = 0] = await glanceAt(sample, task);
   return green < red * MOST_GREEN_IN_RED;
 }
 

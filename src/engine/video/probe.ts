@@ -5,10 +5,10 @@ import { KiB } from '../../core/limits';
 import type { EngineInput, Task } from '../domain';
 import { drawnPixels } from '../image/pixels/canvas';
 import { PIXEL_BYTES } from '../image/pixels/pixels';
-import { loadFile } from '../io/shipped';
+import { inputInMemory } from '../input-in-memory';
 import { trialTask } from '../trial';
 import { convertPicture } from './convert';
-import { inputOf, openMovie } from './open';
+import { openMovie, sampleInput } from './open';
 import av1 from './samples/av1.mp4?file';
 import flv1 from './samples/flv1.flv?file';
 import h263 from './samples/h263.3gp?file';
@@ -41,7 +41,7 @@ async function sampleOf(id: string): Promise<EngineInput<VideoFormat>> {
   const [, sample] =
     Object.entries(SAMPLES).find(([codec, { format }]) => id === codec || id === format) ?? [];
   if (!sample) throw new Error(`There is no sample of ${id}.`);
-  return inputOf(await loadFile(sample.file), sample.format);
+  return sampleInput(sample.file, sample.format);
 }
 
 function assertSampleColours(rgba: Uint8Array | Uint8ClampedArray) {
@@ -67,8 +67,8 @@ export async function probeWrite(target: PictureTarget, task: Task): Promise<voi
   });
   await convertPicture({ inputs: [await sampleOf('mpeg4')], target, options: {} }, trialTask(task, output));
 
-  const written = new Blob([memory.subarray(0, size)]);
-  if (target !== 'gif' && target !== 'frames') return assertPlays(inputOf(written, target), task);
-  const picture = await createImageBitmap(written);
+  const written = memory.slice(0, size);
+  if (target !== 'gif' && target !== 'frames') return assertPlays(inputInMemory(written, target), task);
+  const picture = await createImageBitmap(new Blob([written]));
   assertSampleColours(drawnPixels(picture, wholeOf(picture)).data);
 }

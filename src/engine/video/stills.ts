@@ -29,12 +29,12 @@ export async function takeStills(
     task.progress?.(taken++ / job.times.length);
     return onStill(bytes);
   };
-  const { damaged } = await withVideoWorker(movie, task, (worker, open) =>
-    worker.stills(movie, open, job, proxy(take)),
-  );
   const [start = 0, end = 0] = [job.times[0], job.times.at(-1)].map((time = 0) => movie.span.start + time);
-  if (task.warn && (damaged || (await hasHoles(movie, { start, end }, task))))
-    task.warn('video-partly-damaged');
+  const [{ damaged }, holed] = await Promise.all([
+    withVideoWorker(movie, task, (worker, open) => worker.stills(movie, open, job, proxy(take))),
+    task.warn && hasHoles(movie, { start, end }, task),
+  ]);
+  if (damaged || holed) task.warn?.('video-partly-damaged');
 }
 
 /** A few RGBA pixels of an early frame, to judge its colours by. */

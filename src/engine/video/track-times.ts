@@ -11,6 +11,7 @@ type File = Pick<Movie, 'source' | 'format' | 'probed'>;
 /** Longer than the tracks of a file lie apart. */
 const TAIL_SECONDS = 3;
 const PACKET_TIMES = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time'];
+const NO_DECODING = ['-skip_frame', 'all', '-analyzeduration', '1'];
 
 const startOf = ({ start_time = '0' }: ProbedStream) => Number(start_time);
 
@@ -20,7 +21,7 @@ const statedEnds = (streams: ProbedStream[]) =>
 async function measuredEnds({ source, probed }: File, frameSeconds: number, task: Task) {
   const from = Number(probed.format?.duration ?? 0) - TAIL_SECONDS;
   const tail = from > 0 ? ['-read_intervals', `${from}%`] : [];
-  const { packets = [], log } = await ffprobe(task, source, [...PACKET_TIMES, ...tail]);
+  const { packets = [], log } = await ffprobe(task, source, [...NO_DECODING, ...PACKET_TIMES, ...tail]);
   if (says(log, 'endsInsidePacket')) throw new Failure('truncated');
 
   const ends = new Map<number, number>();

@@ -78,7 +78,7 @@ export async function copiedPicture(
       const data = keepsLocation ? undefined : withoutPrivateMessages(units ?? []);
       const timestamp = packet.timestamp - span.start;
       await source.add(packet.clone({ timestamp, data }), meta);
-      yield timestamp;
+      yield timestamp + packet.duration;
     }
     source.close();
   }

@@ -1,6 +1,6 @@
 import type { Output } from 'mediabunny';
 
-/** One track on its way into an output. Each step adds a frame or a packet, and gives its time in the output. */
+/** One track on its way into an output. Each step adds a packet, and gives the time at which that ends. */
 export interface Lane {
   addTo(output: Output): void;
   steps: AsyncGenerator<number, void>;

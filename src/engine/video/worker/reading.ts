@@ -85,7 +85,7 @@ export async function openReading(movie: Movie, openFeed: OpenFeed) {
   const inTurn = pLimit(1);
   const source = new CustomSource({
     getSize: () => movie.source.size,
-    read: (start, end) => inTurn(() => reader.read(start, end - start)),
+    read: (start, end) => inTurn(() => reader.view(start, end - start)),
     prefetchProfile: 'fileSystem',
   });
   const file = new Input({ formats, source });

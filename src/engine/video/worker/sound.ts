@@ -1,4 +1,4 @@
-import { EncodedAudioPacketSource, EncodedPacketSink } from 'mediabunny';
+import { EncodedAudioPacketSource, type EncodedPacket, EncodedPacketSink } from 'mediabunny';
 import { isIso } from '../../../core/formats/video';
 import { Failure } from '../../../core/problems';
 import type { SoundEncoding } from '../../../core/video/encoding';
@@ -17,6 +17,7 @@ const PLAYABLE =
 const RUN_UP_SECONDS = 0.5;
 /** Silence fills a late start and every gap of a frame or more, so that sound stays with the picture. */
 const FILL_GAPS = 'aresample=async=1:min_hard_comp=0.019:first_pts=0';
+const PACKET_SAMPLES = { plain: 1024, efficient: 2048 };
 const LANGUAGE = /^[a-z]{3}$/;
 
 function encoded(reading: Reading, sound: SoundJob, { start, end }: Span): Promise<Packets> {
@@ -32,14 +33,27 @@ function encoded(reading: Reading, sound: SoundJob, { start, end }: Span): Promi
   });
 }
 
-function copied(reading: Reading, sound: SoundJob, span: Span): Packets | Promise<Packets> | undefined {
+/** Matroska rounds times to milliseconds. A packet that about follows the last one does so to the sample. */
+async function* exactlyTimed(packets: AsyncIterable<EncodedPacket>, { stream }: SoundJob) {
+  const duration =
+    PACKET_SAMPLES[stream.profile === 'LC' ? 'plain' : 'efficient'] / Number(stream.sample_rate);
+  let timestamp = -Infinity;
+  for await (const packet of packets) {
+    timestamp += duration;
+    if (Math.abs(packet.timestamp - timestamp) > duration / 2) timestamp = packet.timestamp;
+    yield packet.clone({ timestamp, duration });
+  }
+}
+
+async function copied(reading: Reading, sound: SoundJob, span: Span): Promise<Packets | undefined> {
   const { movie, directSounds } = reading;
   if (!sound.kept || !PLAYABLE_PROFILE.test(sound.stream.profile ?? '')) return undefined;
-  // The other containers round times to milliseconds, and FFmpeg restores them to the sample.
-  if (!isIso(movie.format)) return reading.feed(sound, { from: span.start, args: ['-c', 'copy'] });
-  const track = directSounds[movie.sounds.findIndex(({ stream }) => stream.index === sound.stream.index)];
-  if (!track || directSounds.length !== movie.sounds.length) return undefined;
-  return { track, packets: new EncodedPacketSink(track).packets() };
+  const at = movie.sounds.findIndex(({ stream }) => stream.index === sound.stream.index);
+  const track = directSounds.length === movie.sounds.length ? directSounds[at] : undefined;
+  if (isIso(movie.format)) return track && { track, packets: new EncodedPacketSink(track).packets() };
+  if (track && (await track.getDecoderConfig())?.description)
+    return { track, packets: exactlyTimed(new EncodedPacketSink(track).packets(), sound) };
+  return reading.feed(sound, { from: span.start, args: ['-c', 'copy'] });
 }
 
 /** One sound track as AAC, with its language and its name. */
@@ -55,7 +69,7 @@ export async function soundLane(reading: Reading, sound: SoundJob, span: Span): 
       const timestamp = packet.timestamp - (copy ? span.start : 0);
       if (timestamp >= span.end - span.start) continue;
       await source.add(packet.clone({ timestamp }), meta);
-      yield timestamp;
+      yield timestamp + packet.duration;
     }
     source.close();
   }

@@ -12,6 +12,7 @@ import type { PictureEncoding } from '../../../core/video/encoding';
 import { ascii } from '../../io/bytes';
 import type { Sink } from '../../io/services';
 import { Writer } from '../../io/writer';
+import { inSteps } from '../../workers/progress';
 import type { Span } from '../movie';
 import { LOCATION_BOX } from '../tags';
 import { copiedPicture } from './copied-picture';
@@ -34,10 +35,14 @@ export interface MovieJob {
   atOnce: number;
 }
 
+export interface Written extends Attempt {
+  durationSec: number;
+}
+
 const BRANDS_AT = 8;
 /** The major brand, its version and three compatible brands: just as long as what mediabunny writes for H.264. */
 const THREE_GP_BRANDS = '3gp6\0\0\x01\x003gp6isomavc1';
-const PROGRESS_STEPS = 500;
+const PROGRESS_STEP = 0.002;
 
 function createOutput(
   { target, tags }: MovieJob,
@@ -56,7 +61,7 @@ export async function writeMovie(
   reading: Reading,
   job: MovieJob,
   onProgress: (fraction: number) => unknown,
-): Promise<Attempt | undefined> {
+): Promise<Written | undefined> {
   const { span } = job;
   const picture =
     job.picture === 'copy'
@@ -79,18 +84,20 @@ export async function writeMovie(
   for (const lane of lanes) lane.addTo(output);
   await output.start();
 
-  let reported = 0;
+  const report = inSteps(PROGRESS_STEP, onProgress);
+  let durationSec = 0;
   for await (const time of inStep(lanes)) {
-    const fraction = Math.min(1, time / (span.end - span.start));
-    if (fraction >= reported + 1 / PROGRESS_STEPS) onProgress((reported = fraction));
-    if (bytes > job.mostBytes && reported > 0) {
+    durationSec = Math.max(durationSec, time);
+    const fraction = Math.min(1, durationSec / (span.end - span.start));
+    report(fraction);
+    if (bytes > job.mostBytes && fraction > 0) {
       await output.cancel();
-      return { whole: false, bytes: bytes / reported };
+      return { whole: false, bytes: bytes / fraction, durationSec };
     }
   }
   await output.finalize();
   // A 3GP file is an MP4 under other brands, which mediabunny does not write.
   if (job.target === '3gp') await write({ position: BRANDS_AT, data: ascii(THREE_GP_BRANDS) });
   await writer.flush();
-  return { whole: true, bytes };
+  return { whole: true, bytes, durationSec };
 }
