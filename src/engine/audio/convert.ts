@@ -9,9 +9,8 @@ import { assertFinished } from '../ffmpeg';
 import type { Probed } from '../ffmpeg/probed';
 import type { ReadableSource } from '../io/reader';
 import { soundCodecName } from './codec-names';
-import { copyIfWhole } from './copy';
 import { damageOf } from './damage';
-import { encodeWhole, type Written } from './encode';
+import { copyWhole, encodeWhole, type Written } from './encode';
 import { type Plan, planFor } from './plan';
 import { sleeveFor } from './sleeve';
 import { openRecording, type Recording } from './sound';
@@ -37,9 +36,11 @@ async function write(
 ): Promise<Written> {
   const sleeve = await sleeveFor(recording, plan, options, task);
   const { sound } = plan.passage;
-  const asItIs = passesThrough(plan.target, { ...sound, codec: soundCodecName(sound.stream) }, options);
-  const copy = asItIs ? await copyIfWhole(recording, plan, sleeve, task) : undefined;
-  return copy ?? (await encodeInParts(plan, sleeve, task)) ?? encodeWhole(plan, sleeve, task);
+  if (passesThrough(plan.target, { ...sound, codec: soundCodecName(sound.stream) }, options)) {
+    const copy = await copyWhole(plan, sleeve, task);
+    if (copy.run.finished && !(await damageOf(plan.passage, copy.run, plan.sampleRateHz))) return copy;
+  }
+  return (await encodeInParts(plan, sleeve, task)) ?? encodeWhole(plan, sleeve, task);
 }
 
 /** What can be saved of a damaged recording is kept, with a warning: it may be the only copy there is. */

@@ -18,8 +18,7 @@ interface Filtered {
   filters: string[];
 }
 
-/** The start of a command that has the passage's file as "input". */
-export function inputArgs(passage: Passage): string[] {
+function inputArgs(passage: Passage): string[] {
   const { codec_name = '' } = passage.sound.stream;
   const seek = seekOf(passage);
   return [
@@ -48,7 +47,7 @@ export function decode(
   task: Task,
   { passage, filters }: Filtered,
   { args, inputs, outputs }: Command,
-  options: RunOptions = {},
+  options: RunOptions,
 ): Promise<Run> {
   const { sound } = passage;
   const chain = [...cutFilters(passage), ...filters].join(',');

@@ -5,8 +5,6 @@ export interface Passage {
   sound: Sound;
   start: number;
   end?: number;
-  /** Whether it may be out by a frame. */
-  isRough?: boolean;
 }
 
 /** Decoding up to here is quicker than it is worth trusting a container's index for. */
@@ -15,20 +13,17 @@ const DECODED_LEAD_IN_SEC = 20;
 const SETTLING_SEC = 2;
 
 /** The whole second at which decoding begins. */
-export const seekOf = ({ start, isRough }: Passage): number =>
-  start > (isRough ? SETTLING_SEC : DECODED_LEAD_IN_SEC) ? Math.floor(start) - SETTLING_SEC : 0;
-
-const SHORTEST_STRETCH_SEC = 8;
+export const seekOf = ({ start }: Passage): number =>
+  start > DECODED_LEAD_IN_SEC ? Math.floor(start) - SETTLING_SEC : 0;
 
 /** A whole sound as up to `most` passages that are worth decoding side by side. They meet on whole seconds. */
 export function stretchesOf(sound: Sound, most: number): Passage[] {
-  const seconds = Math.max(Math.ceil(sound.durationSec / most), SHORTEST_STRETCH_SEC);
+  const seconds = Math.max(Math.ceil(sound.durationSec / most), DECODED_LEAD_IN_SEC + 1);
   const count = Math.max(1, Math.round(sound.durationSec / seconds));
   return Array.from({ length: count }, (_, i) => ({
     sound,
     start: i * seconds,
     end: i + 1 < count ? (i + 1) * seconds : undefined,
-    isRough: true,
   }));
 }
 
