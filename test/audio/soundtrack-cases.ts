@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { soundOnly } from '../../src/engine/audio/sound-only';
 import { readAll } from '../../src/engine/io/reader';
@@ -30,6 +31,20 @@ export function soundtrackCases({ convert, write }) {
     const source = await spliced(await film(`${PICTURE} -i in`));
     expect(source.size).toBeLessThan(1.1 * pcm.length);
     expect((await plainFfmpeg('-i in -f s16le', { in: await readAll(source) })).equals(pcm)).toBe(true);
+  });
+
+  test('a spoiled index gives nothing, or a file that can be read to its end', async () => {
+    const whole = await film(`${PICTURE} -i in -t 1`);
+    const indexAt = whole.lastIndexOf('moov');
+    const change = fc.tuple(fc.integer({ min: indexAt - 4, max: whole.length - 1 }), fc.nat(255));
+    await fc.assert(
+      fc.asyncProperty(fc.array(change, { minLength: 1 }), async (changes) => {
+        const bytes = new Uint8Array(whole);
+        for (const [at, byte] of changes) bytes[at] = byte;
+        const source = await spliced(bytes);
+        if (source) expect((await readAll(source)).length).toBe(source.size);
+      }),
+    );
   });
 
   test('sound that starts after the picture keeps its place, also in a far trim', async () => {

@@ -1,5 +1,6 @@
 // A video's sound is a hundredth of its bytes. MP4 and its kin list where it lies, so the rest need not be fetched.
 import { totalLength } from '../../core/device/excerpt';
+import { KiB } from '../../core/limits';
 import type { EngineInput } from '../domain';
 import { boxesIn, boxesOf, findBox, findInside } from '../image/containers/boxes';
 import { openPictureFile } from '../image/containers/picture-file';
@@ -14,6 +15,8 @@ const AT = { version: 0, entryCount: 4, entries: 8, handler: 8 };
 const [TYPE_BYTES, HEADER_BYTES] = [4, 8];
 const EMPTY_EDIT = -1;
 const MEDIA_TO_THE_END = [big(4, 0), ascii('mdat')];
+/** In a browser, each slice of a picked file takes as long as reading this much of it. */
+const BLOB_SLICE_COST = 128 * KiB;
 
 const boxed = (type: string, content: Parts): Parts => [
   big(4, HEADER_BYTES + lengthOf(content)),
@@ -81,6 +84,7 @@ async function splice({ source, head }: EngineInput): Promise<ReadableSource | u
 
   const parts = [...front, ...boxed('moov', index), ...MEDIA_TO_THE_END];
   const ranges = packChunks(tracks, source.size, lengthOf(parts));
+  if (source.from instanceof Blob && ranges.length * BLOB_SLICE_COST > source.size) return undefined;
   const from = { head: joined(parts), base: source.from, ranges };
   return { name: source.name, size: lengthOf(parts) + totalLength(ranges), from };
 }
