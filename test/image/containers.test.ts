@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { recognise } from '../../src/core/formats/catalogue';
 import { Failure } from '../../src/core/problems';
+import { photoGif } from '../../src/engine/image/codecs/photo-gif';
 import { describeGif } from '../../src/engine/image/containers/gif';
 import { describeHeif } from '../../src/engine/image/containers/heif';
 import { describeJpeg } from '../../src/engine/image/containers/jpeg';
@@ -138,4 +139,10 @@ test.each([
 ])('recognises %s by its start', (format, start) => {
   const found = recognise({ bytes: new Uint8Array(Buffer.from(start, 'latin1')), extension: 'jpg' });
   expect(found?.domain === 'image' ? found.format : undefined).toBe(format);
+});
+
+test('a photo keeps its look as a GIF', async () => {
+  const { data, info } = await scene().ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const gif = Buffer.from(photoGif({ ...info, data: new Uint8Array(data) }));
+  expect(distance(await lookOf(gif), await lookOf(await scene().png().toBuffer()))).toBeLessThan(2);
 });

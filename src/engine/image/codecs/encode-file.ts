@@ -14,7 +14,7 @@ import {
 } from '../pixels/canvas';
 import { type Picture, type Pixels, release } from '../pixels/pixels';
 import { encodeWithMagick, type Profiles } from './magick';
-import { isGifPhoto, photoGif } from './photo-gif';
+import { isLargePhoto, photoGif } from './photo-gif';
 import { encodeAt } from './size-goal';
 
 const LOSSLESS_QUALITY = 100;
@@ -50,7 +50,7 @@ async function withEncoder(
   const pixels = intoPixels(picture);
   async function encode(quality: number) {
     if (target === 'webp') return encodeWebp(pixels, quality);
-    return target === 'gif' && isGifPhoto(pixels)
+    return target === 'gif' && isLargePhoto(pixels)
       ? photoGif(pixels)
       : encodeWithMagick(pixels, target, quality, profiles);
   }

@@ -7,10 +7,10 @@ import { TRAILER } from '../containers/gif-blocks';
 import { type Pixels, transparencyOf } from '../pixels/pixels';
 import { coloursOf } from './rows';
 
-const FEWEST_PIXELS = 1_000_000;
+/** ImageMagick's GIFs are a quarter smaller, but past this it needs more memory than a phone should give. */
+const FEWEST_PIXELS = 20_000_000;
 
-/** ImageMagick takes the rest: it keeps few colours exactly, and clear pixels, but is slow and needs much memory. */
-export const isGifPhoto = (pixels: Pixels): boolean =>
+export const isLargePhoto = (pixels: Pixels): boolean =>
   areaOf(pixels) >= FEWEST_PIXELS && !coloursOf(pixels) && transparencyOf(pixels) === 'none';
 
 export function photoGif(pixels: Pixels): Bytes {
