@@ -71,39 +71,38 @@ interface Reading {
 }
 
 /** Hands over each page in order. */
-export function readDocumentPages(
+export async function readDocumentPages(
   input: EngineInput<ImageFormat>,
   task: ConvertTask,
   { keepsLocation, preset, needs, take }: Reading,
 ): Promise<void> {
-  return openSubject(input, task).then(async (subject) => {
-    const { format, pages } = subject;
-    const options = {
-      stripLocation: !keepsLocation,
-      ...(format === 'svg' && { scalePercent: DRAWING.scalePercent }),
-    };
-    const commission = { subject, target: 'png', options, task } as const;
-    warnOfLosses(commission, false);
-    async function give(page: DocumentPage) {
-      if (keepsLocation && holdsLocation(subject) && !(await carriesLocation(page)))
-        task.warn('photo-details-dropped', { format: 'PDF' });
-      await take(page);
-    }
+  const subject = await openSubject(input, task);
+  const { format, pages } = subject;
+  const options = {
+    stripLocation: !keepsLocation,
+    ...(format === 'svg' && { scalePercent: DRAWING.scalePercent }),
+  };
+  const commission = { subject, target: 'png', options, task } as const;
+  warnOfLosses(commission, false);
+  async function give(page: DocumentPage) {
+    if (keepsLocation && holdsLocation(subject) && !(await carriesLocation(page)))
+      task.warn('photo-details-dropped', { format: 'PDF' });
+    await take(page);
+  }
 
-    const stored = await storedPage(subject, keepsLocation);
-    if (stored && !preset) return give(stored);
+  const stored = await storedPage(subject, keepsLocation);
+  if (stored && !preset) return give(stored);
 
-    await needs(conversionMemory(subject, 'png', pages, task));
-    async function encode({ metadata: { icc, dpi, exif }, ...rest }: Page) {
-      const page = { ...rest, metadata: { icc, dpi, exif: carried(exif, keepsLocation) } };
-      const made = await encodePage(commission, page, preset && PRESETS[preset]);
-      if (!preset || (!stored && isPhoto(subject))) return made;
-      // A screenshot, a fax or a coarse JPEG can be smaller as it is.
-      const whole = stored ?? (await encodePage(commission, page));
-      return bytesOf(made) < bytesOf(whole) ? made : whole;
-    }
-    for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await give(page);
-  });
+  await needs(conversionMemory(subject, 'png', pages, task));
+  async function encode({ metadata: { icc, dpi, exif }, ...rest }: Page) {
+    const page = { ...rest, metadata: { icc, dpi, exif: carried(exif, keepsLocation) } };
+    const made = await encodePage(commission, page, preset && PRESETS[preset]);
+    if (!preset || (!stored && isPhoto(subject))) return made;
+    // A screenshot, a fax or a coarse JPEG can be smaller as it is.
+    const whole = stored ?? (await encodePage(commission, page));
+    return bytesOf(made) < bytesOf(whole) ? made : whole;
+  }
+  for await (const page of mapAhead(pages, pagesAtOnce(subject, task), encode)) await give(page);
 }
 
 const isPhoto = ({ format, isLossy }: Subject) => PHOTO_FORMATS.includes(format) || isLossy;

@@ -10,12 +10,11 @@ import { oriented } from './pixels/orient';
 import { isSamplePicture, loadSample } from './samples';
 import { openSubject } from './subject';
 
-function requireSample(bytes: Bytes, format: ImageFormat, task: Task): Promise<void> {
-  return openSubject(inputInMemory(bytes, format), task).then(async (subject) => {
-    const { picture, orientation } = await decodePage(subject, subject, task);
-    if (!isSamplePicture(oriented(intoPixels(picture), orientation)))
-      throw new Error('The sample came out wrong.');
-  });
+async function requireSample(bytes: Bytes, format: ImageFormat, task: Task): Promise<void> {
+  const subject = await openSubject(inputInMemory(bytes, format), task);
+  const { picture, orientation } = await decodePage(subject, subject, task);
+  if (!isSamplePicture(oriented(intoPixels(picture), orientation)))
+    throw new Error('The sample came out wrong.');
 }
 
 export async function probeRead(format: ImageFormat, task: Task): Promise<void> {
@@ -24,8 +23,7 @@ export async function probeRead(format: ImageFormat, task: Task): Promise<void> 
 
 /** Converts a sample as any picture would be, then reads the result. */
 export async function probeWrite(target: ImageTarget, task: Task): Promise<void> {
-  const { parts } = await openSubject(inputInMemory(await loadSample('png'), 'png'), task).then((subject) =>
-    render({ subject, target, options: {}, task: trialTask(task) }, subject),
-  );
+  const subject = await openSubject(inputInMemory(await loadSample('png'), 'png'), task);
+  const { parts } = await render({ subject, target, options: {}, task: trialTask(task) }, subject);
   await requireSample(joined(parts), target, task);
 }

@@ -1,5 +1,5 @@
 /** With fewer, a worker that took two at once could leave another without any. */
-const FEW_ITEMS_EACH = 2;
+const FEW_ITEMS_EACH = 4;
 
 /** Maps items over up to `count` workers, each lent once by `lend`. A worker takes the next item as it comes free. */
 export async function shareOut<Worker, Item, Result>(

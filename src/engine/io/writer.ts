@@ -131,8 +131,9 @@ export class Writer {
 export async function writeAll(
   sink: Sink,
   parts: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
+  echoes?: Echoes,
 ): Promise<void> {
-  const writer = new Writer(sink);
+  const writer = new Writer(sink, echoes);
   for await (const part of parts) await writer.write(part);
   await writer.flush();
 }

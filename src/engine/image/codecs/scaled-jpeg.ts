@@ -11,7 +11,7 @@ export async function decodeScaledJpeg(
   size: Size,
 ): Promise<ImageBitmap | VideoFrame> {
   if (typeof ImageDecoder === 'undefined') return createImageBitmap(new Blob([data]));
-  const scale = Math.ceil((EIGHTHS * size.width) / stored.width - 0.01) / EIGHTHS;
+  const scale = Math.max(1, Math.ceil((EIGHTHS * size.width) / stored.width - 0.01)) / EIGHTHS;
   const decoder = new ImageDecoder({
     type: 'image/jpeg',
     data,

@@ -1,9 +1,7 @@
 import { areaOf, type Rect, type Size, tilesOf, wholeOf } from '../../../core/image/geometry';
 import type { Task } from '../../domain';
 import type { Bytes, Parts } from '../../io/bytes';
-import type { Encoding } from '../codecs/encode-file';
 import { joinJpegs, JPEG_STRIP_STEP } from '../codecs/join-jpegs';
-import { encodeAt } from '../codecs/size-goal';
 import { asDraft, bandOf, type Draft, finished, shrinks } from '../draft';
 import { canvasHolds } from '../pixels/canvas';
 import { BAND_PIXELS, bandsOf, moved, moving, release } from '../pixels/pixels';
@@ -13,11 +11,7 @@ import { type PictureWorker, overCores, withPictureWorker } from '../workers';
 const STRIP_PIXELS = { fewest: 500_000, most: 1_100_000 };
 
 /** A JPEG without metadata, encoded in strips over all cores. Uses the draft up. */
-export async function encodeJpegFile(draft: Draft, quality: Encoding['quality'], task: Task): Promise<Bytes> {
-  if (typeof quality !== 'number')
-    return encodeAt(quality, await finished(draft, task), (picture, use) =>
-      use((tried) => encodeInStrips(asDraft(picture), tried, task)).finally(() => release(picture)),
-    );
+export async function encodeJpegFile(draft: Draft, quality: number, task: Task): Promise<Bytes> {
   // One strip of a shrinking picture could take most of the source.
   const ready = shrinks(draft) ? asDraft(await finished(draft, task)) : draft;
   return encodeInStrips(ready, quality, task).finally(() => release(ready.source));

@@ -33,13 +33,18 @@ export async function encodeStill(
     return withPictureWorker(
       task,
       (worker) => worker.encodeFile(moved(picture), { ...encoding, isOpaque }),
-      size,
+      target === 'jpeg' ? undefined : size,
     );
   }
 
   switch (target) {
-    case 'jpeg':
-      return writeJpeg(parseJpeg(await encodeJpegFile(prepared, forPixels, task)), metadata);
+    case 'jpeg': {
+      // A search is quicker on one canvas, which is painted only once.
+      const bytes = await (typeof forPixels === 'number'
+        ? encodeJpegFile(prepared, forPixels, task)
+        : inOnePiece({ target, quality: forPixels }));
+      return writeJpeg(parseJpeg(bytes), metadata);
+    }
     case 'png':
       return encodePngFile(prepared, task);
     case 'webp':
