@@ -29,7 +29,9 @@ const RAW_SIGNATURES = ['FUJIFILMCCD-RAW', 'IIRO\x08', 'IIRS\x08', 'MMOR\0', 'II
 const TIFF_SIGNATURES = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
 const BMP_HEADER = { lengthAt: 14, lengths: [12, 16, 40, 52, 56, 64, 108, 124] };
 /** Declarations, comments and a document type's entities all start with `<?` or `<!`. */
-const FIRST_XML_ELEMENT = /^[\s\xef\xbb\xbf]*(?=<)[^]*?<(?![?!])(?:\w+:)?(\w+)/;
+const FIRST_XML_ELEMENT = /<(?![?!])(?:\w+:)?(\w+)/;
+/** White space, and a byte-order mark. */
+const BEFORE_XML = /[\s\xef\xbb\xbf]/;
 
 const hasBrand = (head: FileHead, brands: string[]) =>
   isoBrands(head).some((brand) => brands.includes(brand));
@@ -41,6 +43,8 @@ function isBmp(head: FileHead): boolean {
 }
 
 function isSvg({ bytes }: FileHead): boolean {
+  const start = bytes.findIndex((byte) => !BEFORE_XML.test(String.fromCharCode(byte)));
+  if (!hasSignature({ bytes }, '<', start)) return false;
   const text = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
   return FIRST_XML_ELEMENT.exec(text.replace(/<!--[^]*?(-->|$)/g, ''))?.[1] === 'svg';
 }

@@ -17,9 +17,12 @@ export function joined(parts: Parts): Bytes {
   return whole;
 }
 
-export const sameBytes = (a: Bytes, b: Bytes): boolean =>
-  a.length === b.length &&
-  ((a.buffer === b.buffer && a.byteOffset === b.byteOffset) || a.every((byte, at) => byte === b[at]));
+export function sameBytes(a: Bytes, b: Bytes): boolean {
+  if (a.length !== b.length) return false;
+  if (a.buffer === b.buffer && a.byteOffset === b.byteOffset) return true;
+  for (let at = 0; at < a.length; at += 1) if (a[at] !== b[at]) return false;
+  return true;
+}
 
 /** Its reads throw past the end, which is how a parser comes to call a file damaged. */
 export const viewOf = (bytes: Bytes): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
