@@ -18,7 +18,7 @@ function wordingOf(t: TFunction, lng?: string): Wording {
     joiners: t('units.joiners', { lng }),
     fillers: t('units.fillers', { lng }),
     and: t('units.and', { lng }),
-    numbers: t('units.numbers', whole),
+    numbers: t('units.numbers', { lng, returnObjects: true }),
   };
 }
 
