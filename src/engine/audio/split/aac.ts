@@ -11,7 +11,7 @@ const FRAME_SAMPLES = 1024;
 /** Above it, the run-in is too few seconds for the rate control. */
 const HIGHEST_HZ = 48000;
 /** The packets wait in memory until FFmpeg puts them into an M4A. */
-const MOST_BYTES = 90 * MB;
+const MOST_BYTES = 45 * MB;
 
 /**
  * The encoder's rate control takes many seconds to climb from its usual first guess, 120, to where easy sound
