@@ -13,7 +13,7 @@ export function findChromium(): string {
   return found;
 }
 
-/** Keeps Chromium itself off the network. */
+/** Keeps Chromium itself off the network, and from work that no page needs. */
 export const QUIET_FLAGS = [
   '--no-first-run',
   '--disable-quic',
@@ -21,5 +21,7 @@ export const QUIET_FLAGS = [
   '--disable-extensions',
   '--disable-component-update',
   '--disable-background-networking',
+  // Each window would load the address bar's own pages, which takes a core for over a second.
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,AimEnabled,LensOverlay,MediaRouter,OptimizationHints,PaintHolding',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
 ];
