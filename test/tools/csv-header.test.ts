@@ -50,6 +50,7 @@ test.each([
 test.each([
   [`Account,1234\nPeriod,2026\n${ITEMS}`, 3],
   [`Bank,Acme\nAccount,1234\n${DAYS}`, 3],
+  [`Bank,Acme\nAccount,1234\n${ITEMS}`, 3],
   [`Holder,Ann\n${DAYS}`, 2],
   ['time,speed\ns,m/s\n1,2\n2,4', 2],
   [DAYS + DAYS, 4],

@@ -112,7 +112,10 @@ function aboveFigures(first: SampleRow, candidate: Candidate): Finding | undefin
       above.length === 1 ||
       (changed.length > 0 && above.every((detail) => isLabelled(detail) || hasFigure(detail)))
     : isSetApart && hasFigure(first) && !followsTable(candidate);
-  return isSure || isDetail(first) || changed.length > 0 ? { ...candidate, isSure } : undefined;
+  const outnumbersDetails = spanOf(row) === DETAIL_CELLS && below.length >= above.length;
+  return isSure || isDetail(first) || changed.length > 0 || outnumbersDetails
+    ? { ...candidate, isSure }
+    : undefined;
 }
 
 /** A header between export details and a table of words, which only the details can show. */
