@@ -280,6 +280,16 @@ describe('to text', () => {
     expect(await textOf(await reportFile('Eta'), { pages: '2-' })).toBe('Eta 2\n\nBy Eta\n\f\nEta 3\n');
   });
 
+  test('a sign stays beside a character that its font does not name', async () => {
+    const font = '/Helvetica/Encoding<</Differences[1/unnamed 3/minus]>>';
+    const sum = readFileSync(THREE_PAGES, 'latin1')
+      .replace('/Helvetica', font)
+      .replace('Page one', 'one\x01\x03two');
+    expect(await textOf(app.write('sum.pdf', Buffer.from(sum, 'latin1')), { pages: '1' })).toMatch(
+      /^one ?−two/,
+    );
+  });
+
   async function printOf(pdf: PDFDocument) {
     return sharp((await app.convert(await saved('print.pdf', pdf), 'png', { dpi: 300 })).outputs[0]);
   }

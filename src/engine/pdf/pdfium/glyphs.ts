@@ -1,9 +1,11 @@
+import { RIGHT_TO_LEFT } from '../../text/bidi';
 import { type OpenDocument, withPage } from './document';
 import { type Pdfium, withFloats } from './library';
 
 /** What PDFium gives for a hyphen at the end of a line. */
 const BREAKING_HYPHEN = 2;
 const AS_DISPLAYED = 0;
+const JUNK_REACH = 2;
 const RECT = { left: 0, top: 1, right: 2, bottom: 3, floats: 4 };
 
 /** In points, with y going down. */
@@ -45,8 +47,9 @@ export function glyphsOn(document: OpenDocument, page: number): Glyph[] {
  */
 function isJunk(text: string, at: number, glyphs: Glyph[]): boolean {
   if (/[ -~]/.test(text)) return false;
-  const suspects = /\p{S}/u.test(text) ? [-2, -1, 0, 1, 2] : [0];
-  return suspects.some((offset) => glyphs[at + offset]?.isUnknown);
+  const near = glyphs.slice(Math.max(0, at - JUNK_REACH), at + JUNK_REACH + 1);
+  const mayBeForgotten = /\p{S}/u.test(text) && near.some((glyph) => RIGHT_TO_LEFT.test(glyph.text));
+  return (mayBeForgotten ? near : [glyphs[at]]).some((glyph) => glyph?.isUnknown);
 }
 
 /** Leaves out the spaces and line ends that PDFium itself puts in. */
