@@ -11,10 +11,16 @@ describe('tools', () => {
     ['clip.mp4', 1.5, 3.2, '5 green, 10 blue, 2 yellow'],
     ['clip.mp4', 0, 2.3, '10 red, 10 green, 3 blue'],
     ['clip.mp4', 2, 60, '10 blue, 10 yellow'],
+    ['clip.mp4', 0.04, 60, WHOLE],
     ['wide-pixels.avi', 1.9, 3, '1 green, 10 blue'],
   ])('%s from %d to %d holds those frames and no others', async (name, trimStart, trimEnd, frames) => {
-    const { output, sounds } = await convert(fixture(name), 'mp4', { trimStart, trimEnd });
+    const { output, picture, sounds } = await convert(fixture(name), 'mp4', { trimStart, trimEnd });
     expect(await colourRuns(output)).toBe(frames);
+    const played = await ffmpeg(
+      '-i input -vf scale=1:1,format=gray -fps_mode passthrough -enc_time_base -1 -f rawvideo output',
+      output,
+    );
+    expect(played).toHaveLength(Number(picture.nb_frames));
     expect(await beepAt(output)).toBeCloseTo((await beepAt(fixture(name))) - trimStart, 1.6);
     expect(Number(sounds[0].duration)).toBeCloseTo(Math.min(trimEnd, 4) - trimStart, 2);
   });

@@ -1,12 +1,11 @@
-import type { VideoFormat } from '../../core/formats/video';
+import { isIso, type VideoFormat } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import { soundTrackOf } from '../audio/inspect';
 import type { EngineInput, Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
-import { pictureStreams, type Probed, type ProbedStream, soundStreams } from '../ffmpeg/probed';
+import { pictureStreams, type ProbedStream, soundStreams } from '../ffmpeg/probed';
 import { tellsOfDamage } from '../ffmpeg/signs';
 import { hasLocation } from '../ffmpeg/tags';
-import type { ReadableSource } from '../io/reader';
 import { pictureCodecName } from './codec-names';
 import { isCutShort } from './cut-short';
 import { type Movie, type Picture, storedSize } from './movie';
@@ -57,13 +56,13 @@ function pictureOf(stream: ProbedStream, head: Uint8Array): Omit<Picture, 'end'>
 const isLocationTrack = ({ codec_tag_string = '' }: ProbedStream) =>
   LOCATION_TRACKS.includes(codec_tag_string);
 
-/** ffprobe would decode several frames to learn how they are reordered, which only AVI leaves unstated. */
+/** ffprobe would decode several frames to learn how they are reordered, which MP4 and its kin state. */
 const KEY_FRAMES_ONLY = ['-skip_frame', 'nointra', '-skip_loop_filter', 'all'];
 
 /** Reads a file's headers. There is no `movie` when it holds no picture track. */
 export async function describe({ source, format, head }: EngineInput<VideoFormat>, task: Task) {
   const [probed, cutShort] = await Promise.all([
-    ffprobe(task, source, format === 'avi' ? [] : KEY_FRAMES_ONLY),
+    ffprobe(task, source, isIso(format) ? KEY_FRAMES_ONLY : []),
     isCutShort(source, format),
   ]);
   if (cutShort) throw new Failure('truncated');

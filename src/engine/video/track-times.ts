@@ -1,4 +1,4 @@
-import { isIso } from '../../core/formats/video';
+import { isIso, isMatroska } from '../../core/formats/video';
 import { Failure } from '../../core/problems';
 import type { Task } from '../domain';
 import { ffprobe } from '../ffmpeg';
@@ -11,6 +11,7 @@ type File = Pick<Movie, 'source' | 'format' | 'probed'>;
 /** Longer than the tracks of a file lie apart. */
 const TAIL_SECONDS = 3;
 const PACKET_TIMES = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time'];
+/** Matroska states its packets' times, so no decoder has to work them out. */
 const NO_DECODING = ['-skip_frame', 'all', '-analyzeduration', '1'];
 
 const startOf = ({ start_time = '0' }: ProbedStream) => Number(start_time);
@@ -18,10 +19,11 @@ const startOf = ({ start_time = '0' }: ProbedStream) => Number(start_time);
 const statedEnds = (streams: ProbedStream[]) =>
   new Map(streams.map((stream) => [stream.index, startOf(stream) + Number(stream.duration ?? 0)]));
 
-async function measuredEnds({ source, probed }: File, frameSeconds: number, task: Task) {
+async function measuredEnds({ source, format, probed }: File, frameSeconds: number, task: Task) {
   const from = Number(probed.format?.duration ?? 0) - TAIL_SECONDS;
   const tail = from > 0 ? ['-read_intervals', `${from}%`] : [];
-  const { packets = [], log } = await ffprobe(task, source, [...NO_DECODING, ...PACKET_TIMES, ...tail]);
+  const opening = isMatroska(format) ? NO_DECODING : [];
+  const { packets = [], log } = await ffprobe(task, source, [...opening, ...PACKET_TIMES, ...tail]);
   if (says(log, 'endsInsidePacket')) throw new Failure('truncated');
 
   const ends = new Map<number, number>();

@@ -76,7 +76,8 @@ export async function copiedPicture(
       if (units && bringNewSetup(units))
         throw new Error('Phones do not play a picture that changes its setup.');
       const data = keepsLocation ? undefined : withoutPrivateMessages(units ?? []);
-      const timestamp = packet.timestamp - span.start;
+      // The first frame can have come on screen before the span. Players skip one that starts before zero.
+      const timestamp = Math.max(0, packet.timestamp - span.start);
       await source.add(packet.clone({ timestamp, data }), meta);
       yield timestamp + packet.duration;
     }
