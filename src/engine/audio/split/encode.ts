@@ -27,7 +27,10 @@ export const SPLICERS: Partial<Record<AudioTarget, SplicerFor>> = {
 /** Bare samples do not say where more speakers stand. */
 const MOST_CHANNELS = 2;
 
-const countGarbage = collectingEvery(16 * MiB);
+/** Each encoder adds tens of megabytes, and the peaks get higher the longer that they run. */
+const LONG_RECORDING = { seconds: 30 * 60, partsAtOnce: 2 };
+
+const countGarbage = collectingEvery(8 * MiB);
 
 /** Encodes on every core. `undefined` where that cannot match one encoder, and the caller should use one. */
 export async function encodeInParts(
@@ -45,8 +48,10 @@ export async function encodeInParts(
   const { filters, writing, reading, frameBytes } = supplyFor(plan, splicer);
   const cutter = new PartCutter(joiner.stride * frameBytes, joiner.overlap * frameBytes);
   const args = [...reading, ...CODECS[plan.target].encoder(plan)];
+  // A part for every core, and another ready.
+  const atOnce = plan.seconds > LONG_RECORDING.seconds ? LONG_RECORDING.partsAtOnce : task.cores + 1;
   const recycle = (part: Bytes) => cutter.recycle(part);
-  const encoders = new Encoders({ splicer, joiner, muxer, args, frameBytes, recycle }, task);
+  const encoders = new Encoders({ splicer, joiner, muxer, args, frameBytes, atOnce, recycle }, task);
 
   const run = await decodeTo(task, { passage: plan.passage, filters }, writing, async (bytes) => {
     countGarbage(bytes.length);

@@ -4,9 +4,6 @@ import type { Bytes } from '../../io/bytes';
 import type { Joiner } from './joiner';
 import type { Muxer, Splicer } from './splicer';
 
-/** Parts wait for a slow core to finish the one before them, each with its samples. */
-const MOST_UNWRITTEN_PARTS = 10;
-
 interface Setting {
   splicer: Splicer;
   joiner: Joiner;
@@ -14,6 +11,8 @@ interface Setting {
   /** From reading a part to its encoder's options. */
   args: string[];
   frameBytes: number;
+  /** How many parts may be under way. As many again may wait for a slow core to finish the one before them. */
+  atOnce: number;
   /** Takes a part whose packets are written. */
   recycle: (part: Bytes) => void;
 }
@@ -31,10 +30,11 @@ export class Encoders {
     private readonly task: ConvertTask,
   ) {}
 
-  /** Waits while every core has a part and another is ready. False once two parts could not be joined. */
+  /** Waits until there is room for a part. False once two parts could not be joined. */
   async wantsMore(): Promise<boolean> {
-    if (this.underWay.size > this.task.cores) await Promise.race(this.underWay);
-    return this.written.at(-MOST_UNWRITTEN_PARTS) ?? true;
+    const { atOnce } = this.setting;
+    if (this.underWay.size >= atOnce) await Promise.race(this.underWay);
+    return this.written.at(-2 * atOnce) ?? true;
   }
 
   /** Resolves to whether all up to this part are written. Only the last need be awaited: it fails as any did. */
