@@ -18,7 +18,7 @@ import { profileOf } from '../../src/engine/image/metadata/write-profile';
 import { Directory, TAG, TYPE } from '../../src/engine/image/metadata/directory';
 import { writeExif } from '../../src/engine/image/metadata/exif';
 import { distance, lookOf } from './look';
-import { fixture, located, moving, noise, scene } from './pictures';
+import { fixture, heifGrid, located, moving, noise, scene } from './pictures';
 
 const fileOf = (bytes: Uint8Array) => fileInMemory(new Uint8Array(bytes));
 
@@ -145,4 +145,22 @@ test('a photo keeps its look as a GIF', async () => {
   const { data, info } = await scene().ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   const gif = Buffer.from(photoGif({ ...info, data: new Uint8Array(data) }));
   expect(distance(await lookOf(gif), await lookOf(await scene().png().toBuffer()))).toBeLessThan(2);
+});
+
+test('libheif reads an AVIF grid, with its profile, EXIF and XMP', async () => {
+  const tile = await scene().resize(64, 64).avif({ effort: 0 }).toBuffer();
+  const { metadata } = await describeJpeg(fileOf(await located().jpeg().toBuffer()));
+  const grid = await heifGrid(tile, { width: 128, height: 100 }, [], metadata);
+  const { icc, exif, xmp, ...found } = await sharp(grid).metadata();
+  expect(found).toMatchObject({ width: 128, height: 100, compression: 'av1' });
+  expect([icc.equals(metadata.icc), exif.includes('Field One'), xmp.includes('Hills')]).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  const second = await sharp(grid, { ignoreIcc: true })
+    .extract({ left: 64, top: 0, width: 64, height: 64 })
+    .raw()
+    .toBuffer();
+  expect(second.equals(await sharp(tile).raw().toBuffer())).toBe(true);
 });

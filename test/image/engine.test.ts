@@ -7,7 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { image } from '../../src/core/formats/image';
 import { filesUnder, testPhone } from '../support/phone';
 import { distance, lookOf } from './look';
-import { fixture, heicGrid, located, moving, noise, PLACE, sample, scene } from './pictures';
+import { fixture, heifGrid, located, moving, noise, PLACE, sample, scene } from './pictures';
 import { dngOf } from './sensor';
 
 const app = testPhone();
@@ -255,7 +255,7 @@ describe('a picture that workers share has no seams', () => {
     const { width, height } = await sharp(tile).metadata();
     const size = { width: 3 * width - 10, height: 3 * height - 22 };
     const turn = { type: 'irot', data: Uint8Array.of(quarters) };
-    const source = app.write('tiles.heic', await heicGrid(fixture('photo.heic'), size, [turn]));
+    const source = app.write('tiles.heic', await heifGrid(readFileSync(fixture('photo.heic')), size, [turn]));
     const repeated = sharp(tile, { ignoreIcc: true }).extend({
       right: size.width - width,
       bottom: size.height - height,

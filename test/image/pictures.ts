@@ -59,12 +59,12 @@ export async function moving(background: string) {
   return sharp(await Promise.all(frames), { join: { animated: true } });
 }
 
-/** A HEIC laid out as a phone does it, from another's tiles, or its one picture, over and over. heif-enc 1.15 writes no grids. */
-export async function heicGrid(path: string, size: Size, properties = []) {
-  const file = fileInMemory(new Uint8Array(readFileSync(path)));
+/** A HEIC or AVIF laid out as a phone does it, from another's tiles, or its one picture, over and over. heif-enc 1.15 writes no grids. */
+export async function heifGrid(source: Buffer, size: Size, properties = [], metadata = {}) {
+  const file = fileInMemory(new Uint8Array(source));
   const [{ primary, items }, description] = [await openHeif(file), await describeHeif(file)];
   const coded = items.filter(({ id }) => (primary.references.dimg ?? [primary.id]).includes(id));
   const tile = description.tile ?? description;
   const tiles = await Promise.all(tilesOf(size, tile).map((_, i) => itemData(file, coded[i % coded.length])));
-  return Buffer.concat(writeHeifGrid({ size, tile, coding: coded[0], tiles, properties }, {}));
+  return Buffer.concat(writeHeifGrid({ size, tile, coding: coded[0], tiles, properties }, metadata));
 }

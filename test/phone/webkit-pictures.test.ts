@@ -15,10 +15,10 @@ test.each([
   await expect(webkit.phone.engine.probe({ domain: 'image', direction, format })).resolves.toBeFalsy();
 });
 
-test('in WebKit a turned, wide-gamut JPEG is resized in bands and looks the same', async () => {
+test('in WebKit a turned, wide-gamut JPEG is resized in bands, encoded in strips and looks the same', async () => {
   const photo = scene(1600).withMetadata({ orientation: 6 }).withIccProfile('p3').jpeg();
   const source = webkit.write('turned.jpg', await photo.toBuffer());
-  const { outputs } = await webkit.convert(source, 'png', { width: 600 });
-  expect(await sharp(outputs[0]).metadata()).toMatchObject({ width: 600, height: 800, hasProfile: true });
+  const { outputs } = await webkit.convert(source, 'jpeg', { width: 900 });
+  expect(await sharp(outputs[0]).metadata()).toMatchObject({ width: 900, height: 1200, hasProfile: true });
   expect(distance(await lookOf(outputs[0]), await lookOf(source))).toBeLessThan(1.5);
 });

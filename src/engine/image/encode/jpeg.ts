@@ -45,8 +45,9 @@ function stripsOf(size: Size, { cores }: Task): Rect[] {
   });
 }
 
+/** Gives up on a platform whose strips do not fit together, or whose coded data is not as expected. */
 export function joinOverCores(files: Parts, task: Task): Promise<Bytes | undefined> {
   return joinJpegs(files, async (strips, layout, tables) =>
     (await overCores(task, strips, (worker, strip) => worker.recodeStrip(strip, layout, tables))).flat(),
-  );
+  ).catch(() => undefined);
 }

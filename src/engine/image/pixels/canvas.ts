@@ -17,7 +17,7 @@ const SAFE_CANVAS_PIXELS = 4096 * 4096;
 const SAFE_CANVAS_SIDE = 16_384;
 const STRIP_PIXELS = 1_500_000;
 /** What a thread's spare canvases may add up to: the two heights of a photo's bands. */
-const SPARE = { pixels: 4_200_000, count: 4 };
+const SPARE = { pixels: 4_200_000, count: 4, idleMs: 2000 };
 
 type Context = OffscreenCanvasRenderingContext2D;
 
@@ -37,6 +37,7 @@ export function releaseCanvas(canvas: OffscreenCanvas): void {
 
 /** Latest first. Making a band's canvas takes as long as encoding it. */
 const spareContexts: Context[] = [];
+let spareTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** It may still show what it was last used for, which any drawing replaces. */
 function borrowContext(size: Size): Context {
@@ -47,10 +48,17 @@ function borrowContext(size: Size): Context {
 }
 
 function giveBack(context: Context): void {
+  spareContexts.unshift(context);
+  keepSpares(SPARE.count);
+  clearTimeout(spareTimer);
+  spareTimer = setTimeout(() => keepSpares(0), SPARE.idleMs);
+}
+
+function keepSpares(count: number): void {
   let pixels = 0;
-  for (const spare of [context, ...spareContexts.splice(0)]) {
+  for (const spare of spareContexts.splice(0)) {
     pixels += areaOf(spare.canvas);
-    if (pixels <= SPARE.pixels && spareContexts.length < SPARE.count) spareContexts.push(spare);
+    if (pixels <= SPARE.pixels && spareContexts.length < count) spareContexts.push(spare);
     else releaseCanvas(spare.canvas);
   }
 }
