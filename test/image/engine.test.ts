@@ -115,9 +115,8 @@ describe('tools', () => {
 
     const over = await converted(source, 'jpeg', { targetKB: 10 });
     expect(over.said).toContain('over your 10 KB');
-    expect(fileAt(over.output).size).toBe(
-      fileAt((await converted(source, 'jpeg', { quality: 5 })).output).size,
-    );
+    const coarsest = await converted(source, 'jpeg', { quality: 5 });
+    expect((await pixelsOf(over.output)).equals(await pixelsOf(coarsest.output))).toBe(true);
 
     for (const target of ['jpeg', 'png']) {
       const { output, said } = await converted(source, target, {

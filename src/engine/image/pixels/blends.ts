@@ -13,7 +13,7 @@ interface Blend {
 const FINE_ONE = 1 << 14;
 const COARSE_BITS = 7;
 /** With more, too little is left of each coarse weight. */
-const MOST_COARSE_TAPS = 48;
+const MOST_COARSE_TAPS = 24;
 /** A filter's negative lobes take a level less than this far below black or above white. */
 const OVERSHOOT = 128;
 const CLAMPED = Uint8ClampedArray.from({ length: 256 + 2 * OVERSHOOT }, (_, level) => level - OVERSHOOT);
