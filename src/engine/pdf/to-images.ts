@@ -7,7 +7,7 @@ import { POINTS_AN_INCH } from '../../core/pdf/paper';
 import type { ConvertTask, Produced } from '../domain';
 import { writeAll } from '../io/writer';
 import { acrossWorkers, type ChosenPages, reserveLanes } from './page-work';
-import { VIEWER_BYTES, withDocument } from './pdfium/lease';
+import { VIEWER_BYTES } from './pdfium/lease';
 import type { PictureSetting } from './pdfium/pdfium.worker';
 
 /** PDFium's bitmap, and the encoder's two copies of it. */

@@ -7,7 +7,7 @@ import { toUtf8 } from '../io/bytes';
 import { writeAll } from '../io/writer';
 import { readScan, RECOGNISER_BYTES } from './ocr/read-scan';
 import { acrossWorkers, type ChosenPages, reserveLanes } from './page-work';
-import { VIEWER_BYTES, withDocument } from './pdfium/lease';
+import { VIEWER_BYTES } from './pdfium/lease';
 
 /** A form feed, as other programs that turn PDFs into text write between pages. */
 const PAGE_BREAK = '\n\f\n';
