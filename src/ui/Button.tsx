@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -49,7 +50,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled = f
 }
 
 /** Its label is spoken, not shown. */
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   color = 'muted',
@@ -60,7 +61,7 @@ export function IconButton({
       <Icon glyph={icon} color={color} size={22} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,28 +1,26 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { asShown, asTyped } from '../../core/numbers/format';
 import { isSized } from '../../core/units/categories';
 import { plainValue } from '../../core/units/display';
-import { swapped } from '../../core/units/edits';
 import { restate } from '../../core/units/restate';
 import { describeProblem } from '../../locales/i18n';
 import { IconButton } from '../../ui/Button';
 import { Card, CardBlock } from '../../ui/Card';
 import { CopyButton } from '../../ui/CopyButton';
-import { Icon } from '../../ui/Icon';
-import { ArrowUpDownIcon, EraserIcon } from '../../ui/icons';
+import { EraserIcon } from '../../ui/icons';
 import { InlineNotice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Input } from '../../ui/TextField';
-import { radius, space, themedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { space, themedStyles } from '../../ui/theme';
 import { FigureLine } from './FigureLine';
+import { SwapLine } from './SwapLine';
 import { UnitPicker } from './UnitPicker';
 import { NO_RESULT, SAMPLE_VALUE, type UnitModeView } from './use-unit-mode';
 import type { ValueField } from './use-value-field';
 
+/** Each keystroke draws it again, so its buttons are memoised. */
 export function ConverterCard({ view, field }: { view: UnitModeView; field: ValueField }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -31,14 +29,14 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
   const { input, props, clear, finish } = field;
   const plain = drawn ? plainValue(drawn.result, entry.to) : '';
   const result = asShown(plain, dialect.notation) || NO_RESULT;
-  const line = (side: 'from' | 'to') => ({
-    side,
-    unitName: dialect.nameOf(entry[side]),
-    onChoose() {
+  const onChoose = useCallback(
+    (side: 'from' | 'to') => {
       finish();
       setChoosing(side);
     },
-  });
+    [finish],
+  );
+  const line = (side: 'from' | 'to') => ({ side, unitName: dialect.nameOf(entry[side]), onChoose });
 
   return (
     <Card>
@@ -56,17 +54,7 @@ export function ConverterCard({ view, field }: { view: UnitModeView; field: Valu
             />
           )}
         </FigureLine>
-        <Stack row>
-          <View style={styles.rule} />
-          <Touchable
-            aria-label={t('units.swap')}
-            onPress={() => view.enter(swapped(view, dialect.notation))}
-            style={styles.swap}
-          >
-            <Icon glyph={ArrowUpDownIcon} color="accent" />
-          </Touchable>
-          <View style={styles.rule} />
-        </Stack>
+        <SwapLine />
         <FigureLine {...line('to')} length={result.length}>
           {(figure) => (
             <Text
@@ -111,8 +99,7 @@ const useStyles = themedStyles((colors) => ({
   block: { gap: 0, paddingTop: space.lg, paddingBottom: space.xs },
   // The caret shows the focus, and a ring would crowd a figure this large.
   input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
-  rule: { flex: 1, height: 1, backgroundColor: colors.line },
-  swap: { alignItems: 'center', borderRadius: radius.full, backgroundColor: colors.softAccent },
+
   remark: { paddingVertical: space.sm },
   last: { marginEnd: -space.sm },
 }));

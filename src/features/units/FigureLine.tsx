@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
 import { Icon } from '../../ui/Icon';
@@ -16,7 +16,7 @@ const SMALLEST_FIGURE = 16;
 interface Props {
   side: 'from' | 'to';
   unitName: string;
-  onChoose: () => void;
+  onChoose: (side: 'from' | 'to') => void;
   /** How many characters the figure has. */
   length: number;
   /** Draws the figure, at the largest size that fits. */
@@ -24,8 +24,7 @@ interface Props {
 }
 
 /** A large figure and the button that chooses its unit. */
-export function FigureLine({ side, unitName, onChoose, length, children }: Props) {
-  const { t } = useTranslation();
+export function FigureLine({ length, children, ...unit }: Props) {
   const styles = useStyles();
   const textScale = useLayout('textScale');
   // With large text, the unit goes above the figure.
@@ -38,17 +37,30 @@ export function FigureLine({ side, unitName, onChoose, length, children }: Props
       <Stack fill={row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {children({ ...typography.figure, fontSize, lineHeight: undefined, writingDirection: 'ltr' })}
       </Stack>
-      <Touchable
-        aria-label={t('units.chosen', { side: t(`units.${side}`), unit: unitName })}
-        onPress={onChoose}
-        style={[styles.unit, row && styles.beside]}
-      >
-        <Text variant="label">{unitName}</Text>
-        <Icon glyph={ChevronDownIcon} size={16} />
-      </Touchable>
+      <UnitButton {...unit} />
     </Stack>
   );
 }
+
+const UnitButton = memo(function UnitButton({
+  side,
+  unitName,
+  onChoose,
+}: Omit<Props, 'length' | 'children'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const largeText = useLayout('largeText');
+  return (
+    <Touchable
+      aria-label={t('units.chosen', { side: t(`units.${side}`), unit: unitName })}
+      onPress={() => onChoose(side)}
+      style={[styles.unit, !largeText && styles.beside]}
+    >
+      <Text variant="label">{unitName}</Text>
+      <Icon glyph={ChevronDownIcon} size={16} />
+    </Touchable>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   stacked: { flexDirection: 'column-reverse' },

@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useState } from 'react';
+import { createContext, memo, useContext, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,7 +13,8 @@ import { useSettled } from '../../ui/use-settled';
 import { ListLine } from './ListLine';
 import { NO_RESULT, useConverted } from './use-unit-mode';
 
-const PAUSE_MS = 80;
+/** Longer than the gap between two keys of one number. */
+const PAUSE_MS = 200;
 
 /** Each unit's figure. It goes past the lines, so that a keystroke draws only their last text again. */
 const Figures = createContext<Partial<Record<string, string>>>({});
@@ -21,7 +22,7 @@ const Figures = createContext<Partial<Record<string, string>>>({});
 /** The list waits for a pause in the typing, so that it never holds up the result. */
 export function OtherUnits() {
   const entry = useStore(useApp().units.state, (state) => state.entry);
-  const settled = useSettled(entry, PAUSE_MS);
+  const settled = useDeferredValue(useSettled(entry, PAUSE_MS));
   const linesOf = ({ category, from }: UnitEntry) => `${category} ${from}`;
   return <List key={linesOf(entry)} entry={linesOf(settled) === linesOf(entry) ? settled : entry} />;
 }
