@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { asShown, asTyped } from '../../core/numbers/format';
 import { isSized } from '../../core/units/categories';
 import { plainValue } from '../../core/units/display';
@@ -13,7 +14,7 @@ import { InlineNotice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Input } from '../../ui/TextField';
-import { space, themedStyles } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { FigureLine } from './FigureLine';
 import { SwapLine } from './SwapLine';
 import { UnitPicker } from './UnitPicker';
@@ -23,7 +24,6 @@ import type { ValueField } from './use-value-field';
 /** Each keystroke draws it again, so its buttons are memoised. */
 export function ConverterCard({ view, field }: { view: UnitModeView; field: ValueField }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [choosing, setChoosing] = useState<'from' | 'to'>();
   const { entry, drawn, conversion, dialect } = view;
   const { input, props, clear, finish } = field;
@@ -95,11 +95,11 @@ function Remark({ view: { problem, conversion, dialect } }: { view: UnitModeView
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   block: { gap: 0, paddingTop: space.lg, paddingBottom: space.xs },
   // The caret shows the focus, and a ring would crowd a figure this large.
   input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
 
   remark: { paddingVertical: space.sm },
   last: { marginEnd: -space.sm },
-}));
+});
