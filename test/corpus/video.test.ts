@@ -94,7 +94,10 @@ describe.concurrent.each(corpusFiles('video'))('$name', ({ path }) => {
       target === '3gp' ? /^h264 yuvj?420p$/ : /^h264 yuvj?420p$|^hevc/,
     );
     expect(aspectOf(after.picture) / aspectOf(before.picture)).toBeCloseTo(1, 2);
-    if (!before.trim) expect(after.picture.frames).toBe(before.picture.frames);
+    // A copy of HDR shows a last frame that the input hid but others depend on.
+    const keepsHdr = before.hdr && target !== '3gp';
+    if (!before.trim)
+      expect(after.picture.frames).toBe(keepsHdr ? Number(before.picture.nb_frames) : before.picture.frames);
     expect(Math.abs(after.picture.end - before.kept(before.picture.end))).toBeLessThan(0.1);
     expect(after.sounds.map(({ codec_name, channels }) => [codec_name, channels])).toEqual(
       before.sounds.map(({ channels }) => ['aac', channels]),

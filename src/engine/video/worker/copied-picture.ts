@@ -5,7 +5,7 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { isIso } from '../../../core/formats/video';
-import { INSTANT, type Span } from '../movie';
+import { INSTANT, type Movie, type Span } from '../movie';
 import type { Lane } from './lane';
 import { nalUnitsFor } from './nal-units';
 import { type Packets, type Reading, turnOf } from './reading';
@@ -37,17 +37,20 @@ async function endAt(sink: EncodedPacketSink, time: number) {
 }
 
 /** Nothing when a copy would have to bring along frames that were cut, by a trim or by the input's edit list. */
-async function directPackets(track: InputVideoTrack, span: Span): Promise<Packets | undefined> {
+async function directPackets(track: InputVideoTrack, span: Span, movie: Movie): Promise<Packets | undefined> {
   const sink = new EncodedPacketSink(track);
   const first = await cleanStart(sink, span.start);
   if (!first) return undefined;
   const { stop, clean } = await endAt(sink, span.end);
-  return clean ? { track, packets: sink.packets(first, stop) } : undefined;
+  // An iPhone's own recording can hide a last frame that others need. To show it harms less than to lose HDR.
+  return clean || (movie.picture.hdr && span.end >= movie.span.end)
+    ? { track, packets: sink.packets(first, stop) }
+    : undefined;
 }
 
 function packetsOf(reading: Reading, span: Span): Promise<Packets | undefined> | undefined {
   const { directPicture, movie } = reading;
-  if (directPicture) return directPackets(directPicture, span);
+  if (directPicture) return directPackets(directPicture, span, movie);
   // An MP4 that mediabunny did not open has an edit list, which a copy would lose.
   const trimmed = span.start > movie.span.start || span.end < movie.span.end;
   if (trimmed || isIso(movie.format)) return undefined;
