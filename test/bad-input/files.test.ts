@@ -134,7 +134,7 @@ describe('archives', () => {
   function untar(bytes: Uint8Array) {
     const sizes = [];
     const content = readTar({ container: 'tar', freeBytes: 1e6 }, ({ size }) =>
-      gather((parts) => sizes.push([size, Buffer.concat(parts).length])),
+      gather(({ length }) => sizes.push([size, length])),
     );
     content.write(bytes);
     content.end();

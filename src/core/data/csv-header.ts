@@ -8,7 +8,7 @@ const DETAIL_CELLS = 2;
 /** A label with its colon, or a program's comment. */
 const LABEL = /[:：]\s*$|^#.*:/;
 
-export interface SampleRow extends Row {
+interface SampleRow extends Row {
   kinds: Kind[];
 }
 

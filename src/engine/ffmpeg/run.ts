@@ -76,7 +76,7 @@ export async function run(command: LocalCommand, onTime?: OnTime): Promise<Run> 
   };
 }
 
-export interface Captured extends Run {
+interface Captured extends Run {
   output: Bytes;
   /** Of each write, in order. */
   lengths: number[];

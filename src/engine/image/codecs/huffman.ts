@@ -10,7 +10,7 @@ const RESERVED = 256;
 export type HuffmanTable = { symbol: number; length: number }[];
 
 /** By the byte that gives a table's class and number. */
-export type HuffmanTables = Map<number, HuffmanTable>;
+type HuffmanTables = Map<number, HuffmanTable>;
 
 /** From the data of a segment that defines tables. */
 export function readTables(data: Bytes): HuffmanTables {

@@ -4,7 +4,7 @@ import { big, type Bytes, joined, type Parts } from '../../io/bytes';
 import { deflate, deflatePiece } from '../../io/deflate';
 import { ADLER_BASE, adler32, ZLIB_HEADER } from '../../io/zlib';
 
-export interface DeflatedBand {
+interface DeflatedBand {
   data: Bytes;
   /** The Adler-32 checksum and the length of what went in. */
   checksum: number;

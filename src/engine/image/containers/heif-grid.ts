@@ -14,7 +14,7 @@ const GRID_ID = 1;
 
 type Property = Item['properties'][number];
 
-export interface Grid {
+interface Grid {
   size: Size;
   tile: Size;
   /** The kind of item that each tile is, and the properties that all have. */

@@ -32,7 +32,7 @@ export const isPointer = (tag: number): boolean => POINTER_TAGS.includes(tag);
 export const isLayoutTag = (tag: number): boolean => tag < TAG.xmp && !isPointer(tag);
 
 /** Whole rows of blocks, read from a file. */
-export interface BlockRows {
+interface BlockRows {
   kind: 'tiles' | 'strips' | 'plain';
   /** The height of a block. */
   step: number;

@@ -31,7 +31,7 @@ export function newContext({ width, height }: Size, colorSpace: PredefinedColorS
   return context;
 }
 
-export function releaseCanvas(canvas: OffscreenCanvas): void {
+function releaseCanvas(canvas: OffscreenCanvas): void {
   canvas.width = 0;
 }
 
