@@ -11,6 +11,14 @@ export function findMiniBrowser(): string {
   return path;
 }
 
+const SETTING = {
+  // Otherwise GTK starts a message bus and an accessibility service, which outlive the browser.
+  DBUS_SESSION_BUS_ADDRESS: 'disabled:',
+  NO_AT_BRIDGE: '1',
+  // WebKitGTK passes on no times for frames that a script made, and x264 then gives them no bits. OpenH264 does.
+  GST_PLUGIN_FEATURE_RANK: 'x264enc:0',
+};
+
 /** Opens a page with the file access that the app gives iOS's WebView, and returns the way to close it. */
 export function launchMiniBrowser(program: string, url: string, displayEnv: Record<string, string>) {
   const log = process.env.ENGINE_LOG ? process.stderr.fd : 'ignore';
@@ -21,8 +29,7 @@ export function launchMiniBrowser(program: string, url: string, displayEnv: Reco
   ];
   const browser = spawn(program, [...flags, url], {
     stdio: ['ignore', log, log],
-    // Without the last two, GTK starts a message bus and an accessibility service, which outlive the browser.
-    env: { ...process.env, ...displayEnv, DBUS_SESSION_BUS_ADDRESS: 'disabled:', NO_AT_BRIDGE: '1' },
+    env: { ...process.env, ...displayEnv, ...SETTING },
   });
   return own(browser);
 }

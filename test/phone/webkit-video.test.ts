@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { openWebKitView } from '../../dev/convert/webkit-view';
 import { video } from '../../src/core/formats/video';
 import { testPhone } from '../support/phone';
-import { beepAt, colourRuns, cornersOf, probe } from '../video/judge';
+import { beepAt, colourRuns, cornersOf, ffmpeg, probe } from '../video/judge';
 
 const webkit = testPhone(() => ({ openView: openWebKitView }));
 
@@ -27,6 +27,15 @@ test('in WebKit a rotated video is trimmed and resized', async () => {
   expect((await probe(output)).picture).toMatchObject({ codec_name: 'h264', width: 80, height: 48 });
   expect(await colourRuns(output, 'bottomLeft')).toBe('5 green, 10 blue, 2 yellow');
   expect(await beepAt(output)).toBeCloseTo(0.5, 1.6);
+});
+
+test('in WebKit the frames that FFmpeg decodes are all encoded, and look right', async () => {
+  const avi = await ffmpeg(
+    '-i input -an -vf scale=640:480,noise=alls=9 -c:v mpeg4 -f avi output',
+    'test/fixtures/video/clip.mp4',
+  );
+  const { outputs } = await webkit.convert(webkit.write('old.avi', avi), 'mp4');
+  expect(await colourRuns(outputs[0])).toBe('10 red, 10 green, 10 blue, 10 yellow');
 });
 
 test('in WebKit HDR does not come out washed out', async () => {
