@@ -31,7 +31,7 @@ test('in WebKit a rotated video is trimmed and resized', async () => {
 
 test('in WebKit the frames that FFmpeg decodes are all encoded, and look right', async () => {
   const avi = await ffmpeg(
-    '-i input -an -vf scale=640:480,noise=alls=9 -c:v mpeg4 -f avi output',
+    '-i input -an -vf scale=1280:720:out_color_matrix=bt709,noise=alls=9 -c:v mpeg4 -f avi output',
     'test/fixtures/video/clip.mp4',
   );
   const { outputs } = await webkit.convert(webkit.write('old.avi', avi), 'mp4');
