@@ -1,11 +1,14 @@
 // mediabunny's own encoder must have its frames' size, and scales through a canvas. The platform's scales much faster.
 import { EncodedPacket, type VideoSample } from 'mediabunny';
 import { deferred } from '../../../core/deferred';
+import { Failure } from '../../../core/problems';
 import { KEY_FRAME_SECONDS } from '../../../core/video/encoding';
 import { INSTANT } from '../movie';
 import type { Turn } from './reading';
 
 const MOST_QUEUED_FRAMES = 4;
+/** An encoder may lose none, by its standard. One that loses a few leaves the frame before on screen, which no one sees. */
+const MOST_LOST = { frames: 1, share: 0.01 };
 
 export interface Coded {
   packet: EncodedPacket;
@@ -17,7 +20,7 @@ class Encoder {
   failure: DOMException | undefined;
   private lastKeyTime = -Infinity;
   private turn: Turn = { rotation: 0, flip: false };
-  private started = false;
+  private readonly frames = { given: 0, coded: 0 };
   private stirred = deferred();
   /** WebCodecs counts in whole microseconds and may forget durations, so the frames keep their times. */
   private readonly waiting = new Set<VideoSample>();
@@ -43,6 +46,7 @@ class Encoder {
     if (keyFrame) this.lastKeyTime = sample.timestamp;
     const frame = sample.toVideoFrame();
     this.waiting.add(sample);
+    this.frames.given += 1;
     this.turn = { rotation: sample.rotation, flip: sample.flip };
     this.codec.encode(frame, { keyFrame });
     frame.close();
@@ -53,6 +57,9 @@ class Encoder {
   async flush() {
     if (!this.failure) await this.codec.flush();
     if (this.failure) throw this.failure;
+    const { given, coded } = this.frames;
+    if (given - coded > Math.max(MOST_LOST.frames, given * MOST_LOST.share))
+      throw new Failure('bad-output', { flaw: 'frames' });
   }
 
   close() {
@@ -67,8 +74,7 @@ class Encoder {
     if (frame) this.waiting.delete(frame);
     const { timestamp, duration } = frame ?? given;
     // Safari can call its first packet a delta.
-    const type = this.started ? chunk.type : 'key';
-    this.started = true;
+    const type = this.frames.coded++ > 0 ? chunk.type : 'key';
     this.ready.push({ packet: given.clone({ type, timestamp, duration }), meta, turn: this.turn });
   }
 }
