@@ -96,9 +96,10 @@ export class Reader {
       if (!block) {
         const range = this.request(at, end - at);
         block = { offset: range.offset, bytes: yield range };
-        const { name, uri, echoes } = this.source;
+        const { name, uri, from, echoes } = this.source;
         if (block.bytes.length !== range.length) throw new Error(`${name} changed while it was read.`);
-        if (uri) echoes?.remember(uri, block.offset, block.bytes);
+        // A browser takes bytes from the page faster than it gathers many slices of a blob.
+        if (uri && !(from instanceof Blob)) echoes?.remember(uri, block.offset, block.bytes);
       }
       if (block !== this.blocks[0])
         this.blocks = [block, ...this.blocks.filter((kept) => kept !== block)].slice(0, BLOCKS_KEPT);
