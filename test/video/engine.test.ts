@@ -4,7 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { video } from '../../src/core/formats/video';
 import { filesUnder } from '../support/phone';
 import { CLIP, fixture, videoPhone, WHOLE } from './clips';
-import { beepAt, colourRuns, cornersOf, ffmpeg } from './judge';
+import { beepAt, colourRuns, cornersOf, ffmpeg, probe } from './judge';
 
 vi.stubEnv('ENGINE_LOG', '1');
 const { app, made, convert } = videoPhone();
