@@ -1,6 +1,8 @@
+import { wrap } from 'comlink';
 import { get, set } from 'idb-keyval';
 import { totalLength } from '../../src/core/device/excerpt';
 import type { Files, LocalFile } from '../../src/core/device/files';
+import type { FileWriter } from './write.worker';
 
 // An address is "folder/name". Results and temporary files are in the browser's private file system. A picked file
 // stays where it is, and IndexedDB keeps the reference to it, so that it can be converted again after a reload.
@@ -14,6 +16,7 @@ type Movable = FileSystemFileHandle & {
 };
 
 const pickedNow = new Map<string, File>();
+const writer = wrap<FileWriter>(new Worker(new URL('./write.worker', window.location.href)));
 const opened = new Map<string, Promise<FileSystemDirectoryHandle>>();
 
 function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
@@ -76,17 +79,20 @@ export const browserFiles: Files = {
   },
   async createTemporary() {
     const uri = `${TEMPORARY}/${crypto.randomUUID()}`;
-    const stream = await (await handleOf(uri, true)).createWritable();
+    await writer.open(uri, await handleOf(uri, true));
     return {
       uri,
-      write: (position, data) => stream.write({ type: 'write', position, data }),
+      write(position, chunk) {
+        if (typeof chunk === 'string') throw new Error('The frame link carries no text.');
+        return writer.write(uri, position, chunk);
+      },
       async copy(position, { uri: from, ranges }) {
         const source = pickedNow.get(from) ?? (await blobOf(from));
         const data = new Blob(ranges.map(({ offset, length }) => source.slice(offset, offset + length)));
         if (data.size < totalLength(ranges)) throw new Error(`${from} has become shorter.`);
-        await stream.write({ type: 'write', position, data });
+        await writer.write(uri, position, data);
       },
-      close: () => stream.close(),
+      close: () => writer.close(uri),
     };
   },
   async clearTemporary() {
