@@ -26,7 +26,8 @@ const USUAL_CONTAINERS: Record<ComicFormat, Container> = { cbz: 'zip', cbr: 'rar
 
 /** From this size on, a ZIP is shared among workers, and its JPEGs go into the PDF still deflated, which the app can copy. */
 const LARGE_ZIP_BYTES = 16 * MB;
-const MOST_LANES = 3;
+/** Each worker's heap grows with the work that it has done, so a very large ZIP has only one. */
+const SHARING = { lanes: 3, upToBytes: 200 * MB };
 
 /** Pictures are written in the order in which they are stored, so a solid archive is unpacked only once. */
 async function toPdf(
@@ -59,7 +60,7 @@ async function toPdf(
     return { ...label, pages };
   }
 
-  const lanes = isLargeZip ? Math.min(task.cores, MOST_LANES) : 1;
+  const lanes = isLargeZip && size <= SHARING.upToBytes ? Math.min(task.cores, SHARING.lanes) : 1;
   const parcels = parcelsOf<ComicFile>({ kind: unpacker, inputs, echoes: pdf.echoes, lanes }, task);
   const files = [];
   for await (const file of mapAhead(parcels, task.cores + 1, add)) files.push(file);
