@@ -1,5 +1,5 @@
 import { Echoes } from '../../src/engine/io/echoes';
-import { Reader, readScattered } from '../../src/engine/io/reader';
+import { Reader } from '../../src/engine/io/reader';
 import { writeAll, Writer } from '../../src/engine/io/writer';
 import { serveWorker } from '../../src/engine/workers/serve';
 import { Failure } from '../../src/core/problems';
@@ -48,7 +48,8 @@ serveWorker({
     const ranges = [];
     for (let offset = 0; offset < source.size; offset += 1001)
       ranges.push({ offset, length: Math.min(1001, source.size - offset) });
-    return writeAll(sink, readScattered(source, ranges));
+    const from = { head: new Uint8Array(), base: source.from, ranges };
+    return writeAll(sink, new Reader({ name: source.name, size: source.size, from }).chunks());
   },
   flood: (sink, length) => new Writer(sink).writeSync(new Uint8Array(length)),
   async endless(source, sink) {

@@ -32,7 +32,7 @@ export interface Match {
 
 /**
  * Finds where an output repeats what was lately read, whichever library carried the bytes from one to the other. The
- * app copies those ranges itself, ten times as fast as they would cross the link. Every byte of a match is compared.
+ * app copies those ranges itself, far faster than they would cross the link. Every byte of a match is compared.
  */
 export class Echoes {
   private readonly blocks: Block[] = [];

@@ -1,6 +1,5 @@
-import { inExcerpts, LARGEST_EXCERPT, type Range } from '../../core/device/excerpt';
+import { LARGEST_EXCERPT, type Range } from '../../core/device/excerpt';
 import { KiB } from '../../core/limits';
-import { mapAhead } from '../workers/ahead';
 import type { Bytes } from './bytes';
 import type { Echoes } from './echoes';
 import { type Origin, type Pending, requestRanges } from './ranges';
@@ -141,11 +140,6 @@ export async function holdUpTo(bytes: number, source: ReadableSource): Promise<R
   return source.size > bytes || source.from instanceof Uint8Array
     ? source
     : { ...source, from: await readAll(source) };
-}
-
-/** The bytes of many scattered ranges, laid end to end, in few trips and without what lies between them. */
-export function readScattered({ from }: ReadableSource, ranges: Iterable<Range>): AsyncGenerator<Bytes> {
-  return mapAhead(inExcerpts(ranges), 2, (group) => requestRanges(from, group).collect());
 }
 
 /** The whole source in a form that many workers, and the platform's decoders, can share without copies. */
