@@ -4,6 +4,7 @@ import { MB, MiB } from '../../core/limits';
 import { chosenPages } from '../../core/pdf/page-ranges';
 import type { Task } from '../domain';
 import { blobSource, holdUpTo, type ReadableSource, readBlob } from '../io/reader';
+import { mapInLanes } from '../workers/lanes';
 import { withEditor } from './edit/lease';
 import { type Viewer, withDocument } from './pdfium/lease';
 
@@ -51,17 +52,10 @@ export async function reserveLanes(task: Task, pages: number, bytesALane: number
 }
 
 /** Shares items out among as many as `lanes` workers, each of which opens the document once. Results are in order. */
-export async function acrossWorkers<Item, Result>(
+export function acrossWorkers<Item, Result>(
   { task, source, lanes }: { task: Task; source: ReadableSource; lanes: number },
   items: Item[],
   work: (viewer: Viewer, item: Item) => Promise<Result>,
 ): Promise<Result[]> {
-  const results: Result[] = [];
-  const waiting = items.entries();
-  const lane = () =>
-    withDocument(task, source, async (viewer) => {
-      for (const [at, item] of waiting) results[at] = await work(viewer, item);
-    });
-  await Promise.all(items.slice(0, lanes).map(lane));
-  return results;
+  return mapInLanes(items, lanes, (takeShare) => withDocument(task, source, takeShare), work);
 }
